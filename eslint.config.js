@@ -1,0 +1,41 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
+const TESTS = ['**/*.test.ts', '**/*.test.tsx', 'test/**'];
+
+// Imports run one way: a layer may import only from its own row and the rows below it.
+const LAYERS = [['features'], ['components', 'hooks', 'contexts'], ['services'], ['liturgy']];
+const inSource = (folders) => folders.map((folder) => `./src/${folder}`);
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: inSource(layer),
+  from: inSource(LAYERS.slice(0, index + 1).flat()),
+}));
+const featureZones = readdirSync(join(__dirname, 'src/features')).map((feature) => ({
+  target: `./src/features/${feature}`,
+  from: './src/features',
+  except: [`./${feature}`],
+}));
+const releaseZone = {
+  target: ['./src', './modules', './index.ts'],
+  from: ['./dev', './test', './content', './scripts'],
+};
+
+module.exports = defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', '.cache/', 'ios/', 'android/'] },
+  expo,
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones, releaseZone] }] },
+  },
+  { files: ['src/**'], rules: { 'no-console': 'error' } },
+  {
+    files: ['src/liturgy/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*', 'node:*'] }] },
+  },
+]);

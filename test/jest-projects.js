@@ -1,0 +1,16 @@
+const { join } = require('node:path');
+
+const shared = { rootDir: join(__dirname, '..'), modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'] };
+
+const nodeProject = (pattern) => ({ ...shared, displayName: 'node', testEnvironment: 'node', testMatch: [pattern] });
+
+const phoneProjects = (pattern) =>
+  ['ios', 'android'].map((platform) => ({
+    ...shared,
+    preset: `jest-expo/${platform}`,
+    testMatch: [pattern],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  }));
+
+module.exports = { nodeProject, phoneProjects };
