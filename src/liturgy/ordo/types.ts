@@ -1,0 +1,106 @@
+import type { Colour, Rank } from '../calendar/types';
+import type { CivilDate } from '../dates';
+import type { Wording } from '../languages';
+
+export const MASS_FORMS = ['low', 'sung'] as const;
+export type MassForm = (typeof MASS_FORMS)[number];
+
+/** One of the Masses that may be said on a date. */
+export interface MassChoice {
+  /** `day` for the Mass of the day; otherwise `midnight`, `dawn`, `second`, `third`, `requiem` or a saint's id. */
+  id: string;
+  label: Wording;
+}
+
+export type Preface =
+  | 'common'
+  | 'trinity'
+  | 'nativity'
+  | 'epiphany'
+  | 'lent'
+  | 'cross'
+  | 'easter-night'
+  | 'easter-day'
+  | 'easter-season'
+  | 'ascension'
+  | 'holy-spirit'
+  | 'sacred-heart'
+  | 'christ-the-king'
+  | `mary-${MarianWord}`
+  | 'joseph-feast'
+  | 'joseph-solemnity'
+  | 'apostles'
+  | 'dead';
+
+/** How the Preface of Our Lady names the day: "Et te in Annuntiatióne". */
+export type MarianWord =
+  | 'veneration'
+  | 'feast'
+  | 'annunciation'
+  | 'visitation'
+  | 'assumption'
+  | 'nativity'
+  | 'presentation'
+  | 'immaculate-conception'
+  | 'transfixion'
+  | 'commemoration';
+
+export type Communicantes =
+  'common' | 'christmas-night' | 'christmas' | 'epiphany' | 'easter-night' | 'easter' | 'ascension' | 'pentecost';
+
+/** What is sung between the Epistle and the Gospel. */
+export type Chants = 'gradual-alleluia' | 'gradual' | 'gradual-tract' | 'paschal-alleluia';
+
+export type Rite = 'candles' | 'ashes' | 'palms' | 'holy-thursday' | 'good-friday' | 'easter-vigil';
+
+/** A further Collect, Secret and Postcommunion. */
+export interface AddedPrayers {
+  name: Wording;
+  formulary: string;
+  /** A prayer that is never parted from this one and counts as one with it: St Paul's after St Peter's (n. 110). */
+  joined?: AddedPrayers;
+}
+
+/**
+ * Everything that the rubrics decide about one Mass, as the sacristy's ordo would print it.
+ * What is peculiar to a `rite`, such as the Canon of Holy Thursday, is left to that rite.
+ */
+export interface MassOrdo {
+  date: CivilDate;
+  choice: MassChoice;
+  form: MassForm;
+  title: Wording;
+  rank: Rank;
+  colour: Colour;
+  /** One plain line that says why this Mass is said, where it may surprise. */
+  note?: Wording;
+  rite?: Rite;
+
+  /** Whose Propers are said. content/propers/formularies.yaml lists them. */
+  formulary: string;
+  /** Said under one conclusion with the day's own prayers, and not counted as a commemoration. */
+  joined?: AddedPrayers;
+  commemorations: readonly AddedPrayers[];
+  /** Lessons before the Epistle. */
+  lessons: 0 | 1 | 5;
+  chants: Chants;
+  sequence: boolean;
+  prayerOverPeople: boolean;
+
+  /** Alleluias are added to the Introit, Offertory and Communion. */
+  paschal: boolean;
+  /** A Mass of the season in Passiontide: no Psalm 42 and no Gloria Patri. */
+  passiontide: boolean;
+  requiem: boolean;
+  /** The choir kneels for the Collects and Postcommunions (n. 521). */
+  penitential: boolean;
+
+  sprinkling?: 'asperges' | 'vidi-aquam';
+  gloria: boolean;
+  creed: boolean;
+  preface: Preface;
+  communicantes: Communicantes;
+  hancIgitur: 'common' | 'easter-pentecost';
+  dismissal: 'ite' | 'ite-alleluia' | 'benedicamus' | 'requiescant';
+  lastGospel: 'john' | 'proper' | 'none';
+}
