@@ -1,0 +1,62 @@
+import * as v from 'valibot';
+
+import { TEXT_LANGUAGES } from '../../src/liturgy/languages';
+import { MARKS, POSTURES, STYLES } from '../../src/liturgy/text';
+
+const Words = v.pipe(v.string(), v.trim(), v.nonEmpty());
+
+const LineNumbers = v.pipe(
+  v.union([v.string(), v.number()]),
+  v.transform((numbers) => String(numbers).replace(/\s/g, '')),
+  v.regex(/^\d+(-\d+)?(,\d+(-\d+)?)*$/, 'Write line numbers like 3, 2-5 or "1, 4-6"'),
+);
+
+/** Points at upstream words. Its parts act in the order in which they stand here. */
+const selection = {
+  /** The address of the upstream passage. */
+  from: v.optional(Words),
+  /** Which of its spoken lines, counted from 1. Rubrics, headings and citations are not counted. */
+  lines: v.optional(LineNumbers),
+  /** Drops what stands in parentheses. */
+  dropAsides: v.optional(v.boolean()),
+  /** Begins at these words. */
+  starts: v.optional(Words),
+  /** Ends just before these words. */
+  before: v.optional(Words),
+  /** Runs the lines together as one. */
+  join: v.optional(v.boolean()),
+  /** Begins a new row at each of these words, in order. */
+  splitAt: v.optional(v.array(Words)),
+};
+
+const SelectionEntry = v.strictObject(selection);
+export type Selection = v.InferOutput<typeof SelectionEntry>;
+
+/** A string is one row of our own words, which are model-translated. A selection adds to that of the entry. */
+const Piece = v.union([Words, SelectionEntry]);
+const Pieces = v.optional(v.union([v.array(Piece), Piece, v.null()]));
+
+/** Makes a row for each line that it selects. A language set to null has no such row. */
+const TextEntry = v.strictObject({
+  /** The id of the first row; those after it are numbered `id-2`, `id-3`. */
+  id: v.pipe(Words, v.regex(/^[a-z0-9-]+$/, 'An id has only small letters, digits and hyphens')),
+  /** Without it, a response is the people's and any other line the priest's. */
+  style: v.optional(v.picklist(STYLES)),
+  /** Without it, each row has its upstream line's mark. */
+  mark: v.optional(v.picklist([...MARKS, 'none'])),
+  silent: v.optional(v.boolean()),
+  only: v.optional(v.picklist(TEXT_LANGUAGES)),
+  /** A posture, in place of words. */
+  posture: v.optional(v.picklist(POSTURES)),
+  /** The key of another passage in content/texts, in place of words. */
+  use: v.optional(Words),
+  ...selection,
+  la: Pieces,
+  en: Pieces,
+  es: Pieces,
+  pt: Pieces,
+});
+export type Entry = v.InferOutput<typeof TextEntry>;
+
+/** A file in content/texts: the entries of each passage, by its key. */
+export const TextFile = v.record(v.string(), v.pipe(v.array(TextEntry), v.nonEmpty()));

@@ -1,0 +1,51 @@
+import type { TextLanguage } from '../../src/liturgy/languages';
+import { ContentError, within } from '../errors';
+import { withoutAsides, type ReadLines, type SpokenLine } from '../upstreams/line';
+import type { Selection } from './schema';
+
+function byNumber(lines: readonly SpokenLine[], numbers: string): SpokenLine[] {
+  return numbers.split(',').flatMap((range) => {
+    const [first = 1, last = first] = range.split('-').map(Number);
+    if (first < 1 || last < first || last > lines.length) {
+      throw new ContentError(`lines ${range} are not among its ${lines.length} spoken lines`);
+    }
+    return lines.slice(first - 1, last);
+  });
+}
+
+/** Parts the lines where the words first stand, past the first `skip` characters: those before, and those from there. */
+function cutAt(lines: readonly SpokenLine[], words: string, skip = 0): [SpokenLine[], SpokenLine[]] {
+  for (const [index, line] of lines.entries()) {
+    const at = line.text.indexOf(words, index === 0 ? skip : 0);
+    if (at < 0) continue;
+    if (at === 0) return [lines.slice(0, index), lines.slice(index)];
+    return [
+      [...lines.slice(0, index), { ...line, text: line.text.slice(0, at).trim() }],
+      [{ text: line.text.slice(at) }, ...lines.slice(index + 1)],
+    ];
+  }
+  throw new ContentError(`it does not contain "${words}"`);
+}
+
+function splitAtEach(lines: SpokenLine[], [words, ...others]: readonly string[]): SpokenLine[] {
+  if (words === undefined) return lines;
+  const [head, rest] = cutAt(lines, words, 1);
+  return [...head, ...splitAtEach(rest, others)];
+}
+
+export function select(selection: Selection, language: TextLanguage, read: ReadLines): SpokenLine[] {
+  const { from, lines: numbers, dropAsides, starts, before, join, splitAt = [] } = selection;
+  if (!from)
+    throw new ContentError(`${language} has no words and no "from". Write "${language}: null" if it has none.`);
+  let lines = read(from, language);
+
+  return within(`${from} (${language})`, () => {
+    if (numbers) lines = byNumber(lines, numbers);
+    if (dropAsides) lines = lines.map((line) => ({ ...line, text: withoutAsides(line.text) }));
+    if (starts) lines = cutAt(lines, starts)[1];
+    if (before) lines = cutAt(lines, before, 1)[0];
+    if (lines.length === 0) throw new ContentError('it has no spoken lines');
+    if (join) lines = [{ ...lines[0], text: lines.map(({ text }) => text).join(' ') }];
+    return splitAtEach(lines, splitAt);
+  });
+}

@@ -1,0 +1,4 @@
+import type { Importer } from '../passage';
+
+// TODO: not yet written.
+export const importOrdinaryForm: Importer = () => [];

@@ -1,0 +1,24 @@
+import type { TextLanguage } from '../../src/liturgy/languages';
+import type { Mark } from '../../src/liturgy/text';
+
+/** A line that someone says, free of its upstream's markup. */
+export interface SpokenLine {
+  text: string;
+  mark?: Mark;
+  consecration?: boolean;
+}
+
+/** Reads the spoken lines at an address such as `do:missa/Ordo/Prayers:Gloria`. Rubrics and headings are left out. */
+export type ReadLines = (address: string, language: TextLanguage) => SpokenLine[];
+
+export function tidy(text: string): string {
+  return text
+    .replace(/\s+/g, ' ')
+    .replace(/ ([,.;:?!])/g, '$1')
+    .trim();
+}
+
+/** Drops what stands in parentheses, which in a prayer is a direction to the celebrant. */
+export function withoutAsides(text: string): string {
+  return tidy(text.replace(/\([^)]*\)/g, ' '));
+}
