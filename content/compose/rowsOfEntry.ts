@@ -20,6 +20,9 @@ function linesOf(entry: Entry, language: TextLanguage, read: ReadLines): SpokenL
 /** Pairs the languages line for line. Unequal counts are an error, since a wrong pairing is worse than none. */
 export function rowsOfEntry(entry: Entry, read: ReadLines): Row[] {
   if (entry.posture) return [{ id: entry.id, style: 'posture', posture: entry.posture }];
+  // A citation is written once, in Latin. Finishing names its book in the other languages.
+  if (entry.style === 'citation' && typeof entry.la === 'string')
+    return [{ id: entry.id, style: 'citation', la: entry.la }];
 
   const lines = inEachLanguage((language) => linesOf(entry, language, read));
   const present = TEXT_LANGUAGES.filter((language) => lines[language].length > 0);
