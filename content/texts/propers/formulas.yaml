@@ -1,0 +1,51 @@
+# The biddings and responses that go with the Propers of every Mass.
+
+proper/gloria-patri:
+  - { id: gloria-patri, from: 'do:missa/Ordo/Prayers:Gloria', join: true, style: hymn, mark: versicle }
+
+proper/oremus:
+  - { id: bidding, use: common/oremus }
+
+proper/oremus-flectamus:
+  - { id: bidding, use: common/oremus }
+  - { id: kneeling, use: common/flectamus-genua }
+
+proper/deo-gratias:
+  - { id: deo-gratias, from: 'do:missa/Ordo/Prayers:Deo gratias' }
+
+proper/alleluia:
+  - { id: alleluia, style: hymn, la: Allelúia., en: Alleluia., es: Aleluya., pt: Aleluia. }
+
+proper/laus-tibi:
+  - { id: laus-tibi, from: 'do:missa/Ordo/Prayers:Laus tibi', lines: 1 }
+
+proper/per-evangelica-dicta:
+  - { id: per-evangelica-dicta, from: 'do:missa/Ordo/Prayers:Laus tibi', lines: 2, mark: none, silent: true }
+
+# Only the last Secret ends aloud (n. 481).
+proper/end-of-secret:
+  - id: per-omnia
+    mark: versicle
+    la: Per ómnia sǽcula sæculórum.
+    en: World without end.
+    es: Por todos los siglos de los siglos.
+    pt: Por todos os séculos dos séculos.
+  - { id: amen, mark: response, la: Amen., en: Amen., es: Amén., pt: Amém. }
+
+proper/silent-end-of-secret:
+  - id: per-omnia
+    silent: true
+    la: Per ómnia sǽcula sæculórum. Amen.
+    en: World without end. Amen.
+    es: Por todos los siglos de los siglos. Amén.
+    pt: Por todos os séculos dos séculos. Amém.
+
+proper/humiliate:
+  - id: heading
+    style: heading
+    la: Orátio super pópulum
+    en: Prayer over the People
+    es: Oración sobre el pueblo
+    pt: Oração sobre o povo
+  - { id: bidding, use: common/oremus }
+  - { id: humiliate, from: 'do:missa/Tempora/Quad1-1:Super populum', lines: 2 }
