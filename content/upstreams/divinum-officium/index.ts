@@ -20,6 +20,8 @@ const MISSPELT_PRAYERS: Record<string, string> = {
   'Per Dominum ejusdem': 'Per Dominum eiusdem',
 };
 const REFERENCE = /^[ \t]*@([^:\n]*)(?::([^:\n]*)(?::(.*))?)?$/gm;
+const PSALTER = 'Psalterium/Psalmorum/';
+const VERSE_NUMBER = /^\d+:\d+[a-z]? |\(\d+[a-z]?\)/gm;
 /** No true chain of references is this long, so one that is has looped. */
 const LONGEST_CHAIN = 20;
 
@@ -44,7 +46,8 @@ export class DivinumOfficium {
     if (section === undefined) throw new ContentError(`There is no ${address} (${language})`);
 
     const readPrayer = (name: string): Line[] => this.stockPrayer(book, name, language, occasion);
-    const lines = parseMarkup(section, { paschal: isPaschal(occasion), readPrayer });
+    const unnumbered = file.startsWith(PSALTER) ? section.replace(VERSE_NUMBER, '') : section;
+    const lines = parseMarkup(unnumbered, { paschal: isPaschal(occasion), readPrayer });
     // In the Ordinary every parenthesis is a direction to the celebrant.
     const said = file.startsWith('Ordo/') ? lines.map((line) => ({ ...line, text: withoutAsides(line.text) })) : lines;
     return said.filter(({ kind, text }) => kind === 'break' || text !== '');

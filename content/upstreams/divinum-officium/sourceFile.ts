@@ -24,9 +24,14 @@ export function parseSourceFile(text: string): SourceFile {
   return file;
 }
 
-/** The last section of that name whose condition holds. An empty one counts as absent. */
+/**
+ * The last section of that name whose condition holds. An empty one counts as absent.
+ * Another edition's section is named with its condition, as in `Prelude (rubrica 1570)`.
+ */
 export function sectionOf(file: SourceFile, name: string, occasion: Occasion): string | undefined {
-  const section = file.sections.findLast((each) => each.name === name && holds(each.condition, occasion));
+  const section = file.sections.findLast((each) =>
+    each.name === name ? holds(each.condition, occasion) : `${each.name} (${each.condition})` === name,
+  );
   return (section && applyDirectives(section.lines, occasion).join('\n').trimEnd()) || undefined;
 }
 
