@@ -1,0 +1,25 @@
+import { hyphenateSync as en } from 'hyphen/en-gb';
+import { hyphenateSync as es } from 'hyphen/es';
+import { hyphenateSync as la } from 'hyphen/la-x-liturgic';
+import { hyphenateSync as pt } from 'hyphen/pt';
+import memoize from 'lodash/memoize';
+
+import { inEachLanguage, type TextLanguage } from '../../src/liturgy/languages';
+import { WORD } from './words';
+
+const PATTERNS = { la, en, es, pt };
+
+/** At the largest type, a column holds about six letters. */
+const SHORTEST_WORD = 6;
+const BESIDE_A_LONE_LETTER = /(?<=^.)\u00ad|\u00ad(?=.$)|\u00ad(?=\p{M})/gu;
+
+const hyphenateWord = inEachLanguage((language) =>
+  memoize((word: string) =>
+    word.length < SHORTEST_WORD ? word : PATTERNS[language](word).replace(BESIDE_A_LONE_LETTER, ''),
+  ),
+);
+
+/** Marks with soft hyphens where long words may break, since neither phone can hyphenate Latin. */
+export function hyphenate(text: string, language: TextLanguage): string {
+  return text.replace(WORD, hyphenateWord[language]);
+}

@@ -1,0 +1,79 @@
+# The books of the Bible, as a citation names them. A citation may be written with a book's Latin name, its English
+# name or one listed under `also`, with or without accents, stops and capitals, and with i or j.
+
+- { la: Gen, en: Genesis, es: Génesis, pt: Gênesis, also: [Gn] }
+- { la: Exod, en: Exodus, es: Éxodo, pt: Êxodo, also: [Ex, Exodi] }
+- { la: Levit, en: Leviticus, es: Levítico, pt: Levítico, also: [Lev, Lv] }
+- { la: Num, en: Numbers, es: Números, pt: Números, also: [Nm] }
+- { la: Deut, en: Deuteronomy, es: Deuteronomio, pt: Deuteronômio, also: [Dt] }
+- { la: Ios, en: Joshua, es: Josué, pt: Josué, also: [Josh] }
+- { la: Iudic, en: Judges, es: Jueces, pt: Juízes, also: [Judg] }
+- { la: Ruth, en: Ruth, es: Rut, pt: Rute }
+# The Vulgate counts four books of Kings, where today's Bibles have two of Samuel and two of Kings.
+- { la: 1 Reg, en: 1 Kings (1 Samuel), es: 1 Reyes (1 Samuel), pt: 1 Reis (1 Samuel), also: [1 Sam] }
+- { la: 2 Reg, en: 2 Kings (2 Samuel), es: 2 Reyes (2 Samuel), pt: 2 Reis (2 Samuel), also: [2 Sam] }
+- { la: 3 Reg, en: 3 Kings (1 Kings), es: 3 Reyes (1 Reyes), pt: 3 Reis (1 Reis), also: [3 Kgs, 3 Kings] }
+- { la: 4 Reg, en: 4 Kings (2 Kings), es: 4 Reyes (2 Reyes), pt: 4 Reis (2 Reis), also: [4 Kgs, 4 Kings] }
+- { la: 1 Par, en: 1 Chronicles, es: 1 Crónicas, pt: 1 Crônicas, also: [1 Chr] }
+- { la: 2 Par, en: 2 Chronicles, es: 2 Crónicas, pt: 2 Crônicas, also: [2 Chr] }
+- { la: 1 Esdr, en: Ezra, es: Esdras, pt: Esdras }
+- { la: 2 Esdr, en: Nehemiah, es: Nehemías, pt: Neemias, also: [Neh] }
+- { la: 4 Esdr, en: 4 Esdras, es: 4 Esdras, pt: 4 Esdras }
+- { la: Tob, en: Tobit, es: Tobías, pt: Tobias }
+- { la: Iudith, en: Judith, es: Judit, pt: Judite, also: [Jdt] }
+- { la: Esth, en: Esther, es: Ester, pt: Ester }
+- { la: Iob, en: Job, es: Job, pt: Jó }
+- { la: Ps, en: Ps, es: Sal, pt: Sl, also: [Psalm, Psalmus] }
+- { la: Prov, en: Proverbs, es: Proverbios, pt: Provérbios }
+- { la: Ecclesiastes, en: Ecclesiastes, es: Eclesiastés, pt: Eclesiastes, also: [Qoh] }
+- { la: Cant, en: Song of Songs, es: Cantares, pt: Cânticos, also: [Song] }
+- { la: Sap, en: Wisdom, es: Sabiduría, pt: Sabedoria, also: [Wis] }
+# The Missal never reads Ecclesiastes: in the sources, "Eccl" and "Eccles" stand for this book.
+- { la: Eccli, en: Ecclesiasticus, es: Eclesiástico, pt: Eclesiástico, also: [Eccl, Eccle, Eccles, Ecclus, Sir] }
+- { la: Isai, en: Isaiah, es: Isaías, pt: Isaías, also: [Is, Isa] }
+- { la: Ier, en: Jeremiah, es: Jeremías, pt: Jeremias, also: [Jerem] }
+- { la: Thren, en: Lamentations, es: Lamentaciones, pt: Lamentações, also: [Lam] }
+- { la: Bar, en: Baruch, es: Baruc, pt: Baruc }
+- { la: Ezech, en: Ezekiel, es: Ezequiel, pt: Ezequiel, also: [Ez, Ezec, Ezek] }
+- { la: Dan, en: Daniel, es: Daniel, pt: Daniel }
+- { la: Osee, en: Hosea, es: Oseas, pt: Oseias, also: [Os, Hos] }
+- { la: Ioël, en: Joel, es: Joel, pt: Joel }
+- { la: Amos, en: Amos, es: Amós, pt: Amós }
+- { la: Abd, en: Obadiah, es: Abdías, pt: Abdias }
+- { la: Ion, en: Jonah, es: Jonás, pt: Jonas, also: [Jonæ] }
+- { la: Mich, en: Micah, es: Miqueas, pt: Miqueias, also: [Mic] }
+- { la: Nah, en: Nahum, es: Nahúm, pt: Naum }
+- { la: Habac, en: Habakkuk, es: Habacuc, pt: Habacuc, also: [Hab, Habacuc] }
+- { la: Soph, en: Zephaniah, es: Sofonías, pt: Sofonias }
+- { la: Agg, en: Haggai, es: Ageo, pt: Ageu }
+- { la: Zach, en: Zechariah, es: Zacarías, pt: Zacarias, also: [Zech] }
+- { la: Malach, en: Malachi, es: Malaquías, pt: Malaquias, also: [Mal] }
+- { la: 1 Mach, en: 1 Maccabees, es: 1 Macabeos, pt: 1 Macabeus, also: [1 Mac, 1 Macc] }
+- { la: 2 Mach, en: 2 Maccabees, es: 2 Macabeos, pt: 2 Macabeus, also: [2 Mac, 2 Macc] }
+- { la: Matth, en: Matthew, es: Mateo, pt: Mateus, also: [Mt, Mat, Matt] }
+- { la: Marc, en: Mark, es: Marcos, pt: Marcos, also: [Mc, Mk] }
+- { la: Luc, en: Luke, es: Lucas, pt: Lucas, also: [Lc, Lk] }
+- { la: Ioann, en: John, es: Juan, pt: João, also: [Io, Jn, Joh, Joan, Joannes] }
+- { la: Act, en: Acts, es: Hechos, pt: Atos, also: [Acta] }
+- { la: Rom, en: Romans, es: Romanos, pt: Romanos }
+- { la: 1 Cor, en: 1 Corinthians, es: 1 Corintios, pt: 1 Coríntios }
+- { la: 2 Cor, en: 2 Corinthians, es: 2 Corintios, pt: 2 Coríntios }
+- { la: Gal, en: Galatians, es: Gálatas, pt: Gálatas }
+- { la: Ephes, en: Ephesians, es: Efesios, pt: Efésios, also: [Eph] }
+- { la: Philipp, en: Philippians, es: Filipenses, pt: Filipenses, also: [Phil, Philip] }
+- { la: Col, en: Colossians, es: Colosenses, pt: Colossenses, also: [Coloss] }
+- { la: 1 Thess, en: 1 Thessalonians, es: 1 Tesalonicenses, pt: 1 Tessalonicenses }
+- { la: 2 Thess, en: 2 Thessalonians, es: 2 Tesalonicenses, pt: 2 Tessalonicenses }
+- { la: 1 Tim, en: 1 Timothy, es: 1 Timoteo, pt: 1 Timóteo }
+- { la: 2 Tim, en: 2 Timothy, es: 2 Timoteo, pt: 2 Timóteo }
+- { la: Tit, en: Titus, es: Tito, pt: Tito }
+- { la: Philem, en: Philemon, es: Filemón, pt: Filêmon }
+- { la: Hebr, en: Hebrews, es: Hebreos, pt: Hebreus, also: [Heb] }
+- { la: Iac, en: James, es: Santiago, pt: Tiago, also: [Ja, Jc, Jas] }
+- { la: 1 Petr, en: 1 Peter, es: 1 Pedro, pt: 1 Pedro, also: [1 Pet, 1 Petri] }
+- { la: 2 Petr, en: 2 Peter, es: 2 Pedro, pt: 2 Pedro, also: [2 Pet, 2 Petri] }
+- { la: 1 Ioann, en: 1 John, es: 1 Juan, pt: 1 João, also: [1 Jn, 1 Joan, 1 Joannes, 1 Joannnes] }
+- { la: 2 Ioann, en: 2 John, es: 2 Juan, pt: 2 João }
+- { la: 3 Ioann, en: 3 John, es: 3 Juan, pt: 3 João }
+- { la: Iud, en: Jude, es: Judas, pt: Judas, also: [Judæ] }
+- { la: Apoc, en: Apocalypse, es: Apocalipsis, pt: Apocalipse, also: [Ap, Apo, Rev] }
