@@ -1,0 +1,34 @@
+# The blessing of ashes.
+
+- in: 'do:missa/Tempora/Quadp3-3:Prelude'
+  language: la
+  find: 'Immutémur habitu'
+  replace: 'Immutémur hábitu'
+  reason: An accent is missing.
+- in: 'do:missa/Tempora/Quadp3-3:Prelude'
+  language: la
+  find: 'Memento,'
+  replace: 'Meménto,'
+  reason: An accent is missing.
+- in: 'do:missa/Tempora/Quadp3-3:Prelude'
+  language: la
+  find: 'et præmia'
+  replace: 'et prǽmia'
+  reason: An accent is missing.
+
+- in: 'do:missa/Tempora/Quadp3-3:Prelude'
+  language: es
+  find: 'que esperamos para que'
+  replace: 'que esperamos; para que'
+  reason: Without the stop, the clause reads as part of the one before.
+- in: 'do:missa/Tempora/Quadp3-3:Prelude'
+  language: es
+  find: 'intactas, las gracias.'
+  replace: 'intactas, las gracias concedidas.'
+  reason: The Latin "Concéssa" is not translated.
+
+- in: 'do:missa/Tempora/Quadp3-3:Prelude'
+  language: pt
+  find: 'vosso nomes'
+  replace: 'vosso nome'
+  reason: A misprint.
