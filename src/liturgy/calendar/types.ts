@@ -1,5 +1,6 @@
 import type { CivilDate } from '../dates';
 import type { Wording } from '../languages';
+import type { Precedence } from './precedence';
 
 /** The class of a day: 1 is the highest. */
 export type Rank = 1 | 2 | 3 | 4;
@@ -19,12 +20,24 @@ export type Season =
   | 'pentecost'
   | 'after-pentecost';
 
+/** What a day keeps: the season, or a feast and whose it is. Evangelists count as apostles, and angels as saints. */
+export type Kind =
+  'sunday' | 'feria' | 'octave' | 'vigil' | 'litanies' | 'dead' | 'lord' | 'mary' | 'apostle' | 'saint';
+
 export interface Celebration {
   /** Reads as words, such as `annunciation`. */
   id: string;
   name: Wording;
   rank: Rank;
+  /** The colour of the Mass. */
   colour: Colour;
+  /** The colour in which the day's rite begins, where that is not the colour of the Mass. */
+  firstColour?: Colour;
+  kind: Kind;
+  precedence: Precedence;
+  /** The day whose Mass is said, on a feria that has none of its own (n. 299). */
+  repeats?: Celebration;
+  ember?: boolean;
 }
 
 export interface LiturgicalDay {
@@ -33,4 +46,10 @@ export interface LiturgicalDay {
   celebration: Celebration;
   /** Those made at Low Mass, in order. */
   commemorations: readonly Celebration[];
+  /** What else falls on this date, but is neither kept, commemorated nor moved. */
+  omitted: readonly Celebration[];
+  /** The celebration's own date, where it was impeded. */
+  movedFrom?: CivilDate;
+  /** A feast of this date that is kept on another. */
+  movedAway?: { feast: Celebration; to: CivilDate };
 }

@@ -7,7 +7,7 @@ export type MassForm = (typeof MASS_FORMS)[number];
 
 /** One of the Masses that may be said on a date. */
 export interface MassChoice {
-  /** `day` for the Mass of the day; otherwise `midnight`, `dawn`, `second`, `third`, `requiem` or a saint's id. */
+  /** `day` (the default), `midnight`, `dawn`, `second`, `third`, `without-procession`, `requiem` or a saint's id. */
   id: string;
   label: Wording;
 }
@@ -49,7 +49,7 @@ export type Communicantes =
   'common' | 'christmas-night' | 'christmas' | 'epiphany' | 'easter-night' | 'easter' | 'ascension' | 'pentecost';
 
 /** What is sung between the Epistle and the Gospel. */
-export type Chants = 'gradual-alleluia' | 'gradual' | 'gradual-tract' | 'paschal-alleluia';
+export type Chants = 'gradual-alleluia' | 'gradual' | 'gradual-tract' | 'tract' | 'alleluia-tract' | 'paschal-alleluia';
 
 export type Rite = 'candles' | 'ashes' | 'palms' | 'holy-thursday' | 'good-friday' | 'easter-vigil';
 
@@ -72,6 +72,8 @@ export interface MassOrdo {
   title: Wording;
   rank: Rank;
   colour: Colour;
+  /** The colour in which the `rite` begins, where that is not the colour of the Mass. */
+  firstColour?: Colour;
   /** One plain line that says why this Mass is said, where it may surprise. */
   note?: Wording;
   rite?: Rite;
@@ -85,6 +87,8 @@ export interface MassOrdo {
   lessons: 0 | 1 | 5;
   chants: Chants;
   sequence: boolean;
+  /** The Gospel is a Passion, which has no greeting and no responses (n. 472). */
+  passion: boolean;
   prayerOverPeople: boolean;
 
   /** Alleluias are added to the Introit, Offertory and Communion. */
@@ -98,6 +102,8 @@ export interface MassOrdo {
   sprinkling?: 'asperges' | 'vidi-aquam';
   gloria: boolean;
   creed: boolean;
+  /** At Sung Mass all kneel while Et incarnatus est is sung (n. 518). */
+  kneelAtIncarnatus: boolean;
   preface: Preface;
   communicantes: Communicantes;
   hancIgitur: 'common' | 'easter-pentecost';

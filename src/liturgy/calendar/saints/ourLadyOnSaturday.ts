@@ -1,0 +1,25 @@
+import { weekdayOf } from '../../dates';
+import { celebration } from '../celebration';
+import type { SeasonalDay } from '../seasons';
+import type { Celebration } from '../types';
+import { SATURDAY } from '../weekdays';
+
+const NAME = {
+  la: 'Sanctæ Mariæ in Sabbato',
+  en: 'Our Lady on Saturday',
+  es: 'Santa María en sábado',
+  pt: 'Nossa Senhora no sábado',
+};
+
+/** Her Mass changes with the time of year (n. 309a). Advent has no free Saturday, so its Mass is only ever votive. */
+function idOn({ date, season }: SeasonalDay): string {
+  if (season === 'after-pentecost') return 'our-lady-after-trinity';
+  if (season === 'easter' || season === 'ascension') return 'our-lady-in-paschaltide';
+  return date.slice(5) < '02-02' ? 'our-lady-after-christmas' : 'our-lady-after-candlemas';
+}
+
+/** A Saturday that would be a IV class feria is Our Lady's (n. 78). */
+export function ourLadyOnSaturday(day: SeasonalDay): Celebration | undefined {
+  if (day.ofSeason.rank !== 4 || weekdayOf(day.date) !== SATURDAY) return undefined;
+  return celebration(idOn(day), 'saturday-of-mary', 'mary', 'white', NAME);
+}

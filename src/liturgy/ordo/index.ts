@@ -1,0 +1,73 @@
+import { dayOf } from '../calendar';
+import type { CivilDate } from '../dates';
+import { massesOf, type Mass } from './masses';
+import { noteOf } from './note';
+import { isOfLentenFeria, isOfPassiontide, isPaschal, isPenitential, isRequiem } from './occasion';
+import {
+  communicantesOf,
+  dismissalOf,
+  hancIgiturOf,
+  hasCreed,
+  hasGloria,
+  kneelsAtIncarnatus,
+  lastGospelOf,
+  sprinklingOf,
+} from './ordinary';
+import { commemorationsOf, formularyOf, joinedPrayersOf } from './prayers';
+import { prefaceOf } from './preface';
+import { chantsOf, hasPassion, hasSequence, lessonsOf } from './readings';
+import type { MassChoice, MassForm, MassOrdo } from './types';
+
+export { nightMassAt, type NightMass } from './nightMass';
+
+/** The Masses that may be said on a date, in the order shown. One of them is always `day`, the default. */
+export function massesOn(date: CivilDate): MassChoice[] {
+  return massesOf(dayOf(date)).map(({ choice }) => choice);
+}
+
+function chosenMass(date: CivilDate, choiceId: string): Mass {
+  const masses = massesOf(dayOf(date));
+  const mass = masses.find(({ choice }) => choice.id === choiceId);
+  if (mass) return mass;
+  const offered = masses.map(({ choice }) => choice.id).join(', ');
+  throw new RangeError(`The Mass "${choiceId}" is not said on ${date}. On offer: ${offered}`);
+}
+
+export function ordoOf(date: CivilDate, choiceId: string, form: MassForm): MassOrdo {
+  const mass = chosenMass(date, choiceId);
+  return {
+    date,
+    choice: mass.choice,
+    form,
+    title: mass.of.name,
+    rank: mass.of.rank,
+    colour: mass.of.colour,
+    firstColour: mass.rite && mass.of.firstColour,
+    note: noteOf(mass),
+    rite: mass.rite,
+
+    formulary: formularyOf(mass.of),
+    joined: joinedPrayersOf(mass),
+    commemorations: commemorationsOf(mass, form),
+    lessons: lessonsOf(mass),
+    chants: chantsOf(mass),
+    sequence: hasSequence(mass),
+    passion: hasPassion(mass),
+    prayerOverPeople: isOfLentenFeria(mass), // n. 506
+
+    paschal: isPaschal(mass),
+    passiontide: isOfPassiontide(mass),
+    requiem: isRequiem(mass),
+    penitential: isPenitential(mass),
+
+    sprinkling: sprinklingOf(mass, form),
+    gloria: hasGloria(mass),
+    creed: hasCreed(mass),
+    kneelAtIncarnatus: kneelsAtIncarnatus(mass),
+    preface: prefaceOf(mass),
+    communicantes: communicantesOf(mass),
+    hancIgitur: hancIgiturOf(mass),
+    dismissal: dismissalOf(mass),
+    lastGospel: lastGospelOf(mass),
+  };
+}

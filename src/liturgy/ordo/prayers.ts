@@ -1,0 +1,53 @@
+import { isPrivileged } from '../calendar/commemorations';
+import { sundayFrom } from '../calendar/movable';
+import type { Celebration } from '../calendar/types';
+import { partsOf } from '../dates';
+import type { Mass } from './masses';
+import type { AddedPrayers, MassForm } from './types';
+
+const PETER: AddedPrayers = {
+  formulary: 'peter-with-paul',
+  name: { la: 'S. Petri', en: 'St Peter', es: 'San Pedro', pt: 'São Pedro' },
+};
+const PAUL: AddedPrayers = {
+  formulary: 'paul-with-peter',
+  name: { la: 'S. Pauli', en: 'St Paul', es: 'San Pablo', pt: 'São Paulo' },
+};
+const ANASTASIA: AddedPrayers = {
+  formulary: 'anastasia',
+  name: { la: 'S. Anastasiæ', en: 'St Anastasia', es: 'Santa Anastasia', pt: 'Santa Anastácia' },
+};
+const MISSIONS: AddedPrayers = {
+  formulary: 'propagation-of-the-faith',
+  name: {
+    la: 'Pro Fidei propagatione',
+    en: 'For the spread of the Faith',
+    es: 'Por la propagación de la fe',
+    pt: 'Pela propagação da fé',
+  },
+};
+
+/** Neither of the two apostles is ever named without the other (n. 110). */
+const OTHER_APOSTLE: Record<string, AddedPrayers> = {
+  'conversion-of-paul': PETER,
+  'chair-of-peter': PAUL,
+  'commemoration-of-paul': PETER,
+};
+
+/** A feria with no Mass of its own borrows one, and is commemorated with that Mass's prayers (n. 299). */
+export const formularyOf = (celebration: Celebration): string => (celebration.repeats ?? celebration).id;
+
+/** The prayers said under one conclusion with the Mass's own, at Sung Mass too (nn. 444, 446). */
+export function joinedPrayersOf({ day, of }: Mass): AddedPrayers | undefined {
+  // Mission Sunday is the last but one of October (n. 453).
+  const missionSunday = sundayFrom(partsOf(day.date).year, 10, 18);
+  return day.date === missionSunday ? MISSIONS : OTHER_APOSTLE[of.id];
+}
+
+export function commemorationsOf({ of, commemorations }: Mass, form: MassForm): AddedPrayers[] {
+  // The Missal prints her prayers in this Mass, sung or low, and its own rubrics prevail (n. 3).
+  if (of.id === 'christmas-dawn') return [ANASTASIA];
+  // A Sung Mass has one at most, and only if it is privileged (n. 111a).
+  const made = form === 'sung' ? commemorations.filter(isPrivileged).slice(0, 1) : commemorations;
+  return made.map((each) => ({ name: each.name, formulary: formularyOf(each), joined: OTHER_APOSTLE[each.id] }));
+}
