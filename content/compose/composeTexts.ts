@@ -3,6 +3,7 @@ import { ContentError, within } from '../errors';
 import { filesIn, projectPath, readYaml } from '../files';
 import type { Passage } from '../passage';
 import type { ReadLines } from '../upstreams/line';
+import { reword } from './reword';
 import { rowsOfEntry } from './rowsOfEntry';
 import { TextFile, type Entry } from './schema';
 
@@ -41,7 +42,9 @@ export function composeTexts(folder: string, read: ReadLines): Passage[] {
         ...(isSpoken(row) && { style: entry.style ?? row.style, silent: entry.silent ?? row.silent }),
       }));
     };
-    return passage.entries.flatMap((entry) => within(`${passage.file}: ${key}: ${entry.id}`, () => rowsOf(entry)));
+    return passage.entries.flatMap((entry) =>
+      within(`${passage.file}: ${key}: ${entry.id}`, () => reword(rowsOf(entry), entry.reword)),
+    );
   }
 
   return [...written.keys()].map((key) => ({ key, rows: rowsOfPassage(key, []) }));

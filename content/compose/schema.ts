@@ -50,6 +50,8 @@ const TextEntry = v.strictObject({
   posture: v.optional(v.picklist(POSTURES)),
   /** The key of another passage in content/texts, in place of words. */
   use: v.optional(Words),
+  /** For each language, words of the finished rows and what takes their place. A fault wants a correction instead. */
+  reword: v.optional(v.record(v.picklist(TEXT_LANGUAGES), v.record(Words, Words))),
   ...selection,
   la: Pieces,
   en: Pieces,
