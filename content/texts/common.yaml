@@ -6,6 +6,12 @@ common/dominus-vobiscum:
 common/oremus:
   - { id: oremus, from: 'do:missa/Ordo/Prayers:Oremus' }
 
+common/amen:
+  - { id: amen, from: 'do:missa/Ordo/Ordo:44', lines: 5 }
+
+common/per-omnia-saecula:
+  - { id: per-omnia, from: 'do:missa/Ordo/Ordo:44', lines: 4-5 }
+
 common/gloria-patri:
   - { id: gloria-patri, from: 'do:missa/Ordo/Prayers:Gloria' }
 
