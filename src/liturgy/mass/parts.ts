@@ -1,5 +1,6 @@
 /** The parts of the Mass, in order. Each step of a Mass's outline names one; a rite adds parts of its own. */
 export const MASS_PARTS = [
+  'note',
   'entrance',
   'sprinkling',
   'foot-of-altar',

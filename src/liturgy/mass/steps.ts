@@ -1,0 +1,36 @@
+import compact from 'lodash/compact';
+
+import type { Posture, Row, Step } from '../text';
+import type { MassPart } from './parts';
+
+/** A step that has yet to be given its part. */
+export type Piece = Omit<Step, 'part'> & ({ passage: string } | { rows: readonly Row[] });
+
+/** A passage of content/texts/mass. Its variants share one id, so that a bookmark finds the place on any day. */
+export function words(id: string, variant?: string): Piece {
+  return { id, passage: variant ? `mass/${id}/${variant}` : `mass/${id}` };
+}
+
+export const heading = (name: string, variant?: string): Piece => words(`${name}-heading`, variant);
+
+export const rubric = (name: string, variant?: string): Piece => words(`${name}-rubric`, variant);
+
+export const greeting = (name: string): Piece => ({ id: `${name}-greeting`, passage: 'common/dominus-vobiscum' });
+
+export function posture(name: string, held: Posture): Piece {
+  return { id: `${name}-posture`, rows: [{ id: 'posture', style: 'posture', posture: held }] };
+}
+
+export const proper = (piece: Piece, isProper = true): Piece => ({ ...piece, proper: isProper });
+
+export const silent = (piece: Piece, isSilent = true): Piece => ({ ...piece, silent: isSilent });
+
+/** Places the pieces in a part. One that is not said today is written `condition && piece`. */
+export function part(name: MassPart, pieces: readonly (Piece | false)[]): Step[] {
+  return compact(pieces).map((piece) => ({ ...piece, part: name }));
+}
+
+/** A part that changes with the day, heading and all. */
+export function properPart(name: MassPart, pieces: readonly (Piece | false)[]): Step[] {
+  return part(name, pieces).map((step) => ({ ...step, proper: true }));
+}
