@@ -1,0 +1,42 @@
+// Prints the Mass of each date given, through the same code as the app.
+import { pipeline } from 'node:stream/promises';
+
+import { buildContent } from '../content/build';
+import { ContentError } from '../content/errors';
+import { openDatabase } from '../content/openDatabase';
+import { outlineOfMass } from '../src/liturgy/mass';
+import { withoutSoftHyphens } from '../src/liturgy/text';
+import { readBlocks } from '../src/services/content/readBlocks';
+import { readRequest, USAGE, UsageError, type MassRequest } from './massArguments';
+import { massAsJson, massAsText } from './massPrint';
+
+async function* printedMasses({ ordos, language, json }: MassRequest): AsyncGenerator<string> {
+  const print = json ? massAsJson : massAsText;
+  const database = openDatabase();
+  try {
+    for (const ordo of ordos) {
+      const blocks = await readBlocks(database, outlineOfMass(ordo));
+      yield withoutSoftHyphens(print(ordo, blocks, language));
+    }
+  } finally {
+    database.close();
+  }
+}
+
+function reportWork(news: string): void {
+  if (!news.includes('up to date')) console.error(news);
+}
+
+async function main(args: string[]): Promise<void> {
+  if (args.includes('--help')) return console.log(USAGE);
+  const request = readRequest(args);
+  await buildContent(reportWork);
+  await pipeline(printedMasses(request), process.stdout);
+}
+
+main(process.argv.slice(2)).catch((error: NodeJS.ErrnoException) => {
+  // Whatever reads the output, such as `head`, has all that it wants.
+  if (error.code === 'EPIPE') return;
+  console.error(error instanceof UsageError || error instanceof ContentError ? error.message : error);
+  process.exitCode = 1;
+});
