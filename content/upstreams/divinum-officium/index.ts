@@ -25,9 +25,15 @@ const VERSE_NUMBER = /^\d+:\d+[a-z]? |\(\d+[a-z]?\)/gm;
 /** No true chain of references is this long, so one that is has looped. */
 const LONGEST_CHAIN = 20;
 
+/** A reference that names no file, or no section, means that of the passage in which it stands. */
+function targetOf(from: Address, file = '', section = ''): Address {
+  return { book: from.book, file: posix.normalize(file.trim() || from.file), section: section.trim() || from.section };
+}
+
 /** Reads the Divinum Officium files as the 1960 rubrics select them, with our corrections made. */
 export class DivinumOfficium {
   private readonly files = new Map<string, SourceFile | undefined>();
+  private readonly sections = new Map<string, string | undefined>();
 
   constructor(
     private readonly folder: string,
@@ -53,6 +59,15 @@ export class DivinumOfficium {
     return said.filter(({ kind, text }) => kind === 'break' || text !== '');
   }
 
+  /** The address from which the Latin takes this section whole and unedited, if it has no words of its own. */
+  borrowedFrom(address: string, occasion = AFTER_PENTECOST): string | undefined {
+    const borrower = parseAddress(address);
+    const { own = '', parent } = this.lookUp(borrower, 'la', occasion);
+    if (parent) return formatAddress(parent);
+    const [reference, file, section, edits] = [...own.matchAll(REFERENCE)][0] ?? [];
+    return reference === own && !edits ? formatAddress(targetOf(borrower, file, section)) : undefined;
+  }
+
   private stockPrayer(book: Address['book'], written: string, language: TextLanguage, occasion: Occasion): Line[] {
     if (written.startsWith('rubrica ')) return [];
     const file = STOCK_PRAYERS[book];
@@ -65,7 +80,14 @@ export class DivinumOfficium {
     return this.lines(address, language, occasion).map((line) => ({ ...line, prayer }));
   }
 
+  /** Hundreds of Masses share the Commons, so each section is worked out only once. */
   private resolve(address: Address, language: TextLanguage, occasion: Occasion, depth: number): string | undefined {
+    const key = `${formatAddress(address)} ${language} ${JSON.stringify(occasion)}`;
+    if (!this.sections.has(key)) this.sections.set(key, this.workOut(address, language, occasion, depth));
+    return this.sections.get(key);
+  }
+
+  private workOut(address: Address, language: TextLanguage, occasion: Occasion, depth: number): string | undefined {
     const origin = `${formatAddress(address)} (${language})`;
     if (depth > LONGEST_CHAIN) throw new ContentError(`${origin} refers back to itself`);
 
@@ -74,26 +96,33 @@ export class DivinumOfficium {
       if (found === undefined) throw new ContentError(`${origin} refers to ${formatAddress(target)}, which is missing`);
       return found;
     };
-    const include = (_: string, file: string, section = '', edits = ''): string => {
-      const path = posix.normalize(file.trim() || address.file);
-      return applyEdits(follow({ book: address.book, file: path, section: section.trim() || address.section }), edits);
-    };
+    const include = (_: string, file: string, section = '', edits = ''): string =>
+      applyEdits(follow(targetOf(address, file, section)), edits);
 
-    // A translation holds only the sections that have words of its own: the Latin file gives the structure.
-    const files = [language, 'la' as const].flatMap((each) => this.file(address.book, address.file, each) ?? []);
-    const own = files.map((file) => this.ownText(file, address.section, occasion)).find(Boolean);
-    const parent = own ? undefined : files.map((file) => parentOf(file, occasion)).find(Boolean);
-    const text = parent
-      ? this.resolve({ ...address, file: posix.normalize(parent) }, language, occasion, depth + 1)
-      : own?.replace(REFERENCE, include);
-
-    return this.corrections.apply({
+    const { own, parent } = this.lookUp(address, language, occasion);
+    const latin = (): string | undefined => this.resolve(address, 'la', occasion, depth);
+    const found = parent ? this.resolve(parent, language, occasion, depth + 1) : own?.replace(REFERENCE, include);
+    // Latin that stands in for a translation has the Latin's corrections, so that it is still known for a gap.
+    const isLatin = language !== 'la' && found !== undefined && found === this.lookUp(address, 'la', occasion).own;
+    const text = isLatin ? latin() : found;
+    const corrected = this.corrections.apply({
       address: formatAddress(address),
       language,
       text,
-      isGap: () => !text || (language !== 'la' && text === this.resolve(address, 'la', occasion, depth)),
+      isGap: () => !text || (language !== 'la' && text === latin()),
       read: (other) => follow(parseAddress(other)),
     });
+    // A correction is written in the upstream's markup, so it may refer to other passages too.
+    return corrected?.replace(REFERENCE, include);
+  }
+
+  /** A translation holds only the sections that have words of its own: the Latin file gives the structure. */
+  private lookUp(address: Address, language: TextLanguage, occasion: Occasion): { own?: string; parent?: Address } {
+    const files = [language, 'la' as const].flatMap((each) => this.file(address.book, address.file, each) ?? []);
+    const own = files.map((file) => this.ownText(file, address.section, occasion)).find(Boolean);
+    if (own) return { own };
+    const parent = files.map((file) => parentOf(file, occasion)).find(Boolean);
+    return parent ? { parent: targetOf(address, parent) } : {};
   }
 
   private ownText(file: SourceFile, section: string, occasion: Occasion): string | undefined {

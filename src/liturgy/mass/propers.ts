@@ -6,7 +6,7 @@ import { prayerSteps } from './propersPrayers';
 
 type Chant = 'gradual' | 'alleluia' | 'tract' | 'sequence';
 
-const CHANTS: Record<Chants | 'tract' | 'alleluia-tract', Chant[]> = {
+const CHANTS: Record<Chants, Chant[]> = {
   'gradual-alleluia': ['gradual', 'alleluia'],
   gradual: ['gradual'],
   'gradual-tract': ['gradual', 'tract'],
@@ -28,7 +28,7 @@ function chants(ordo: MassOrdo): Step[] {
   const sung = CHANTS[ordo.chants];
   const steps = [...sung, ...(ordo.sequence ? (['sequence'] as const) : [])].flatMap((chant) => [
     formulaStep(chant, `${chant}-heading`, `${chant}-heading`),
-    ownStep(ordo, chant, chant),
+    ownStep(ordo, chant, chant === 'alleluia' && ordo.chants === 'paschal-alleluia' ? ordo.chants : chant, chant),
   ]);
   if (sung.at(-1) !== 'alleluia') return steps;
   // A Sequence comes before the last Alleluia (n. 470).
@@ -37,7 +37,7 @@ function chants(ordo: MassOrdo): Step[] {
 
 function gospel(ordo: MassOrdo): Step[] {
   const reading = ownStep(ordo, 'gospel', 'gospel');
-  if ('passion' in ordo && ordo.passion) return [reading];
+  if (ordo.passion) return [reading];
   const kiss = ordo.requiem ? [] : [formulaStep('gospel', 'gospel-kiss', 'per-evangelica-dicta')];
   return [reading, formulaStep('gospel', 'gospel-response', 'laus-tibi'), ...kiss];
 }
@@ -52,8 +52,11 @@ function prayerOverPeople(ordo: MassOrdo): Step[] {
   ];
 }
 
-function reading(ordo: MassOrdo, part: 'epistle' | 'last-gospel'): Step[] {
-  return [ownStep(ordo, part, part), formulaStep(part, `${part}-response`, 'deo-gratias')];
+/** Only Palm Sunday has one of its own: the Gospel of the procession, where that has not been read (n. 509). */
+function lastGospel(ordo: MassOrdo): Step[] {
+  if (ordo.lastGospel !== 'proper') return [];
+  const part = 'last-gospel';
+  return [formulaStep(part, part, 'gospel-of-the-palms'), formulaStep(part, `${part}-response`, 'deo-gratias')];
 }
 
 const PROPERS = {
@@ -61,7 +64,7 @@ const PROPERS = {
   lessons: lessonSteps,
   // After lessons, the greeting and the commemorations go with the prayer that follows the last of them.
   collect: (ordo) => prayerSteps(ordo, 'collect', ordo.lessons > 0 ? `lesson-${ordo.lessons}-prayer` : 'collect'),
-  epistle: (ordo) => reading(ordo, 'epistle'),
+  epistle: (ordo) => [ownStep(ordo, 'epistle', 'epistle'), formulaStep('epistle', 'epistle-response', 'deo-gratias')],
   chants,
   gospel,
   offertory: (ordo) => [
@@ -72,7 +75,7 @@ const PROPERS = {
   communion: (ordo) => [ownStep(ordo, 'communion', 'communion')],
   postcommunion: (ordo) => prayerSteps(ordo, 'postcommunion'),
   'prayer-over-people': prayerOverPeople,
-  'last-gospel': (ordo) => (ordo.lastGospel === 'proper' ? reading(ordo, 'last-gospel') : []),
+  'last-gospel': lastGospel,
 } satisfies Record<string, (ordo: MassOrdo) => Step[]>;
 
 export type ProperPart = keyof typeof PROPERS;

@@ -1,0 +1,6 @@
+# Saints' names for the blanks in the prayers of the Commons.
+
+- in: do:missa/Sancti/08-18r:Name
+  language: en
+  reason: It has no name.
+  modelTranslation: Agapitus

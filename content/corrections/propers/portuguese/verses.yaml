@@ -1,0 +1,42 @@
+# Chants whose verses are divided or labelled otherwise than they are sung.
+
+- in: do:missa/Commune/C3a:Graduale
+  language: pt
+  reason: Two verses share a line.
+  find: ' O laço quebrou'
+  replace: "\nO laço quebrou"
+- in: do:missa/Sancti/02-11:Tractus
+  language: pt
+  reason: The Latin has the Gradual before the Tract.
+  find: '!Jdt'
+  replace: "@:Graduale:1-3\n!Jdt"
+- in: do:missa/Sancti/04-28:Graduale
+  language: pt
+  reason: The Gospel has run into the chant. A chant ends at a heading.
+  find: Continuação ++
+  replace: '#Continuação'
+- in: do:missa/Sancti/05-31:Graduale
+  language: pt
+  reason: The sign is doubled.
+  find: V. V.
+  replace: V.
+- in: do:missa/Sancti/10-DU:Graduale
+  language: pt
+  reason: Two verses share a line.
+  find: ' V. Adorá'
+  replace: "\nAdorá"
+- in: do:missa/Tempora/093-6:LectioL1
+  language: pt
+  reason: The citation's line is faulty.
+  find: Lev. 23
+  replace: '!Lev. 23'
+- in: do:missa/Tempora/Pasc0-5:Graduale
+  language: pt
+  reason: Two verses share a line.
+  find: ' Bendito seja'
+  replace: "\nBendito seja"
+- in: do:missa/Tempora/Quadp1-0:Graduale
+  language: pt
+  reason: Two verses share a line.
+  find: ' O infeliz'
+  replace: "\nO infeliz"

@@ -1,0 +1,17 @@
+# Conclusions of prayers.
+
+- in: do:missa/Ordo/Prayers:Per eundem
+  language: es
+  reason: It leaves out "tecum".
+  find: reina en la
+  replace: reina contigo en la
+- in: do:missa/Ordo/Prayers:Qui tecum
+  language: es
+  reason: It leaves out "tecum".
+  find: Que vive
+  replace: Que contigo vive
+- in: do:missa/Ordo/Prayers:Qui tecum eiusdem
+  language: es
+  reason: It leaves out "tecum".
+  find: Que vive
+  replace: Que contigo vive
