@@ -17,6 +17,11 @@
   reason: Wrong or missing accent
 - in: do:missa/Tempora/Quad6-6r:Prelude
   language: la
+  find: 'Díssipet'
+  replace: 'díssipet'
+  reason: Punctuation
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: la
   find: 'hoc incénsum céreum'
   replace: 'hunc incénsum céreum'
   reason: Misprint
@@ -133,6 +138,11 @@
   reason: Not what the Latin says
 - in: do:missa/Tempora/Quad6-6r:Prelude
   language: en
+  find: 'give me Thy blessing'
+  replace: 'give me thy blessing'
+  reason: The deacon speaks to the priest
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: en
   find: 'earthy toil'
   replace: 'earthly toil'
   reason: Misprint
@@ -172,6 +182,11 @@
   find: 'Iglesia te ofrece en la'
   replace: 'Iglesia te ofrece por manos de sus ministros en la'
   reason: Words of the Latin are missing
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: es
+  find: 'asciende victorioso del infierno'
+  replace: 'ascendió victorioso de los infiernos'
+  reason: Not what the Latin says
 - in: do:missa/Tempora/Quad6-6r:Prelude
   language: es
   find: 'La que, vuelto'
@@ -218,6 +233,11 @@
   find: 'e os que crêem em Cristo restituídos'
   replace: 'são restituídos'
   reason: Not what the Latin says
+- in: do:missa/Tempora/Quad6-6:Prelude
+  language: pt
+  find: 'pais os filhos de Israel e'
+  replace: 'pais, os filhos de Israel, e'
+  reason: Punctuation
 - in: do:missa/Tempora/Quad6-6:Prelude
   language: pt
   find: 'pecado cie, Adão'

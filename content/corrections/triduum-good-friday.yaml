@@ -37,6 +37,16 @@
   reason: Wrong or missing accent
 - in: do:missa/Tempora/Quad6-5r:Prelude
   language: la
+  find: 'Dómine virtus salútis meæ ob'
+  replace: 'Dómine, virtus salútis meæ: ob'
+  reason: Punctuation
+- in: do:missa/Tempora/Quad6-5r:Prelude
+  language: la
+  find: 'Crucem tuam * '
+  replace: 'Crucem tuam '
+  reason: The translations have no such pause
+- in: do:missa/Tempora/Quad6-5r:Prelude
+  language: la
   find: 'cuius spíritu'
   replace: 'cuius Spíritu'
   reason: Misprint
@@ -158,6 +168,11 @@
   reason: Not what the Latin says
 - in: do:missa/Tempora/Quad6-5r:Prelude
   language: en
+  find: 'ought I have'
+  replace: 'ought I to have'
+  reason: Misprint
+- in: do:missa/Tempora/Quad6-5r:Prelude
+  language: en
   find: 'whips and scourges'
   replace: 'blows and scourges'
   reason: Not what the Latin says
@@ -209,14 +224,14 @@
   reason: Not what the Latin says
 - in: do:missa/Tempora/Quad6-5r:Prelude
   language: es
-  find: 'unidad de la verdad'
-  replace: 'unidad de tu verdad'
+  find: 'cuya providencia gobierna todas las cosas con sabiduría'
+  replace: 'en cuyo juicio se fundan todas las cosas'
   reason: Not what the Latin says
 - in: do:missa/Tempora/Quad6-5r:Prelude
   language: es
-  find: 'alma será sana'
-  replace: 'alma quedará sana'
-  reason: Misprint
+  find: 'unidad de la verdad'
+  replace: 'unidad de tu verdad'
+  reason: Not what the Latin says
 
 - in: do:horas/Psalterium/Special/Matutinum Special:Hymnus Quad5
   language: es
@@ -330,6 +345,16 @@
   find: 'atravessaste quiseste o mitigar-me lado do teu a sede Salvador'
   replace: 'quiseste mitigar-me a sede, e com uma lança atravessaste o lado do teu Salvador'
   reason: Two lines are shuffled together
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  find: 'especiosíssima'
+  replace: 'formosíssima'
+  reason: Not Brazilian usage
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  find: 'entregaste-me para ser flagelado'
+  replace: 'me flagelaste e me entregaste'
+  reason: Not what the Latin says
 - in: do:missa/Tempora/Quad6-5:Prelude
   language: pt
   find: 'como nuvem luminosa'

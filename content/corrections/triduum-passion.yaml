@@ -99,6 +99,11 @@
 
 - in: do:missa/Tempora/Quad6-5r:Prelude
   language: es
+  find: 'soltarte y potestad para crucificarte'
+  replace: 'crucificarte y potestad para soltarte'
+  reason: Not what the Latin says
+- in: do:missa/Tempora/Quad6-5r:Prelude
+  language: es
   find: 'J. Yo soy, retrocedieron'
   replace: 'Yo soy, retrocedieron'
   reason: These words are the narrator’s
@@ -153,6 +158,46 @@
   find: 'do pontífice, saiu, falou'
   replace: 'do pontífice, entrou com Jesus no pátio do pontífice. Pedro, porém, ficou fora, à porta. Então o outro discípulo, conhecido do pontífice, saiu, falou'
   reason: Words of the Latin are missing
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  find: 'acutilou'
+  replace: 'feriu'
+  reason: Not Brazilian usage
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  find: 'archotes'
+  replace: 'tochas'
+  reason: Not Brazilian usage
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  find: 'deitemos sortes'
+  replace: 'lancemos sortes'
+  reason: Not Brazilian usage
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  find: 'deitaram sortes'
+  replace: 'lançaram sortes'
+  reason: Not Brazilian usage
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  find: 'Jesus lhe não'
+  replace: 'Jesus não lhe'
+  reason: Not Brazilian usage
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  find: 'Lhe não quebraram'
+  replace: 'não Lhe quebraram'
+  reason: Not Brazilian usage
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  find: 'te não vi'
+  replace: 'não te vi'
+  reason: Not Brazilian usage
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  find: 'se não contaminassem'
+  replace: 'não se contaminassem'
+  reason: Not Brazilian usage
 - in: do:missa/Tempora/Quad6-5:Prelude
   language: pt
   find: 'Porque me interrogas'

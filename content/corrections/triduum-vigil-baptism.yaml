@@ -1,4 +1,4 @@
-# The Easter Vigil, from the Litany to the Mass.
+# The Easter Vigil, from the Litany to Lauds.
 
 - in: do:horas/Psalterium/Special/Preces:Litania
   language: en
@@ -66,6 +66,12 @@
   find: 'tu gloriosa resurrección'
   replace: 'tu santa resurrección'
   reason: Not what the Latin says
+
+- in: do:horas/Psalterium/Psalmorum/Psalm150
+  language: pt
+  find: 'multitude'
+  replace: 'multidão'
+  reason: Misprint
 
 - in: do:horas/Psalterium/Special/Preces:Litania
   language: pt
@@ -166,6 +172,26 @@
   reason: Wrong or missing accent
 - in: do:missa/Tempora/Quad6-6r:Prelude
   language: la
+  find: '«Nolíte'
+  replace: 'Nolíte'
+  reason: Punctuation
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: la
+  find: 'prædíxi vobis»'
+  replace: 'prædíxi vobis'
+  reason: Punctuation
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: la
+  find: 'surréxit et ecce'
+  replace: 'surréxit: et ecce'
+  reason: Punctuation
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: la
+  find: 'satiásti tua'
+  replace: 'satiásti, tua'
+  reason: Punctuation
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: la
   find: 'factu sunt'
   replace: 'facti sunt'
   reason: Misprint
@@ -175,6 +201,11 @@
   find: 'Thine ineffable power'
   replace: 'Thine invisible power'
   reason: Not what the Latin says
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: en
+  find: 'O holy Lord, almighty Father, everlasting'
+  replace: 'O Lord, holy Father, almighty and everlasting'
+  reason: The punctuation of 1962
 - in: do:missa/Tempora/Quad6-6r:Prelude
   language: en
   find: 'made to the Name'
@@ -202,6 +233,21 @@
   replace: 'que resucitó;'
   reason: Not what the Latin says
 
+- in: do:missa/Tempora/Quad6-6:Prelude
+  language: pt
+  find: 'o veado'
+  replace: 'o cervo'
+  reason: Not Brazilian usage
+- in: do:missa/Tempora/Quad6-6:Prelude
+  language: pt
+  find: 'Anunciai todos o Senhor'
+  replace: 'Louvai-O todos'
+  reason: Not what the Latin says
+- in: do:missa/Tempora/Quad6-6:Prelude
+  language: pt
+  find: 'Senhor santo, Pai omnipotente, Deus eterno, que com'
+  replace: 'Senhor, Pai santo, Deus eterno e omnipotente, que com'
+  reason: The punctuation of 1962
 - in: do:missa/Tempora/Quad6-6:Prelude
   language: pt
   find: 'nera nelas'

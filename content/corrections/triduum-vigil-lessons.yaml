@@ -134,6 +134,21 @@
   reason: Words of the Latin are missing
 - in: do:missa/Tempora/Quad6-6r:Prelude
   language: en
+  find: 'drops upon the grass'
+  replace: 'snow upon the grass'
+  reason: Not what the Latin says
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: en
+  find: 'he is just and right'
+  replace: 'the Lord is just and holy'
+  reason: Not what the Latin says
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: en
+  find: 'Israel sung'
+  replace: 'Israel sang'
+  reason: Misprint
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: en
   find: 'Moses therefore wrote'
   replace: 'Moses wrote'
   reason: Not what the Latin says
@@ -145,9 +160,20 @@
   reason: The lesson is typed as a rubric
 - in: do:missa/Tempora/Quad6-6r:Prelude
   language: es
+  find: 'Aún viviendo'
+  replace: 'Aun viviendo'
+  reason: Wrong or missing accent
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: es
   find: '!Profecía cuarta: Dt 31:22-30. '
   replace: ''
   reason: The lesson is typed as a rubric
+
+- in: do:missa/Tempora/Quad6-6:Proph_Isa4
+  language: es
+  find: 'sobre su asamblea'
+  replace: 'donde es invocado'
+  reason: Not what the Latin says
 
 - in: do:missa/Tempora/Quad6-6:Prelude
   language: pt

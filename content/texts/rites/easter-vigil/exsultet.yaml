@@ -20,7 +20,7 @@ rite/easter-vigil/exsultet:
     en: { from: 'do:missa/Tempora/Quad6-6:Prelude', lines: 20, before: Amen }
     es: 'El Señor esté en tu corazón y en tus labios, para que proclames de modo digno y conveniente su pregón pascual: en el nombre del Padre, y del Hijo, ✠ y del Espíritu Santo.'
     pt: { from: 'do:missa/Tempora/Quad6-6:Prelude', lines: 20, before: Amen }
-  - { id: blessing-amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
+  - { id: after-blessing, use: common/amen }
   - id: singing
     style: rubric
     la: Librum et céreum incénsat, et cantat. Omnes candélas accénsas tenent.
@@ -42,8 +42,8 @@ rite/easter-vigil/exsultet:
       from: 'do:missa/Tempora/Quad6-6:Prelude'
       lines: 21
       splitAt: [Que a terra, Alegre-se também, Por isso, a fim de que eu, Por Nosso Senhor]
-  - { id: exsultet-amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
-  - { id: dialogue, use: rite/easter-vigil/preface-dialogue }
+  - { id: after-exsultet, use: common/amen }
+  - { id: dialogue, use: mass/preface-dialogue }
   - id: vere-dignum
     from: 'do:missa/Tempora/Quad6-6r:Prelude'
     lines: 39
@@ -140,6 +140,3 @@ rite/easter-vigil/exsultet:
     es: Mira también a los que nos rigen con autoridad y, por el don inefable de tu piedad y misericordia, dirige sus pensamientos hacia la justicia y la paz, para que, tras los trabajos de la tierra, lleguen con todo tu pueblo a la patria celestial.
     pt: Olhai também para os que nos governam com autoridade e, pelo dom inefável da vossa bondade e misericórdia, dirigi os seus pensamentos para a justiça e a paz, a fim de que, depois dos trabalhos da terra, cheguem com todo o vosso povo à pátria celeste.
   - { id: conclusion, from: 'do:missa/Ordo/Prayers:Per eundem' }
-
-rite/easter-vigil/preface-dialogue:
-  - { id: sursum-corda, from: 'do:missa/Ordo/Ordo:27', lines: 1-6 }

@@ -24,7 +24,7 @@ rite/easter-vigil/fire:
     en: { lines: 4, splitAt: [and grant] }
     es: { lines: 4, splitAt: [y concédenos] }
     pt: { from: 'do:missa/Tempora/Quad6-6:Prelude', lines: 4, before: Amen, splitAt: [e concedei-nos] }
-  - { id: amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
+  - { id: answer, use: common/amen }
   - id: incense
     style: rubric
     la: Ignem aspérgit et incénsat.
@@ -96,7 +96,7 @@ rite/easter-vigil/candle:
     en: { lines: 24, splitAt: [that not only] }
     es: { lines: 23, splitAt: [para que no solo] }
     pt: { from: 'do:missa/Tempora/Quad6-6:Prelude', lines: 12, splitAt: [a fim de que] }
-  - { id: amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
+  - { id: answer, use: common/amen }
 
 rite/easter-vigil/procession:
   - { id: heading, style: heading, la: Procéssio, en: The Procession, es: Procesión, pt: Procissão }

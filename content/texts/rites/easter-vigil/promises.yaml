@@ -76,7 +76,8 @@ rite/easter-vigil/promises:
     en: { lines: 189 }
     es: 'Y ahora oremos juntos a Dios, como nos enseñó a orar nuestro Señor Jesucristo:'
     pt: 'E agora rezemos juntos a Deus, como Nosso Senhor Jesus Cristo nos ensinou a rezar:'
-  - { id: pater-noster, style: people, from: 'do:missa/Ordo/Prayers:Pater noster', join: true }
+  # Its Amen comes only after the next prayer.
+  - { id: pater-noster, style: people, from: 'do:missa/Ordo/Prayers:Pater noster', before: Am, join: true }
   - id: keeping
     mark: none
     from: 'do:missa/Tempora/Quad6-6r:Prelude'
@@ -84,7 +85,7 @@ rite/easter-vigil/promises:
     en: { lines: 191 }
     es: Y que Dios omnipotente, Padre de nuestro Señor Jesucristo, que nos regeneró por el agua y el Espíritu Santo y nos dio el perdón de los pecados, nos guarde con su gracia en el mismo Cristo Jesús, Señor nuestro, para la vida eterna.
     pt: E que Deus onipotente, Pai de Nosso Senhor Jesus Cristo, que nos regenerou pela água e pelo Espírito Santo e nos deu a remissão dos pecados, nos guarde com a sua graça no mesmo Cristo Jesus, Nosso Senhor, para a vida eterna.
-  - { id: amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
+  - { id: answer, use: common/amen }
   - id: sprinkling
     style: rubric
     la: Sacérdos pópulum aqua benedícta aspérgit.

@@ -24,7 +24,7 @@ rite/easter-vigil/water:
     es: Dios omnipotente y eterno, hazte presente en los misterios de tu gran piedad, hazte presente en tus sacramentos; y envía el Espíritu de adopción para regenerar los nuevos pueblos que te da a luz la fuente del bautismo; a fin de que lo que ha de hacer nuestro humilde ministerio se cumpla por la eficacia de tu poder.
     pt: { from: 'do:missa/Tempora/Quad6-6:Prelude', lines: 139, before: Por Nosso }
   - { id: conclusion, from: 'do:missa/Ordo/Prayers:Per Dominum' }
-  - { id: dialogue, use: rite/easter-vigil/preface-dialogue }
+  - { id: dialogue, use: mass/preface-dialogue }
   # The Latin is the older rite’s, since the upstream’s 1962 copy has no accents.
   - id: vere-dignum
     from: 'do:missa/Tempora/Quad6-6:Prelude'
@@ -159,7 +159,7 @@ rite/easter-vigil/water:
     pt:
       - { from: 'do:missa/Tempora/Quad6-6:Prelude', lines: 157, before: Por Nosso }
       - { from: 'do:missa/Tempora/Quad6-6:Prelude', lines: 158 }
-  - { id: amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
+  - { id: answer, use: common/amen }
   - id: oil
     style: rubric
     la: Aqua ad pópulum aspergéndum sepónitur. Sacérdos óleum catechumenórum infúndit.
@@ -172,7 +172,7 @@ rite/easter-vigil/water:
     en: { lines: 161 }
     es: Sea santificada ✠ y fecundada esta fuente con el Óleo de la salvación, para los que de ella renazcan a la vida eterna.
     pt: { from: 'do:missa/Tempora/Quad6-6:Prelude', lines: 160 }
-  - { id: oil-amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
+  - { id: after-oil, use: common/amen }
   - id: chrism
     style: rubric
     la: Chrisma infúndit.
@@ -185,7 +185,7 @@ rite/easter-vigil/water:
     en: { lines: 163, before: R. Amen }
     es: La infusión del Crisma de nuestro Señor Jesucristo y del Espíritu Santo Paráclito hágase en el nombre de la santa Trinidad.
     pt: { from: 'do:missa/Tempora/Quad6-6:Prelude', lines: 162 }
-  - { id: chrism-amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
+  - { id: after-chrism, use: common/amen }
   - id: both
     style: rubric
     la: Utrúmque simul infúndit, et cum aqua miscet.
@@ -198,7 +198,7 @@ rite/easter-vigil/water:
     en: { lines: 164 }
     es: La mezcla del Crisma de la santificación, del Óleo de la unción y del agua del bautismo hágase igualmente en el nombre del Padre, ✠ y del Hijo, ✠ y del Espíritu ✠ Santo.
     pt: { from: 'do:missa/Tempora/Quad6-6:Prelude', lines: 164 }
-  - { id: mixing-amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
+  - { id: after-mixing, use: common/amen }
   - id: baptisms
     style: rubric
     la: Si adsunt baptizándi, nunc baptizántur.

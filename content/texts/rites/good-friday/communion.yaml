@@ -14,6 +14,7 @@ rite/good-friday/procession:
     en: The priest changes to violet. The Hosts consecrated yesterday are carried to the altar.
     es: El sacerdote se reviste de morado. Traen al altar las Hostias consagradas ayer.
     pt: O sacerdote veste os paramentos roxos. As Hóstias consagradas ontem são levadas ao altar.
+  # The Spanish and Portuguese are from the Office of the Holy Cross, less its pauses and its alleluia.
   - id: adoramus-te
     mark: antiphon
     style: hymn
@@ -22,15 +23,16 @@ rite/good-friday/procession:
     en: { lines: 307 }
     es: { from: 'do:horas/Sancti/09-14:Ant Matutinum', lines: 7, before: ;; }
     pt: { from: 'do:horas/Sancti/09-14:Ant Matutinum', lines: 7, before: ;; }
-  # The Office has this antiphon only with an alleluia.
+    reword: { pt: { '* e': e } }
   - id: per-lignum
     mark: antiphon
     style: hymn
     from: 'do:missa/Tempora/Quad6-5r:Prelude'
     lines: 306
     en: { lines: 308 }
-    es: 'Por un madero fuimos hechos esclavos, y por la santa Cruz hemos sido liberados: el fruto del árbol nos sedujo, el Hijo de Dios nos redimió.'
-    pt: 'Por um madeiro nos tornamos escravos, e pela santa Cruz fomos libertados: o fruto da árvore nos seduziu, o Filho de Deus nos remiu.'
+    es: { from: 'do:horas/Sancti/09-14:Ant Matutinum', lines: 8, before: ;; }
+    pt: { from: 'do:horas/Sancti/09-14:Ant Matutinum', lines: 8, before: ;; }
+    reword: { es: { 'madero *': madero, ', aleluya.': . }, pt: { 'lenho *': lenho, ', aleluia.': . } }
   - id: salvator-mundi
     mark: antiphon
     style: hymn
@@ -39,6 +41,7 @@ rite/good-friday/procession:
     en: { lines: 309 }
     es: { from: 'do:horas/Sancti/09-14:Ant Matutinum', lines: 9, before: ;; }
     pt: { from: 'do:horas/Sancti/09-14:Ant Matutinum', lines: 9, before: ;; }
+    reword: { es: { 'mundo, *': 'mundo,' }, pt: { 'mundo, *': 'mundo,' } }
 
 rite/good-friday/our-father:
   - { id: heading, style: heading, la: Pater noster, en: Our Father, es: Padre nuestro, pt: Pai-nosso }
@@ -75,29 +78,16 @@ rite/good-friday/priest-communion:
     es: Comunión del sacerdote
     pt: Comunhão do sacerdote
   - { id: kneel, posture: kneel }
-  - id: perceptio
-    mark: none
-    silent: true
-    from: 'do:missa/Tempora/Quad6-5r:Prelude'
-    lines: 313
-    la: { before: Qui vivis }
-    en: { lines: 315, before: Who with God }
-    es: { lines: 235, before: Tú que con }
-    pt: { from: 'do:missa/Tempora/Quad6-5:Prelude', lines: 350 }
-  - { id: conclusion, silent: true, from: 'do:missa/Ordo/Prayers:Qui vivis', join: true }
+  - { id: prayer, use: mass/perceptio }
   - id: breast
     style: rubric
     la: Ter pectus pércutit.
     en: He strikes his breast three times.
     es: Se golpea el pecho tres veces.
     pt: Bate três vezes no peito.
-  - id: non-sum-dignus
-    mark: none
-    from: 'do:missa/Tempora/Quad6-5r:Prelude'
-    lines: 314-316
-    en: { lines: 316-318 }
-    es: { lines: 237-239 }
-    pt: { from: 'do:missa/Tempora/Quad6-5:Prelude', lines: 352-354 }
+  - { id: first, use: mass/domine-non-sum-dignus }
+  - { id: second, use: mass/domine-non-sum-dignus }
+  - { id: third, use: mass/domine-non-sum-dignus }
   - id: corpus-domini
     mark: none
     silent: true
@@ -111,27 +101,13 @@ rite/good-friday/people-communion:
   - id: heading
     style: heading
     la: Commúnio fidélium
-    en: The People’s Communion
+    en: Communion of the Faithful
     es: Comunión de los fieles
     pt: Comunhão dos fiéis
   # This rite keeps the confession before Communion, which the Mass of 1962 has dropped.
-  - { id: confiteor, style: people, mark: none, from: 'do:missa/Ordo/Communio', lines: 1 }
+  - { id: confession, use: mass/servers-confiteor }
   - { id: absolution, from: 'do:missa/Ordo/Communio', lines: 2-5 }
-  - id: host
-    style: rubric
-    la: Sacérdos Hóstiam pópulo osténdit.
-    en: The priest shows the Host to the people.
-    es: El sacerdote muestra la Hostia al pueblo.
-    pt: O sacerdote mostra a Hóstia ao povo.
-  - { id: ecce-agnus-dei, mark: none, from: 'do:missa/Ordo/Communio', lines: 6 }
-  - { id: non-sum-dignus, style: people, mark: none, from: 'do:missa/Ordo/Communio', lines: 7-9 }
-  - id: each
-    style: rubric
-    la: 'Síngulis communicántibus dicit:'
-    en: 'He says to each communicant:'
-    es: 'Dice a cada uno de los que comulgan:'
-    pt: 'Diz a cada um dos que comungam:'
-  - { id: corpus-domini, mark: none, from: 'do:missa/Ordo/Communio', lines: 10 }
+  - { id: giving, use: mass/people-communion }
 
 rite/good-friday/psalm:
   - { id: title, style: subheading, la: Psalmus 21, en: Psalm 21, es: Salmo 21, pt: Salmo 21 }
@@ -158,7 +134,7 @@ rite/good-friday/thanksgiving:
     en: { lines: 321 }
     es: Te rogamos, Señor, que sobre tu pueblo, que ha recordado con devoción la Pasión y muerte de tu Hijo, descienda copiosa bendición, venga el perdón, se derrame el consuelo, crezca la santa fe y se afiance la redención eterna. Por el mismo Cristo Señor nuestro.
     pt: Sobre o vosso povo, que recordou com devoção a Paixão e morte do vosso Filho, nós Vos pedimos, Senhor, desça copiosa bênção, venha o perdão, seja concedida a consolação, cresça a santa fé e se confirme a eterna redenção. Pelo mesmo Cristo, Nosso Senhor.
-  - { id: super-populum-amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
+  - { id: after-super-populum, use: common/amen }
   - { id: omnipotens-bidding, use: common/oremus }
   - id: omnipotens
     from: 'do:missa/Tempora/Quad6-5r:Prelude'
@@ -166,7 +142,7 @@ rite/good-friday/thanksgiving:
     en: { lines: 324 }
     es: 'Dios omnipotente y misericordioso, que nos restauraste con la bienaventurada Pasión y muerte de tu Cristo: conserva en nosotros la obra de tu misericordia, para que, por la participación de este misterio, vivamos en perpetua devoción. Por el mismo Cristo Señor nuestro.'
     pt: Deus onipotente e misericordioso, que nos restaurastes pela bem-aventurada Paixão e morte do vosso Cristo, conservai em nós a obra da vossa misericórdia, para que, pela participação deste mistério, vivamos em perpétua devoção. Pelo mesmo Cristo, Nosso Senhor.
-  - { id: omnipotens-amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
+  - { id: after-omnipotens, use: common/amen }
   - { id: reminiscere-bidding, use: common/oremus }
   - id: reminiscere
     from: 'do:missa/Tempora/Quad6-5r:Prelude'
@@ -174,7 +150,7 @@ rite/good-friday/thanksgiving:
     en: { lines: 327 }
     es: Acuérdate, Señor, de tus misericordias, y santifica con tu eterna protección a tus siervos, por quienes Cristo, tu Hijo, instituyó con su sangre el misterio pascual. Por el mismo Cristo Señor nuestro.
     pt: Lembrai-Vos, Senhor, das vossas misericórdias, e santificai com a vossa eterna proteção os vossos servos, pelos quais Cristo, vosso Filho, instituiu com o seu sangue o mistério pascal. Pelo mesmo Cristo, Nosso Senhor.
-  - { id: reminiscere-amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
+  - { id: after-reminiscere, use: common/amen }
   - id: leaving
     style: rubric
     la: Sacérdos et minístri sub siléntio recédunt.

@@ -27,7 +27,7 @@ rite/good-friday/prostration:
     lines: 1
     before: R. Am
     pt: Ó Deus, que pela Paixão do vosso Cristo, Nosso Senhor, destruístes a morte, herança do antigo pecado transmitida a toda a posteridade, concedei que, tornados conformes a Ele, assim como trouxemos por necessidade a imagem da natureza terrena, assim tragamos pela santificação a imagem da graça celeste. Pelo mesmo Cristo, Nosso Senhor.
-  - { id: amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
+  - { id: answer, use: common/amen }
 
 rite/good-friday/first-lesson:
   - { id: heading, style: heading, la: Léctio prima, en: First Lesson, es: Primera lectura, pt: Primeira leitura }

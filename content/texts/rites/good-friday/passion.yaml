@@ -15,7 +15,7 @@ rite/good-friday/passion:
     en: { lines: 28 }
     es: El Señor esté en vuestros corazones y en vuestros labios.
     pt: O Senhor esteja nos vossos corações e nos vossos lábios.
-  - { id: amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
+  - { id: answer, use: common/amen }
   - { id: stand, posture: stand }
   - id: title
     from: 'do:missa/Tempora/Quad6-5r:Prelude'

@@ -221,7 +221,7 @@ rite/good-friday/for-the-jews:
     en: Through Christ our Lord.
     es: Por Cristo nuestro Señor.
     pt: Por Cristo, Nosso Senhor.
-  - { id: amen, from: 'do:missa/Ordo/Prayers:Per Dominum', lines: 2 }
+  - { id: answer, use: common/amen }
 
 rite/good-friday/for-unbelievers:
   - id: title
