@@ -1,13 +1,4 @@
-import {
-  FIRST_YEAR,
-  LAST_YEAR,
-  civilDate,
-  dateOfDayNumber,
-  dayNumber,
-  partsOf,
-  weekdayOf,
-  type CivilDate,
-} from '../dates';
+import { FIRST_YEAR, LAST_YEAR, civilDate, dateOfDayNumber, dayNumber, partsOf, type CivilDate } from '../dates';
 import { commemorationsAt } from './commemorations';
 import { byPrecedence } from './precedence';
 import { addSaints, type ContestedDay } from './saints';
@@ -16,12 +7,12 @@ import { moveImpededFeasts } from './transfers';
 import type { LiturgicalDay } from './types';
 import { SUNDAY } from './weekdays';
 
-function settle({ date, season, ofSeason, saints, movedFrom, movedAway }: ContestedDay): LiturgicalDay {
+function settle({ date, weekday, season, ofSeason, saints, movedFrom, movedAway }: ContestedDay): LiturgicalDay {
   // The sort is stable, so the season wins a tie.
   const [celebration = ofSeason, ...others] = [ofSeason, ...saints].sort(byPrecedence);
-  const commemorations = commemorationsAt(celebration, others, weekdayOf(date) === SUNDAY);
+  const commemorations = commemorationsAt(celebration, others, weekday === SUNDAY);
   const omitted = others.filter((each) => !commemorations.includes(each));
-  return { date, season, celebration, commemorations, omitted, movedFrom, movedAway };
+  return { date, weekday, season, celebration, commemorations, omitted, movedFrom, movedAway };
 }
 
 /** Works out a civil year afresh: lays out the seasons, adds the saints, and settles their clashes. */

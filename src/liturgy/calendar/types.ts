@@ -1,4 +1,4 @@
-import type { CivilDate } from '../dates';
+import type { CivilDate, Weekday } from '../dates';
 import type { Wording } from '../languages';
 import type { Precedence } from './precedence';
 
@@ -42,6 +42,7 @@ export interface Celebration {
 
 export interface LiturgicalDay {
   date: CivilDate;
+  weekday: Weekday;
   season: Season;
   celebration: Celebration;
   /** Those made at Low Mass, in order. */

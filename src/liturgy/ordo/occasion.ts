@@ -1,10 +1,9 @@
 import { isFeast } from '../calendar/celebration';
 import type { Season } from '../calendar/types';
 import { SUNDAY } from '../calendar/weekdays';
-import { weekdayOf } from '../dates';
 import type { Mass } from './masses';
 
-export const isOnSunday = ({ day }: Mass): boolean => weekdayOf(day.date) === SUNDAY;
+export const isOnSunday = ({ day }: Mass): boolean => day.weekday === SUNDAY;
 
 export const isRequiem = ({ of }: Mass): boolean => of.kind === 'dead';
 

@@ -1,12 +1,10 @@
 import { FRIDAY, MONDAY, SATURDAY, WEDNESDAY } from '../calendar/weekdays';
-import { weekdayOf } from '../dates';
 import type { Mass } from './masses';
 import { isOfLentenFeria, isOnSunday, isPaschal, isRequiem, isWithoutAlleluia, octaveOf } from './occasion';
 import type { Chants, MassOrdo } from './types';
 
 /** nn. 467-468. */
-export function lessonsOf({ day, of }: Mass): MassOrdo['lessons'] {
-  const weekday = weekdayOf(day.date);
+export function lessonsOf({ day: { weekday }, of }: Mass): MassOrdo['lessons'] {
   if (of.ember && weekday === SATURDAY) return 5;
   if (of.ember && weekday === WEDNESDAY) return 1;
   return of.id === 'lent-4-wednesday' || of.id === 'holy-week-wednesday' ? 1 : 0;
@@ -19,7 +17,7 @@ function hasTractAlone(mass: Mass): boolean {
 
 /** n. 469 leaves these to the Missal's own pages, whose pattern this is. */
 export function chantsOf(mass: Mass): Chants {
-  const weekday = weekdayOf(mass.day.date);
+  const { weekday } = mass.day;
   if (isRequiem(mass)) return 'gradual-tract';
   if (mass.rite === 'easter-vigil' || mass.of.id === 'vigil-of-pentecost') return 'alleluia-tract';
   if (hasTractAlone(mass)) return 'tract';

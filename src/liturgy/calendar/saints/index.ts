@@ -61,6 +61,6 @@ export function addSaints(year: number, days: readonly SeasonalDay[]): Contested
   return days.map((day) => {
     const saints = byDate.get(day.date) ?? [];
     const ourLady = saints.every(({ rank }) => rank === 4) ? ourLadyOnSaturday(day) : undefined;
-    return { date: day.date, season: day.season, ofSeason: ourLady ?? day.ofSeason, saints };
+    return { ...day, ofSeason: ourLady ?? day.ofSeason, saints };
   });
 }

@@ -1,4 +1,3 @@
-import { weekdayOf } from '../../dates';
 import { celebration } from '../celebration';
 import type { SeasonalDay } from '../seasons';
 import type { Celebration } from '../types';
@@ -20,6 +19,6 @@ function idOn({ date, season }: SeasonalDay): string {
 
 /** A Saturday that would be a IV class feria is Our Lady's (n. 78). */
 export function ourLadyOnSaturday(day: SeasonalDay): Celebration | undefined {
-  if (day.ofSeason.rank !== 4 || weekdayOf(day.date) !== SATURDAY) return undefined;
+  if (day.ofSeason.rank !== 4 || day.weekday !== SATURDAY) return undefined;
   return celebration(idOn(day), 'saturday-of-mary', 'mary', 'white', NAME);
 }

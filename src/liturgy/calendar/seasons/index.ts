@@ -1,4 +1,4 @@
-import { civilDate, dateOfDayNumber, dayNumber, partsOf, weekdayOf, type CivilDate } from '../../dates';
+import { civilDate, dateOfDayNumber, dayNumber, weekdayOf, type CivilDate, type Weekday } from '../../dates';
 import { adventOf, easterOf, sundayFrom } from '../movable';
 import type { Celebration, Season } from '../types';
 import { afterPentecost } from './afterPentecost';
@@ -17,6 +17,7 @@ import {
 /** A day as it would be if there were no saints. */
 export interface SeasonalDay {
   date: CivilDate;
+  weekday: Weekday;
   season: Season;
   ofSeason: Celebration;
 }
@@ -46,11 +47,8 @@ export function layOutSeasons(year: number): SeasonalDay[] {
   const advent = fromEaster(adventOf(year));
   const weeks = { ember: weekOf(thirdSundayOfSeptember, TRINITY), last: weekOf(advent - 1, TRINITY) };
 
-  function place(date: CivilDate): [Season, Celebration] {
-    const today = fromEaster(date);
-    const weekday = weekdayOf(date);
-    const { day } = partsOf(date);
-    const monthAndDay = date.slice(5);
+  function place(today: number, weekday: Weekday, monthAndDay: string): [Season, Celebration] {
+    const day = Number(monthAndDay.slice(3));
     const weekFrom = (firstSunday: number): number => weekOf(today, firstSunday);
 
     if (monthAndDay < '01-06') return ['christmas', beforeEpiphany(day, weekday)];
@@ -70,10 +68,12 @@ export function layOutSeasons(year: number): SeasonalDay[] {
   }
 
   const newYear = dayNumber(civilDate(year, 1, 1));
+  const newYearsWeekday = weekdayOf(civilDate(year, 1, 1));
   const length = dayNumber(civilDate(year + 1, 1, 1)) - newYear;
   return Array.from({ length }, (_, index) => {
     const date = dateOfDayNumber(newYear + index);
-    const [season, ofSeason] = place(date);
-    return { date, season, ofSeason };
+    const weekday = ((newYearsWeekday + index) % 7) as Weekday;
+    const [season, ofSeason] = place(newYear + index - easter, weekday, date.slice(5));
+    return { date, weekday, season, ofSeason };
   });
 }
