@@ -59,8 +59,9 @@ function saintsByDate(year: number): Map<CivilDate, Celebration[]> {
 export function addSaints(year: number, days: readonly SeasonalDay[]): ContestedDay[] {
   const byDate = saintsByDate(year);
   return days.map((day) => {
-    const saints = byDate.get(day.date) ?? [];
+    const { date, weekday, season, ofSeason } = day;
+    const saints = byDate.get(date) ?? [];
     const ourLady = saints.every(({ rank }) => rank === 4) ? ourLadyOnSaturday(day) : undefined;
-    return { ...day, ofSeason: ourLady ?? day.ofSeason, saints };
+    return { date, weekday, season, ofSeason: ourLady ?? ofSeason, saints };
   });
 }

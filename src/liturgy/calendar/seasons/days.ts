@@ -20,7 +20,7 @@ export function violetFeria({ id, name }: Title, precedence: Precedence): Celebr
 
 /** A IV class feria, which has no Mass of its own (nn. 26, 299). */
 export function freeFeria({ id, name }: Title, repeats: Celebration): Celebration {
-  return { ...celebration(id, 'feria-4', 'feria', repeats.colour, name), repeats };
+  return { id, name, rank: 4, colour: repeats.colour, kind: 'feria', precedence: 'feria-4', repeats };
 }
 
 export const isEmberWeekday = (weekday: Weekday): boolean => [WEDNESDAY, FRIDAY, SATURDAY].includes(weekday);
