@@ -32,3 +32,19 @@
   find: 'vosso nomes'
   replace: 'vosso nome'
   reason: A misprint.
+
+- in: 'do:missa/Tempora/Quadp3-3:Prelude'
+  language: en
+  find: 'Hear me, O Lord, for thy mercy is kind; look upon me'
+  replace: 'Hear us, O Lord, for thy mercy is kind; look upon us'
+  reason: The antiphon has "nos" where the psalm has "me".
+- in: 'do:missa/Tempora/Quadp3-3:Prelude'
+  language: en
+  find: 'to forgive sins'
+  replace: 'to forgive our sins'
+  reason: The Latin "nostra" is not translated.
+- in: 'do:missa/Tempora/Quadp3-3:Prelude'
+  language: en
+  find: 'Niniveh'
+  replace: 'Nineveh'
+  reason: A misprint.

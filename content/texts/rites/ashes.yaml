@@ -7,7 +7,6 @@ rite/ashes/blessing:
     en: Blessing of the Ashes
     es: Bendición de la ceniza
     pt: Bênção das cinzas
-  - { id: stand, posture: stand }
   - id: rubric
     style: rubric
     la: Ante Missam benedicúntur cíneres facti de ramis anno præcedénti benedíctis.
@@ -34,7 +33,7 @@ rite/ashes/blessing:
     en: { splitAt: [that they may be, Grant to us] }
     es: { lines: 7-8, join: true, splitAt: [para que sean, concédeles] }
     pt: { splitAt: [a fim de que sejam, Dignai-Vos permitir] }
-  - { id: first-amen, from: 'do:horas/Psalterium/Common/Prayers:Amen' }
+  - { id: first, use: common/amen }
 
   - { id: second, use: common/oremus }
   - id: second-prayer
@@ -44,7 +43,7 @@ rite/ashes/blessing:
     en: { lines: 9, splitAt: [and in Your fatherly, We know] }
     es: { splitAt: [y dígnate, 'para que, reconociendo'] }
     pt: { splitAt: [e dignai-Vos, a fim de que] }
-  - { id: second-amen, from: 'do:horas/Psalterium/Common/Prayers:Amen' }
+  - { id: second, use: common/amen }
 
   - { id: third, use: common/oremus }
   - id: third-prayer
@@ -54,7 +53,7 @@ rite/ashes/blessing:
     en: { lines: 11, splitAt: [fill them] }
     es: { lines: 12, splitAt: [de suerte que] }
     pt: { splitAt: ['e, enchendo-os'] }
-  - { id: third-amen, from: 'do:horas/Psalterium/Common/Prayers:Amen' }
+  - { id: third, use: common/amen }
 
   - { id: fourth, use: common/oremus }
   - id: fourth-prayer
@@ -63,7 +62,7 @@ rite/ashes/blessing:
     join: true
     en: { lines: 13-14 }
     es: { lines: 14-15 }
-  - { id: fourth-amen, from: 'do:horas/Psalterium/Common/Prayers:Amen' }
+  - { id: fourth, use: common/amen }
   - id: sprinkling
     style: rubric
     la: Sacérdos cíneres aqua benedícta aspérgit et incénsat.
@@ -137,7 +136,7 @@ rite/ashes/giving:
   - { id: greeting, use: common/dominus-vobiscum }
   - { id: closing, use: common/oremus }
   - { id: closing-prayer, from: 'do:missa/Tempora/Quadp3-3:Prelude', lines: 28, en: { lines: 25 }, es: { lines: 26 } }
-  - { id: closing-amen, from: 'do:horas/Psalterium/Common/Prayers:Amen' }
+  - { id: closing, use: common/amen }
 
 rite/ashes/attende:
   - id: attende

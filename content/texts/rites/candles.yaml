@@ -8,7 +8,6 @@ rite/candles/blessing:
     en: Blessing of the Candles
     es: Bendición de las candelas
     pt: Bênção das velas
-  - { id: stand, posture: stand }
   - id: rubric
     style: rubric
     la: Ante Missam sacérdos, pluviáli albo indútus, quinque oratiónibus candélas benedícit.
@@ -30,7 +29,7 @@ rite/candles/blessing:
   - id: first-conclusion
     from: 'do:horas/Psalterium/Common/Prayers:Qui tecum in'
     es: { from: 'do:missa/Sancti/02-02:Prelude', lines: 3, starts: Que contigo }
-  - { id: first-amen, from: 'do:horas/Psalterium/Common/Prayers:Amen' }
+  - { id: first, use: common/amen }
 
   - id: second-prayer
     from: 'do:missa/Sancti/02-02:Prelude'
@@ -41,7 +40,7 @@ rite/candles/blessing:
     pt:
       - { from: *older-edition, lines: 6, splitAt: [Deus omnipotente, incessantemente, a fim de que] }
       - Pelo mesmo Cristo, Nosso Senhor.
-  - { id: second-amen, from: 'do:horas/Psalterium/Common/Prayers:Amen' }
+  - { id: second, use: common/amen }
 
   - id: third-prayer
     from: 'do:missa/Sancti/02-02:Prelude'
@@ -50,7 +49,7 @@ rite/candles/blessing:
     en: { splitAt: [O Lord Jesus, and mercifully, that the eye, through Thee] }
     es: { splitAt: [Señor Jesucristo, y concédenos, 'para que, purificado', Por Ti] }
     pt: { from: *older-edition, lines: 9, splitAt: [Senhor Jesus, permiti benigno, a fim de que, Por Vós] }
-  - { id: third-amen, from: 'do:horas/Psalterium/Common/Prayers:Amen' }
+  - { id: third, use: common/amen }
 
   - id: fourth-prayer
     from: 'do:missa/Sancti/02-02:Prelude'
@@ -61,7 +60,7 @@ rite/candles/blessing:
     pt:
       - { from: *older-edition, lines: 11, splitAt: [Deus omnipotente, infundi] }
       - Por Cristo, Nosso Senhor.
-  - { id: fourth-amen, from: 'do:horas/Psalterium/Common/Prayers:Amen' }
+  - { id: fourth, use: common/amen }
 
   - id: fifth-prayer
     from: 'do:missa/Sancti/02-02:Prelude'
@@ -74,7 +73,7 @@ rite/candles/blessing:
     pt:
       - { from: *older-edition, lines: 14, splitAt: [Senhor Jesus, concedei-nos] }
       - Vós que, com Deus Pai, na unidade do mesmo Espírito Santo, viveis e reinais, Deus, pelos séculos dos séculos.
-  - { id: fifth-amen, from: 'do:horas/Psalterium/Common/Prayers:Amen' }
+  - { id: fifth, use: common/amen }
   - id: sprinkling
     style: rubric
     la: Sacérdos candélas aqua benedícta aspérgit et incénsat.
@@ -89,6 +88,7 @@ rite/candles/giving:
     en: Giving of the Candles
     es: Distribución de las candelas
     pt: Distribuição das velas
+  - { id: sit, posture: sit }
   - id: rubric
     style: rubric
     la: Fidéles ad cancéllos genufléxi candélam accípiunt, eam et manum sacerdótis osculántes.
@@ -125,6 +125,7 @@ rite/candles/giving:
   - { id: gloria-patri, use: rite/candles/lumen }
   - { id: sicut-erat, style: hymn, mark: none, from: 'do:missa/Ordo/Prayers:Gloria', lines: 2 }
   - { id: sicut-erat, use: rite/candles/lumen }
+  - { id: stand, posture: stand }
   - id: closing-rubric
     style: rubric
     la: 'Candélis distribútis, sacérdos dicit:'
@@ -133,7 +134,7 @@ rite/candles/giving:
     pt: 'Distribuídas as velas, o sacerdote diz:'
   - { id: closing, use: common/oremus }
   - { id: closing-prayer, from: 'do:missa/Sancti/02-02:Prelude', lines: 25, pt: { from: *older-edition, lines: 33 } }
-  - { id: closing-amen, from: 'do:horas/Psalterium/Common/Prayers:Amen' }
+  - { id: closing, use: common/amen }
 
 rite/candles/lumen:
   - {

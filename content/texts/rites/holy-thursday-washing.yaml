@@ -105,4 +105,4 @@ rite/holy-thursday/washing:
       - para que, así como aquí nos lavamos unos a otros las manchas exteriores, así laves Tú los pecados interiores de todos nosotros.
       - Dígnate concederlo Tú mismo, que vives y reinas, Dios, por todos los siglos de los siglos.
     pt: { from: 'do:missa/Tempora/Quad6-4:Post Missam', lines: 98, splitAt: [a fim de que, Concedei-nos] }
-  - { id: closing-amen, from: 'do:horas/Psalterium/Common/Prayers:Amen' }
+  - { id: closing, use: common/amen }

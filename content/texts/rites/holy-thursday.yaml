@@ -8,6 +8,54 @@ rite/holy-thursday/bells:
     es: Al Gloria suenan las campanas y el órgano, que callan después hasta la Vigilia pascual.
     pt: Ao Glória tocam os sinos e o órgão, que depois se calam até a Vigília pascal.
 
+rite/holy-thursday/communicantes:
+  - id: communicantes
+    from: 'do:missa/Tempora/Quad6-4rm2:Communicantes'
+    lines: 1
+    silent: true
+    la: { splitAt: [sed et memóriam] }
+    en: { splitAt: [and also honoring] }
+    es: { splitAt: [y honrando] }
+    pt: { from: 'do:missa/Tempora/Quad6-4:Communicantes', before: e depois também, splitAt: [e venerando] }
+    # The Ordinary goes on from "sed et beáti Joseph".
+    reword: { la: { 'Christi: sed': 'Christi:' } }
+
+rite/holy-thursday/hanc-igitur:
+  - { id: hanc-igitur, from: 'do:missa/Ordo/Ordo:31', lines: 1, silent: true }
+  - id: for-this-day
+    from: 'do:missa/Tempora/Quad6-4rm2:Communicantes'
+    lines: 4
+    silent: true
+    la: { starts: quam tibi, before: quǽsumus }
+    en: { starts: which we make, before: and to dispose }
+    es: { starts: que te ofrecemos, before: y dispon }
+    pt: nós Vo-la oferecemos em memória do dia em que Nosso Senhor Jesus Cristo confiou aos seus discípulos a celebração dos mistérios do seu Corpo e do seu Sangue;
+    # The rest of the Spanish Canon says "Vos".
+    reword: { es: { que te ofrecemos: os la ofrecemos } }
+
+rite/holy-thursday/hanc-igitur-petition:
+  - id: quaesumus
+    from: 'do:missa/Ordo/Ordo:31'
+    lines: 2
+    silent: true
+    reword:
+      la: { Per Christum: Per eúndem Christum }
+      en: { Through Christ: Through the same Christ }
+      es: { Por Cristo: Por el mismo Cristo }
+      pt: { Por Cristo: Pelo mesmo Cristo }
+
+rite/holy-thursday/qui-pridie:
+  - id: today
+    use: mass/qui-pridie
+    reword:
+      la: { 'prídie quam paterétur,': 'prídie, quam pro nostra omniúmque salúte paterétur, hoc est hódie,' }
+      en: { 'suffered,': 'suffered for our salvation and that of all men, that is, on this day,' }
+      es: { de su pasión: 'de padecer por nuestra salvación y la de todos, es decir, hoy,' }
+      pt: { da sua paixão: 'de padecer pela nossa salvação e pela de todos, isto é, hoje,' }
+
+rite/holy-thursday/agnus-dei:
+  - { id: agnus-dei, from: 'do:missa/Ordo/Ordo:46', lines: '1, 1, 1' }
+
 rite/holy-thursday/no-peace:
   - id: rubric
     style: rubric

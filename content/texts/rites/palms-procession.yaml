@@ -182,7 +182,7 @@ rite/palms/procession:
       - 'Senhor Jesus Cristo, nosso Rei e Redentor, em cuja honra cantamos solenes louvores, levando estes ramos:'
       - concedei propício que, aonde quer que estes ramos forem levados, aí desça a graça da vossa bênção; e que, vencida toda a maldade e ilusão dos demônios, a vossa destra proteja aqueles que remiu.
       - Vós que viveis e reinais pelos séculos dos séculos.
-  - { id: closing-amen, from: 'do:horas/Psalterium/Common/Prayers:Amen' }
+  - { id: closing, use: common/amen }
 
 rite/palms/gloria-laus:
   - id: refrain

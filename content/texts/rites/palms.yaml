@@ -9,7 +9,6 @@ rite/palms/blessing:
     en: Blessing of the Palms
     es: Bendición de los ramos
     pt: Bênção dos ramos
-  - { id: stand, posture: stand }
   - id: rubric
     style: rubric
     la: Ante Missam sacérdos, paraméntis rúbeis indútus, versus pópulum ramos benedícit.
@@ -33,7 +32,7 @@ rite/palms/blessing:
     en: [{ splitAt: [and grant] }, Through Christ our Lord.]
     es: [{ splitAt: [y concede] }, Por Cristo nuestro Señor.]
     pt: [{ from: 'do:missa/Tempora/Quad6-0:Prelude', lines: 60, splitAt: [e concedei] }, 'Por Cristo, Nosso Senhor.']
-  - { id: amen, from: 'do:horas/Psalterium/Common/Prayers:Amen' }
+  - { id: prayer, use: common/amen }
   - id: sprinkling
     style: rubric
     la: Sacérdos ramos, étiam quos fidéles tenent, aqua benedícta aspérgit et incénsat.
@@ -48,6 +47,7 @@ rite/palms/giving:
     en: Giving of the Palms
     es: Distribución de los ramos
     pt: Distribuição dos ramos
+  - { id: sit, posture: sit }
   - id: rubric
     style: rubric
     la: Fidéles ad cancéllos genufléxi ramos accípiunt. Ínterim cantátur, donec distribútio finiátur.
@@ -141,6 +141,8 @@ rite/palms/gospel:
     en: Gospel of the Palms
     es: Evangelio de los ramos
     pt: Evangelho dos ramos
+  - { id: preparation, use: mass/munda-cor }
+  - { id: preparation, use: mass/iube-domine }
   - { id: stand, posture: stand }
   - { id: greeting, use: common/dominus-vobiscum }
   - id: title

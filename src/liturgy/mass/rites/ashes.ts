@@ -1,4 +1,8 @@
-import type { Weave } from './weave';
+import { stepsOfRite, withBlessing, type Weave } from './weave';
 
-// TODO: not yet written.
-export const ashes: Weave = (mass) => [...mass];
+const step = stepsOfRite('ashes');
+
+const BEFORE_MASS = [step('blessing'), step('giving'), step('to-the-altar')];
+
+/** Ash Wednesday: ashes are blessed and given before Mass. */
+export const ashes: Weave = (mass, ordo) => withBlessing(mass, ordo, BEFORE_MASS);

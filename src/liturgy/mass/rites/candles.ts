@@ -1,4 +1,14 @@
-import type { Weave } from './weave';
+import { changeStep, stepsOfRite, withBlessing, type Weave } from './weave';
 
-// TODO: not yet written.
-export const candles: Weave = (mass) => [...mass];
+const step = stepsOfRite('candles');
+
+const BEFORE_MASS = [step('blessing'), step('giving'), step('procession'), step('to-the-altar')];
+
+/** 2 February: candles are blessed and carried before Mass, and lit again for the Gospel and the Canon. */
+export const candles: Weave = (mass, ordo) => {
+  // On a Sunday the Asperges comes first, and the priest stays in his cope for the blessing.
+  let service = mass.filter(({ id }) => !id.startsWith('vesting-'));
+  service = withBlessing(service, ordo, BEFORE_MASS);
+  service = changeStep(service, 'gospel-posture', (posture) => [step('at-the-gospel', 'gospel'), posture]);
+  return changeStep(service, 'sanctus-posture', (posture) => [step('at-the-canon', 'sanctus'), posture]);
+};

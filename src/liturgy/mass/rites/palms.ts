@@ -1,4 +1,11 @@
-import type { Weave } from './weave';
+import { changeStep, stepsOfRite, withBlessing, type Weave } from './weave';
 
-// TODO: not yet written.
-export const palms: Weave = (mass) => [...mass];
+const step = stepsOfRite('palms');
+
+const BEFORE_MASS = [step('blessing'), step('giving'), step('gospel'), step('procession'), step('to-the-altar')];
+
+/** Palm Sunday: palms are blessed and carried before Mass. */
+export const palms: Weave = (mass, ordo) => {
+  const service = withBlessing(mass, ordo, BEFORE_MASS);
+  return changeStep(service, 'gospel-posture', (posture) => [step('at-the-passion', 'gospel'), posture]);
+};

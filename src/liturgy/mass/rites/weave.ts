@@ -1,4 +1,4 @@
-import type { MassOrdo } from '../../ordo/types';
+import type { MassOrdo, Rite } from '../../ordo/types';
 import type { Step } from '../../text';
 import type { MassPart } from '../parts';
 
@@ -15,4 +15,25 @@ export function changePart(mass: readonly Step[], part: MassPart, change: (own: 
 
 export function withoutParts(mass: readonly Step[], parts: readonly MassPart[]): Step[] {
   return mass.filter((step) => !parts.some((part) => part === step.part));
+}
+
+/** Puts `change(the step)` where the step of that id stands. */
+export function changeStep(mass: readonly Step[], id: string, change: (step: Step) => readonly Step[]): Step[] {
+  if (!mass.some((step) => step.id === id)) throw new Error(`This Mass has no step "${id}"`);
+  return mass.flatMap((step) => (step.id === id ? change(step) : step));
+}
+
+/** Makes the steps of one rite. Each is the passage `rite/<rite>/<name>`, and a part of its own unless given one. */
+export function stepsOfRite(rite: Rite): (name: string, part?: MassPart) => Step {
+  return (name, part) => {
+    const id = `${rite}-${name}`;
+    return { id, part: part ?? id, proper: true, passage: `rite/${rite}/${name}` };
+  };
+}
+
+/** A blessing before Mass takes the place of all the prayers at the foot of the altar, and of those going up (n. 424). */
+export function withBlessing(mass: readonly Step[], { form }: MassOrdo, blessing: readonly Step[]): Step[] {
+  const service = changePart(withoutParts(mass, ['ascent']), 'foot-of-altar', () => blessing);
+  // At Sung Mass the people kneel only for those prayers, so today they stay standing.
+  return form === 'sung' ? changeStep(service, 'introit-posture', () => []) : service;
 }
