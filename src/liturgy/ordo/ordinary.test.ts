@@ -76,6 +76,7 @@ it.each([
   ['a Low Mass on Sunday', '2027-08-22', 'low', undefined],
   ['a Sung Mass on a weekday', '2027-05-27', 'sung', undefined],
   ['the blessing of palms', '2027-03-21', 'sung', undefined],
+  ['the blessing of candles on a Sunday', '2031-02-02', 'sung', 'asperges'],
 ])('decides the sprinkling before %s', (_, date, form, sprinkling) => {
   expect(ordoOf(date, 'day', form).sprinkling).toBe(sprinkling);
 });

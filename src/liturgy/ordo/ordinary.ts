@@ -3,9 +3,9 @@ import type { Mass } from './masses';
 import { isOnSunday, isPaschal, isRequiem, octaveOf, seasonOf } from './occasion';
 import type { Communicantes, MassForm, MassOrdo } from './types';
 
-/** Before a Sung Mass on Sunday, unless a blessing and procession stand in its place. */
+/** Before a Sung Mass on Sunday. The Missal leaves it out only before the blessing of palms. */
 export function sprinklingOf(mass: Mass, form: MassForm): MassOrdo['sprinkling'] {
-  if (form === 'low' || !isOnSunday(mass) || mass.rite) return undefined;
+  if (form === 'low' || !isOnSunday(mass) || mass.rite === 'palms') return undefined;
   return isPaschal(mass) ? 'vidi-aquam' : 'asperges';
 }
 
