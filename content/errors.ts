@@ -13,3 +13,9 @@ export function within<T>(where: string, work: () => T): T {
     throw error;
   }
 }
+
+/** Ends a command: a content error with its message alone, anything else with its stack. */
+export function exitWithError(error: unknown): void {
+  console.error(error instanceof ContentError ? error.message : error);
+  process.exitCode = 1;
+}

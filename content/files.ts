@@ -1,4 +1,5 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import get from 'lodash/get';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import * as v from 'valibot';
 import { parseDocument } from 'yaml';
@@ -24,6 +25,16 @@ export function readText(file: string): string {
   } catch {
     throw new ContentError(`${projectPath(file)} is not UTF-8. Save it again as UTF-8.`);
   }
+}
+
+export function readTextIfThere(file: string): string | undefined {
+  return existsSync(file) ? readText(file) : undefined;
+}
+
+/** The string at a path such as `sections[0].title`, if the file is there and has one. */
+export function readJsonText(file: string, path: string): string | undefined {
+  const found: unknown = get(JSON.parse(readTextIfThere(file) ?? '{}'), path);
+  return typeof found === 'string' ? found : undefined;
 }
 
 export function readYaml<Schema extends v.GenericSchema>(file: string, schema: Schema): v.InferOutput<Schema> {

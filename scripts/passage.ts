@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { sourcesFolder } from '../content/build';
 import { loadCorrections } from '../content/correct';
-import { ContentError } from '../content/errors';
+import { ContentError, exitWithError } from '../content/errors';
 import { openDatabase } from '../content/openDatabase';
 import { CONTENT } from '../content/paths';
 import { openUpstreams } from '../content/upstreams';
@@ -48,7 +48,4 @@ async function main([wanted, ...named]: string[]): Promise<void> {
   await print(wanted, chosen.length > 0 ? chosen : TEXT_LANGUAGES);
 }
 
-main(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(error instanceof ContentError ? error.message : error);
-  process.exitCode = 1;
-});
+main(process.argv.slice(2)).catch(exitWithError);

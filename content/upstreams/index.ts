@@ -3,7 +3,11 @@ import { join } from 'node:path';
 import type { Corrections } from '../correct';
 import { ContentError } from '../errors';
 import { DivinumOfficium } from './divinum-officium';
+import { ember } from './ember';
 import type { ReadLines } from './line';
+import { missaleRomanumPages } from './missale-romanum/pages';
+import { plainReader } from './plain';
+import { prosary } from './prosary';
 
 export interface Upstreams {
   /** The folder that holds every upstream. */
@@ -18,6 +22,9 @@ export function openUpstreams(folder: string, corrections: Corrections): Upstrea
   const divinumOfficium = new DivinumOfficium(join(folder, 'divinum-officium'), corrections);
   const readers: Record<string, ReadLines> = {
     do: (address, language) => divinumOfficium.lines(address, language).filter(({ kind }) => kind === 'speech'),
+    em: plainReader(ember(join(folder, 'ember')), corrections),
+    mr: plainReader(missaleRomanumPages(join(folder, 'missale-romanum')), corrections),
+    pr: plainReader(prosary(join(folder, 'prosary')), corrections),
   };
 
   const read: ReadLines = (address, language) => {
