@@ -1,0 +1,5 @@
+declare module '*.db' {
+  /** The bundler's id of the asset. */
+  const asset: number;
+  export default asset;
+}
