@@ -7,6 +7,7 @@ const nodeProject = (pattern) => ({ ...shared, displayName: 'node', testEnvironm
 const phoneProjects = (pattern) =>
   ['ios', 'android'].map((platform) => ({
     ...shared,
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [pattern],
     setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { App } from '../src/App';
+import { bundledContent } from '../src/services/content/bundledContent';
+import { cacheFolder, type CopyFolder } from '../src/services/content/cacheFolder';
+import asset from './generated/content.db';
+import { hash } from './generated/content.json';
+import { devOption } from './options';
+import { settableClock } from './settableClock';
+
+/** A browser has no file system for expo-file-system to reach. SQLite keeps the copy in the page's own storage. */
+const browserFolder: CopyFolder = { uri: () => '.', clear: () => undefined, freeBytes: () => Infinity };
+
+const clock = settableClock(devOption('now', process.env.EXPO_PUBLIC_NOW));
+const content = bundledContent({ asset, hash, folder: Platform.OS === 'web' ? browserFolder : cacheFolder });
+
+registerRootComponent(() => <App clock={clock.now} content={content} />);

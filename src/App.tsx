@@ -1,0 +1,43 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Notices } from './components/ui/Notices';
+import { ServicesProvider } from './contexts/ServicesContext';
+import { SettingsProvider } from './contexts/SettingsContext';
+import { ThemeProvider } from './contexts/ThemeContext';
+import { ExaminationProvider } from './features/confession/components/ExaminationProvider';
+import { AppNavigator } from './navigation/AppNavigator';
+import { Recovery } from './navigation/Recovery';
+import type { Clock } from './services/clock';
+import type { Content } from './services/content/database';
+
+// The splash stays until Home is drawn in the user's own theme.
+void preventAutoHideAsync();
+
+/** What an entry point hands in. */
+export interface AppProps {
+  clock: Clock;
+  content: Content;
+}
+
+export function App({ clock, content }: AppProps) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesProvider clock={clock} content={content}>
+          <SettingsProvider>
+            <ThemeProvider>
+              <ExaminationProvider>
+                <Recovery>
+                  <AppNavigator />
+                </Recovery>
+              </ExaminationProvider>
+              <Notices />
+            </ThemeProvider>
+          </SettingsProvider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PRAYER_SIZES, SPACE } from '../../constants/theme';
+import { useSettings } from '../../contexts/SettingsContext';
+import { usePalette } from '../../contexts/ThemeContext';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { PostureBadge } from './PostureBadge';
+import { PrayerText } from './PrayerText';
+import type { ShownBlock } from './present';
+
+const PROPER_RULE = 3;
+
+/** One row of a text. */
+export function BlockRow({ shown }: { shown: ShownBlock }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { fontStep, language } = useSettings();
+  const { block, columns, voice, lacksLatin } = shown;
+  const size = PRAYER_SIZES[fontStep];
+  const isScripture = block.style === 'scripture';
+
+  return (
+    <View
+      testID={`block:${block.id}`}
+      style={[
+        styles.row,
+        block.style === 'heading' && styles.heading,
+        block.proper && { backgroundColor: palette.tint, borderColor: palette.gold },
+      ]}
+    >
+      {block.posture && (
+        <View style={styles.padded}>
+          <PostureBadge posture={block.posture} />
+        </View>
+      )}
+      {lacksLatin && (
+        <PrayerText block={{ style: 'rubric' }} column={{ language, text: t('reader.noLatin') }} size={size} />
+      )}
+      {voice && (
+        <View style={styles.voice}>
+          <Icon name={voice === 'silent' ? 'volume-mute-outline' : 'volume-medium-outline'} size={15} tone="label" />
+          <AppText variant="caption" tone="label">
+            {t(`reader.${voice}`)}
+          </AppText>
+        </View>
+      )}
+      <View style={styles.columns}>
+        {columns.map((column, index) => (
+          <View
+            key={index}
+            style={[
+              styles.column,
+              styles.padded,
+              index < columns.length - 1 && styles.beforeRule,
+              (index > 0 || isScripture) && styles.ruled,
+              { borderColor: isScripture ? palette.gold : palette.line },
+            ]}
+          >
+            <PrayerText block={block} column={column} size={size} />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    borderLeftWidth: PROPER_RULE,
+    borderColor: 'transparent',
+    paddingLeft: SPACE.lg - PROPER_RULE,
+    paddingRight: SPACE.lg,
+  },
+  heading: { paddingTop: SPACE.md },
+  padded: { paddingVertical: SPACE.xs },
+  voice: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingTop: SPACE.xs },
+  columns: { flexDirection: 'row' },
+  column: { width: '50%', flexGrow: 1 },
+  beforeRule: { paddingRight: SPACE.sm },
+  ruled: { borderLeftWidth: 1, paddingLeft: SPACE.sm },
+});

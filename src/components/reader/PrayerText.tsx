@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
+
+import { FONTS, type Tone } from '../../constants/theme';
+import { usePalette } from '../../contexts/ThemeContext';
+import { VOICES } from '../../i18n';
+import type { Block, Mark, Style } from '../../liturgy/text';
+import { plainWords, type Column } from './present';
+
+interface Face {
+  font: string;
+  tone: Tone;
+  /** Times the reader's font size. */
+  scale: number;
+  leading: number;
+  align?: TextStyle['textAlign'];
+}
+
+const SPEECH: Face = { font: FONTS.serif, tone: 'ink', scale: 1, leading: 1.36 };
+const RUBRIC: Face = { font: FONTS.serifItalic, tone: 'rubric', scale: 0.92, leading: 1.3 };
+
+const FACES: Record<Style, Face> = {
+  priest: SPEECH,
+  people: { ...SPEECH, font: FONTS.serifBold },
+  scripture: { ...SPEECH, leading: 1.42 },
+  hymn: { ...SPEECH, tone: 'chant' },
+  heading: { font: FONTS.serifBold, tone: 'primary', scale: 1.24, leading: 1.2, align: 'center' },
+  subheading: { font: FONTS.serifBold, tone: 'label', scale: 1, leading: 1.25, align: 'center' },
+  citation: { ...RUBRIC, scale: 0.85, align: 'center' },
+  rubric: RUBRIC,
+  posture: RUBRIC,
+};
+
+const SIGNS: Record<Mark, string> = {
+  versicle: '℣',
+  response: '℟',
+  antiphon: 'Ant.',
+  christ: '✠',
+  narrator: 'C.',
+  others: 'S.',
+};
+
+interface PrayerTextProps {
+  block: Pick<Block, 'style' | 'mark' | 'silent' | 'consecration'>;
+  column: Column;
+  size: number;
+}
+
+/** The words of one block in one language. */
+export function PrayerText({ block, column, size }: PrayerTextProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const face = block.consecration ? FACES.people : FACES[block.style];
+  const isHushed = block.silent && !block.consecration;
+  const fontSize = size * face.scale;
+  const words = plainWords(column.text);
+
+  const sign = (text: string, key?: number) => (
+    <Text key={key} style={[text === '✠' && styles.cross, { color: palette.rubric }]}>
+      {text}
+    </Text>
+  );
+
+  return (
+    <Text
+      accessibilityRole={block.style === 'heading' || block.style === 'subheading' ? 'header' : 'text'}
+      accessibilityLabel={block.mark ? `${t(`marks.${block.mark}`)}: ${words}` : words}
+      accessibilityLanguage={VOICES[column.language]}
+      android_hyphenationFrequency="full"
+      style={{
+        fontFamily: face.font,
+        fontSize,
+        lineHeight: Math.round(fontSize * face.leading),
+        textAlign: block.consecration ? 'center' : face.align,
+        color: palette[isHushed ? 'muted' : face.tone],
+      }}
+    >
+      {block.mark && sign(SIGNS[block.mark])}
+      {block.mark && ' '}
+      {column.text.split(/([✠℣℟†*])/).map((piece, index) => (index % 2 === 1 ? sign(piece, index) : piece))}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  cross: { fontFamily: FONTS.symbols },
+});

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSettings } from '../../contexts/SettingsContext';
+import { useLanguageChoice } from '../../hooks/useLanguageChoice';
+import type { DisplayMode } from '../../services/storage/settings';
+import { BarButton, BottomBar } from '../ui/BottomBar';
+import { Chooser } from '../ui/Chooser';
+
+const NEXT_MODE: Record<DisplayMode, DisplayMode> = { side: 'native', native: 'latin', latin: 'side' };
+
+interface ToolbarProps {
+  isBookmarked: boolean;
+  onContents(): void;
+  onBookmark(): void;
+}
+
+export function Toolbar({ isBookmarked, onContents, onBookmark }: ToolbarProps) {
+  const { t } = useTranslation();
+  const { displayMode, choose } = useSettings();
+  const languageChoice = useLanguageChoice();
+  const mode = t(`modes.${displayMode}`);
+
+  return (
+    <BottomBar role="toolbar">
+      <BarButton icon="list-outline" label={t('reader.contents')} onPress={onContents} />
+      <BarButton
+        icon={displayMode === 'side' ? 'book-outline' : 'reader-outline'}
+        label={mode}
+        aria-label={`${t('settings.displayMode')}: ${mode}`}
+        onPress={() => choose('displayMode', NEXT_MODE[displayMode])}
+      />
+      <Chooser {...languageChoice}>
+        {(open, chosen) => (
+          <BarButton
+            icon="language-outline"
+            label={chosen}
+            aria-label={`${languageChoice.title}: ${chosen}`}
+            onPress={open}
+          />
+        )}
+      </Chooser>
+      <BarButton
+        icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
+        label={t('reader.bookmark')}
+        selected={isBookmarked}
+        onPress={onBookmark}
+      />
+    </BottomBar>
+  );
+}

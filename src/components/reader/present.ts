@@ -1,0 +1,70 @@
+import type { Language, TextLanguage } from '../../liturgy/languages';
+import { isSpoken, withoutSoftHyphens, type Block } from '../../liturgy/text';
+import type { DisplayMode } from '../../services/storage/settings';
+
+export interface Column {
+  language: TextLanguage;
+  text: string;
+}
+
+/** A block as one user sees it. */
+export interface ShownBlock {
+  block: Block;
+  /** Two side by side, Latin first; or one across the row; or none, for a posture. */
+  columns: Column[];
+  /** Set on the row where the priest falls silent or speaks up again. */
+  voice?: 'silent' | 'aloud';
+  /** Set on the first of a run of rows that stand in for missing Latin. */
+  lacksLatin?: boolean;
+}
+
+function columnsOf(block: Block, language: Language, mode: DisplayMode): Column[] {
+  const column = (wanted: TextLanguage): Column[] => {
+    const text = block[wanted];
+    return text ? [{ language: wanted, text }] : [];
+  };
+  const latin = column('la');
+  const own = column(block[language] ? language : 'en');
+
+  if (latin.length === 0) return own;
+  if (mode === 'latin' || own.length === 0) return latin;
+  return mode === 'side' && isSpoken(block) ? [...latin, ...own] : own;
+}
+
+function isInEdition({ only }: Block, language: Language, mode: DisplayMode): boolean {
+  if (!only) return true;
+  return only === 'la' ? mode !== 'native' : only === language && mode !== 'latin';
+}
+
+/** Chooses the words of each block for a language and a display mode. */
+export function present(blocks: readonly Block[], language: Language, mode: DisplayMode): ShownBlock[] {
+  const shown: ShownBlock[] = [];
+  let lastSpoken: Block | undefined;
+
+  for (const block of blocks) {
+    if (!isInEdition(block, language, mode)) continue;
+    const item: ShownBlock = { block, columns: columnsOf(block, language, mode) };
+    shown.push(item);
+
+    // A reader may jump to any heading, so what holds under it is said again.
+    if (block.style === 'heading') lastSpoken = undefined;
+    if (!isSpoken(block)) continue;
+    if (Boolean(block.silent) !== Boolean(lastSpoken?.silent)) item.voice = block.silent ? 'silent' : 'aloud';
+    if (mode === 'latin' && !block.la && (!lastSpoken || lastSpoken.la)) item.lacksLatin = true;
+    lastSpoken = block;
+  }
+  return shown;
+}
+
+/** The words alone, without soft hyphens or the signs that are only for the eye. */
+export function plainWords(text: string): string {
+  return withoutSoftHyphens(text)
+    .replace(/[✠℣℟†*‡]\.?/g, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** The plain words of a block, in the user's language where that is shown. */
+export function captionOf({ columns }: ShownBlock): string {
+  return plainWords(columns.at(-1)?.text ?? '');
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { SPACE } from '../../constants/theme';
+import { usePalette } from '../../contexts/ThemeContext';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface BottomBarProps {
+  role: 'tablist' | 'toolbar';
+  children: ReactNode;
+}
+
+/** The bar under the thumb: the tabs, or the reader's tools. It grows with its labels. */
+export function BottomBar({ role, children }: BottomBarProps) {
+  const palette = usePalette();
+  return (
+    <SafeAreaView
+      edges={['bottom', 'left', 'right']}
+      style={[styles.bar, { backgroundColor: palette.card, borderColor: palette.line }]}
+    >
+      <View testID="bar" role={role} style={styles.buttons}>
+        {children}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+interface BarButtonProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'onPress'> {
+  icon: IconName;
+  label: string;
+  selected?: boolean;
+}
+
+export function BarButton({ icon, label, selected, ...props }: BarButtonProps) {
+  const tone = selected ? 'primary' : 'muted';
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={selected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      style={styles.button}
+      {...props}
+    >
+      <Icon name={icon} tone={tone} />
+      <AppText variant="tab" tone={tone} centred inBar style={selected && styles.selected}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1 },
+  buttons: { flexDirection: 'row' },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', gap: 2, paddingVertical: SPACE.sm },
+  selected: { fontWeight: '700' },
+});

@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+
+import { Card } from './Card';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+}
+
+export interface Choice<Value> {
+  title: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChoose(value: Value): void;
+}
+
+interface ChooserProps<Value> extends Choice<Value> {
+  /** Draws the control that opens the sheet, given the label of the chosen option. */
+  children(open: () => void, chosen: string): ReactNode;
+}
+
+/** A control that opens a sheet of options, of which one is chosen. */
+export function Chooser<Value extends string>({ title, options, value, onChoose, children }: ChooserProps<Value>) {
+  const [isOpen, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  return (
+    <>
+      {children(() => setOpen(true), chosen?.label ?? title)}
+      {isOpen && (
+        <Sheet title={title} onClose={() => setOpen(false)}>
+          <Card>
+            {options.map((option) => (
+              <ListRow
+                key={option.value}
+                role="radio"
+                aria-checked={option === chosen}
+                title={option.label}
+                detail={option.detail}
+                highlighted={option === chosen}
+                endIcon={option === chosen ? 'checkmark' : null}
+                onPress={() => {
+                  setOpen(false);
+                  onChoose(option.value);
+                }}
+              />
+            ))}
+          </Card>
+        </Sheet>
+      )}
+    </>
+  );
+}

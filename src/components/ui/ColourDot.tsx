@@ -1,0 +1,14 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, VESTMENTS } from '../../constants/theme';
+import { usePalette } from '../../contexts/ThemeContext';
+import type { Colour } from '../../liturgy/calendar/types';
+
+/** Shows a liturgical colour. Words beside it must name it. */
+export function ColourDot({ colour }: { colour: Colour }) {
+  return <View style={[styles.dot, { backgroundColor: VESTMENTS[colour], borderColor: usePalette().gold }]} />;
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 11, height: 11, borderWidth: 1, borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { SPACE, TOUCH_TARGET } from '../../constants/theme';
+import { usePalette } from '../../contexts/ThemeContext';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Stands before the subtitle. */
+  ornament?: ReactNode;
+  /** A cross in place of the back arrow. */
+  closes?: boolean;
+  /** What the arrow or cross does, if not to go back. */
+  onLeave?(): void;
+  /** A control at the right. */
+  action?: ReactNode;
+  /** Pills under the title, or beside it in landscape, where height is short. */
+  controls?: ReactNode;
+}
+
+/** The bar at the top of every screen in the stack. */
+export function Header({ title, subtitle, ornament, closes, onLeave, action, controls }: HeaderProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const navigation = useNavigation();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+
+  return (
+    <SafeAreaView
+      edges={['top', 'left', 'right']}
+      style={[styles.header, { backgroundColor: palette.card, borderColor: palette.line }]}
+    >
+      <View testID="bar" style={styles.inside}>
+        <View style={styles.line}>
+          <IconButton
+            icon={closes ? 'close' : 'chevron-back'}
+            label={t(closes ? 'common.close' : 'common.back')}
+            onPress={onLeave ?? navigation.goBack}
+          />
+          <View style={styles.titles}>
+            <AppText role="heading" variant="title" centred inBar>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <View style={styles.subtitle}>
+                {ornament}
+                <AppText variant="caption" tone="muted" centred inBar>
+                  {subtitle}
+                </AppText>
+              </View>
+            ) : null}
+          </View>
+          {controls && isLandscape && <View style={[styles.controls, styles.beside]}>{controls}</View>}
+          <View style={styles.action}>{action}</View>
+        </View>
+        {controls && !isLandscape && <View style={styles.controls}>{controls}</View>}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { borderBottomWidth: 1 },
+  inside: { padding: SPACE.xs },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1, alignItems: 'center', paddingVertical: SPACE.xs },
+  subtitle: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  action: { minWidth: TOUCH_TARGET },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.sm },
+  beside: { maxWidth: '55%' },
+});

@@ -1,0 +1,43 @@
+import FontAwesome5 from '@expo/vector-icons/FontAwesome5';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+
+import type { Tone } from '../../constants/theme';
+import { usePalette } from '../../contexts/ThemeContext';
+
+/** What a missal needs and Ionicons lacks. */
+const CHURCH_GLYPHS = {
+  church: 'church',
+  missal: 'bible',
+  cross: 'cross',
+  stand: 'male',
+  sit: 'chair',
+  kneel: 'pray',
+  genuflect: 'angle-double-down',
+};
+type ChurchIcon = keyof typeof CHURCH_GLYPHS;
+
+export type IconName = ChurchIcon | keyof typeof Ionicons.glyphMap;
+
+const isChurchIcon = (name: IconName): name is ChurchIcon => name in CHURCH_GLYPHS;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+/** An icon is ornament: the control around it carries the label. */
+export function Icon({ name, size = 22, tone = 'primary' }: IconProps) {
+  const color = usePalette()[tone];
+  return (
+    <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
+      {isChurchIcon(name) ? (
+        // These glyphs fill their box, so they are drawn smaller to weigh the same.
+        <FontAwesome5 name={CHURCH_GLYPHS[name]} size={size * 0.8} color={color} />
+      ) : (
+        <Ionicons name={name} size={size} color={color} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../constants/theme';
+import { usePalette } from '../../contexts/ThemeContext';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconSquare } from './IconSquare';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Omit<TouchableProps, 'style' | 'children'> {
+  title: string;
+  /** A small line over the title. */
+  overline?: string;
+  /** A small line under the title. */
+  detail?: string;
+  icon?: IconName;
+  /** Sets the row on the tint: today's, the current or the chosen one. Say so in words too. */
+  highlighted?: boolean;
+  endIcon?: IconName | null;
+}
+
+export function ListRow({
+  title,
+  overline,
+  detail,
+  icon,
+  highlighted,
+  endIcon = 'chevron-forward',
+  ...props
+}: ListRowProps) {
+  const palette = usePalette();
+  return (
+    <Touchable
+      aria-label={[overline, title, detail].filter(Boolean).join(', ')}
+      aria-selected={highlighted}
+      style={[styles.row, { backgroundColor: highlighted ? palette.tint : palette.card }]}
+      {...props}
+    >
+      {icon && <IconSquare name={icon} />}
+      <View style={styles.words}>
+        {overline ? (
+          <AppText variant="caption" tone={highlighted ? 'label' : 'muted'}>
+            {overline}
+          </AppText>
+        ) : null}
+        <AppText variant="name">{title}</AppText>
+        {detail ? (
+          <AppText variant="caption" tone="muted">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {endIcon && <Icon name={endIcon} size={18} tone={highlighted ? 'label' : 'muted'} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { usePalette } from '../../contexts/ThemeContext';
+
+export function Loading() {
+  const { t } = useTranslation();
+  return <ActivityIndicator aria-label={t('common.loading')} color={usePalette().gold} style={styles.fill} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+
+import { showNotice } from '../components/ui/showNotice';
+import { deviceLanguage, menusIn } from '../i18n';
+import { DEFAULT_SETTINGS, type Settings } from '../services/storage/settings';
+import { useServices } from './ServicesContext';
+
+interface SettingsValue extends Settings {
+  /** Applies at once, and saves behind. */
+  choose<Name extends keyof Settings>(name: Name, value: Settings[Name]): void;
+}
+
+const SettingsContext = createContext<SettingsValue | undefined>(undefined);
+
+/** Shows nothing until the settings are read, so that no frame is drawn in the wrong theme or language. */
+export function SettingsProvider({ children }: { children: ReactNode }) {
+  const store = useServices().settings;
+  const [settings, setSettings] = useState<Settings>();
+
+  useEffect(() => {
+    const defaults = { ...DEFAULT_SETTINGS, language: deviceLanguage() };
+    store.read().then(
+      (chosen) => setSettings({ ...defaults, ...chosen }),
+      // The Mass must open even so. What is stored stays as it is, for the next launch.
+      () => setSettings(defaults),
+    );
+  }, [store]);
+
+  if (!settings) return null;
+  const menus = menusIn(settings.language);
+
+  const choose: SettingsValue['choose'] = (name, value) => {
+    setSettings((current) => current && { ...current, [name]: value });
+    store.save(name, value).catch(() => showNotice(menus.t('storage.settingNotSaved')));
+  };
+
+  return (
+    <SettingsContext value={{ ...settings, choose }}>
+      <I18nextProvider i18n={menus}>{children}</I18nextProvider>
+    </SettingsContext>
+  );
+}
+
+export function useSettings(): SettingsValue {
+  const settings = use(SettingsContext);
+  if (!settings) throw new Error('useSettings needs a SettingsProvider');
+  return settings;
+}

@@ -1,0 +1,44 @@
+import { EBGaramond_400Regular } from '@expo-google-fonts/eb-garamond/400Regular';
+import { EBGaramond_400Regular_Italic } from '@expo-google-fonts/eb-garamond/400Regular_Italic';
+import { EBGaramond_600SemiBold } from '@expo-google-fonts/eb-garamond/600SemiBold';
+import { NotoSansSymbols_400Regular } from '@expo-google-fonts/noto-sans-symbols/400Regular';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { createContext, use, useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { FONTS, PALETTES, type Palette } from '../constants/theme';
+import { useSettings } from './SettingsContext';
+
+const FONT_FILES = {
+  [FONTS.serif]: EBGaramond_400Regular,
+  [FONTS.serifItalic]: EBGaramond_400Regular_Italic,
+  [FONTS.serifBold]: EBGaramond_600SemiBold,
+  [FONTS.symbols]: NotoSansSymbols_400Regular,
+};
+
+const ThemeContext = createContext(PALETTES.light);
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const { appearance } = useSettings();
+  const system = useColorScheme();
+  const isDark = (appearance === 'system' ? system : appearance) === 'dark';
+  const palette = isDark ? PALETTES.dark : PALETTES.light;
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+
+  // The window shows behind the screens while they slide or rotate.
+  useEffect(() => void setBackgroundColorAsync(palette.page), [palette]);
+
+  if (!fontsLoaded && !fontError) return null;
+  return (
+    <ThemeContext value={palette}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {children}
+    </ThemeContext>
+  );
+}
+
+export function usePalette(): Palette {
+  return use(ThemeContext);
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Loading } from '../../../components/ui/Loading';
+import { Message } from '../../../components/ui/Message';
+import { pageStyles } from '../../../components/ui/Page';
+import { SPACE } from '../../../constants/theme';
+import { useBookmarkActions, useBookmarks } from '../../../hooks/useBookmarks';
+import { BookmarkRow } from '../components/BookmarkRow';
+
+function BookmarkList() {
+  const { t } = useTranslation();
+  const bookmarks = useBookmarks();
+  const { remove } = useBookmarkActions();
+
+  if (bookmarks.isPending) return <Loading />;
+  if (bookmarks.isError) {
+    return (
+      <Message icon="alert-circle-outline" text={t('storage.bookmarksNotRead')}>
+        <Button label={t('common.retry')} onPress={bookmarks.refetch} />
+      </Message>
+    );
+  }
+  if (bookmarks.data.length === 0) return <Message icon="bookmark-outline" text={t('bookmarks.empty')} />;
+
+  return (
+    <FlatList
+      data={bookmarks.data}
+      renderItem={({ item }) => <BookmarkRow bookmark={item} onDelete={remove} />}
+      windowSize={3}
+      contentContainerStyle={[pageStyles.column, styles.list]}
+      ListFooterComponent={
+        <AppText variant="caption" tone="muted" centred>
+          {t('bookmarks.hint')}
+        </AppText>
+      }
+    />
+  );
+}
+
+export function BookmarksScreen() {
+  const { t } = useTranslation();
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={pageStyles.fill}>
+      <View testID="bar" style={pageStyles.column}>
+        <AppText role="heading" variant="display" tone="primary" inBar>
+          {t('tabs.bookmarks')}
+        </AppText>
+      </View>
+      <BookmarkList />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: 0, gap: SPACE.sm },
+});

@@ -1,0 +1,71 @@
+import { act, screen } from '@testing-library/react-native';
+import { getLocales } from 'expo-localization';
+
+import { launch, moveApp, tap } from '../../../../test/app';
+
+afterEach(() => jest.useRealTimers());
+
+it('shows the day with its colour and class', async () => {
+  await launch({ at: '2027-03-28T09:30' });
+  expect(screen.getByRole('heading', { name: 'Easter Sunday' })).toBeOnTheScreen();
+  expect(screen.getByText('White · I class')).toBeOnTheScreen();
+});
+
+it('shows the mysteries, the hour and the antiphon of the moment', async () => {
+  await launch({ at: '2027-03-28T09:30' });
+  for (const name of ['Glorious Mysteries', 'Terce', 'Regina Caeli']) expect(screen.getByText(name)).toBeOnTheScreen();
+});
+
+it('opens without reading the content database', async () => {
+  const content = { read: jest.fn() };
+  await launch({ content });
+  expect(content.read).not.toHaveBeenCalled();
+});
+
+it('starts in the first of the device’s languages that it speaks', async () => {
+  jest.mocked(getLocales).mockReturnValueOnce([{ languageCode: 'fr' }, { languageCode: 'pt' }]);
+  await launch();
+  expect(screen.getByText('Abrir a Missa de hoje')).toBeOnTheScreen();
+});
+
+it('turns to the next day at local midnight', async () => {
+  jest.useFakeTimers();
+  await launch({ at: '2027-03-27T23:59' });
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(screen.getByText('Easter Sunday')).toBeOnTheScreen();
+});
+
+it('follows a clock that is set back while the app is open', async () => {
+  jest.useFakeTimers();
+  const { clock } = await launch({ at: '2027-03-28T01:00' });
+  clock.set('2027-03-27T20:00');
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  expect(screen.getByText('Holy Saturday')).toBeOnTheScreen();
+});
+
+it('catches up with the clock on return from the background', async () => {
+  const { clock } = await launch({ at: '2027-03-26T15:00' });
+  await moveApp('background');
+  clock.set('2027-03-28T17:30');
+  await moveApp('active');
+  expect(screen.getByText('Easter Sunday')).toBeOnTheScreen();
+  expect(screen.getByText('Vespers')).toBeOnTheScreen();
+});
+
+it('promises no Mass on Good Friday', async () => {
+  await launch({ at: '2027-03-26T15:00' });
+  expect(screen.getByRole('button', { name: 'Open today’s liturgy' })).toBeOnTheScreen();
+});
+
+it('puts Midnight Mass one tap away on Christmas Eve', async () => {
+  await launch({ at: '2027-12-24T23:30' });
+  await tap(/^Tonight/);
+  expect(await screen.findByText(/^25 December/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /being said: .*Midnight/ })).toBeOnTheScreen();
+});
+
+it('puts the Vigil one tap away in the first hours of Easter', async () => {
+  await launch({ at: '2027-03-28T00:20' });
+  await tap(/^Tonight/);
+  expect(await screen.findByText(/^27 March/)).toBeOnTheScreen();
+});

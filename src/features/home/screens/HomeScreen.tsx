@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/ui/Card';
+import { Group } from '../../../components/ui/Group';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Page } from '../../../components/ui/Page';
+import { SECTION_ICONS } from '../../../constants/sectionIcons';
+import { SPACE } from '../../../constants/theme';
+import { useSettings } from '../../../contexts/SettingsContext';
+import { useNow } from '../../../hooks/useNow';
+import { ANTIPHON_NAMES, marianAntiphonOf } from '../../../liturgy/antiphons';
+import { canonicalHourAt, HOUR_NAMES } from '../../../liturgy/hours';
+import { nightMassAt } from '../../../liturgy/ordo';
+import { mysteriesOf, MYSTERY_SET_NAMES } from '../../../liturgy/rosary';
+import { SECTIONS } from '../../../navigation/routes';
+import { Tile } from '../components/Tile';
+import { TodayCard } from '../components/TodayCard';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const { language } = useSettings();
+  const navigation = useNavigation();
+  const { today, hour } = useNow();
+
+  const nightMass = nightMassAt(today, hour);
+  const mysteries = mysteriesOf(today);
+  const canonicalHour = canonicalHourAt(hour);
+  const antiphon = marianAntiphonOf(today);
+
+  return (
+    <Page>
+      <TodayCard today={today} />
+      <Card>
+        {nightMass && (
+          <ListRow
+            highlighted
+            icon="moon-outline"
+            overline={t('home.tonight')}
+            title={nightMass.title[language]}
+            onPress={() => navigation.navigate('latin-mass', { path: [nightMass.date, nightMass.choice] })}
+          />
+        )}
+        <ListRow
+          icon={SECTION_ICONS.rosary}
+          overline={t('home.rosary')}
+          title={MYSTERY_SET_NAMES[mysteries][language]}
+          onPress={() => navigation.navigate('rosary', { path: [mysteries] })}
+        />
+        <ListRow
+          icon={SECTION_ICONS.hours}
+          overline={t('home.hour')}
+          title={HOUR_NAMES[canonicalHour][language]}
+          onPress={() => navigation.navigate('hours', { path: ['little-office', canonicalHour] })}
+        />
+        <ListRow
+          icon={SECTION_ICONS.marian}
+          overline={t('home.antiphon')}
+          title={ANTIPHON_NAMES[antiphon]}
+          onPress={() => navigation.navigate('marian', { path: [antiphon] })}
+        />
+      </Card>
+      <Group title={t('home.pray')}>
+        <View style={styles.tiles}>
+          {SECTIONS.map((section) => (
+            <Tile
+              key={section}
+              icon={SECTION_ICONS[section]}
+              label={t(`sections.${section}`)}
+              onPress={() => navigation.navigate(section)}
+            />
+          ))}
+          <Tile
+            icon="bookmark-outline"
+            label={t('tabs.bookmarks')}
+            onPress={() => navigation.navigate('tabs', { screen: 'bookmarks' })}
+          />
+        </View>
+      </Group>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+});

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Header } from '../../../components/ui/Header';
+import { pageStyles } from '../../../components/ui/Page';
+import { TextButton } from '../../../components/ui/TextButton';
+import { useNow } from '../../../hooks/useNow';
+import { partsOf, type CivilDate } from '../../../liturgy/dates';
+import type { ScreenProps } from '../../../navigation/routes';
+import { MonthBar } from '../components/MonthBar';
+import { MonthList } from '../components/MonthList';
+import { firstDayOf, type Month } from '../months';
+
+export function DayPickerScreen({ navigation, route }: ScreenProps<'day-picker'>) {
+  const { t } = useTranslation();
+  const { today } = useNow();
+  const [month, setMonth] = useState<Month>(partsOf(route.params.date));
+  const open = (date: CivilDate): void => navigation.popTo('latin-mass', { path: [date] });
+
+  return (
+    <View style={pageStyles.fill}>
+      <Header
+        closes
+        title={t('dayPicker.title')}
+        action={<TextButton label={t('dayPicker.today')} onPress={() => open(today)} />}
+      />
+      <SafeAreaView edges={['bottom', 'left', 'right']} style={pageStyles.fill}>
+        <MonthBar month={month} onChange={setMonth} />
+        <MonthList key={firstDayOf(month)} month={month} chosen={route.params.date} onChoose={open} />
+      </SafeAreaView>
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/ui/AppText';
+import { Card } from '../../../components/ui/Card';
+import { Group } from '../../../components/ui/Group';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Page } from '../../../components/ui/Page';
+import { useSettings } from '../../../contexts/SettingsContext';
+import { useLanguageChoice } from '../../../hooks/useLanguageChoice';
+import { APPEARANCES, DISPLAY_MODES } from '../../../services/storage/settings';
+import { FontSizeGroup } from '../components/FontSizeGroup';
+import { Paragraphs } from '../components/Paragraphs';
+import { SettingRow } from '../components/SettingRow';
+import { SubscriptionGroup } from '../components/SubscriptionGroup';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { displayMode, appearance, choose } = useSettings();
+  const languageChoice = useLanguageChoice();
+
+  return (
+    <Page>
+      <AppText role="heading" variant="display" tone="primary">
+        {t('tabs.settings')}
+      </AppText>
+      <Group title={t('settings.reading')}>
+        <Card>
+          <SettingRow icon="language-outline" {...languageChoice} />
+          <SettingRow
+            icon="book-outline"
+            title={t('settings.displayMode')}
+            options={DISPLAY_MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
+            value={displayMode}
+            onChoose={(value) => choose('displayMode', value)}
+          />
+          <SettingRow
+            icon="contrast-outline"
+            title={t('settings.appearance')}
+            options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearances.${value}`) }))}
+            value={appearance}
+            onChoose={(value) => choose('appearance', value)}
+          />
+        </Card>
+      </Group>
+      <FontSizeGroup />
+      <SubscriptionGroup />
+      <Group title={t('settings.about')}>
+        <Card>
+          <ListRow icon="library-outline" title={t('sources.title')} onPress={() => navigation.navigate('sources')} />
+          <Paragraphs title={t('settings.privacy')} lines={[t('settings.privacyStatement')]} />
+        </Card>
+      </Group>
+    </Page>
+  );
+}

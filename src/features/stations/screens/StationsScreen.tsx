@@ -1,0 +1,4 @@
+// TODO: not yet written.
+export function StationsScreen() {
+  return null;
+}

@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useServices } from '../contexts/ServicesContext';
+import { localDate, type CivilDate } from '../liturgy/dates';
+
+interface Now {
+  today: CivilDate;
+  /** Of the local clock, from 0 to 23. */
+  hour: number;
+}
+
+const MINUTE_MS = 60_000;
+const nowAt = (instant: Date): Now => ({ today: localDate(instant), hour: instant.getHours() });
+
+/** Looks at the clock each minute and on return to the app, so a change of clock or time zone is caught as well. */
+export function useNow(): Now {
+  const { clock } = useServices();
+  const [now, setNow] = useState(() => nowAt(clock()));
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    function look(): void {
+      const instant = clock();
+      const next = nowAt(instant);
+      setNow((last) => (last.today === next.today && last.hour === next.hour ? last : next));
+      clearTimeout(timer);
+      timer = setTimeout(look, MINUTE_MS - (instant.getSeconds() * 1000 + instant.getMilliseconds()));
+    }
+    look();
+    const appState = AppState.addEventListener('change', look);
+    return () => {
+      clearTimeout(timer);
+      appState.remove();
+    };
+  }, [clock]);
+
+  return now;
+}

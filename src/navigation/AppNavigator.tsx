@@ -1,0 +1,52 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplash } from 'expo-splash-screen';
+
+import { PALETTES, type Palette } from '../constants/theme';
+import { usePalette } from '../contexts/ThemeContext';
+import { ConfessionScreen } from '../features/confession/screens/ConfessionScreen';
+import { HoursScreen } from '../features/hours/screens/HoursScreen';
+import { DayPickerScreen } from '../features/latin-mass/screens/DayPickerScreen';
+import { LatinMassScreen } from '../features/latin-mass/screens/LatinMassScreen';
+import { MarianScreen } from '../features/marian/screens/MarianScreen';
+import { MassScreen } from '../features/mass/screens/MassScreen';
+import { RosaryScreen } from '../features/rosary/screens/RosaryScreen';
+import { SourcesScreen } from '../features/settings/screens/SourcesScreen';
+import { StationsScreen } from '../features/stations/screens/StationsScreen';
+import { Gate } from '../features/subscription/components/Gate';
+import type { StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+function themeOf(palette: Palette): Theme {
+  const { primary, page, card, ink, line, rubric } = palette;
+  return {
+    dark: palette === PALETTES.dark,
+    fonts: DefaultTheme.fonts,
+    colors: { primary, background: page, card, text: ink, border: line, notification: rubric },
+  };
+}
+
+export function AppNavigator() {
+  return (
+    <NavigationContainer theme={themeOf(usePalette())} documentTitle={{ enabled: false }} onReady={hideSplash}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="tabs" component={Tabs} />
+        <Stack.Screen name="sources" component={SourcesScreen} />
+        <Stack.Screen name="day-picker" component={DayPickerScreen} options={{ animation: 'slide_from_bottom' }} />
+
+        {/* Every way into a prayer leads to one of these routes, so the gate stands here and nowhere else. */}
+        <Stack.Group screenLayout={({ children }) => <Gate>{children}</Gate>}>
+          <Stack.Screen name="mass" component={MassScreen} />
+          <Stack.Screen name="latin-mass" component={LatinMassScreen} />
+          <Stack.Screen name="rosary" component={RosaryScreen} />
+          <Stack.Screen name="confession" component={ConfessionScreen} />
+          <Stack.Screen name="stations" component={StationsScreen} />
+          <Stack.Screen name="hours" component={HoursScreen} />
+          <Stack.Screen name="marian" component={MarianScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

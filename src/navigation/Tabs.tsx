@@ -1,0 +1,44 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+
+import { BarButton, BottomBar } from '../components/ui/BottomBar';
+import { BookmarksScreen } from '../features/bookmarks/screens/BookmarksScreen';
+import { HomeScreen } from '../features/home/screens/HomeScreen';
+import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import type { TabRoutes } from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TABS = [
+  { name: 'home', icon: 'home', screen: HomeScreen },
+  { name: 'bookmarks', icon: 'bookmark', screen: BookmarksScreen },
+  { name: 'settings', icon: 'settings', screen: SettingsScreen },
+] as const;
+
+function TabBar({ state, navigation }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomBar role="tablist">
+      {TABS.map(({ name, icon }, index) => (
+        <BarButton
+          key={name}
+          role="tab"
+          icon={index === state.index ? icon : `${icon}-outline`}
+          label={t(`tabs.${name}`)}
+          selected={index === state.index}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
+    </BottomBar>
+  );
+}
+
+export function Tabs() {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, screen }) => (
+        <Tab.Screen key={name} name={name} component={screen} />
+      ))}
+    </Tab.Navigator>
+  );
+}

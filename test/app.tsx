@@ -1,0 +1,54 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { settableClock } from '../dev/settableClock';
+import { App } from '../src/App';
+import { plainWords } from '../src/components/reader/present';
+import { echoContent } from './echoContent';
+import { dragTo, topItem } from './MeasuredList';
+
+/** Starts the whole app at a local time, and waits for Home. What an earlier launch stored is still there. */
+export async function launch({ at = '2027-03-28T09:30', content = echoContent } = {}) {
+  jest.mocked(AppState.addEventListener).mockClear();
+  const clock = settableClock(at);
+  render(<App clock={clock.now} content={content} />);
+  await screen.findAllByRole('tab');
+  return { clock };
+}
+
+/** Ends the app, as swiping it away does. */
+export async function kill() {
+  await moveApp('background');
+  await act(async () => screen.unmount());
+}
+
+/** Sends the app to the `background`, or makes it `inactive` or `active`. */
+export async function moveApp(state) {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const isListening = (index) => results[index].value.remove.mock.calls.length === 0;
+  const listeners = calls.filter(([event], index) => event === 'change' && isListening(index));
+  await act(async () => listeners.forEach(([, listener]) => listener(state)));
+}
+
+/** Presses the control that a screen reader would call `name`. */
+export async function tap(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+/** Waits for the reader to show its text. */
+export const textOpens = () => screen.findByTestId('text');
+
+/** Scrolls the open text to the first block that shows these words. */
+export async function scrollTo(words) {
+  await textOpens();
+  await act(async () => dragTo(({ columns }) => columns.some(({ text }) => plainWords(text).includes(words))));
+}
+
+export const topBlock = () => topItem().block;
+
+/** What the top block shows, with its columns parted by a bar. */
+export const topWords = () =>
+  topItem()
+    .columns.map(({ text }) => plainWords(text))
+    .join(' | ');
