@@ -1,0 +1,56 @@
+import type { Page } from 'playwright-core';
+
+import type { Menus } from '../../../src/i18n/menus';
+import { jumpThrough, tap, textOpens } from '../../browser/actions';
+import { sampleBookmarks } from '../../browser/sampleBookmarks';
+import type { Scene, Scenes } from '../scene';
+
+async function openMass(page: Page, menus: Menus): Promise<void> {
+  await tap(page, menus.sections['latin-mass']);
+  await textOpens(page);
+}
+
+/** A scene that begins in the Latin Mass. */
+function inMass(then: NonNullable<Scene['reach']>, now = '2027-03-28T09:30'): Scene {
+  return { options: { now }, reach: (page, menus) => openMass(page, menus).then(() => then(page, menus)) };
+}
+
+export const coreScenes: Scenes = {
+  home: {},
+  'home-christmas-eve': { options: { now: '2027-12-24T22:00' } },
+  'latin-mass': { reach: openMass },
+  'latin-mass-introit': inMass((page) => tap(page, /^Introit/)),
+  'latin-mass-gospel': inMass((page) => tap(page, /^(Gospel|Evangel)/), '2027-12-25T10:00'),
+  'latin-mass-canon': inMass((page) => tap(page, /^C[aâ]non/)),
+  'latin-mass-moved-feast': { options: { now: '2027-04-05T08:00' }, reach: openMass },
+  'easter-vigil': inMass((page) => jumpThrough(page, 0.2), '2027-03-27T22:00'),
+  contents: inMass((page, menus) => tap(page, menus.reader.contents)),
+  'mass-form': inMass((page, menus) => tap(page, new RegExp(menus.latinMass.form))),
+  'bookmark-saved': inMass((page, menus) => tap(page, menus.reader.bookmark)),
+  'day-picker': inMass((page, menus) => tap(page, menus.dayPicker.title)),
+  'month-picker': inMass(async (page, menus) => {
+    await tap(page, menus.dayPicker.title);
+    await tap(page, new RegExp(menus.dayPicker.jump));
+  }),
+  'reader-loading': {
+    prepare: (page) => page.context().route('**/*.db*', () => undefined),
+    reach: (page, menus) => tap(page, menus.sections['latin-mass']),
+  },
+  'reader-error': {
+    prepare: (page) => page.context().route('**/*.db*', (route) => route.abort()),
+    async reach(page, menus) {
+      await tap(page, menus.sections['latin-mass']);
+      await page.getByText(menus.faults.content).waitFor();
+    },
+  },
+  'bookmarks-empty': { reach: (page, menus) => tap(page, menus.tabs.bookmarks, 'tab') },
+  bookmarks: { stored: sampleBookmarks(4), reach: (page, menus) => tap(page, menus.tabs.bookmarks, 'tab') },
+  settings: { reach: (page, menus) => tap(page, menus.tabs.settings, 'tab') },
+  sources: {
+    async reach(page, menus) {
+      await tap(page, menus.tabs.settings, 'tab');
+      await tap(page, menus.sources.title);
+      await page.getByText(menus.sources.sources).waitFor();
+    },
+  },
+};
