@@ -1,0 +1,30 @@
+import { withoutSoftHyphens } from '../../src/liturgy/text';
+import { finish } from '.';
+
+const row = { id: 'row', style: 'priest', la: 'Justítia.', en: 'Honor.', es: 'Honor.', pt: 'Acção.' };
+
+it('respells and hyphenates each language', () => {
+  const [{ rows }] = finish([{ key: 'mass/test', rows: [row] }]);
+  expect(rows).toMatchObject([{ la: 'Ius\u00adtí\u00adtia', en: 'Hon\u00adour.', pt: 'Ação.' }]);
+});
+
+it('accents a word as another passage does', () => {
+  const [, { rows }] = finish([
+    { key: 'mass/one', rows: [row] },
+    { key: 'mass/two', rows: [{ ...row, la: 'Iustitia.' }] },
+  ]);
+  expect(withoutSoftHyphens(rows[0].la)).toBe('Iustítia.');
+});
+
+it('translates a citation', () => {
+  const [{ rows }] = finish([{ key: 'mass/test', rows: [{ id: 'row', style: 'citation', la: 'Ps. 4, 2.' }] }]);
+  expect(rows).toMatchObject([{ la: 'Ps 4:2', en: 'Ps 4:2', es: 'Sal 4:2', pt: 'Sl 4:2' }]);
+});
+
+it('stops the build with every fault at once', () => {
+  const passages = [
+    { key: 'mass/one', rows: [] },
+    { key: 'mass/two', rows: [{ ...row, pt: undefined }] },
+  ];
+  expect(() => finish(passages)).toThrow('mass/one: it has no rows\nmass/two, row row: it has no Portuguese');
+});

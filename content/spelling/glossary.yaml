@@ -1,0 +1,153 @@
+# Common words that translate one another, as Latin | English | Spanish | Portuguese. A hyphen stands for any ending.
+# The build finds its place in a long reading by them. Words that look alike (spíritus, spirit) need no entry.
+
+- non nec neque ne noli nolite | not no nor neither never cannot | no ni | não nem
+- sed | but | sino pero mas | mas
+- si | if | si | se
+- quia quoniam enim nam | because for | porque pues | porque pois porquanto
+- ergo igitur itaque ideo propterea | therefore wherefore | tanto eso | portanto isso
+- sicut quasi tamquam velut quemadmodum quomodo | as like how | como | como
+- ecce | behold lo | aquí mirad mira | eis
+- nunc | now | ahora | agora
+- tunc | then | entonces | então
+- usque donec | until till | hasta | até
+- ubi unde | where whence | donde | onde donde
+- ibi illic | there | allí | ali lá
+- post postquam postea deinde | after- | después | depois após
+- ante coram antequam priusquam | before | ante antes delante | antes diante perante
+- sine | without | sin | sem
+- super | upon over above | sobre | sobre
+- inter | among between | entre | entre
+- secundum iuxta | according | según conforme | segundo conforme
+- iterum | again | nuevo | novamente
+- semper | always | siempre | sempre
+- hodie | today | hoy | hoje
+- amen | amen | verdad | verdade
+- omn- tot- univers- cunct- | all every- whole | todo- toda- | todo- toda- tudo
+- nihil | nothing | nada | nada
+- nemo null- | none | nadie ning- | ninguém nenhum-
+- mult- | many much | much- | muit-
+- magn- maior- | great- | gran grand- mayor- | grand- maior-
+- alius alii alia alium alios aliis aliud alter- | other- another | otr- | outr-
+- ego me mihi meus mea meum meam mei meo meæ meis meos meas | i me my | yo me mi mis mío | eu me mim meu- minha-
+- nos nobis nost- | we us our | nos nosotros nuestr- | nós noss-
+- vos vobis vester vestr- | you your | os vosotros vuestr- | vós voss-
+- duo duæ duos duas duobus | two | dos | dois duas
+- tres tria terti- | three third | tres tercer- | três terceir-
+- quatuor quattuor | four | cuatro | quatro
+- quinque | five | cinco | cinco
+- septem | seven | siete | sete
+- decem | ten | diez | dez
+- duodecim | twelve | doce | doze
+- quadraginta | forty | cuarenta | quarenta
+- centum | hundred | cien ciento | cem cento
+- mille milia millia | thousand- | mil | mil
+- prim- | first | primer- | primeir-
+- novissim- | last | últim- | últim-
+- deus dei deo deum | god | dios | deus
+- domin- | lord master | señor | senhor
+- iesu- | jesus | jesús jesucristo | jesus
+- pater patr- | father- | padre- | pai pais
+- mater matr- | mother- | madre- | mãe mães
+- fili- | son sons daughter- children | hij- | filh-
+- frat- soror- | brother- brethren sister- | herman- | irmã-
+- homo homin- vir viri viro virum | man men husband | hombre- varón marido | homem homens varão marido
+- mulier- uxor- | woman women wife | mujer- | mulher-
+- puer- parvul- infan- | child boy | niñ- | menin- criança-
+- serv- ancill- | servant- handmaid | sierv- criad- esclav- | serv- escrav-
+- rex regis regem regi reges rege | king kings | rey reyes | rei reis
+- regn- | kingdom- reign- | rein- | rein-
+- sacerd- pontif- | priest- | sacerd- pontíf- | sacerd- pontíf-
+- popul- pleb- | people- | pueblo- | povo-
+- turb- | crowd- multitude- | turba- multitud- muchedumbre- gente | turba- multid-
+- gentes gentium gentibus | gentiles nations | gentiles gentes naciones | gentios nações pagãos
+- iudæ- | jew- | judí- | judeu-
+- amic- | friend- | amig- | amig-
+- inimic- | enem- | enemig- | inimig-
+- cæl- | heaven- | cielo- | céu céus
+- terra- | earth land ground | tierra- | terra-
+- mund- | world | mundo | mundo
+- aqua- aquæ aquis | water- | agua- | água-
+- mare maris mari | sea | mar | mar
+- ign- | fire | fuego | fogo
+- lux luc- lumen lumin- | light | luz | luz
+- tenebr- | dark- | tiniebla- | trevas
+- dies die diem diebus diei dierum | day days | día días | dia dias
+- nox noct- | night- | noche- | noite-
+- hora- | hour- | hora- | hora-
+- tempus tempor- | time times | tiempo- | tempo-
+- annus anni anno annos annis annorum | year- | año años | ano anos
+- domus domum domo domui | house- home | casa casas | casa casas
+- civita- | city cities town- | ciudad- | cidade-
+- via viam vias viis viæ | way ways road | camino- | caminho-
+- locus locum loco | place | lugar- | lugar-
+- ager agr- | field- | campo- | campo-
+- navis navi- | boat- ship- | barca- nave | barca-
+- monument- sepulc- | tomb- sepulchre- | sepulcro- | sepulcro- túmulo-
+- lapi- petra petram | stone- rock | piedra- | pedra-
+- arbor- | tree- | árbol- | árvore-
+- panis pane- | bread loaves | pan panes | pão pães
+- vinum vini vino vine- | wine vine- | viña- | vinh-
+- oves ovi- | sheep | oveja- | ovelha-
+- agnus agni agno agnum | lamb- | cordero- | cordeiro-
+- manus manu manum manibus | hand hands | mano manos | mão mãos
+- pedes pedibus pedum | feet foot | pie pies | pé pés
+- ocul- | eye eyes | ojo ojos | olho olhos
+- os ore oris | mouth- | boca | boca
+- caput capit- | head | cabeza- | cabeça-
+- cor cord- | heart- | coraz- | coraç-
+- corp- | body bodies | cuerpo- | corpo-
+- caro carn- | flesh | carne- | carne-
+- sangui- | blood | sangre | sangue
+- anima- animæ | soul- | alma- | alma-
+- vox voce vocem | voice- | voz | voz
+- verb- sermo- | word words | palabra- | palavra-
+- nomen nomin- | name- | nombre- | nome-
+- lex legis legem lege | law | ley | lei
+- opus oper- | work- | obra- | obra-
+- vita- vitæ | life | vida | vida
+- viv- | live- living alive | viv- | viv-
+- mors mort- mori- | death dead die died dies | muer- mori- muri- | mort- morr-
+- pecca- | sin sins sinn- | peca- | peca-
+- fide- | faith- | fe fiel- | fé fiel fiéis
+- spes spe spem spera- | hope- | espera- | espera-
+- carita- dilig- dilex- dilect- | charity love- beloved | caridad amor ama- amó | caridade amor ama- amou
+- pax pace- pacis | peace | paz | paz
+- gaud- læt- | joy- rejoic- glad- | goz- alegr- | alegr- goz-
+- sapien- | wisdom wise | sabidur- sabio- | sabedoria sábio-
+- sanct- | holy saint- | sant- | sant-
+- bon- | good | buen- bien bienes | bom boa boas bons bem bens
+- mal- | evil- | mal- | mal- mau maus
+- dic- dix- ait inqui- | said say- saith tell told | dij- dic- decí- digo | diss- diz- digo
+- respond- | answer- | respond- contest- | respond-
+- loqu- locut- | speak- spok- | habl- | fala- falo- fale-
+- interrog- roga- peti- | ask- | pregunt- ped- pid- rog- | pergunt- interrog- pedi- rog-
+- voca- | call- | llam- | cham-
+- clama- exclama- | cry- cried | clam- grit- exclam- | clam- grit- exclam-
+- audi- | hear hears heard hearing heareth | oí- oy- escuch- | ouv- escut-
+- vide- vidi- | see sees seen seeing saw | ver vio vieron viendo visto vi | ver viu viram vendo visto vi
+- scio sci- cogno- novi novit nesci- | know- knew | sabe- sabía- sé conoc- | sabe- sabia- sei conhec-
+- cred- | believ- | cree- crey- creí- | crê- acredit-
+- time- timor- timu- | fear- afraid | tem- miedo | teme- temor temi- medo
+- veni- ventur- | come- came coming | ven- vin- vien- lleg- | veio vem vier- vind- vir cheg-
+- intr- ingre- | enter- | entra- entró | entra- entrou
+- exi- egre- exe- | out forth | sali- | saí-
+- surg- surrex- resurr- | rise- rose aris- arose | levant- resucit- | levant- ergu- ressuscit-
+- sede- | sit- sat seat- | sent- | sent- assent-
+- mane- mans- | abid- remain- | permanec- qued- | permanec- fic-
+- mitt- misit missus miserunt | send- sent | envi- | envi-
+- dedit dabit dabo dare datum data da det | give- gave giving | dio dar- dado | deu dar- dado
+- accip- accep- | receiv- took take- | recib- tom- | receb- tom-
+- fac- fec- | do does did done made make- | hac- hiz- hic- hech- hag- | faz- fez fiz- feit- faç-
+- inven- | find- found | hall- encontr- | ach- encontr-
+- quær- | seek- sought | busc- | procur- busc-
+- sequ- secut- | follow- | segui- sigu- | segui- segue-
+- ambul- | walk- | anda- | anda-
+- manduc- comed- | eat- ate | come- comi- | come- comi-
+- bib- | drink- drank | beb- | beb-
+- scri- | writ- scri- | escri- | escr-
+- potest possum possunt poter- possit | can could able | pued- pod- | pod- poss-
+- volo vult vis volu- vole- | wish- | quie- quer- quis- voluntad | quer- quis- vontade
+- benedi- beat- | bless- | bend- bienaventurad- | bend- abenço- aventurad-
+- iudic- iudex | judg- | juzg- juicio- juez | julg- juíz-
+- salv- salut- | save- salvation | salv- salud | salv-
