@@ -44,6 +44,10 @@ it('refuses a translation in another language', () => {
   expect(faultsOf({ pt: 'We ask for the peace of your house.' })).toEqual(oneFault('the Portuguese reads as English'));
 });
 
+it('does not take Portuguese pronouns for Spanish', () => {
+  expect(faultsOf({ pt: 'Quero amá-lo, segui-lo, servi-lo e louvá-lo.' })).toEqual([]);
+});
+
 it('lets a few Greek words stand in every column', () => {
   const greek = 'Ágios o Theós.';
   expect(faultsOf({ la: greek, en: greek, es: greek, pt: greek })).toEqual([]);

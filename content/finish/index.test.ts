@@ -5,7 +5,7 @@ const row = { id: 'row', style: 'priest', la: 'Justítia.', en: 'Honor.', es: 'H
 
 it('respells and hyphenates each language', () => {
   const [{ rows }] = finish([{ key: 'mass/test', rows: [row] }]);
-  expect(rows).toMatchObject([{ la: 'Ius\u00adtí\u00adtia', en: 'Hon\u00adour.', pt: 'Ação.' }]);
+  expect(rows).toMatchObject([{ la: 'Ius\u00adtí\u00adtia.', en: 'Hon\u00adour.', pt: 'Ação.' }]);
 });
 
 it('accents a word as another passage does', () => {

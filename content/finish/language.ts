@@ -18,7 +18,8 @@ const FEWEST_WORDS_TO_TRANSLATE = 7;
 
 /** The language that a text is plainly written in. A short text may show none. */
 export function languageOf(text: string): TextLanguage | undefined {
-  const words = wordsOf(text.toLowerCase());
+  // A pronoun that Portuguese joins to its verb (ouvi-lo) would pass for a Spanish word.
+  const words = wordsOf(text.toLowerCase().replaceAll('-', ''));
   const counts = inEachLanguage((language) => words.filter((word) => TELL_TALES[language].has(word)).length);
   const leader = maxBy(TEXT_LANGUAGES, (language) => counts[language]) ?? 'la';
   const isClear = TEXT_LANGUAGES.every((other) => other === leader || counts[leader] - counts[other] >= CLEAR_LEAD);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { TEXT_LANGUAGES } from '../../src/liturgy/languages';
 import { splitRow } from './split';
