@@ -11,6 +11,10 @@ it.each([
   expect(shown(word, language)).toBe(broken);
 });
 
+it('breaks a long word that British patterns leave whole', () => {
+  expect(shown('Almighty apostles', 'en')).toBe('Al-mighty apos-tles');
+});
+
 it('leaves short words and punctuation alone', () => {
   expect(shown('Pater, ✠ (amen).', 'la')).toBe('Pater, ✠ (amen).');
 });

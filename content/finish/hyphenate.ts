@@ -1,4 +1,5 @@
-import { hyphenateSync as en } from 'hyphen/en-gb';
+import { hyphenateSync as british } from 'hyphen/en-gb';
+import { hyphenateSync as american } from 'hyphen/en-us';
 import { hyphenateSync as es } from 'hyphen/es';
 import { hyphenateSync as la } from 'hyphen/la-x-liturgic';
 import { hyphenateSync as pt } from 'hyphen/pt';
@@ -6,6 +7,14 @@ import memoize from 'lodash/memoize';
 
 import { inEachLanguage, type TextLanguage } from '../../src/liturgy/languages';
 import { WORD } from './words';
+
+const MISSED_BY_BOTH = ['al-mighty', 'arch-an-gel', 'arch-an-gels', 'breth-ren', 'mel-chis-e-dech', 'reign-eth'];
+
+/** British patterns leave many a long word whole (apostles), and there the American ones serve. */
+function en(word: string): string {
+  const broken = british(word);
+  return /\p{L}{8}/u.test(broken) ? american(word, { exceptions: MISSED_BY_BOTH }) : broken;
+}
 
 const PATTERNS = { la, en, es, pt };
 

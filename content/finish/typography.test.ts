@@ -5,6 +5,7 @@ it.each([
   ['drops the spaces inside quotes', 'Dijo: « ¡ Paz! »', 'Dijo: «¡Paz!»'],
   ['puts a space after a stop', 'Peace,light.Amen.', 'Peace, light. Amen.'],
   ['drops a doubled stop', 'Peace.. Light!. Joy,. Rest.; now', 'Peace. Light! Joy. Rest; now'],
+  ['drops a stop after a quotation that has its own', '“Paz?”. “Luz”.', '“Paz?” “Luz”.'],
   ['keeps the stop of an initial', 'Our Pope N., and N.: amen', 'Our Pope N., and N.: amen'],
   ['prints an ellipsis as one sign', 'Wait... now', 'Wait… now'],
   ['curls apostrophes and quotes', `The king's word: "Say 'peace'."`, 'The king’s word: “Say ‘peace’.”'],

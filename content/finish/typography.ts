@@ -18,6 +18,7 @@ const RULES: readonly [RegExp, string][] = [
   [/\.\.\.(?!\.)/g, '…'],
   // Of two stops, one goes. That of "N." or "etc." may rightly stand before another.
   [/(?<=[.?!])\.|[,;:](?=[.,;:])|(?<!\b\p{Lu}|etc)\.(?=[,;:])/gu, ''],
+  [/(?<=[.?!…][»”])\.|,(?= –)/g, ''],
   [/ {2,}/g, ' '],
 ];
 

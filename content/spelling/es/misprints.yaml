@@ -4,6 +4,7 @@
 -uída: -uida
 -uído: -uido
 1Entonces: Entonces
+4convocó: convocó
 á: a
 Aaron: Aarón
 Abdon: Abdón
@@ -30,8 +31,10 @@ Betsalda: Betsaida
 bién: bien
 biens: bienes
 buscábais: buscabais
+cabellos. y: cabellos, y
 cantico: cántico
 carisimos: carísimos
+ciudad. y: ciudad. Y
 clementísimo,’: clementísimo,
 coderos: corderos
 concebísteis: concebisteis
@@ -63,6 +66,7 @@ dulcisima: dulcísima
 é: e
 e1: el
 Efeso: Éfeso
+ejen1plo: ejemplo
 ensenarlo: enseñarlo
 entiendop: entiendo
 entravas: entrañas
@@ -96,6 +100,7 @@ Jesucrito: Jesucristo
 Joaquim: Joaquín
 JUDIOCrucificaron: JUDÍOS. Crucificaron
 Judith: Judit
+la impiedad el impío: la impiedad del impío
 ladron: ladrón
 líbro: libro
 lido: sido
@@ -116,6 +121,7 @@ misterior: misterios
 mostráos: mostraos
 muéstrare: muéstrate
 muette: muerte
+n1ártires: mártires
 nuéstras: nuestras
 oid: oíd
 oido: oído
@@ -123,6 +129,7 @@ oiganse: óiganse
 oracion: oración
 orígen: origen
 pasion: pasión
+paz, 1 sobre: paz, sobre
 Pedro y pablo: Pedro y Pablo
 pensamientoo: pensamiento
 Pentecostes: Pentecostés
@@ -139,6 +146,7 @@ quinees: quienes
 quisisite: quisiste
 Raaab: Rahab
 raices: raíces
+Recibe. Señor. los: Recibe, Señor, los
 reestablezca: restablezca
 remisiión: remisión
 rios: ríos
@@ -159,6 +167,8 @@ síno: sino
 sometéos: someteos
 Stanisláo: Estanislao
 susténtantos: susténtanos
+tambien: también
+tan1bien: también
 tendrén: tendrán
 teneis: tenéis
 teniamos: teníamos
@@ -181,3 +191,6 @@ vírgen: virgen
 viva s: vivas
 vivia: vivía
 ylugar: y lugar
+¡oh Dios Salvador uestro,: oh Dios, Salvador nuestro,
+¡qué más me: ¿qué más me
+¡Quién eres tú: ¿Quién eres tú

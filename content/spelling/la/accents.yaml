@@ -97,6 +97,7 @@ liberandos: liberándos
 liberat: líberat
 longævum: longǽvum
 maiore: maióre
+Maria optimam: María óptimam
 matthæo: matthǽo
 mentiris: mentíris
 munitos: munítos

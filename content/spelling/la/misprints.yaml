@@ -1,5 +1,6 @@
 # Misprints of the Latin sources.
 
+((Erat: (Erat
 accés sit: accéssit
 acépta: accépta
 æstimála: æstimáta
@@ -14,6 +15,7 @@ condore: candóre
 congnovi: cognóvi
 cubilórum: cubitórum
 deI córem: decórem
+Deo. electiónem: Deo, electiónem
 dimittibus: dimíttimus
 efFéctus: efféctus
 elóqui tua: elóquia tua
@@ -24,6 +26,7 @@ ilustrári: illustrári
 invénia: invénta
 its: iis
 laDor: labor
+magnitúdo revelatiónem: magnitúdo revelatiónum
 matthéum: matthǽum
 nihilminus: nihilóminus
 paterfamólias: paterfamílias
@@ -39,5 +42,6 @@ sistinui: sustínui
 tradídere: tradídero
 tu iet: tui et
 tumántem: fumántem
+tuum. vultum: tuum, vultum
 usquequáqu: usquequáque
 vobisfacio: vobis fácio

@@ -33,6 +33,10 @@ S. Mateus: São Mateus
 S. Miguel: São Miguel
 S. Paulo: São Paulo
 S. Pedro: São Pedro
+S. S. Mãe: Santíssima Mãe
+S. S. Mártires: santos Mártires
+S. S. Virgem: Santíssima Virgem
+S. Simeão: São Simeão
 S. Tiago: São Tiago
 santo B.: santo bem-aventurado
 SS. Rosário: Santíssimo Rosário

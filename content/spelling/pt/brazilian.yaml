@@ -53,6 +53,7 @@ correcç-: correç-
 correct-: corret-
 cousa-: coisa-
 Cristo-Rei: Cristo Rei
+dEle: Dele
 dêmos: demos
 dextra: destra
 dezanove: dezenove
@@ -94,6 +95,7 @@ hissope: hissopo
 hossana: hosana
 humid-: umid-
 húmid-: úmid-
+idóne-: idône-
 incarn-: encarn-
 jerarquia-: hierarquia-
 jóia-: joia-
@@ -101,6 +103,7 @@ lh’O: lho
 l’O: Lo
 meio dia: meio-dia
 mystéri-: mistéri-
+nEle: Nele
 nocturna-: noturna-
 nocturno-: noturno-
 n’Aquele: Naquele
@@ -137,5 +140,6 @@ ténue-: tênue-
 tesoiro-: tesouro-
 Tiago-Menor: Tiago Menor
 trasbord-: transbord-
+trasladação: transladação
 trémul-: trêmul-
 víctim-: vítim-

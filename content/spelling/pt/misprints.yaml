@@ -1,6 +1,7 @@
 # Misprints of the Portuguese sources.
 
 a substancia: a substância
+a «Eu baptizo: «Eu batizo
 afim de: a fim de
 afujentarei: afugentarei
 alegreia: alegria
@@ -14,6 +15,7 @@ chavam-se: Achavam-se
 consite: consiste
 corções: corações
 Cornércio: Cornélio
+da. língua: da língua
 de mode: de modo
 demoónios: demônios
 despresastes: desprezastes
@@ -21,6 +23,8 @@ di íntimo: do íntimo
 dignas-tes: dignastes
 e e: e
 e ele Jesus Cristo: e de Jesus Cristo
+eles2: eles,
+enfiardes na: entrardes na
 espiríto: espírito
 eus é juiz: Deus é juiz
 extendendo: estendendo
@@ -72,3 +76,4 @@ unisonamente: unissonamente
 uo Senhor: o Senhor
 voluntariemente: voluntariamente
 xervor: fervor
+’Quem: Quem
