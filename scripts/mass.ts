@@ -2,12 +2,12 @@
 import { pipeline } from 'node:stream/promises';
 
 import { buildContent } from '../content/build';
-import { ContentError } from '../content/errors';
+import { exitWithError } from '../content/errors';
 import { openDatabase } from '../content/openDatabase';
 import { outlineOfMass } from '../src/liturgy/mass';
 import { withoutSoftHyphens } from '../src/liturgy/text';
 import { readBlocks } from '../src/services/content/readBlocks';
-import { readRequest, USAGE, UsageError, type MassRequest } from './massArguments';
+import { readRequest, USAGE, type MassRequest } from './massArguments';
 import { massAsJson, massAsText } from './massPrint';
 
 async function* printedMasses({ ordos, language, json }: MassRequest): AsyncGenerator<string> {
@@ -35,8 +35,6 @@ async function main(args: string[]): Promise<void> {
 }
 
 main(process.argv.slice(2)).catch((error: NodeJS.ErrnoException) => {
-  // Whatever reads the output, such as `head`, has all that it wants.
-  if (error.code === 'EPIPE') return;
-  console.error(error instanceof UsageError || error instanceof ContentError ? error.message : error);
-  process.exitCode = 1;
+  // A closed pipe means only that its reader, such as `head`, has all that it wants.
+  if (error.code !== 'EPIPE') exitWithError(error);
 });

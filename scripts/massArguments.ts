@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 
+import { ContentError } from '../content/errors';
 import { addDays, FIRST_YEAR, LAST_YEAR, partsOf, type CivilDate } from '../src/liturgy/dates';
 import { LANGUAGES, type Language } from '../src/liturgy/languages';
 import { massesOn, ordoOf } from '../src/liturgy/ordo';
@@ -10,7 +11,7 @@ export const USAGE = `Usage: npm run mass -- DATE... [--form low|sung] [--mass I
   npm run mass -- 2027-12-25 --mass midnight --language pt`;
 
 /** A fault in what was typed. It is printed without a stack. */
-export class UsageError extends Error {}
+class UsageError extends ContentError {}
 
 export interface MassRequest {
   ordos: MassOrdo[];

@@ -310,7 +310,7 @@ mass/preface/joseph-solemnity:
   - id: solemnity
     use: mass/preface/joseph-feast
     reword:
-      la: { Festivitáte: Solemnitáte }
+      la: { Festivitáte: Sollemnitáte }
       en: { feast: solemnity }
       es: { festividad: solemnidad }
       pt: { festividade: solenidade }
