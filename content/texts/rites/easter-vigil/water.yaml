@@ -1,6 +1,6 @@
 # The blessing of the baptismal water. The upstream has no Spanish for it.
 
-rite/easter-vigil/water:
+rite/easter-vigil/baptismal-water:
   - id: heading
     style: heading
     la: Benedíctio aquæ baptismális

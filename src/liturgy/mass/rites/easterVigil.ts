@@ -2,25 +2,24 @@ import takeWhile from 'lodash/takeWhile';
 
 import type { Step } from '../../text';
 import type { MassPart } from '../parts';
-import { changePart, withoutParts, type Weave } from './weave';
+import { changePart, changeStep, stepsOfRite, withoutParts, type Weave } from './weave';
 
-const step = (id: string, part = id): Step => ({ id, part, proper: true, passage: `rite/easter-vigil/${id}` });
+const step = stepsOfRite('easter-vigil');
 
 const BEFORE_MASS = [
-  step('fire', 'light'),
-  step('candle', 'light'),
-  step('procession', 'light'),
-  step('exsultet'),
-  step('first-lesson', 'readings'),
-  step('second-lesson', 'readings'),
-  step('third-lesson', 'readings'),
-  step('fourth-lesson', 'readings'),
-  step('litany-first-part'),
-  step('water', 'baptism'),
-  step('font', 'baptism'),
-  step('promises', 'baptism'),
-  step('litany-second-part'),
-  step('mass', 'vigil-mass'),
+  'fire',
+  'candle',
+  'procession',
+  'exsultet',
+  'first-lesson',
+  'second-lesson',
+  'third-lesson',
+  'fourth-lesson',
+  'litany-first-part',
+  'baptismal-water',
+  'font',
+  'promises',
+  'litany-second-part',
 ];
 
 const OMITTED: MassPart[] = [
@@ -28,37 +27,29 @@ const OMITTED: MassPart[] = [
   'foot-of-altar', // n. 424
   'ascent',
   'introit',
-  'gradual',
-  'alleluia',
-  'tract',
   'creed', // n. 476
   'peace',
   'last-gospel', // n. 510
   'leonine-prayers',
 ];
+const CHANTS: MassPart[] = ['gradual', 'alleluia', 'tract', 'sequence'];
+const OTHER_PROPERS: MassPart[] = ['collect', 'epistle', 'gospel', 'offertory', 'secret', 'postcommunion'];
 
 const isOfFormulary = (each: Step): boolean => 'passage' in each && each.passage.startsWith('proper/');
 
 /** Keeps the heading, posture and greeting that the Ordinary puts before a Proper, and gives the Vigil's own words. */
-const ownProper = (steps: Step[], part: MassPart): Step[] => [
-  ...takeWhile(steps, (each) => !isOfFormulary(each)),
-  step(part),
-];
-
-const CHANGES: [MassPart, (steps: Step[]) => Step[]][] = [
-  ['gloria', (steps) => steps.flatMap((each) => (each.id === 'gloria' ? [step('bells', 'gloria'), each] : each))],
-  ['collect', (steps) => ownProper(steps, 'collect')],
-  ['epistle', (steps) => [...ownProper(steps, 'epistle'), step('alleluia'), step('tract')]],
-  ['gospel', (steps) => ownProper(steps, 'gospel')],
-  ['offertory', (steps) => ownProper(steps, 'offertory')],
-  ['secret', (steps) => ownProper(steps, 'secret')],
-  ['agnus-dei', () => [step('no-agnus-dei', 'fraction')]],
-  ['communion', () => [step('lauds'), step('benedictus', 'lauds')]],
-  ['postcommunion', (steps) => ownProper(steps, 'postcommunion')],
-];
+function withOwnProper(mass: readonly Step[], part: MassPart): Step[] {
+  const words = { ...step(part, part), id: part };
+  return changePart(mass, part, (steps) => [...takeWhile(steps, (each) => !isOfFormulary(each)), words]);
+}
 
 /** The Vigil, from the new fire through its Mass to Lauds and the blessing. */
-export const easterVigil: Weave = (mass) => [
-  ...BEFORE_MASS,
-  ...CHANGES.reduce((steps, [part, change]) => changePart(steps, part, change), withoutParts(mass, OMITTED)),
-];
+export const easterVigil: Weave = (ordinaryMass) => {
+  let mass = withoutParts(ordinaryMass, [...OMITTED, ...CHANTS]);
+  for (const part of OTHER_PROPERS) mass = withOwnProper(mass, part);
+  mass = changeStep(mass, 'gloria', (gloria) => [step('bells', 'gloria'), gloria]);
+  mass = changeStep(mass, 'epistle', (epistle) => [epistle, step('alleluia', 'alleluia'), step('tract', 'tract')]);
+  mass = changePart(mass, 'agnus-dei', () => [step('no-agnus-dei', 'fraction')]);
+  mass = changePart(mass, 'communion', () => [step('lauds'), step('benedictus')]);
+  return [...BEFORE_MASS.map((name) => step(name)), step('mass'), ...mass];
+};
