@@ -29,7 +29,7 @@ describe.each(MASS_FORMS)('the Easter Vigil, %s', (form) => {
   });
 
   it('rings the bells as the Gloria begins', () => {
-    expect(ids[ids.indexOf('gloria') - 1]).toBe('bells');
+    expect(ids[ids.indexOf('gloria') - 1]).toBe('easter-vigil-bells');
   });
 
   it('sings the Alleluia before the Tract', () => {
