@@ -2,6 +2,11 @@
 
 - in: 'do:missa/Tempora/Quadp3-3:Prelude'
   language: la
+  find: 'ne, subito'
+  replace: 'ne, súbito'
+  reason: An accent is missing.
+- in: 'do:missa/Tempora/Quadp3-3:Prelude'
+  language: la
   find: 'Immutémur habitu'
   replace: 'Immutémur hábitu'
   reason: An accent is missing.
@@ -27,6 +32,11 @@
   replace: 'intactas, las gracias concedidas.'
   reason: The Latin "Concéssa" is not translated.
 
+- in: 'do:missa/Tempora/Quadp3-3:Prelude'
+  language: pt
+  find: 'Mudemos os vestidos'
+  replace: 'Mudemos as vestes'
+  reason: In Brazil "vestidos" are dresses.
 - in: 'do:missa/Tempora/Quadp3-3:Prelude'
   language: pt
   find: 'vosso nomes'

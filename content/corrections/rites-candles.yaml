@@ -2,6 +2,11 @@
 
 - in: 'do:missa/Sancti/02-02:Prelude'
   language: la
+  find: 'parentes ejus'
+  replace: 'paréntes ejus'
+  reason: An accent is missing.
+- in: 'do:missa/Sancti/02-02:Prelude'
+  language: la
   find: 'Domine sancte'
   replace: 'Dómine sancte'
   reason: An accent is missing.
@@ -61,6 +66,11 @@
   replace: 'sísterent eum Dómino. * Sicut'
   reason: The verse has lost its last word (Luke 2:22).
 
+- in: 'do:missa/Sancti/02-02:Prelude'
+  language: en
+  find: 'Who livest and reignest, world'
+  replace: 'Who livest and reignest with God the Father, in the unity of that same Spirit, God, world'
+  reason: The conclusion of the fifth prayer is cut short.
 - in: 'do:missa/Sancti/02-02:Prelude'
   language: en
   find: 'the gift of Thy Spirit'

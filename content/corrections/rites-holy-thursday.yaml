@@ -35,6 +35,21 @@
 
 - in: 'do:missa/Tempora/Quad6-4:Post Missam'
   language: pt
+  find: 'os meus vestidos'
+  replace: 'as minhas vestes'
+  reason: In Brazil "vestidos" are dresses.
+- in: 'do:missa/Tempora/Quad6-4:Post Missam'
+  language: pt
+  find: 'deitou água'
+  replace: 'derramou água'
+  reason: Brazilian usage.
+- in: 'do:missa/Tempora/Quad6-4:Post Missam'
+  language: pt
+  find: 'Se te não lavar'
+  replace: 'Se não te lavar'
+  reason: Brazilian usage.
+- in: 'do:missa/Tempora/Quad6-4:Post Missam'
+  language: pt
   find: 'Presentemente existem três virtudes, mas'
   replace: 'Agora permanecem a fé, a esperança e a caridade, estas três virtudes; mas'
   reason: The three virtues are left unnamed.
@@ -58,3 +73,9 @@
   find: 'Vosso rosto está na glória'
   replace: 'O vosso rosto na glória'
   reason: The Latin "Vultum tuum" is what we ask to see.
+
+- in: 'do:horas/Tempora/Pent01-4:Hymnus Vespera'
+  language: es
+  find: 'tambien'
+  replace: 'también'
+  reason: An accent is missing.

@@ -2,6 +2,21 @@
 
 - in: 'do:missa/Tempora/Quad6-0r:Prelude'
   language: la
+  find: 'Christum Dominum'
+  replace: 'Christum, Dóminum'
+  reason: An accent is missing.
+- in: 'do:missa/Tempora/Quad6-0r:Prelude'
+  language: la
+  find: 'Bene + dic,'
+  replace: 'Béne + dic,'
+  reason: An accent is missing.
+- in: 'do:missa/Tempora/Quad6-0r:Prelude'
+  language: la
+  find: 'cælicus'
+  replace: 'cǽlicus'
+  reason: An accent is missing.
+- in: 'do:missa/Tempora/Quad6-0r:Prelude'
+  language: la
   find: 'Hosánna filio'
   replace: 'Hosánna fílio'
   reason: An accent is missing.
@@ -28,10 +43,35 @@
 
 - in: 'do:missa/Tempora/Quad6-0r:Prelude'
   language: en
+  find: 'David Blessed'
+  replace: 'David! Blessed'
+  reason: The stop is missing.
+- in: 'do:missa/Tempora/Quad6-0r:Prelude'
+  language: en
+  find: 'Israel: Hosanna in the highest'
+  replace: 'Israel: Hosanna in the highest!'
+  reason: The stop is missing.
+- in: 'do:missa/Tempora/Quad6-0r:Prelude'
+  language: en
+  find: 'With palms the Jews'
+  replace: 'With palms the Hebrew people'
+  reason: The Latin is "plebs Hebrǽa".
+- in: 'do:missa/Tempora/Quad6-0r:Prelude'
+  language: en
+  find: 'the best we can bring'
+  replace: 'Thou whom all good things please'
+  reason: The Latin is "cui bona cuncta placent".
+- in: 'do:missa/Tempora/Quad6-0r:Prelude'
+  language: en
   find: 'palm - or olive or other trees: - and'
   replace: 'palm (or olive, or other trees): and'
   reason: The priest names only the branches that are there.
 
+- in: 'do:missa/Tempora/Quad6-0r:Prelude'
+  language: es
+  find: 'Continuación del Santo'
+  replace: 'Continuación + del santo'
+  reason: The sign of the cross is missing.
 - in: 'do:missa/Tempora/Quad6-0r:Prelude'
   language: es
   find: '—o de olivo u otros árboles—'
@@ -49,6 +89,21 @@
   replace: 'te tributaban loores'
   reason: The Latin "Solvébant" is in the past.
 
+- in: 'do:missa/Tempora/Quad6-0:Prelude'
+  language: pt
+  find: 'os seus vestidos pelos'
+  replace: 'as suas vestes pelos'
+  reason: In Brazil "vestidos" are dresses.
+- in: 'do:missa/Tempora/Quad6-0:Prelude'
+  language: pt
+  find: 'foram aceites'
+  replace: 'foram aceitos'
+  reason: Brazilian usage.
+- in: 'do:missa/Tempora/Quad6-0:Prelude'
+  language: pt
+  find: 'sob o jugo».'
+  replace: 'sob o jugo»».'
+  reason: Two quotations end here.
 - in: 'do:missa/Tempora/Quad6-0:Prelude'
   language: pt
   find: 'Em nome do Cristo, Amen'

@@ -66,9 +66,7 @@ rite/candles/blessing:
     from: 'do:missa/Sancti/02-02:Prelude'
     lines: 11
     la: { splitAt: [Dómine Jesu, præsta propítius, Qui cum Deo] }
-    en:
-      - { before: Who livest, splitAt: [O Lord Jesus, mercifully grant] }
-      - Who with God the Father, in the unity of the same Holy Ghost, livest and reignest, God, world without end.
+    en: { splitAt: [O Lord Jesus, mercifully grant, Who livest] }
     es: { splitAt: [Señor Jesucristo, concédenos, Tú que con] }
     pt:
       - { from: *older-edition, lines: 14, splitAt: [Senhor Jesus, concedei-nos] }

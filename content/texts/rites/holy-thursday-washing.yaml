@@ -67,12 +67,30 @@ rite/holy-thursday/washing:
     en: 'Towards the end of the washing, this is always sung:'
     es: 'Hacia el final del lavatorio se canta siempre:'
     pt: 'Perto do fim do lava-pés, canta-se sempre:'
-  - id: ubi-caritas
+  - { id: before-congregavit, use: rite/holy-thursday/ubi-caritas }
+  - id: congregavit
     style: hymn
+    mark: none
     from: 'do:missa/Tempora/Quad6-4rm2:Maundi'
-    lines: 23-37
-    la: { lines: 24-38 }
-    pt: { from: 'do:missa/Tempora/Quad6-4:Post Missam', lines: 72-86 }
+    lines: 24-27
+    la: { lines: 25-28 }
+    pt: { from: 'do:missa/Tempora/Quad6-4:Post Missam', lines: 73-76 }
+  - { id: before-simul-ergo, use: rite/holy-thursday/ubi-caritas }
+  - id: simul-ergo
+    style: hymn
+    mark: none
+    from: 'do:missa/Tempora/Quad6-4rm2:Maundi'
+    lines: 29-32
+    la: { lines: 30-33 }
+    pt: { from: 'do:missa/Tempora/Quad6-4:Post Missam', lines: 78-81 }
+  - { id: before-simul-quoque, use: rite/holy-thursday/ubi-caritas }
+  - id: simul-quoque
+    style: hymn
+    mark: none
+    from: 'do:missa/Tempora/Quad6-4rm2:Maundi'
+    lines: 34-37
+    la: { lines: 35-38 }
+    pt: { from: 'do:missa/Tempora/Quad6-4:Post Missam', lines: 83-86 }
 
   - { id: stand, posture: stand }
   - id: closing-rubric
@@ -92,7 +110,7 @@ rite/holy-thursday/washing:
       - Tú lavaste los pies de tus discípulos.
       - No desprecies las obras de tus manos.
     pt: { from: 'do:missa/Tempora/Quad6-4:Post Missam', lines: 89-92 }
-  - { id: domine-exaudi, from: 'do:horas/Psalterium/Common/Prayers:Domine exaudi' }
+  - { id: domine-exaudi, from: 'do:missa/Ordo/Ordo:6', lines: 5-6 }
   - { id: greeting, use: common/dominus-vobiscum }
   - { id: closing, use: common/oremus }
   - id: closing-prayer
@@ -106,3 +124,12 @@ rite/holy-thursday/washing:
       - Dígnate concederlo Tú mismo, que vives y reinas, Dios, por todos los siglos de los siglos.
     pt: { from: 'do:missa/Tempora/Quad6-4:Post Missam', lines: 98, splitAt: [a fim de que, Concedei-nos] }
   - { id: closing, use: common/amen }
+
+rite/holy-thursday/ubi-caritas:
+  - id: refrain
+    style: people
+    mark: antiphon
+    from: 'do:missa/Tempora/Quad6-4rm2:Maundi'
+    lines: 23
+    la: { lines: 24 }
+    pt: { from: 'do:missa/Tempora/Quad6-4:Post Missam', lines: 72 }

@@ -126,13 +126,19 @@ rite/palms/procession:
     pt: 'Com palmas resplandecentes nos prostramos diante do Senhor que chega: corramos todos ao seu encontro com hinos e cânticos, glorificando-O e dizendo: «Bendito seja o Senhor».'
   - id: ave-rex
     style: hymn
+    mark: antiphon
     from: 'do:missa/Tempora/Quad6-0r:Prelude'
-    la: { lines: 80, splitAt: [Te enim] }
-    en: { lines: 72, splitAt: [For the Father] }
-    es: { lines: 71, splitAt: [Porque el Padre] }
-    pt:
-      - Salve, nosso Rei, Filho de Davi, Redentor do mundo, que os profetas anunciaram como o Salvador que havia de vir à casa de Israel.
-      - 'Pois o Pai Vos enviou ao mundo como vítima de salvação, a Vós, que todos os santos esperavam desde a origem do mundo; e agora: «Hosana ao Filho de Davi. Bendito o que vem em nome do Senhor. Hosana no alto dos céus».'
+    la: { lines: 80, before: Te enim }
+    en: { lines: 72, before: For the Father }
+    es: { lines: 71, before: Porque el Padre }
+    pt: Salve, nosso Rei, Filho de Davi, Redentor do mundo, que os profetas anunciaram como o Salvador que havia de vir à casa de Israel.
+  - id: te-enim
+    style: hymn
+    from: 'do:missa/Tempora/Quad6-0r:Prelude'
+    la: { lines: 80, starts: Te enim }
+    en: { lines: 72, starts: For the Father }
+    es: { lines: 71, starts: Porque el Padre }
+    pt: 'Pois o Pai Vos enviou ao mundo como vítima de salvação, a Vós, que todos os santos esperavam desde a origem do mundo; e agora: «Hosana ao Filho de Davi. Bendito o que vem em nome do Senhor. Hosana no alto dos céus».'
   - id: christus-vincit
     style: rubric
     la: Addi potest «Christus vincit» vel álius cantus in honórem Christi Regis.
