@@ -13,7 +13,7 @@ function linesOf(entry: Entry, language: TextLanguage, read: ReadLines): SpokenL
   return castArray(pieces ?? {}).flatMap((piece) => {
     if (typeof piece === 'string') return { text: piece };
     // Line numbers and cuts that were counted in one passage mean nothing in another.
-    return select(piece.from ? piece : { ...entry, ...piece }, language, read);
+    return select(piece.from ? { ...piece, style: entry.style } : { ...entry, ...piece }, language, read);
   });
 }
 

@@ -23,7 +23,7 @@ const selection = {
   starts: v.optional(Words),
   /** Ends just before these words. */
   before: v.optional(Words),
-  /** Runs the lines together as one. */
+  /** Runs the lines together as one row. A hymn keeps its line ends. */
   join: v.optional(v.boolean()),
   /** Begins a new row at each of these words, in order. */
   splitAt: v.optional(v.array(Words)),

@@ -1,7 +1,7 @@
 import type { TextLanguage } from '../../src/liturgy/languages';
 import { ContentError, within } from '../errors';
 import { withoutAsides, type ReadLines, type SpokenLine } from '../upstreams/line';
-import type { Selection } from './schema';
+import type { Entry, Selection } from './schema';
 
 function byNumber(lines: readonly SpokenLine[], numbers: string): SpokenLine[] {
   return numbers.split(',').flatMap((range) => {
@@ -33,10 +33,15 @@ function splitAtEach(lines: SpokenLine[], [words, ...others]: readonly string[])
   return [...head, ...splitAtEach(rest, others)];
 }
 
-export function select(selection: Selection, language: TextLanguage, read: ReadLines): SpokenLine[] {
+export function select(
+  selection: Selection & Pick<Entry, 'style'>,
+  language: TextLanguage,
+  read: ReadLines,
+): SpokenLine[] {
   const { from, lines: numbers, dropAsides, starts, before, join, splitAt = [] } = selection;
   if (!from)
     throw new ContentError(`${language} has no words and no "from". Write "${language}: null" if it has none.`);
+  const lineEnd = selection.style === 'hymn' ? '\n' : ' ';
   let lines = read(from, language);
 
   return within(`${from} (${language})`, () => {
@@ -45,7 +50,7 @@ export function select(selection: Selection, language: TextLanguage, read: ReadL
     if (starts) lines = cutAt(lines, starts)[1];
     if (before) lines = cutAt(lines, before, 1)[0];
     if (lines.length === 0) throw new ContentError('it has no spoken lines');
-    if (join) lines = [{ ...lines[0], text: lines.map(({ text }) => text).join(' ') }];
+    if (join) lines = [{ ...lines[0], text: lines.map(({ text }) => text).join(lineEnd) }];
     return splitAtEach(lines, splitAt);
   });
 }
