@@ -8,11 +8,13 @@ import asset from './generated/content.db';
 import { hash } from './generated/content.json';
 import { devOption } from './options';
 import { settableClock } from './settableClock';
+import { storeInState } from './storeStates';
 
 /** A browser has no file system for expo-file-system to reach. SQLite keeps the copy in the page's own storage. */
 const browserFolder: CopyFolder = { uri: () => '.', clear: () => undefined, freeBytes: () => Infinity };
 
 const clock = settableClock(devOption('now', process.env.EXPO_PUBLIC_NOW));
 const content = bundledContent({ asset, hash, folder: Platform.OS === 'web' ? browserFolder : cacheFolder });
+const store = storeInState(devOption('store', process.env.EXPO_PUBLIC_STORE), clock.now);
 
-registerRootComponent(() => <App clock={clock.now} content={content} />);
+registerRootComponent(() => <App clock={clock.now} content={content} store={store} />);

@@ -5,12 +5,14 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Notices } from './components/ui/Notices';
 import { ServicesProvider } from './contexts/ServicesContext';
 import { SettingsProvider } from './contexts/SettingsContext';
+import { SubscriptionProvider } from './contexts/SubscriptionContext';
 import { ThemeProvider } from './contexts/ThemeContext';
 import { ExaminationProvider } from './features/confession/components/ExaminationProvider';
 import { AppNavigator } from './navigation/AppNavigator';
 import { Recovery } from './navigation/Recovery';
 import type { Clock } from './services/clock';
 import type { Content } from './services/content/database';
+import type { SubscriptionService } from './services/subscription/service';
 
 // The splash stays until Home is drawn in the user's own theme.
 void preventAutoHideAsync();
@@ -19,22 +21,25 @@ void preventAutoHideAsync();
 export interface AppProps {
   clock: Clock;
   content: Content;
+  store: SubscriptionService;
 }
 
-export function App({ clock, content }: AppProps) {
+export function App({ clock, content, store }: AppProps) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesProvider clock={clock} content={content}>
           <SettingsProvider>
-            <ThemeProvider>
-              <ExaminationProvider>
-                <Recovery>
-                  <AppNavigator />
-                </Recovery>
-              </ExaminationProvider>
-              <Notices />
-            </ThemeProvider>
+            <SubscriptionProvider store={store}>
+              <ThemeProvider>
+                <ExaminationProvider>
+                  <Recovery>
+                    <AppNavigator />
+                  </Recovery>
+                </ExaminationProvider>
+                <Notices />
+              </ThemeProvider>
+            </SubscriptionProvider>
           </SettingsProvider>
         </ServicesProvider>
       </SafeAreaProvider>

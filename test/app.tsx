@@ -1,19 +1,28 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { fakeStore } from '../dev/fakeStore';
 import { settableClock } from '../dev/settableClock';
 import { App } from '../src/App';
 import { plainWords } from '../src/components/reader/present';
 import { echoContent } from './echoContent';
 import { dragTo, topItem } from './MeasuredList';
 
-/** Starts the whole app at a local time, and waits for Home. What an earlier launch stored is still there. */
-export async function launch({ at = '2027-03-28T09:30', content = echoContent } = {}) {
+/**
+ * Starts the whole app at a local time, and waits for Home. What an earlier launch stored is still there. The user is a
+ * subscriber unless another `store` is given.
+ */
+export async function launch({
+  at = '2027-03-28T09:30',
+  content = echoContent,
+  store = fakeStore({ subscription: { period: 'year' } }),
+} = {}) {
   jest.mocked(AppState.addEventListener).mockClear();
   const clock = settableClock(at);
-  render(<App clock={clock.now} content={content} />);
+  store.set({ clock: clock.now });
+  render(<App clock={clock.now} content={content} store={store} />);
   await screen.findAllByRole('tab');
-  return { clock };
+  return { clock, store };
 }
 
 /** Ends the app, as swiping it away does. */

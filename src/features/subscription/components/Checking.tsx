@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/ui/AppText';
+import { SPACE } from '../../../constants/theme';
+import { usePalette } from '../../../contexts/ThemeContext';
+
+export function Checking() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.checking}>
+      <ActivityIndicator aria-hidden size="large" color={usePalette().gold} />
+      <AppText tone="muted" centred>
+        {t('subscription.checking')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  checking: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.lg, padding: SPACE.xl },
+});

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/ui/Button';
+import { SPACE } from '../../../constants/theme';
+import { useSubscription } from '../../../contexts/SubscriptionContext';
+import { useStoreCall } from '../../../hooks/useStoreCall';
+import type { PurchaseOutcome, RestoreOutcome } from '../../../services/subscription/keeper';
+import { PERIODS } from '../../../services/subscription/products';
+import type { Catalogue } from '../hooks/usePlans';
+import { BlankPlanCard, PlanCard } from './PlanCard';
+import { StoreNote, type Note } from './StoreNote';
+import { Terms } from './Terms';
+
+interface CheckoutProps {
+  catalogue: Catalogue;
+  onCancel(): void;
+}
+
+/** The plans, Subscribe and Restore. Success needs no handling here: the gate sees the entitlement and opens. */
+export function Checkout({ catalogue: { plans, isLoading, fault, reload }, onCancel }: CheckoutProps) {
+  const { t } = useTranslation();
+  const { keeper } = useSubscription();
+  const [chosenId, setChosenId] = useState<string>();
+  const [notes, setNotes] = useState<{ purchase?: Note; restore?: Note }>({});
+
+  const purchase = useStoreCall<PurchaseOutcome>((outcome) => {
+    if (outcome === 'cancelled') onCancel();
+    else if (outcome !== 'success') setNotes({ purchase: outcome });
+  });
+  const restore = useStoreCall<RestoreOutcome>((outcome) => {
+    if (outcome !== 'restored') setNotes({ restore: outcome });
+  });
+
+  const chosen = plans.find(({ productId }) => productId === chosenId) ?? plans[0];
+  const purchaseNote = fault ?? notes.purchase;
+
+  function startPurchase(): void {
+    setNotes({});
+    if (chosen) purchase.run(() => keeper.purchase(chosen.productId));
+    else reload();
+  }
+
+  function startRestore(): void {
+    setNotes({});
+    restore.run(keeper.restore);
+  }
+
+  return (
+    <>
+      {!fault && (
+        <View role="radiogroup" aria-label={t('subscription.choosePlan')} style={styles.plans}>
+          {isLoading && PERIODS.map((period) => <BlankPlanCard key={period} />)}
+          {plans.map((plan) => (
+            <PlanCard
+              key={plan.productId}
+              plan={plan}
+              chosen={plan === chosen}
+              disabled={purchase.isBusy && plan !== chosen}
+              onChoose={() => setChosenId(plan.productId)}
+            />
+          ))}
+        </View>
+      )}
+      {purchaseNote && <StoreNote note={purchaseNote} />}
+      <Button
+        label={t(fault || notes.purchase === 'slow' ? 'common.retry' : 'subscription.subscribe')}
+        busy={isLoading || purchase.isBusy}
+        disabled={restore.isBusy}
+        onPress={startPurchase}
+      />
+      {chosen && <Terms plan={chosen} />}
+      {notes.restore && <StoreNote note={notes.restore} />}
+      <Button
+        kind="secondary"
+        label={t('subscription.restore')}
+        busy={restore.isBusy}
+        disabled={purchase.isBusy}
+        onPress={startRestore}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: { gap: SPACE.sm },
+});

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Header } from '../../../components/ui/Header';
+import { Page, pageStyles } from '../../../components/ui/Page';
+import { useSubscription } from '../../../contexts/SubscriptionContext';
+import { Checking } from '../components/Checking';
+import { Checkout } from '../components/Checkout';
+import { ConnectToVerify } from '../components/ConnectToVerify';
+import { Pitch } from '../components/Pitch';
+import { usePlans } from '../hooks/usePlans';
+import { useStoreWatch } from '../hooks/useStoreWatch';
+
+export function PaywallScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { standing } = useSubscription();
+  const { isChecking } = useStoreWatch();
+  // The plans load during the check, so that a slow store is waited for once.
+  const catalogue = usePlans();
+
+  const goHome = () => navigation.navigate('tabs', { screen: 'home' }, { pop: true });
+  const header = { title: t('subscription.appName'), closes: true, onLeave: goHome };
+
+  if (isChecking || standing === 'unverified') {
+    return (
+      <View style={pageStyles.fill}>
+        <Header {...header} />
+        {isChecking ? <Checking /> : <ConnectToVerify />}
+      </View>
+    );
+  }
+  return (
+    <Page header={header}>
+      <Pitch />
+      <Checkout catalogue={catalogue} onCancel={goHome} />
+    </Page>
+  );
+}

@@ -1,0 +1,27 @@
+import * as v from 'valibot';
+
+import { recordStore } from '../storage/recordStore';
+import type { Entitlement } from './service';
+
+const NAME = 'latest';
+
+const Timestamp = v.pipe(v.string(), v.isoTimestamp());
+const StoredEntitlement = v.object({
+  active: v.boolean(),
+  productId: v.nullable(v.string()),
+  expiresAt: v.nullable(Timestamp),
+  checkedAt: Timestamp,
+});
+
+export interface EntitlementCache {
+  read(): Promise<Entitlement | undefined>;
+  save(entitlement: Entitlement): Promise<void>;
+}
+
+export function entitlementCache(): EntitlementCache {
+  const store = recordStore<Entitlement>('entitlement', (stored) => v.parse(StoredEntitlement, stored));
+  return {
+    read: async () => (await store.read()).get(NAME),
+    save: (entitlement) => store.edit(({ put }) => put(NAME, entitlement)),
+  };
+}
