@@ -16,6 +16,10 @@ it('takes the accent off a word of two syllables', () => {
   expect(learnAccents([])('língua áutem éius iúxta')).toBe('lingua autem eius iuxta');
 });
 
+it('counts the first i of iísdem as a syllable', () => {
+  expect(learnAccents([])('iísdem iérunt')).toBe('iísdem iérunt');
+});
+
 it('keeps the accent of a Greek word that is stressed at its end', () => {
   expect(learnAccents([])('Theós')).toBe('Theós');
 });
