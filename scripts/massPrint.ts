@@ -41,7 +41,6 @@ export function massAsText(ordo: MassOrdo, blocks: readonly Block[], language: L
     `# ${ordo.title[language]}`,
     [ordo.date, ordo.choice.label[language], ordo.form, `class ${ordo.rank}`, ordo.colour].join(' · '),
     ...ordo.commemorations.map(({ name }) => `+ ${name[language]}`),
-    ordo.note?.[language],
     ...blocks.map((block) => textOfBlock(block, language)),
   ]);
   return `${lines.join('\n')}\n\n`;

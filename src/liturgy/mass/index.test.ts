@@ -27,6 +27,11 @@ describe('the order of Mass', () => {
     expect(said.filter((id) => ['kyrie', 'lesson-1', 'gloria'].includes(id))).toEqual(['kyrie', 'lesson-1', 'gloria']);
   });
 
+  it('begins with the note that says why this Mass is said', () => {
+    const transferred = ordoOf('2027-04-05', 'day', 'low');
+    expect(outlineOfMass(transferred)[0].rows).toMatchObject([{ style: 'rubric', en: transferred.note.en }]);
+  });
+
   it('has no greeting before a Passion', () => {
     expect(ids()).toContain('gospel-greeting');
     expect(ids({ passion: true })).not.toContain('gospel-greeting');

@@ -5,7 +5,6 @@ import { communion } from './communion';
 import { conclusion } from './conclusion';
 import { instruction } from './instruction';
 import { offertory } from './offertory';
-import { withoutRepeatedPostures } from './postures';
 import { preparation } from './preparation';
 import { RITES } from './rites';
 
@@ -18,7 +17,5 @@ function explanation({ note }: MassOrdo): Step[] {
 export function outlineOfMass(ordo: MassOrdo): Step[] {
   const mass = [preparation, instruction, offertory, canon, communion, conclusion].flatMap((stepsOf) => stepsOf(ordo));
   const service = ordo.rite ? RITES[ordo.rite](mass, ordo) : mass;
-  // A passage of the Mass leaves the people as it found them. One that a rite has put in need not.
-  const stepsOfMass = new Set(mass);
-  return [...explanation(ordo), ...withoutRepeatedPostures(service, (step) => !stepsOfMass.has(step))];
+  return [...explanation(ordo), ...service];
 }

@@ -1,5 +1,5 @@
 import type { MassForm, MassOrdo } from '../ordo/types';
-import type { Posture, Step } from '../text';
+import type { Posture } from '../text';
 import type { MassPart } from './parts';
 import { posture, type Piece } from './steps';
 
@@ -33,26 +33,9 @@ const CUSTOM = {
   recession: { low: 'stand', sung: 'stand' },
 } satisfies Partial<Record<MassPart, Record<MassForm, Posture>>>;
 
-/** The people's posture as a part begins. */
+/** The people's posture as a part begins. It is stated even where it is held already, since a rite may come between. */
 export function postureAt(part: keyof typeof CUSTOM, ordo: MassOrdo): Piece {
   const isPrayer = part === 'collect' || part === 'postcommunion';
   const kneels = isPrayer && (ordo.requiem || ordo.penitential); // n. 521
   return posture(part, kneels ? 'kneel' : CUSTOM[part][ordo.form]);
-}
-
-/**
- * Drops each posture step that asks for the posture already held. An outline cannot see the rows of a passage, so the
- * next posture is kept after any passage that `mayChangePosture`.
- */
-export function withoutRepeatedPostures(outline: readonly Step[], mayChangePosture: (step: Step) => boolean): Step[] {
-  let held: Posture | undefined;
-  return outline.filter((step) => {
-    if ('passage' in step) {
-      if (mayChangePosture(step)) held = undefined;
-      return true;
-    }
-    const repeats = held !== undefined && step.rows.every((row) => row.posture === held);
-    for (const row of step.rows) held = row.posture ?? held;
-    return !repeats;
-  });
 }
