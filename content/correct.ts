@@ -12,7 +12,7 @@ const CorrectionEntry = v.pipe(
   v.strictObject({
     /** The address of the upstream passage. */
     in: Trimmed,
-    language: v.picklist(TEXT_LANGUAGES),
+    language: v.pipe(v.string(), v.trim(), v.toLowerCase(), v.picklist(TEXT_LANGUAGES)),
     reason: Trimmed,
     /** A few of the faulty words. Without them, the correction fills a gap and applies only while there is one. */
     find: v.optional(Words),

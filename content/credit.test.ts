@@ -1,0 +1,14 @@
+import { join } from 'node:path';
+
+import { loadCredits } from './credit';
+import pins from './pins.json';
+
+const load = (passages) => loadCredits(join(__dirname, 'credits'), passages);
+
+it('refuses a passage that has no source', () => {
+  expect(() => load([{ key: 'novena/first-day', rows: [] }])).toThrow(/source of "novena\/first-day"/);
+});
+
+it.each(Object.entries(pins))('gives the pinned commit as the edition of %s', (id, { commit }) => {
+  expect(load([]).sources.find((source) => source.id === id).edition).toContain(commit.slice(0, 7));
+});
