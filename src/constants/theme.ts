@@ -12,6 +12,7 @@ const LIGHT = {
   label: '#7A5C18',
   rubric: '#9A2A2F',
   chant: '#1C2B4A',
+  hushed: '#544C3D',
   /** For ornament, never for text. */
   gold: '#B8923F',
   hero: '#1C2B4A',
@@ -36,6 +37,7 @@ const DARK: Palette = {
   label: '#D8B968',
   rubric: '#E58F88',
   chant: '#EBDBAE',
+  hushed: '#BDB39E',
   scrim: '#000000B3',
 };
 

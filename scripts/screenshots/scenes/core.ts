@@ -15,13 +15,18 @@ function inMass(then: NonNullable<Scene['reach']>, now = '2027-03-28T09:30'): Sc
   return { options: { now }, reach: (page, menus) => openMass(page, menus).then(() => then(page, menus)) };
 }
 
+const jumpTo = (part: RegExp) => async (page: Page, menus: Menus) => {
+  await tap(page, menus.reader.contents);
+  await tap(page, part);
+};
+
 export const coreScenes: Scenes = {
   home: {},
   'home-christmas-eve': { options: { now: '2027-12-24T22:00' } },
   'latin-mass': { reach: openMass },
-  'latin-mass-introit': inMass((page) => tap(page, /^Introit/)),
-  'latin-mass-gospel': inMass((page) => tap(page, /^(Gospel|Evangel)/), '2027-12-25T10:00'),
-  'latin-mass-canon': inMass((page) => tap(page, /^C[aâ]non/)),
+  'latin-mass-introit': inMass(jumpTo(/^Introit/)),
+  'latin-mass-gospel': inMass(jumpTo(/^(Gospel|Evangel)/), '2027-12-25T10:00'),
+  'latin-mass-canon': inMass(jumpTo(/^C[aâ]non/)),
   'latin-mass-moved-feast': { options: { now: '2027-04-05T08:00' }, reach: openMass },
   'easter-vigil': inMass((page) => jumpThrough(page, 0.2), '2027-03-27T22:00'),
   contents: inMass((page, menus) => tap(page, menus.reader.contents)),

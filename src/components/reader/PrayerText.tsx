@@ -72,7 +72,7 @@ export function PrayerText({ block, column, size }: PrayerTextProps) {
         fontSize,
         lineHeight: Math.round(fontSize * face.leading),
         textAlign: block.consecration ? 'center' : face.align,
-        color: palette[isHushed ? 'muted' : face.tone],
+        color: palette[isHushed ? 'hushed' : face.tone],
       }}
     >
       {block.mark && sign(SIGNS[block.mark])}

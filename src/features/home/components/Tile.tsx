@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import type { IconName } from '../../../components/ui/Icon';
@@ -17,21 +17,22 @@ interface TileProps {
 export function Tile({ icon, label, onPress }: TileProps) {
   const palette = usePalette();
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.tile, { backgroundColor: palette.card, borderColor: palette.line }]}
-    >
-      <IconSquare name={icon} />
-      <AppText style={styles.label}>{label}</AppText>
-    </Touchable>
+    <View style={styles.cell}>
+      <Touchable
+        aria-label={label}
+        onPress={onPress}
+        style={[styles.tile, { backgroundColor: palette.card, borderColor: palette.line }]}
+      >
+        <IconSquare name={icon} />
+        <AppText style={styles.label}>{label}</AppText>
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  cell: { minWidth: '50%', maxWidth: '100%', flexGrow: 1, padding: SPACE.xs },
   tile: {
-    minWidth: '48%',
-    maxWidth: '100%',
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',

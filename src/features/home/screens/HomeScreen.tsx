@@ -83,5 +83,5 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
 });
