@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { Swipeable } from 'react-native-gesture-handler';
 
 import { fakeStore } from '../dev/fakeStore';
 import { settableClock } from '../dev/settableClock';
@@ -61,3 +62,9 @@ export const topWords = () =>
   topItem()
     .columns.map(({ text }) => plainWords(text))
     .join(' | ');
+
+/** Ends a swipe on the one bookmark in the list. Jest has no touch system, so test/browser makes the gesture itself. */
+export async function swipeBookmarkAway() {
+  const { instance, props } = screen.UNSAFE_getByType(Swipeable);
+  await act(async () => props.onSwipeableOpen('right', instance));
+}

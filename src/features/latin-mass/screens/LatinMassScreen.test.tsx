@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+
+import { kill, launch, moveApp, tap, textOpens } from '../../../../test/app';
+
+async function openMass(at) {
+  const app = await launch({ at });
+  await tap('Latin Mass');
+  await textOpens();
+  return app;
+}
+
+it('opens at today’s Mass', async () => {
+  await openMass('2027-03-28T09:30');
+  expect(screen.getByText('28 March · White · I class')).toBeOnTheScreen();
+});
+
+it('keeps its date across midnight', async () => {
+  const { clock } = await openMass('2027-03-27T23:30');
+  clock.set('2027-03-28T00:30');
+  await moveApp('active');
+  await tap(/^Display mode/);
+  expect(screen.getByText(/^27 March/)).toBeOnTheScreen();
+});
+
+it('remembers Sung Mass', async () => {
+  await openMass();
+  await tap(/^Low or Sung/);
+  await tap(/^Sung Mass/, 'radio');
+  await kill();
+  await openMass();
+  expect(screen.getByLabelText('Low or Sung Mass: Sung Mass')).toBeOnTheScreen();
+});
+
+it('turns to the Mass for the Dead on a free weekday', async () => {
+  await openMass('2027-11-05T07:00');
+  await tap(/^Which Mass/);
+  await tap(/for the Dead/, 'radio');
+  expect(await screen.findByText(/5 November · Black/)).toBeOnTheScreen();
+});
+
+it('offers no choice of Mass on a day that has one', async () => {
+  await openMass('2027-03-28T09:30');
+  expect(screen.queryByLabelText(/^Which Mass/)).toBeNull();
+});
+
+it('offers neither Low nor Sung Mass on Good Friday', async () => {
+  await openMass('2027-03-26T15:00');
+  expect(screen.queryByLabelText(/^Low or Sung/)).toBeNull();
+});
+
+describe('the day picker', () => {
+  async function openPicker(at) {
+    await openMass(at);
+    await tap('Choose a day');
+  }
+
+  it('gives each day its title, colour and class', async () => {
+    await openPicker();
+    expect(screen.getByLabelText('Saturday 27 March, Holy Saturday, Violet, then white · I class')).toBeOnTheScreen();
+  });
+
+  it('opens the Mass of a day in the next month', async () => {
+    await openPicker();
+    await tap('Next month');
+    await tap(/^Monday 5 April/);
+    expect(await screen.findByText('5 April · White · I class')).toBeOnTheScreen();
+  });
+
+  it('jumps to another year', async () => {
+    await openPicker();
+    await tap(/Go to a month/);
+    await tap('Ten years later');
+    await tap('December 2037');
+    await tap(/^Friday 25 December/);
+    expect(await screen.findByText('25 December 2037 · White · I class')).toBeOnTheScreen();
+  });
+
+  it('returns to today', async () => {
+    await openPicker();
+    await tap(/^Friday 19 March/);
+    await tap('Choose a day');
+    await tap('Today');
+    expect(await screen.findByText('28 March · White · I class')).toBeOnTheScreen();
+  });
+
+  it('stops at the last month of the calendar', async () => {
+    await openPicker('2200-12-08T09:00');
+    expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+  });
+});

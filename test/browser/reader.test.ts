@@ -1,0 +1,108 @@
+import { jumpThrough, tap, textOpens } from '../../scripts/browser/actions';
+import { LANDSCAPE, PHONE } from '../../scripts/browser/preview';
+import { sampleBookmarks } from '../../scripts/browser/sampleBookmarks';
+import { preview } from './preview';
+import { topBlock } from './topBlock';
+
+async function choose(page, control, option) {
+  await tap(page, control);
+  await tap(page, option, 'radio');
+}
+
+async function wheel(page, pixels) {
+  await page.mouse.move(200, 300);
+  await page.mouse.wheel(0, pixels);
+}
+
+it('walks from Home to the Introit of today’s Mass, Latin beside English', async () => {
+  const page = await preview.open();
+  await tap(page, 'Open today’s Mass');
+  await textOpens(page);
+  await tap(page, 'Contents');
+  await tap(page, /^Introit/);
+  expect((await topBlock(page)).id).toMatch(/introit/);
+
+  const latin = await page.getByLabel(/^Dómine, probásti me/).boundingBox();
+  const english = await page.getByLabel(/^Lord, Thou hast searched/i).boundingBox();
+  expect(english.y).toBe(latin.y);
+  expect(english.x).toBeGreaterThan(PHONE.width / 2);
+});
+
+describe('deep inside the Easter Vigil', () => {
+  let page;
+  let before;
+
+  beforeEach(async () => {
+    page = await preview.open({ options: { now: '2027-03-27T22:00' } });
+    await tap(page, 'Latin Mass');
+    await textOpens(page);
+    await jumpThrough(page, 0.7);
+    const heading = await topBlock(page);
+    await wheel(page, 530);
+    before = await topBlock(page);
+    expect(before.id).not.toBe(heading.id);
+  });
+
+  async function expectSamePlace() {
+    expect(await topBlock(page)).toEqual({ id: before.id, above: expect.closeTo(before.above, 1) });
+  }
+
+  it('holds the top block when the language changes', async () => {
+    await choose(page, /^Language/, 'Português');
+    await expectSamePlace();
+  });
+
+  it('holds the top block through the three display modes', async () => {
+    for (let presses = 0; presses < 3; presses += 1) {
+      await tap(page, /^Display mode/);
+      await expectSamePlace();
+    }
+  });
+
+  it('holds the top block when the phone turns, and turns back', async () => {
+    for (const viewport of [LANDSCAPE, PHONE]) {
+      await page.setViewportSize(viewport);
+      await expectSamePlace();
+    }
+  });
+
+  it('holds the top block when Low Mass becomes Sung', async () => {
+    await choose(page, /^Low or Sung/, /^Sung Mass/);
+    await expectSamePlace();
+  });
+
+  it('finds the top block again at another font size', async () => {
+    await tap(page, 'Back');
+    await tap(page, 'Settings', 'tab');
+    await tap(page, 'Largest', 'radio');
+    await tap(page, 'Home', 'tab');
+    await tap(page, 'Latin Mass');
+    await expectSamePlace();
+  });
+
+  it('finds the top block again after a restart', async () => {
+    await page.reload();
+    await tap(page, 'Latin Mass');
+    await expectSamePlace();
+  });
+
+  it('returns to the top block from its bookmark', async () => {
+    await tap(page, 'Bookmark');
+    await jumpThrough(page, 0.1);
+    await tap(page, 'Back');
+    await tap(page, 'Bookmarks', 'tab');
+    await tap(page, /27 March 2027/);
+    await expectSamePlace();
+  });
+});
+
+it('deletes a bookmark that is swiped to the left', async () => {
+  const page = await preview.open({ stored: sampleBookmarks(1) });
+  await tap(page, 'Bookmarks', 'tab');
+  const row = await page.getByRole('button', { name: /^Easter Sunday/ }).boundingBox();
+  await page.mouse.move(330, row.y + 20);
+  await page.mouse.down();
+  await page.mouse.move(80, row.y + 20, { steps: 10 });
+  await page.mouse.up();
+  expect(await page.getByRole('alert').textContent()).toContain('Bookmark deleted');
+});
