@@ -5,7 +5,6 @@ import { loadCredits } from './credit';
 import { writeDatabase } from './database';
 import { finish } from './finish';
 import { importHours } from './hours';
-import { importOrdinaryForm } from './ordinary-form';
 import { CONTENT } from './paths';
 import { importPropers } from './propers';
 import { composeTexts } from './compose/composeTexts';
@@ -18,7 +17,6 @@ export function compile(sources: string, databaseFile: string): number {
   const imported = [
     ...composeTexts(join(CONTENT, 'texts'), upstreams.read),
     ...importPropers(upstreams),
-    ...importOrdinaryForm(upstreams),
     ...importHours(upstreams),
   ];
   corrections.assertAllApplied();

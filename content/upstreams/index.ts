@@ -6,6 +6,7 @@ import { DivinumOfficium } from './divinum-officium';
 import { ember } from './ember';
 import type { ReadLines } from './line';
 import { missaleRomanumPages } from './missale-romanum/pages';
+import { missaleRomanumSlots } from './missale-romanum/slots';
 import { plainReader } from './plain';
 import { prosary } from './prosary';
 
@@ -24,6 +25,7 @@ export function openUpstreams(folder: string, corrections: Corrections): Upstrea
     do: (address, language) => divinumOfficium.lines(address, language).filter(({ kind }) => kind === 'speech'),
     em: plainReader(ember(join(folder, 'ember')), corrections),
     mr: plainReader(missaleRomanumPages(join(folder, 'missale-romanum')), corrections),
+    of: missaleRomanumSlots(join(folder, 'missale-romanum'), corrections),
     pr: plainReader(prosary(join(folder, 'prosary')), corrections),
   };
 

@@ -1,4 +1,0 @@
-import type { Importer } from '../passage';
-
-// TODO: not yet written.
-export const importOrdinaryForm: Importer = () => [];
