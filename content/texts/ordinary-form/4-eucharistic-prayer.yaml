@@ -66,12 +66,7 @@ ordinary-form/shared/body:
     pt: O sacerdote mostra a Hóstia e faz genuflexão.
 
 ordinary-form/shared/blood:
-  - id: words
-    from: 'of:plegaria_euc_2:25'
-    la: { splitAt: [qui pro vobis, Hoc fácite] }
-    en: { splitAt: [which will, Do this] }
-    es: { splitAt: [que será, Haced] }
-    pt: { splitAt: [que será, Fazei] }
+  - { id: words, from: 'of:plegaria_euc_2:25' }
   - id: elevation
     style: rubric
     la: Sacérdos cálicem osténdit et adórat.
