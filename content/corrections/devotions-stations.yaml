@@ -1,0 +1,65 @@
+- in: do:missa/Sancti/09-15:Sequentia
+  language: la
+  find: "dulcem\nNatum Moriéndo"
+  replace: "dulcem Natum\nMoriéndo"
+  reason: The line is broken a word too soon.
+
+- in: do:missa/Sancti/09-15:Sequentia
+  language: en
+  find: dear Mother’s pain untold.
+  replace: dear Mother to behold?
+  reason: The line has the ending of the next stanza.
+
+- in: do:missa/Sancti/09-15:Sequentia
+  language: en
+  find: ‘Whelmed
+  replace: Whelmed
+  reason: A stray quotation mark.
+
+- in: do:missa/Sancti/09-15:Sequentia
+  language: es
+  find: Hijo (Jesús)
+  replace: Hijo
+  reason: A gloss stands in the verse.
+
+- in: do:missa/Sancti/09-15:Sequentia
+  language: es
+  find: Oh qué triste
+  replace: ¡Oh, qué triste
+  reason: The exclamation has no marks.
+
+- in: do:missa/Sancti/09-15:Sequentia
+  language: es
+  find: del Unigénito
+  replace: del Unigénito!
+  reason: The exclamation has no marks.
+
+- in: do:missa/Sancti/09-15:Sequentia
+  language: pt
+  find: sentido as penas
+  replace: sentindo as penas
+  reason: A misprint.
+
+- in: pr:stationsOfTheCross:prayers.stationsOpeningPrayer
+  language: es
+  find: Perdóname, Señor, y permíteme
+  replace: Perdonadme, Señor, y permitidme
+  reason: The rest of the prayer says “Vos”.
+
+- in: em:books/liguori-esercizio-via-crucis:stazione-07.md
+  language: pt
+  find: se renovam
+  replace: se renova
+  reason: The subject is “a dor”.
+
+- in: em:books/liguori-esercizio-via-crucis:stazione-12.md
+  language: pt
+  find: consumado pelas
+  replace: consumido pelas
+  reason: He is consumed by pain, not completed.
+
+- in: do:missa/Sancti/09-15:Sequentia
+  language: es
+  find: Haz que sienta
+  replace: haz que sienta
+  reason: A capital stands in mid-sentence.

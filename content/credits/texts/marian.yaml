@@ -1,0 +1,32 @@
+order: 8
+title:
+  en: Marian prayers
+  es: Oraciones marianas
+  pt: Orações marianas
+passages: [marian/]
+sources:
+  - id: divinum-officium
+    gives:
+      en: The antiphons, with their versicles and collects
+      es: Las antífonas, con sus versículos y oraciones
+      pt: As antífonas, com seus versículos e orações
+  - id: prosary
+    gives:
+      en: The Litany of Loreto in Latin, English and Spanish; the Alma Redemptoris and the Decade Prayer in Spanish
+      es: Las letanías lauretanas en latín, inglés y español; el Alma Redemptoris y la oración de la decena en español
+      pt: A Ladainha de Nossa Senhora em latim, inglês e espanhol; o Alma Redemptoris e a oração da dezena em espanhol
+  - id: missale-romanum
+    gives:
+      en: The Litany in Portuguese and the Salve Regina in Spanish
+      es: Las letanías en portugués y la Salve en español
+      pt: A Ladainha em português e a Salve-Rainha em espanhol
+  - id: ember
+    gives:
+      en: The Salve Regina and the Decade Prayer; both Acts of Consecration in English and Portuguese, the long one by St Louis de Montfort
+      es: La Salve y la oración de la decena; las dos consagraciones en inglés y portugués, la larga de san Luis María Grignion de Montfort
+      pt: A Salve-Rainha e a oração da dezena; as duas consagrações em inglês e português, a longa de São Luís Maria Grignion de Montfort
+  - id: hodie
+    gives:
+      en: The Reparation Prayer, the headings and the rubrics are model-written. The long Consecration in Spanish is model-translated. The Pardon, Angel’s, Eucharistic and Sacrifice Prayers, and the short Consecration in Latin and Spanish, are the customary wording as a model recalls it, checked against no edition.
+      es: La oración de reparación, los encabezados y las rúbricas fueron escritos por un modelo. La consagración larga en español fue traducida por un modelo. Las oraciones del perdón, del Ángel, eucarística y del sacrificio, y la consagración breve en latín y español, siguen el texto habitual según lo recuerda un modelo, sin cotejo con ninguna edición.
+      pt: A oração de reparação, os cabeçalhos e as rubricas foram escritos por um modelo. A consagração longa em espanhol foi traduzida por um modelo. As orações do perdão, do Anjo, eucarística e do sacrifício, e a consagração breve em latim e espanhol, seguem o texto habitual como um modelo o recorda, sem conferência com nenhuma edição.

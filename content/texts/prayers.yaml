@@ -1,0 +1,91 @@
+# The common prayers, in their customary wording. Said together, the leader has the first part and all have the second.
+
+prayers/sign-of-the-cross:
+  - id: words
+    style: people
+    from: 'em:practices/sign-of-cross/manifest.json:flow.sections[0].inline'
+    es: { from: &spanish 'mr:devocionario.html:#rosario_cast', lines: 3 }
+
+prayers/apostles-creed:
+  - id: father
+    from: &creed 'em:practices/apostles-creed/manifest.json:flow.sections[0].inline'
+    lines: 1
+    es: { from: &spanish-creed 'pr:rosary:prayers.symbolumApostolorum', lines: 1 }
+  - { id: son, from: *creed, lines: 2-4, join: true, es: { from: *spanish-creed, lines: 2-4, join: true } }
+  - { id: resurrection, from: *creed, lines: 5-7, join: true, es: { from: *spanish-creed, lines: 5-7, join: true } }
+  - id: holy-spirit
+    style: people
+    from: *creed
+    lines: 8-13
+    join: true
+    es: { from: *spanish-creed, lines: 8-9, join: true }
+
+prayers/our-father:
+  - id: first-part
+    from: &our-father 'em:practices/our-father/manifest.json:flow.sections[0].inline'
+    lines: 1-4
+    join: true
+    es: { from: *spanish, lines: 9 }
+  - id: second-part
+    style: people
+    from: *our-father
+    lines: 5-10
+    join: true
+    es: { from: *spanish, lines: 10 }
+
+prayers/hail-mary:
+  - id: first-part
+    from: &hail-mary 'em:practices/hail-mary/manifest.json:flow.sections[0].inline'
+    lines: 1-3
+    join: true
+    es: { from: *spanish, lines: 12 }
+  - id: second-part
+    style: people
+    from: *hail-mary
+    lines: 4-7
+    join: true
+    es: { from: *spanish, lines: 13 }
+
+prayers/glory-be:
+  - id: first-part
+    from: &glory-be 'em:practices/glory-be/manifest.json:flow.sections[0].inline'
+    lines: 1
+    es: { from: *spanish, lines: 15 }
+  - id: second-part
+    style: people
+    from: *glory-be
+    lines: 2-4
+    join: true
+    es: { from: *spanish, lines: 16 }
+    pt: { lines: 2-3 }
+
+prayers/o-my-jesus:
+  - id: words
+    style: people
+    from: 'em:practices/fatima-prayer/manifest.json:flow.sections[0].inline'
+    join: true
+    es: { from: 'pr:rosary:prayers.oratioFatimae' }
+
+prayers/salve-regina:
+  - id: salve
+    style: hymn
+    from: &salve 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline'
+    lines: 1-2
+    join: true
+    es: { from: *spanish, lines: 52, before: A Ti llamamos }
+  - id: ad-te
+    style: hymn
+    from: *salve
+    lines: 3-5
+    join: true
+    es: { from: *spanish, lines: 52, starts: A Ti llamamos, before: 'Ea, pues' }
+  - id: eia-ergo
+    style: hymn
+    from: *salve
+    lines: 6-9
+    join: true
+    es: { from: *spanish, lines: 52, starts: 'Ea, pues', before: ¡Oh clem }
+  - { id: o-clemens, style: hymn, from: *salve, lines: 10, es: { from: *spanish, lines: 52, starts: ¡Oh clem } }
+
+prayers/ora-pro-nobis:
+  - { id: versicle, from: 'do:horas/Psalterium/Mariaant:Postpentecost', lines: 11-12 }

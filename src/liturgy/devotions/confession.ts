@@ -1,0 +1,19 @@
+import type { Step } from '../text';
+import { passageStep } from './steps';
+
+export const CONFESSION_TEXTS = ['before', 'rite', 'after'] as const;
+type ConfessionText = (typeof CONFESSION_TEXTS)[number];
+
+export function outlineOfConfession(text: ConfessionText): Step[] {
+  return [passageStep(text, `confession/${text}`)];
+}
+
+/** The id of the block in the rite at which the penitent tells their sins. */
+export const TELLING_OF_SINS = 'rite/sins';
+
+const COMMANDMENTS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth', 'ninth', 'tenth'];
+
+/** Each part has a heading, and its spoken rows are the questions. */
+export const EXAMINATION: readonly Step[] = [...COMMANDMENTS, 'precepts'].map((part) =>
+  passageStep(part, `confession/examination/${part}`),
+);
