@@ -1,4 +1,41 @@
-// TODO: not yet written.
-export function ConfessionScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Reader } from '../../../components/reader/Reader';
+import { Button } from '../../../components/ui/Button';
+import { pageStyles } from '../../../components/ui/Page';
+import { CONFESSION_TEXTS, outlineOfConfession, TELLING_OF_SINS } from '../../../liturgy/devotions/confession';
+import type { ScreenProps } from '../../../navigation/routes';
+import { textIdOf } from '../../../navigation/textId';
+import { ConfessionHub } from '../components/ConfessionHub';
+import { Examination } from '../components/Examination';
+
+export function ConfessionScreen({ navigation, route }: ScreenProps<'confession'>) {
+  const { t } = useTranslation();
+  const open = (part: string): void => navigation.push('confession', { path: [part] });
+
+  const wanted = route.params?.path?.[0];
+  if (wanted === 'examination') return <Examination />;
+  const text = CONFESSION_TEXTS.find((each) => each === wanted);
+  if (!text) return <ConfessionHub onOpen={open} />;
+
+  return (
+    <Reader
+      textId={textIdOf('confession', text)}
+      header={{ title: t(`devotions.confession.${text}.title`) }}
+      outline={outlineOfConfession(text)}
+      place={route.params?.place}
+      renderAfter={({ id }) =>
+        id === TELLING_OF_SINS && (
+          <View style={pageStyles.column}>
+            <Button
+              kind="secondary"
+              label={t('devotions.confession.seeExamination')}
+              onPress={() => open('examination')}
+            />
+          </View>
+        )
+      }
+    />
+  );
 }

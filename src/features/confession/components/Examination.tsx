@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Header } from '../../../components/ui/Header';
+import { pageStyles } from '../../../components/ui/Page';
+import { Sheet } from '../../../components/ui/Sheet';
+import { showNotice } from '../../../components/ui/showNotice';
+import { TextButton } from '../../../components/ui/TextButton';
+import { usePrivateScreen } from '../hooks/usePrivateScreen';
+import { useExamination } from './ExaminationProvider';
+import { QuestionList } from './QuestionList';
+
+export function Examination() {
+  const { t } = useTranslation();
+  const { sitting, isAway, clear } = useExamination();
+  const [isAsking, setAsking] = useState(false);
+  usePrivateScreen();
+
+  function ask(): void {
+    Keyboard.dismiss();
+    setAsking(true);
+  }
+
+  function confirm(): void {
+    setAsking(false);
+    clear();
+    showNotice(t('devotions.examination.cleared'));
+  }
+
+  return (
+    // On iOS the list itself makes room for the keyboard.
+    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={pageStyles.fill}>
+      <Header
+        title={t('devotions.confession.examination.title')}
+        action={<TextButton label={t('devotions.examination.clear')} onPress={ask} />}
+      />
+      <SafeAreaView
+        edges={['bottom', 'left', 'right']}
+        aria-hidden={isAway}
+        style={[pageStyles.fill, isAway && styles.unseen]}
+      >
+        {/* Each sitting has new fields, so that the system's Undo cannot bring a wiped note back. */}
+        <QuestionList key={sitting.number} />
+      </SafeAreaView>
+      {isAsking && (
+        <Sheet title={t('devotions.examination.clearTitle')} onClose={() => setAsking(false)}>
+          <AppText>{t('devotions.examination.clearWarning')}</AppText>
+          <Button label={t('devotions.examination.clearAll')} onPress={confirm} />
+          <Button kind="secondary" label={t('devotions.examination.keep')} onPress={() => setAsking(false)} />
+        </Sheet>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { opacity: 0 },
+});

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Page } from '../../../components/ui/Page';
+import { SECTION_ICONS } from '../../../constants/sectionIcons';
+import { useNow } from '../../../hooks/useNow';
+import { ANTIPHON_NAMES, marianAntiphonOf } from '../../../liturgy/antiphons';
+
+interface MarianListProps {
+  onOpen(path: string[]): void;
+}
+
+export function MarianList({ onOpen }: MarianListProps) {
+  const { t } = useTranslation();
+  const antiphon = marianAntiphonOf(useNow().today);
+
+  return (
+    <Page header={{ title: t('devotions.marian.title') }}>
+      <Card>
+        <ListRow
+          highlighted
+          icon={SECTION_ICONS.marian}
+          overline={t('devotions.marian.antiphon')}
+          title={ANTIPHON_NAMES[antiphon]}
+          onPress={() => onOpen([antiphon])}
+        />
+        <ListRow
+          icon="list-outline"
+          title={t('devotions.marian.litany')}
+          detail={t('devotions.marian.litanyDetail')}
+          onPress={() => onOpen(['litany'])}
+        />
+        <ListRow
+          icon="sunny-outline"
+          title={t('devotions.marian.fatima')}
+          detail={t('devotions.marian.fatimaDetail')}
+          onPress={() => onOpen(['fatima'])}
+        />
+        <ListRow
+          icon="heart-outline"
+          title={t('devotions.marian.consecration')}
+          detail={t('devotions.marian.consecrationDetail')}
+          onPress={() => onOpen(['consecration', 'long'])}
+        />
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../../components/ui/Card';
+import type { IconName } from '../../../components/ui/Icon';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Page } from '../../../components/ui/Page';
+import { useSettings } from '../../../contexts/SettingsContext';
+import { useNow } from '../../../hooks/useNow';
+import { mysteriesOf, MYSTERY_SET_NAMES, MYSTERY_SETS, type MysterySet } from '../../../liturgy/rosary';
+
+const ICONS: Record<MysterySet, IconName> = {
+  joyful: 'star-outline',
+  luminous: 'sunny-outline',
+  sorrowful: 'cross',
+  glorious: 'flame-outline',
+};
+
+interface MysterySetListProps {
+  onOpen(set: MysterySet): void;
+}
+
+export function MysterySetList({ onOpen }: MysterySetListProps) {
+  const { t } = useTranslation();
+  const { language } = useSettings();
+  const todays = mysteriesOf(useNow().today);
+
+  return (
+    <Page header={{ title: t('sections.rosary') }}>
+      <Card>
+        {MYSTERY_SETS.map((set) => (
+          <ListRow
+            key={set}
+            icon={ICONS[set]}
+            overline={set === todays ? t('devotions.rosary.today') : undefined}
+            title={MYSTERY_SET_NAMES[set][language]}
+            detail={t(`devotions.rosary.days.${set}`)}
+            highlighted={set === todays}
+            onPress={() => onOpen(set)}
+          />
+        ))}
+      </Card>
+    </Page>
+  );
+}
