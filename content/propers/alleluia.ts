@@ -3,9 +3,11 @@ import { withFullStop } from './lines';
 
 const ALLELUIA: Wording = { la: 'allelúia', en: 'alleluia', es: 'aleluya', pt: 'aleluia' };
 
-const ANY_SPELLING = /al+el+[uú][ijy]a/giu;
+const ANY_SPELLING = /al+[eé]l+[uú][ijy]a/giu;
 const AT_THE_END = new RegExp(`(?:¡?${ANY_SPELLING.source}[\\s.,;:!]*)+$`, 'iu');
 const AT_THE_START = new RegExp(`^(?:¡?${ANY_SPELLING.source}[\\s.,;:!]*)+`, 'iu');
+
+const WITHIN = new RegExp(`,? ${ANY_SPELLING.source}`, 'giu');
 
 const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
@@ -16,6 +18,8 @@ export function withoutOuterAlleluias(text: string): string {
   const words = text.replace(AT_THE_END, '').replace(AT_THE_START, '').trim();
   return /\p{L}/u.test(words) ? withFullStop(capitalise(words)) : '';
 }
+
+export const withoutAlleluias = (text: string): string => withoutOuterAlleluias(text).replace(WITHIN, '');
 
 /** Ends a sentence with so many alleluias. After no words, or a question or a cry, they are a sentence of their own. */
 export function withAlleluias(sentence: string, count: number, language: TextLanguage): string {

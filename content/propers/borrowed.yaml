@@ -18,3 +18,13 @@ Sancti/06-11:IntroitusP: Commune/C2p:Introitus
 Sancti/06-11:GradualeP: Commune/C2p:Graduale
 Sancti/06-11:OffertoriumP: Commune/C2p:Offertorium
 Sancti/06-11:CommunioP: Commune/C2p:Communio
+
+# St Canute has the Gospel "Si quis vult".
+Sancti/01-19o:Evangelium: Commune/C2-1:Evangelium
+
+# Sts Perpetua and Felicity have the Gradual "Dilexisti" and the Communion "Principes" of a martyr who was not a virgin.
+Sancti/03-06:Graduale: Sancti/12-13r:Graduale
+Sancti/03-06:Communio: Sancti/12-13r:Communio
+
+# Sts Chrysanthus and Daria have the Epistle "Exhibeamus".
+Sancti/10-25:Lectio: Sancti/07-30:Lectio

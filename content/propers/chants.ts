@@ -100,5 +100,5 @@ export function tract(formulary: Formulary): Row[] {
 /** What follows a lesson before the Epistle: a Gradual, or in Whitsun week one alleluia and its verse. */
 export function lessonChant(formulary: Formulary, lesson: number): Row[] {
   const section = formulary.read([`GradualeL${lesson}`]);
-  return formulary.paschal ? alleluiaRows(section, 1) : versesIn(section, 'gradual').flat();
+  return formulary.tide === 'paschal' ? alleluiaRows(section, 1) : versesIn(section, 'gradual').flat();
 }

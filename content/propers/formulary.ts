@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import * as v from 'valibot';
 
 import { inEachLanguage, type TextLanguage, type Wording } from '../../src/liturgy/languages';
+import type { Tide } from '../../src/liturgy/mass/propersKeys';
 import { ContentError } from '../errors';
 import { readYaml } from '../files';
 import type { DivinumOfficium } from '../upstreams/divinum-officium';
@@ -44,7 +45,7 @@ export class Formulary {
   constructor(
     private readonly source: DivinumOfficium,
     private readonly entry: FormularyEntry,
-    readonly paschal: boolean,
+    readonly tide?: Tide,
   ) {
     // A commemoration that is kept in another saint's file does not share that saint's Common.
     this.files = entry.sections ? [entry.file] : this.withCommons([entry.file]);
@@ -80,7 +81,7 @@ export class Formulary {
     const named = /;;(?:vide|ex) ([\w/-]+)/.exec(rank)?.[1];
     if (!named) return files;
     const file = named.includes('/') ? named : `${/^C\d/.test(named) ? 'Commune' : 'Tempora'}/${named}`;
-    const common = this.paschal && this.source.section(`do:missa/${file}p:Introitus`, 'la') ? `${file}p` : file;
+    const common = this.tide === 'paschal' && this.source.section(`do:missa/${file}p:Introitus`, 'la') ? `${file}p` : file;
     return files.includes(common) ? files : this.withCommons([...files, common]);
   }
 

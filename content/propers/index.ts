@@ -1,3 +1,4 @@
+import { TIDES } from '../../src/liturgy/mass/propersKeys';
 import { ContentError, within } from '../errors';
 import type { Importer } from '../passage';
 import { Formulary, loadFormularies } from './formulary';
@@ -8,13 +9,14 @@ import { requestedKeys } from './requests';
 export const importPropers: Importer = ({ divinumOfficium }) => {
   const formularies = loadFormularies();
   return requestedKeys().flatMap((key) => {
-    const [, id = '', piece, season] = key.split('/');
+    const [, id = '', piece, suffix] = key.split('/');
     const entry = formularies[id];
     // A key with no piece names a heading or response in content/texts/propers.
     if (piece === undefined || entry?.rite) return [];
 
     const make = PIECES[piece];
     if (!entry || !make) throw new ContentError(`Nothing in content/propers/formularies.yaml makes "${key}"`);
-    return { key, rows: within(key, () => make(new Formulary(divinumOfficium, entry, season === 'paschal'))) };
+    const tide = TIDES.find((each) => each === suffix);
+    return { key, rows: within(key, () => make(new Formulary(divinumOfficium, entry, tide))) };
   });
 };

@@ -13,8 +13,11 @@ export function linesOf(text: string): Line[] {
   return parseMarkup(text, { paschal: false, readPrayer });
 }
 
+/** An asterisk marks a pause for singers. An evangelist's aside is in round brackets, once. */
+const inPlainSigns = (text: string): string => text.replaceAll(' * ', ' ').replace(/\[|\(\(/g, '(').replaceAll(']', ')');
+
 export const speechOf = (lines: readonly Line[]): string[] =>
-  lines.filter(({ kind, text }) => kind === 'speech' && text !== '').map(({ text }) => text);
+  lines.filter(({ kind, text }) => kind === 'speech' && text !== '').map(({ text }) => inPlainSigns(text));
 
 /** Among the Propers a rubric with a number in it is a citation, however it is punctuated. */
 export const isCitation = ({ kind, text }: Line): boolean =>

@@ -18,7 +18,7 @@ const prayerPieces = (piece: string, section: string): Pieces => ({
 const lessonPieces = (lesson: number): Pieces => ({
   [`lesson-${lesson}`]: (formulary) => reading(formulary, `LectioL${lesson}`),
   [`lesson-${lesson}-chant`]: (formulary) =>
-    lesson === 5 && !formulary.paschal ? hymnInTheFurnace(formulary) : lessonChant(formulary, lesson),
+    lesson === 5 && formulary.tide !== 'paschal' ? hymnInTheFurnace(formulary) : lessonChant(formulary, lesson),
   ...prayerPieces(`lesson-${lesson}-prayer`, `OratioL${lesson}`),
 });
 

@@ -3,7 +3,6 @@ import takeWhile from 'lodash/takeWhile';
 import type { TextLanguage } from '../../src/liturgy/languages';
 import type { Row } from '../../src/liturgy/text';
 import { ContentError } from '../errors';
-import { withoutAsides } from '../upstreams/line';
 import type { Formulary } from './formulary';
 import { linesOf, pair, speechOf, withFullStop } from './lines';
 
@@ -18,9 +17,9 @@ const PER_OMNIA: Record<TextLanguage, RegExp> = {
 /** The lines before the conclusion. A second prayer may follow it, which the ordo asks for by its own name. */
 const bodyOf = (text: string): string[] => speechOf(takeWhile(linesOf(text), ({ kind }) => kind !== 'slot'));
 
-/** Parentheses hold a word for votive Masses. A colon at the end leads into a conclusion such as "Qui vivis". */
+/** One word in parentheses is for votive Masses. A colon at the end leads into a conclusion such as "Qui vivis". */
 function asSaid(lines: readonly string[]): string[] {
-  const words = withoutAsides(lines.join(' '));
+  const words = lines.join(' ').replace(/ \(\p{L}+\)/gu, '');
   if (words === '') return [];
   return [words.endsWith(':') ? words : withFullStop(words)];
 }

@@ -24,10 +24,14 @@ const PASSION_MARKS: Record<string, Mark> = { ...MARKS, J: 'christ', C: 'narrato
 // `v.` and `r.` name no speaker: they only ask for a large initial.
 const SPEAKER = /^(R\.br|Ant|[VRSPMDOJCvr])\.\s*/;
 const CITATION = /^(\d\.? ?)?\p{L}{1,16}[.,]? ?\d[\d\s.,:;–-]*(\p{L}{1,8}\.? ?\d[\d\s.,:;–-]*)*[a-c]?\.?$/u;
-const PASCHAL_ALLELUIA = /\((?:T\. ?P\.:? *)?(al+el[uú][ijy]a[^)]*)\)/giu;
+const PASCHAL_ALLELUIA = /\((?:T\. ?P\.:? *)?(al+[eé]l[uú][ijy]a[^)]*)\)/giu;
+
+// A few files keep Windows-1252's quotation marks as control characters.
+const QUOTES: Record<string, string> = { '\x91': '‘', '\x92': '’', '\x93': '“', '\x94': '”' };
 
 function clean(text: string): string {
-  return tidy(text.replace(/wait\d+|\{:.*?:\}|\/:.*?:\//g, ' ').replace(/\s*\++\s*/g, ' ✠ '));
+  const quoted = text.replace(/[\x91-\x94]/g, (control) => QUOTES[control] ?? '');
+  return tidy(quoted.replace(/wait\d+|\{:.*?:\}|\/:.*?:\//g, ' ').replace(/\s*\++\s*/g, ' ✠ '));
 }
 
 function parseLine(line: string, marks: Record<string, Mark>): Line {

@@ -22,13 +22,13 @@ function addedPrayers(added: AddedPrayers | undefined, part: PrayerPart): Prayer
 }
 
 /** Several prayers said as one take the conclusion of the last (n. 436). */
-function underOneConclusion(prayers: readonly Prayer[], part: PrayerPart, paschal: boolean): Step[] {
+function underOneConclusion(prayers: readonly Prayer[], part: PrayerPart, ordo: MassOrdo): Step[] {
   const place = { part, proper: true, silent: part === 'secret' };
   return prayers.flatMap(({ id, formulary, piece, title }, index) => {
-    const steps: Step[] = [{ ...place, id, passage: properKey(formulary, piece, paschal) }];
+    const steps: Step[] = [{ ...place, id, passage: properKey(ordo, formulary, piece) }];
     if (title) steps.unshift({ ...place, id: `${id}-title`, rows: [{ id: 'name', style: 'subheading', ...title }] });
     if (index < prayers.length - 1) return steps;
-    return [...steps, { ...place, id: `${id}-end`, passage: properKey(formulary, `${piece}-conclusion`, paschal) }];
+    return [...steps, { ...place, id: `${id}-end`, passage: properKey(ordo, formulary, `${piece}-conclusion`) }];
   });
 }
 
@@ -36,8 +36,8 @@ function underOneConclusion(prayers: readonly Prayer[], part: PrayerPart, pascha
 export function prayerSteps(ordo: MassOrdo, part: PrayerPart, piece: string = part): Step[] {
   const own = [{ id: part, formulary: ordo.formulary, piece }, ...addedPrayers(ordo.joined, part)];
   const commemorated = ordo.commemorations.flatMap((added) => addedPrayers(added, part));
-  const first = underOneConclusion(own, part, ordo.paschal);
-  const second = underOneConclusion(commemorated, part, ordo.paschal);
+  const first = underOneConclusion(own, part, ordo);
+  const second = underOneConclusion(commemorated, part, ordo);
 
   if (part === 'secret') {
     const between = second.length > 0 ? [formulaStep(part, 'secret-silent-end', 'silent-end-of-secret')] : [];

@@ -25,3 +25,8 @@
   reason: The conclusion is typed out, not named.
   find: v. Who, with
   replace: "$Qui cum Patre\nWho, with"
+- in: do:missa/Sancti/08-03:Secreta
+  language: en
+  reason: The conclusion is begun inside the prayer.
+  find: ' Through our Lord.'
+  replace: ''

@@ -52,6 +52,10 @@
   reason: A citation has run into the verse.
   find: 'Lk. 1:28 '
   replace: ''
+- in: do:missa/Sancti/04-14:GradualeP
+  language: en
+  reason: The two Paschal verses are filed after the Gradual.
+  modelTranslation: '@:Graduale:5-7'
 - in: do:missa/Sancti/06-26:Graduale
   language: en
   reason: Two verses share a line.

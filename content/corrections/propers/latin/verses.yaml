@@ -20,6 +20,11 @@
   reason: The Tract has no label.
   find: '!Ps 125'
   replace: "!Tractus\n!Ps 125"
+- in: do:missa/Commune/C4:Tractus
+  language: la
+  reason: The Tract has no label.
+  find: '!Ps 111'
+  replace: "!Tractus\n!Ps 111"
 - in: do:missa/Commune/C4a:Tractus
   language: la
   reason: The Tract has no label.
@@ -35,6 +40,28 @@
   reason: The Tract has no label.
   find: '!Ps 111'
   replace: "!Tractus\n!Ps 111"
+- in: do:missa/Sancti/02-01:Tractus
+  language: la
+  reason: The Tract has no label.
+  find: '!Ps 20'
+  replace: "!Tractus\n!Ps 20"
+- in: do:missa/Sancti/02-02:Tractus
+  language: la
+  reason: The Tract has no label.
+  find: '!Luc'
+  replace: "!Tractus\n!Luc"
+- in: do:missa/Sancti/02-12:Tractus
+  language: la
+  reason: The Tract has no label.
+  find: '!Ps 125'
+  replace: "!Tractus\n!Ps 125"
+- in: do:missa/Sancti/04-14:GradualeP
+  language: la
+  reason: The two Paschal verses are filed after the Gradual.
+  modelTranslation: |
+    Alleluia
+    !1 Cor 3:19-20
+    @:Graduale:6-8
 - in: do:missa/Sancti/06-02:Introitus
   language: la
   reason: The citation's line is faulty.

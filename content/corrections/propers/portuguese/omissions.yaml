@@ -1,5 +1,40 @@
 # Passages that leave out words of the Missal, or add to them.
 
+- in: do:missa/Commune/C5b:Postcommunio
+  language: pt
+  reason: It leaves out words of the Latin.
+  find: Senhor, unida às
+  replace: Fazei, Senhor, que a recepção do vosso sacramento, unida às
+- in: do:missa/Sancti/06-23:Oratio
+  language: pt
+  reason: It leaves out words of the Latin.
+  find: 'ele anunciou:'
+  replace: 'ele anunciou, Nosso Senhor Jesus Cristo, vosso Filho:'
+- in: do:missa/Sancti/06-23:Postcommunio
+  language: pt
+  reason: It leaves out words of the Latin.
+  find: 'ele profetizou:'
+  replace: 'ele profetizou, Nosso Senhor Jesus Cristo, vosso Filho:'
+- in: do:missa/Sancti/09-16cc:Postcommunio
+  language: pt
+  reason: It leaves out words of the Latin.
+  find: daqueles cuja
+  replace: dos vossos santos Mártires Eufêmia, Lúcia e Geminiano, cuja
+- in: do:missa/Sancti/10-10:Postcommunio
+  language: pt
+  reason: It leaves out words of the Latin.
+  find: Senhor, unida às
+  replace: Fazei, Senhor, que a recepção do vosso sacramento, unida às
+- in: do:missa/Sancti/12-25m1:Oratio
+  language: pt
+  reason: It breaks off.
+  find: as delícias de que é origem Aquele que
+  replace: 'as suas delícias:'
+- in: do:missa/Tempora/Epi4-0:Secreta
+  language: pt
+  reason: It leaves out words of the Latin.
+  find: Vos suplicamos, fazei
+  replace: Ó Deus onipotente, Vos suplicamos, fazei
 - in: do:missa/Tempora/Pent22-0:Graduale
   language: pt
   reason: It leaves out the Alleluia verse.

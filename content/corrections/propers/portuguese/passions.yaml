@@ -25,3 +25,8 @@
   reason: It leaves out "Ave, Rabbi".
   find: S. E osculou-O
   replace: «Salve, Mestre». E osculou-O
+- in: do:missa/Tempora/Quad6-0r:Evangelium
+  language: pt
+  reason: A misprint.
+  find: amargamente!..
+  replace: amargamente!

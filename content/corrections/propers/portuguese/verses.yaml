@@ -10,6 +10,10 @@
   reason: The Latin has the Gradual before the Tract.
   find: '!Jdt'
   replace: "@:Graduale:1-3\n!Jdt"
+- in: do:missa/Sancti/04-14:GradualeP
+  language: pt
+  reason: The two Paschal verses are filed after the Gradual.
+  modelTranslation: '@:Graduale:5-7'
 - in: do:missa/Sancti/04-28:Graduale
   language: pt
   reason: The Gospel has run into the chant. A chant ends at a heading.
@@ -30,13 +34,48 @@
   reason: The citation's line is faulty.
   find: Lev. 23
   replace: '!Lev. 23'
+- in: do:missa/Tempora/Epi1-0:Graduale
+  language: pt
+  reason: A citation has run into the verse.
+  find: 'Ps 83:5 '
+  replace: ''
+- in: do:missa/Tempora/Epi3-0:Graduale
+  language: pt
+  reason: A citation has run into the verse.
+  find: 'Ps 96:1 '
+  replace: ''
+- in: do:missa/Tempora/Nat1-0:Graduale
+  language: pt
+  reason: A citation has run into the verse.
+  find: 'Ps 92:1 '
+  replace: ''
 - in: do:missa/Tempora/Pasc0-5:Graduale
   language: pt
   reason: Two verses share a line.
   find: ' Bendito seja'
   replace: "\nBendito seja"
+- in: do:missa/Tempora/Pent03-0r:Graduale
+  language: pt
+  reason: A citation has run into the verse.
+  find: Sl. 7:12. eus
+  replace: Deus
+- in: do:missa/Tempora/Quad5-1:Graduale
+  language: pt
+  reason: A citation has run into the verse.
+  find: 'Sl 78:8-9 '
+  replace: ''
+- in: do:missa/Tempora/Quad5-4:Graduale
+  language: pt
+  reason: A citation has run into the verse.
+  find: 'Sl 28:9 '
+  replace: ''
 - in: do:missa/Tempora/Quadp1-0:Graduale
   language: pt
   reason: Two verses share a line.
   find: ' O infeliz'
   replace: "\nO infeliz"
+- in: do:missa/Tempora/Quadp3-5:Graduale
+  language: pt
+  reason: A citation has run into the verse.
+  find: 'Ps 78:8-9 '
+  replace: ''

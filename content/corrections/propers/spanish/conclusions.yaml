@@ -15,3 +15,8 @@
   reason: It leaves out "tecum".
   find: Que vive
   replace: Que contigo vive
+- in: do:missa/Sancti/10-09:Postcommunio
+  language: es
+  reason: The conclusion is begun inside the prayer.
+  find: . Tú que vives y reinas con Dios Padre.
+  replace: '.'

@@ -1,7 +1,42 @@
 # Misprints in the prayers.
 
+- in: do:missa/Commune/C8:Postcommunio
+  language: es
+  reason: A misprint.
+  find: OH Dios!, que con piedras viva s
+  replace: Oh Dios!, que con piedras vivas
+- in: do:missa/Sancti/07-19:Oratio
+  language: es
+  reason: A misprint.
+  find: n1
+  replace: m
+- in: do:missa/Sancti/08-01r:Oratio
+  language: es
+  reason: A misprint.
+  find: n1ártires,
+  replace: mártires
 - in: do:missa/Sancti/09-14:Secreta
   language: es
   reason: An abbreviation.
   find: N. S.
   replace: nuestro Señor
+- in: do:missa/Tempora/Adv3-3:Postcommunio
+  language: es
+  reason: A misprint.
+  find: recibido y nos
+  replace: recibido nos
+- in: do:missa/Tempora/Pent11-0:Oratio
+  language: es
+  reason: A misprint.
+  find: y nos des aún
+  replace: y danos aun
+- in: do:missa/Tempora/Pent17-0:Oratio
+  language: es
+  reason: A misprint.
+  find: diablo, y que a ti único te siga,
+  replace: diablo, te siga a ti, único Dios,
+- in: do:missa/Tempora/Pent18-0:Secreta
+  language: es
+  reason: A misprint.
+  find: sacr1flclo
+  replace: sacrificio

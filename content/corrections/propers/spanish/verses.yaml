@@ -20,6 +20,10 @@
   reason: The citation's line is faulty.
   find: 39 Hermanos
   replace: "39\nHermanos"
+- in: do:missa/Sancti/04-14:GradualeP
+  language: es
+  reason: The two Paschal verses are filed after the Gradual.
+  modelTranslation: '@:Graduale:6-8'
 - in: do:missa/Sancti/07-16:Introitus
   language: es
   reason: It is broken over two lines, and was copied from the Queenship.
