@@ -81,7 +81,8 @@ export class Formulary {
     const named = /;;(?:vide|ex) ([\w/-]+)/.exec(rank)?.[1];
     if (!named) return files;
     const file = named.includes('/') ? named : `${/^C\d/.test(named) ? 'Commune' : 'Tempora'}/${named}`;
-    const common = this.tide === 'paschal' && this.source.section(`do:missa/${file}p:Introitus`, 'la') ? `${file}p` : file;
+    const common =
+      this.tide === 'paschal' && this.source.section(`do:missa/${file}p:Introitus`, 'la') ? `${file}p` : file;
     return files.includes(common) ? files : this.withCommons([...files, common]);
   }
 

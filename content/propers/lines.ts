@@ -5,19 +5,23 @@ import { parseMarkup, type Line } from '../upstreams/divinum-officium/markup';
 import { tidy } from '../upstreams/line';
 import type { Section } from './formulary';
 
-const KNEELING_RUBRIC = /~?[([][^)\]]*(genufle|kneel|rodill|joelh)[^)\]]*[)\]]/gi;
+const KNEELING_RUBRIC = /~?\([^)]*(genufle|kneel|rodill|joelh)[^)]*\)/gi;
+
+/** An asterisk marks a pause for singers. An evangelist's aside is in round brackets, once. */
+const inPlainSigns = (text: string): string =>
+  text
+    .replaceAll(' * ', ' ')
+    .replace(/\[|\(\(/g, '(')
+    .replaceAll(']', ')');
 
 /** Stock prayers stay as slots and Paschal alleluias are left out, since the Latin alone decides both. */
 export function linesOf(text: string): Line[] {
   const readPrayer = (name: string): Line[] => [{ kind: 'slot', text: name.replace(/\.$/, '') }];
-  return parseMarkup(text, { paschal: false, readPrayer });
+  return parseMarkup(inPlainSigns(text), { paschal: false, readPrayer });
 }
 
-/** An asterisk marks a pause for singers. An evangelist's aside is in round brackets, once. */
-const inPlainSigns = (text: string): string => text.replaceAll(' * ', ' ').replace(/\[|\(\(/g, '(').replaceAll(']', ')');
-
 export const speechOf = (lines: readonly Line[]): string[] =>
-  lines.filter(({ kind, text }) => kind === 'speech' && text !== '').map(({ text }) => inPlainSigns(text));
+  lines.filter(({ kind, text }) => kind === 'speech' && text !== '').map(({ text }) => text);
 
 /** Among the Propers a rubric with a number in it is a citation, however it is punctuated. */
 export const isCitation = ({ kind, text }: Line): boolean =>
@@ -30,7 +34,7 @@ export const kneelingRubricAt = (text: string): number => text.search(KNEELING_R
 export const withoutKneelingRubric = (text: string): string => tidy(text.replace(KNEELING_RUBRIC, ' '));
 
 export function withFullStop(text: string): string {
-  return /[.!?][»”’"']?\.?$/.test(text) ? text.replace(/\.\.$/, '.') : `${text.replace(/[\s,;:–—-]+$/, '')}.`;
+  return /[.!?][»”’"']?\.?$/.test(text) ? text.replace(/[.,]\.$/, '.') : `${text.replace(/[\s,;:–—-]+$/, '')}.`;
 }
 
 /** Divides a section in each language and pairs the pieces. A wrong pairing is worse than none, so counts must agree. */

@@ -49,3 +49,12 @@ proper/humiliate:
     pt: Oração sobre o povo
   - { id: bidding, use: common/oremus }
   - { id: humiliate, from: 'do:missa/Tempora/Quad1-1:Super populum', lines: 2 }
+
+# n. 468.
+proper/shorter-form:
+  - id: rubric
+    style: rubric
+    la: In forma brevióre dicúntur nunc Dóminus vobíscum et orátio sequens, deínde statim Epístola.
+    en: In the shorter form the priest now greets the people, says the next prayer, and goes straight to the Epistle.
+    es: En la forma breve, el sacerdote saluda ahora al pueblo, dice la oración siguiente y pasa a la Epístola.
+    pt: Na forma breve, o sacerdote saúda agora o povo, diz a oração seguinte e passa à Epístola.

@@ -42,6 +42,7 @@ function chantHeading({ paschal }: MassOrdo, lesson: number): string {
 /** What comes between the Kyrie and the Gloria or greeting on a day with lessons before the Epistle (nn. 467-468). */
 export function lessonSteps(ordo: MassOrdo): Step[] {
   return range(1, ordo.lessons + 1).flatMap((lesson) => [
+    ...(lesson === 2 ? [formulaStep('lessons', 'shorter-form', 'shorter-form')] : []),
     ...prayerBeforeLesson(ordo, lesson),
     ...lessonWithChant(ordo, lesson),
   ]);

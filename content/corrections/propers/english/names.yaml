@@ -1,6 +1,17 @@
 # Saints' names for the blanks in the prayers of the Commons.
 
-- in: do:missa/Sancti/08-18r:Name
+- in: do:missa/Sancti/05-10:Name
   language: en
-  reason: It has no name.
-  modelTranslation: Agapitus
+  reason: A misprint.
+  find: Antonius
+  replace: Antoninus
+- in: do:missa/Sancti/06-19o:Name
+  language: en
+  reason: The names are left in Latin.
+  find: Gervasii and Protasi
+  replace: Gervase and Protase
+- in: do:missa/Sancti/09-10:Name
+  language: en
+  reason: The name is left in Latin.
+  find: Nicolaus
+  replace: Nicholas

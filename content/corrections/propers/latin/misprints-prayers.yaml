@@ -5,6 +5,16 @@
   reason: A misprint.
   find: lætámur
   replace: lætémur
+- in: do:missa/Sancti/05-03r:Secreta
+  language: la
+  reason: A misprint.
+  find: operátur
+  replace: operétur
+- in: do:missa/Sancti/06-24:Secreta
+  language: la
+  reason: A misprint.
+  find: ad futúrum
+  replace: adfutúrum
 - in: do:missa/Sancti/10-07cc:Postcommunio
   language: la
   reason: A misprint.

@@ -1,5 +1,10 @@
 # Alleluias that are missing, doubled or out of season.
 
+- in: do:missa/Commune/C2p:Introitus
+  language: pt
+  reason: An alleluia within the antiphon is missing.
+  find: dos maus e
+  replace: dos maus, aleluia, e
 - in: do:missa/Sancti/04-25:Introitus
   language: pt
   reason: An alleluia within the antiphon is missing.

@@ -227,7 +227,7 @@
 - in: do:missa/Sancti/11-04:Graduale
   language: pt
   reason: It is not translated here, but the same Latin is elsewhere.
-  use: do:missa/Sancti/12-07:Graduale
+  use: do:missa/Sancti/02-06:Graduale
 - in: do:missa/Sancti/11-04:Oratio
   language: pt
   reason: It is not translated.
@@ -261,11 +261,6 @@
   reason: It is in English.
   find: Lesson from
   use: do:missa/Sancti/09-15:Lectio
-- in: do:missa/Tempora/Quad5-5:Oratio
-  language: pt
-  reason: It is in English.
-  find: O God, in
-  use: do:missa/Sancti/09-15:Oratio
 - in: do:missa/Tempora/Quad5-5:Postcommunio
   language: pt
   reason: It is in English.

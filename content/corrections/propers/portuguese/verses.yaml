@@ -24,11 +24,31 @@
   reason: The sign is doubled.
   find: V. V.
   replace: V.
+- in: do:missa/Sancti/06-30:Graduale
+  language: pt
+  reason: Half a verse stands with its neighbour.
+  find: 'E eles conheceram a graça de Deus que me foi dada. '
+  replace: ''
+- in: do:missa/Sancti/06-30:Graduale
+  language: pt
+  reason: Half a verse stands with its neighbour.
+  find: Apóstolo dos gentios
+  replace: Apóstolo dos gentios. E eles conheceram a graça de Deus que me foi dada.
 - in: do:missa/Sancti/10-DU:Graduale
   language: pt
   reason: Two verses share a line.
   find: ' V. Adorá'
   replace: "\nAdorá"
+- in: do:missa/Sancti/12-25m1:Graduale
+  language: pt
+  reason: Half a verse stands with its neighbour.
+  find: 'Eu Vos gerei no meu seio, antes da aurora. '
+  replace: ''
+- in: do:missa/Sancti/12-25m1:Graduale
+  language: pt
+  reason: Half a verse stands with its neighbour.
+  find: dos escolhidos.
+  replace: dos escolhidos. Eu Vos gerei no meu seio, antes da aurora.
 - in: do:missa/Tempora/093-6:LectioL1
   language: pt
   reason: The citation's line is faulty.
@@ -59,6 +79,26 @@
   reason: A citation has run into the verse.
   find: Sl. 7:12. eus
   replace: Deus
+- in: do:missa/Tempora/Pent13-0:Introitus
+  language: pt
+  reason: Half a verse stands with its neighbour.
+  find: ' Porque, ó Deus, nos repelistes para sempre?'
+  replace: ''
+- in: do:missa/Tempora/Quad4-2:Introitus
+  language: pt
+  reason: Half a verse stands with its neighbour.
+  find: ' Estou amargurado, por causa do sofrimento que me aflige!'
+  replace: ''
+- in: do:missa/Tempora/Quad4-2:Introitus
+  language: pt
+  reason: Half a verse stands with its neighbour.
+  find: Estou perturbado
+  replace: Estou amargurado, por causa do sofrimento que me aflige! Estou perturbado
+- in: do:missa/Tempora/Quad4-6:Introitus
+  language: pt
+  reason: Half a verse stands with its neighbour.
+  find: ' Escutai a minha lei, ó meu povo!'
+  replace: ''
 - in: do:missa/Tempora/Quad5-1:Graduale
   language: pt
   reason: A citation has run into the verse.

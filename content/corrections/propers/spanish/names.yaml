@@ -1,6 +1,7 @@
 # Saints' names for the blanks in the prayers of the Commons.
 
-- in: do:missa/Sancti/08-18r:Name
+- in: do:missa/Commune/C3b:Oratio
   language: es
-  reason: It has no name.
-  modelTranslation: Agapito
+  reason: One blank takes both names.
+  find: N. y San N.
+  replace: N.

@@ -9,7 +9,7 @@
   language: es
   reason: Two verses share a line.
   find: ' V. Ayúdales'
-  replace: "\nAyúdales"
+  replace: "\nAyúdeles"
 - in: do:missa/Commune/Coronatio:Graduale
   language: es
   reason: Two verses share a line.
@@ -24,6 +24,11 @@
   language: es
   reason: The two Paschal verses are filed after the Gradual.
   modelTranslation: '@:Graduale:6-8'
+- in: do:missa/Sancti/07-10:Graduale
+  language: es
+  reason: A sign has run into the verse.
+  find: V. Ha seguido
+  replace: Ha seguido
 - in: do:missa/Sancti/07-16:Introitus
   language: es
   reason: It is broken over two lines, and was copied from the Queenship.
@@ -89,3 +94,13 @@
   reason: Two verses share a line.
   find: ' Todos los'
   replace: "\nTodos los"
+- in: do:missa/Tempora/Quad5-0:Graduale
+  language: es
+  reason: Half a verse stands with its neighbour.
+  find: ' prolongando sus surcos'
+  replace: ''
+- in: do:missa/Tempora/Quad5-0:Graduale
+  language: es
+  reason: Half a verse stands with its neighbour.
+  find: Pero el Señor es justo
+  replace: Prolongaron sus iniquidades, pero el Señor es justo

@@ -1,0 +1,60 @@
+import { readPart, readPassage, said } from './read';
+
+/** The first words after each posture. */
+const afterPostures = (blocks, language) =>
+  blocks.flatMap(({ posture }, index) => {
+    const next = said(blocks.slice(index + 1), language).split(/\s/);
+    return posture ? `${posture} ${next.slice(0, 3).join(' ')}`.trim() : [];
+  });
+
+it.each([
+  ['Christmas', '2027-12-25', 'gospel', 'es', ['genuflect y el verbo', 'stand y habito entre']],
+  ['the Epiphany', '2027-01-06', 'gospel', 'pt', ['genuflect e, de ioelhos,', 'stand e, tendo aberto']],
+  ['Ash Wednesday', '2027-02-10', 'chants', 'la', ['kneel adiuva nos, deus,', 'sit']],
+  ['Palm Sunday', '2027-03-21', 'epistle', 'la', ['genuflect ut in nomine', 'sit et omnis lingua']],
+  ['Pentecost', '2027-05-16', 'chants', 'la', ['kneel veni, sancte spiritus,', 'sit veni, sancte spiritus,']],
+])('has all kneel at the right words on %s', async (_, date, part, language, postures) => {
+  expect(afterPostures(await readPart(date, part), language)).toEqual(postures);
+});
+
+it.each(['2027-03-21', '2027-03-23', '2027-03-24'])('pairs the voices of the Passion of %s', async (date) => {
+  const answer = (await readPart(date, 'gospel')).find((block) => said([block]) === 'tu dicis.');
+  expect(answer.mark).toBe('christ');
+  expect(['en', 'es', 'pt'].map((language) => said([answer], language).replace(/[^a-z ]/g, ''))).toEqual([
+    'thou sayest it',
+    'tu lo dices',
+    'tu o dizes',
+  ]);
+});
+
+it('sings the Alleluia of Christmas Eve only on a Sunday', async () => {
+  expect(said(await readPart('2028-12-24', 'chants'))).toContain('crastina die');
+  expect(said(await readPart('2027-12-24', 'chants'))).not.toContain('crastina die');
+});
+
+it("drops the alleluia of the martyrs' Offertory once Septuagesima has come", async () => {
+  expect(said(await readPart('2027-01-22', 'offertory'))).toContain('alleluia');
+  expect(said(await readPart('2035-01-22', 'offertory'))).not.toContain('alleluia');
+});
+
+it('gives St Barnabas the Paschal Introit when Pentecost is late', async () => {
+  expect(said(await readPart('2038-06-11', 'introit'))).toMatch(/^protexisti me/);
+});
+
+describe('where the upstream has the wrong text', () => {
+  it.each([
+    ['conversion-of-paul/gospel', 'la', 'reliquimus omnia'],
+    ['john-gualbert/gradual', 'la', 'praevenisti eum'],
+    ['justin/paschal-alleluia/paschal', 'la', 'sapientia huius mundi'],
+    ['seven-sorrows/collect', 'la', 'qui dolores eius'],
+    ['requiem/tract', 'la', 'fidelium defunctorum'],
+    ['holy-cross/postcommunion', 'en', 'holy cross'],
+    ['basilicas-of-peter-and-paul/postcommunion', 'en', 'chosen stones'],
+    ['lent-ember-saturday/lesson-3-prayer', 'es', 'oraciones de tu pueblo'],
+    ['christopher/collect', 'es', 'amor de tu nombre'],
+    ['john-of-the-cross/collect', 'pt', 'da cruz'],
+    ['palm-sunday/communion/lenten', 'pt', 'calice'],
+  ])('%s (%s) says "%s"', async (key, language, words) => {
+    expect(said(await readPassage(key), language)).toContain(words);
+  });
+});
