@@ -30,3 +30,8 @@
   reason: The conclusion is begun inside the prayer.
   find: ' Through our Lord.'
   replace: ''
+- in: do:missa/Tempora/Quad6-4:Oratio
+  language: en
+  reason: The conclusion is begun inside the prayer.
+  find: Who with Thee liveth
+  replace: "\n$Qui tecum\nWho with Thee liveth"

@@ -80,6 +80,11 @@
   reason: It leaves out words of the Latin.
   find: that, through these
   replace: that, at the intercession of blessed Theodore, Your Martyr, through these
+- in: do:missa/Tempora/Pasc0-5:Lectio
+  language: en
+  reason: It runs on past the Missal's last words. A reading ends at a break.
+  find: ', swallowing down'
+  replace: "\n_\nswallowing down"
 - in: do:missa/Tempora/Pasc5-4:Introitus
   language: en
   reason: It has the Bible's whole verse, of which only a part is sung.
@@ -90,3 +95,8 @@
   reason: It leaves out words of the Latin.
   find: O God, our Saviour, direct
   replace: Convert us, O God, our Saviour, and direct
+- in: do:missa/Tempora/Quad1-6:LectioL4
+  language: en
+  reason: It leaves out words of the Latin.
+  find: Raise Your hand
+  replace: Have mercy on us, God of all, and look upon us, and show us the light of Your compassion; send Your fear upon the nations that have not sought You, that they may know that there is no God but You, and may tell of Your great works. Raise Your hand

@@ -5,6 +5,36 @@
   reason: A misprint.
   find: de ducet
   replace: dedúcet
+- in: do:missa/Sancti/01-25:Graduale
+  language: la
+  reason: A misprint.
+  find: est ei mihi
+  replace: est et mihi
+- in: do:missa/Sancti/02-05:Tractus
+  language: la
+  reason: A misprint.
+  find: fiébant
+  replace: flebant
+- in: do:missa/Sancti/02-12:Tractus
+  language: la
+  reason: A misprint.
+  find: fiébant
+  replace: flebant
+- in: do:missa/Sancti/06-24:Graduale
+  language: la
+  reason: A misprint.
+  find: santificávi
+  replace: sanctificávi
+- in: do:missa/Sancti/07-10:Introitus
+  language: la
+  reason: A misprint.
+  find: ei usque
+  replace: et usque
+- in: do:missa/Sancti/07-18:Introitus
+  language: la
+  reason: A misprint.
+  find: in dic mala
+  replace: in die mala
 - in: do:missa/Sancti/09-21:Communio
   language: la
   reason: A misprint.

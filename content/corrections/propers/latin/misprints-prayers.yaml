@@ -1,5 +1,20 @@
 # Misprints in the prayers.
 
+- in: do:missa/Commune/C3a:Secreta
+  language: la
+  reason: A misprint.
+  find: nostra devotiónis
+  replace: nostræ devotiónis
+- in: do:missa/Commune/C4:Secreta
+  language: la
+  reason: A misprint.
+  find: lætíficant
+  replace: lætíficent
+- in: do:missa/Sancti/03-17:Oratio
+  language: la
+  reason: A misprint.
+  find: prædicándam
+  replace: prædicándum
 - in: do:missa/Sancti/04-30:Oratio
   language: la
   reason: A misprint.
@@ -10,16 +25,61 @@
   reason: A misprint.
   find: operátur
   replace: operétur
+- in: do:missa/Sancti/05-12:Secreta
+  language: la
+  reason: A misprint.
+  find: quǽsumus.
+  replace: quǽsumus,
+- in: do:missa/Sancti/06-05:Secreta
+  language: la
+  reason: A misprint.
+  find: operátur
+  replace: operétur
+- in: do:missa/Sancti/06-09:Oratio
+  language: la
+  reason: A misprint.
+  find: quǽsumus.
+  replace: quǽsumus,
 - in: do:missa/Sancti/06-24:Secreta
   language: la
   reason: A misprint.
   find: ad futúrum
   replace: adfutúrum
+- in: do:missa/Sancti/07-07:Oratio
+  language: la
+  reason: A misprint.
+  find: Confessóris tuos
+  replace: Confessóres tuos
+- in: do:missa/Sancti/07-18:Postcommunio
+  language: la
+  reason: A misprint.
+  find: quǽsumus.
+  replace: quǽsumus,
+- in: do:missa/Sancti/07-22:Secreta
+  language: la
+  reason: A misprint.
+  find: quǽsumus.
+  replace: quǽsumus,
+- in: do:missa/Sancti/08-06:Postcommunio
+  language: la
+  reason: A misprint.
+  find: purificáta mentis
+  replace: purificátæ mentis
 - in: do:missa/Sancti/10-07cc:Postcommunio
   language: la
   reason: A misprint.
   find: annis
   replace: armis
+- in: do:missa/Sancti/10-08:Oratio
+  language: la
+  reason: A misprint.
+  find: sempitérna glóriæ
+  replace: sempitérnæ glóriæ
+- in: do:missa/Sancti/11-29r:Oratio
+  language: la
+  reason: A misprint.
+  find: natalícia pérfrui
+  replace: natalício pérfrui
 - in: do:missa/Tempora/Adv3-3:Secreta
   language: la
   reason: A misprint.
@@ -35,8 +95,18 @@
   reason: A misprint.
   find: appétimus
   replace: appetámus
+- in: do:missa/Tempora/Pasc7-2:Secreta
+  language: la
+  reason: A misprint.
+  find: quǽsumus.
+  replace: quǽsumus,
 - in: do:missa/Tempora/Pasc7-3:Secreta
   language: la
   reason: A misprint.
   find: celebrámus
   replace: celebrémus
+- in: do:missa/Tempora/Quad4-1:Super populum
+  language: la
+  reason: A misprint.
+  find: quǽsumus.
+  replace: quǽsumus,

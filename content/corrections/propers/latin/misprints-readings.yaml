@@ -1,7 +1,142 @@
 # Misprints in the readings.
 
+- in: do:missa/Commune/C3:Lectio
+  language: la
+  reason: A misprint.
+  find: æstimála
+  replace: æstimáta
+- in: do:missa/Commune/C3a:Evangelium
+  language: la
+  reason: A misprint.
+  find: exprobréverint
+  replace: exprobráverint
+- in: do:missa/Commune/C6a-1:Lectio
+  language: la
+  reason: A misprint.
+  find: bo; num
+  replace: bonum
+- in: do:missa/Commune/C6a-1:Lectio
+  language: la
+  reason: A misprint.
+  find: vobis parce
+  replace: vobis parco
+- in: do:missa/Sancti/01-25:Lectio
+  language: la
+  reason: A misprint.
+  find: accés sit
+  replace: accéssit
+- in: do:missa/Sancti/02-27:Evangelium
+  language: la
+  reason: A misprint.
+  find: adúlteris
+  replace: adúlteres
+- in: do:missa/Sancti/02-27:Evangelium
+  language: la
+  reason: A misprint.
+  find: furóris
+  replace: furéris
+- in: do:missa/Sancti/04-14:Evangelium
+  language: la
+  reason: A misprint.
+  find: postquam occídent
+  replace: postquam occíderit
+- in: do:missa/Sancti/04-14:Lectio
+  language: la
+  reason: A misprint.
+  find: ei sanctificátio
+  replace: et sanctificátio
+- in: do:missa/Sancti/05-01:Evangelium
+  language: la
+  reason: A misprint.
+  find: turbátur
+  replace: turbétur
+- in: do:missa/Sancti/05-01:Evangelium
+  language: la
+  reason: A misprint.
+  find: cognoscátis
+  replace: cognoscétis
+- in: do:missa/Sancti/06-04:Lectio
+  language: la
+  reason: A misprint.
+  find: Jactus
+  replace: factus
+- in: do:missa/Sancti/06-23:Lectio
+  language: la
+  reason: A misprint.
+  find: sanctificári
+  replace: sanctificávi
+- in: do:missa/Sancti/07-02:Lectio
+  language: la
+  reason: A misprint.
+  find: foramínibus petra
+  replace: foramínibus petræ
+- in: do:missa/Sancti/09-18:Lectio
+  language: la
+  reason: A misprint.
+  find: distribúere
+  replace: distribúero
+- in: do:missa/Sancti/09-18:Lectio
+  language: la
+  reason: A misprint.
+  find: tradídere
+  replace: tradídero
 - in: do:missa/Sancti/10-25:Evangelium
   language: la
   reason: A misprint.
   find: '~'
   replace: ''
+- in: do:missa/Sancti/10-25:Evangelium
+  language: la
+  reason: A misprint.
+  find: persequántur
+  replace: persequéntur
+- in: do:missa/Sancti/11-01:Evangelium
+  language: la
+  reason: A misprint.
+  find: consequántur
+  replace: consequéntur
+- in: do:missa/Sancti/11-02m1:Lectio
+  language: la
+  reason: A misprint.
+  find: resurgámus
+  replace: resurgémus
+- in: do:missa/Sancti/11-30:Lectio
+  language: la
+  reason: A misprint.
+  find: evangelizándum
+  replace: evangelizántium
+- in: do:missa/Sancti/12-21:Evangelium
+  language: la
+  reason: A misprint.
+  find: Inter dígitum
+  replace: Infer dígitum
+- in: do:missa/Tempora/Adv3-6:LectioL1
+  language: la
+  reason: A misprint.
+  find: revertántur
+  replace: reverténtur
+- in: do:missa/Tempora/Adv3-6:LectioL2
+  language: la
+  reason: A misprint.
+  find: ei exsultábit
+  replace: et exsultábit
+- in: do:missa/Tempora/Epi6-0:Lectio
+  language: la
+  reason: A misprint.
+  find: Deo. electiónem
+  replace: Deo, electiónem
+- in: do:missa/Tempora/Pasc5-4:Lectio
+  language: la
+  reason: A misprint.
+  find: multas arguméntis
+  replace: multis arguméntis
+- in: do:missa/Tempora/Pent02-5:Lectio
+  language: la
+  reason: A misprint.
+  find: cœlis ei in
+  replace: cœlis et in
+- in: do:missa/Tempora/Quadp2-0:Lectio
+  language: la
+  reason: A misprint.
+  find: revelatiónem extóllat
+  replace: revelatiónum extóllat

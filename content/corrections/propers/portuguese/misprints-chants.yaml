@@ -80,6 +80,16 @@
   reason: A misprint.
   find: Geuflecte
   replace: Genuflecte
+- in: do:missa/Tempora/Quad2-2:Introitus
+  language: pt
+  reason: A misprint.
+  find: v. a vossa parte
+  replace: v. Da vossa parte
+- in: do:missa/Tempora/Quad2-5:Graduale
+  language: pt
+  reason: A misprint.
+  find: da. língua
+  replace: da língua
 - in: do:missa/Tempora/Quad3-3:Graduale
   language: pt
   reason: A misprint.

@@ -25,6 +25,11 @@
   reason: It leaves out words of the Latin.
   find: e de receberem
   replace: e de, pelos méritos da Virgem dolorosa, receberem
+- in: do:missa/Sancti/03-07:Lectio
+  language: pt
+  reason: It leaves out words of the Latin.
+  find: minha luz, pois a
+  replace: minha luz, porque o seu brilho não se extingue. Com ela me vieram todos os bens, e das suas mãos recebi inumeráveis riquezas; e de tudo me alegrei, pois a
 - in: do:missa/Sancti/05-02:Communio
   language: pt
   reason: It leaves out words of the Latin.
@@ -45,6 +50,11 @@
   reason: It leaves out words of the Latin.
   find: 'ele profetizou:'
   replace: 'ele profetizou, Nosso Senhor Jesus Cristo, vosso Filho:'
+- in: do:missa/Sancti/06-28:Evangelium
+  language: pt
+  reason: It leaves out words of the Latin.
+  find: que está nos céus»
+  replace: que está nos céus. Mas a quem me negar diante dos homens, também Eu o negarei diante de meu Pai, que está nos céus»
 - in: do:missa/Sancti/06-30:Graduale
   language: pt
   reason: It leaves out words of the Latin.
@@ -60,11 +70,36 @@
   reason: It leaves out words of the Latin.
   find: dos exércitos!
   replace: dos exércitos! A minha alma suspira e desfalece pelos átrios do Senhor.
+- in: do:missa/Sancti/10-03:Evangelium
+  language: pt
+  reason: It leaves out words of the Latin.
+  find: não entrareis no reino dos céus
+  replace: não entrareis no reino dos céus. Aquele, pois, que se humilhar como este pequenino, esse é o maior no reino dos céus
 - in: do:missa/Sancti/10-10:Postcommunio
   language: pt
   reason: It leaves out words of the Latin.
   find: Senhor, unida às
   replace: Fazei, Senhor, que a recepção do vosso sacramento, unida às
+- in: do:missa/Sancti/10-17:Lectio
+  language: pt
+  reason: It has words that the Missal does not read.
+  find: ', a fim de que, por meio da Igreja, os potentados e as potestades nos céus'
+  replace: ''
+- in: do:missa/Sancti/10-17:Lectio
+  language: pt
+  reason: It has words that the Missal does not read.
+  find: ' conheçam a sabedoria infinitamente variada de Deus, segundo o desígnio eterno que Ele realizou'
+  replace: ''
+- in: do:missa/Sancti/10-17:Lectio
+  language: pt
+  reason: It has words that the Missal does not read.
+  find: ' por Jesus Cristo, Nosso Senhor, em quem, pela fé que n’Ele depositamos,'
+  replace: ''
+- in: do:missa/Sancti/10-17:Lectio
+  language: pt
+  reason: It has words that the Missal does not read.
+  find: ' temos a franca segurança de nos aproximarmos de Deus com confiança'
+  replace: ''
 - in: do:missa/Sancti/12-24:Offertorium
   language: pt
   reason: It leaves out words of the Latin.

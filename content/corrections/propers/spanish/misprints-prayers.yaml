@@ -15,6 +15,11 @@
   reason: A misprint.
   find: OH Dios!, que con piedras viva s
   replace: Oh Dios!, que con piedras vivas
+- in: do:missa/Sancti/02-27:Secreta
+  language: es
+  reason: A misprint.
+  find: et sacri
+  replace: el sacri
 - in: do:missa/Sancti/07-02:Postcommunio
   language: es
   reason: A misprint.
@@ -25,6 +30,21 @@
   reason: A misprint.
   find: para vida
   replace: para la vida
+- in: do:missa/Sancti/07-02cc:Secreta
+  language: es
+  reason: A misprint.
+  find: ;y
+  replace: ; y
+- in: do:missa/Sancti/07-08:Oratio
+  language: es
+  reason: A misprint.
+  find: ',entre'
+  replace: ', entre'
+- in: do:missa/Sancti/07-16:Oratio
+  language: es
+  reason: A misprint.
+  find: ',ayudados'
+  replace: ', ayudados'
 - in: do:missa/Sancti/07-19:Oratio
   language: es
   reason: A misprint.
@@ -40,6 +60,11 @@
   reason: A misprint.
   find: n1ártires,
   replace: mártires
+- in: do:missa/Sancti/08-03:Secreta
+  language: es
+  reason: A misprint.
+  find: Recibe. Señor.
+  replace: Recibe, Señor,
 - in: do:missa/Sancti/08-30o:Secreta
   language: es
   reason: A misprint.
@@ -75,6 +100,11 @@
   reason: A misprint.
   find: sacr1flclo
   replace: sacrificio
+- in: do:missa/Tempora/Quad1-2:Secreta
+  language: es
+  reason: A misprint.
+  find: e rogamos
+  replace: Te rogamos
 - in: do:missa/Tempora/Quad1-6:Secreta
   language: es
   reason: A misprint.
@@ -85,8 +115,18 @@
   reason: A misprint.
   find: signos eternos
   replace: signos externos
+- in: do:missa/Tempora/Quad2-4:Super populum
+  language: es
+  reason: A misprint.
+  find: tu les
+  replace: tú les
 - in: do:missa/Tempora/Quad3-6:Postcommunio
   language: es
   reason: A misprint.
   find: 'contado '
   replace: 'contados '
+- in: do:missa/Tempora/Quad6-2:Secreta
+  language: es
+  reason: A misprint.
+  find: mas inten
+  replace: más inten
