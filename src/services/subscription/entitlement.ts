@@ -25,10 +25,11 @@ export function standingOf(entitlement: Entitlement | undefined, now: Date): Sta
 }
 
 /**
- * Whether a "yes" is older than the one that is held, as one from a store's own cache may be. A held answer dated in
- * the future came from a clock since set back, and outranks nothing.
+ * Whether a "yes" is older than the one that is held, as one from a store's own cache may be. An answer dated this very
+ * minute is never the older: if the held one seems later, the clock has been set back since.
  */
 export function isOlderYes(answer: Entitlement, held: Entitlement, now: Date): boolean {
-  const heldAt = dayjs(held.checkedAt);
-  return answer.active && held.active && heldAt.isAfter(answer.checkedAt) && !heldAt.isAfter(now);
+  const answeredAt = dayjs(answer.checkedAt);
+  const isFresh = answeredAt.diff(now, 'minute') === 0;
+  return answer.active && held.active && !isFresh && answeredAt.isBefore(held.checkedAt);
 }
