@@ -16,8 +16,8 @@ it('takes the accent off a word of two syllables', () => {
   expect(learnAccents([])('língua áutem éius iúxta')).toBe('lingua autem eius iuxta');
 });
 
-it('counts the first i of iísdem as a syllable', () => {
-  expect(learnAccents([])('iísdem iérunt')).toBe('iísdem iérunt');
+it('counts an i that only looks like a consonant as a syllable', () => {
+  expect(learnAccents([])('iísdem iérunt pínguia')).toBe('iísdem iérunt pínguia');
 });
 
 it('keeps the accent of a Greek word that is stressed at its end', () => {

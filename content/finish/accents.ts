@@ -10,7 +10,7 @@ const VOWEL = '[aeiouyæœëáéíóúýǽ]';
 const CONSONANT_U = `(?<=q|ng)u(?=${VOWEL})`;
 const DIPHTHONG = '(?<=[aá]|^e(?=uge$))u(?![sm]$)';
 /** The i that older books print as j. That of iísdem and iérunt is a vowel. */
-const CONSONANT_I = `(?<=^|^(?:ad|con|in)(?=i[uú])|${VOWEL}(?<!qu))i(?=${VOWEL})(?![ií]s?dem|[eé]runt)`;
+const CONSONANT_I = `(?<=^|^(?:ad|con|in)(?=i[uú])|${VOWEL}(?<!qu|ngu))i(?=${VOWEL})(?![ií]s?dem|[eé]runt)`;
 const NO_SYLLABLE = new RegExp([CONSONANT_U, DIPHTHONG, CONSONANT_I].join('|'), 'g');
 const VOWELS = new RegExp(VOWEL, 'g');
 /** A short word needs its accent only where it is stressed against the rule, as the Greek Theós is. */

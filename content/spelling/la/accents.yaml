@@ -15,6 +15,7 @@ adolescentium: adolescéntium
 æstimo: ǽstimo
 æthera: ǽthera
 æthiops: ǽthiops
+afflictorum: afflictórum
 affligam: afflígam
 agatha: ágatha
 agathæ: ágathæ
@@ -26,10 +27,12 @@ allatam: allátam
 alleva: álleva
 alligant: álligant
 alphæi: alphǽi
+amabilis: amábilis
 angelæ: ángelæ
 angelam: ángelam
 angelo: ángelo
 angelum: ángelum
+animatus: animátus
 animosa: animósa
 annue: ánnue
 antiquos: antíquos
@@ -39,26 +42,38 @@ arena: aréna
 asia: ásia
 asiæ: ásiæ
 asiam: ásiam
+assisto: assísto
 attendentes: attendéntes
 audio: áudio
+auxilia: auxília
 bartholomæum: bartholomǽum
 cælicus: cǽlicus
 cæsare: cǽsare
 calcandi: calcándi
 cantico: cántico
+castissima: castíssima
+confessorum: confessórum
 confractum: confráctum
+consolatrix: consolátrix
 conversio: convérsio
+creatoris: creatóris
 cuidam: cuídam
 curationum: curatiónum
+currentem: curréntem
 dæmonem: dǽmonem
 dæmonis: dǽmonis
+davidica: davídica
 dedimus: dédimus
 defensor: defénsor
+derelictum: derelíctum
 deserviunt: desérviunt
+detestor: detéstor
+diligaris: diligáris
 dirigere: dirígere
 eadem faciámus: éadem faciámus
 eadem fides: éadem fides
 eadem quippe: eádem quippe
+eburnea: ebúrnea
 eiice: éiice
 eisdem: eísdem
 electus: eléctus
@@ -75,6 +90,7 @@ ferias: férias
 formides: formídes
 francisca: francísca
 fructificate: fructificáte
+fugiturum: fugitúrum
 galilæo: galilǽo
 gertrudis: gertrúdis
 hebræi: hebrǽi
@@ -83,10 +99,13 @@ illico: íllico
 immundo: immúndo
 imperet: ímperet
 implete: impléte
+implorantem: implorántem
 in eadem: in eádem
 induet: índuet
 infirmitates: infirmitátes
+infirmorum: infirmórum
 innova: ínnova
+insigne: insígne
 intuere: intuére
 ioannæ: ioánnæ
 irenæi: irenǽi
@@ -100,19 +119,30 @@ maiore: maióre
 Maria optimam: María óptimam
 matthæo: matthǽo
 mentiris: mentíris
+migrantium: migrántium
 munitos: munítos
 nomine Maria: nómine María
 obsecro: óbsecro
+offendi: offéndi
 omega: ómega
 operi: óperi
+originali: origináli
 oriri: oríri
+pænitet: pǽnitet
 paradisum: paradísum
 pateret: patéret
 paterna: patérna
+patriarcharum: patriarchárum
+peccandique: peccandíque
+peccando: peccándo
+peccaturum: peccatúrum
 perfectione: perfectióne
 perficiantur: perficiántur
 perfunde: perfúnde
+petentem: peténtem
+piissima: piíssima
 præbeat: prǽbeat
+prædicanda: prædicánda
 præditi: prǽditi
 prælia: prœ́lia
 præside: prǽside
@@ -121,17 +151,25 @@ præsides: prǽsides
 præsidi: prǽsidi
 præsidis: prǽsidis
 profertur: profértur
+promeritus: proméritus
 propheticum: prophéticum
 propitia: propítia
+propono: propóno
+proximas: próximas
+prudentissima: prudentíssima
+purissima: puríssima
 recipiat: recípiat
 renovatur: renovátur
 reprobare: reprobáre
 sadducæis: sadducǽis
+Sancta Maria: Sancta María
 satagebat: satagébat
 semper eadem: semper éadem
 sollicita: sollícita
 solummodo: solúmmodo
 speculatores: speculatóres
+spirituale: spirituále
+statutas: statútas
 stephani: stéphani
 subiunxit: subiúnxit
 superna: supérna
@@ -147,5 +185,6 @@ ut eadem: ut éadem
 uteri: úteri
 valeat: váleat
 verborum: verbórum
+Virgo Maria: Virgo María
 visio: vísio
 zebedæo: zebedǽo
