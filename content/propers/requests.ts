@@ -11,7 +11,7 @@ const daysOf = (year: number): number[] =>
   range(dayNumber(civilDate(year, 1, 1)), dayNumber(civilDate(year + 1, 1, 1)));
 
 /** Two years of one length whose Easters fall on one date have the same calendar, so one of each kind shows all. */
-function datesOfEveryKindOfYear(): CivilDate[] {
+export function datesOfEveryKindOfYear(): CivilDate[] {
   const kindOf = (year: number): string => `${easterOf(year).slice(5)} ${daysOf(year).length}`;
   return uniqBy(range(FIRST_YEAR, LAST_YEAR + 1), kindOf)
     .flatMap(daysOf)

@@ -5,6 +5,11 @@
   reason: A misprint.
   find: de ducet
   replace: dedúcet
+- in: do:missa/Sancti/01-15:Graduale
+  language: la
+  reason: A misprint.
+  find: Annuntiándum
+  replace: Ad annuntiándum
 - in: do:missa/Sancti/01-25:Graduale
   language: la
   reason: A misprint.
@@ -20,31 +25,71 @@
   reason: A misprint.
   find: fiébant
   replace: flebant
+- in: do:missa/Sancti/05-26:Graduale
+  language: la
+  reason: A misprint.
+  find: vestra? non confundántur
+  replace: vestræ non confundéntur
+- in: do:missa/Sancti/05-31:Offertorium
+  language: la
+  reason: A misprint.
+  find: præscibus
+  replace: précibus
+- in: do:missa/Sancti/06-05:Introitus
+  language: la
+  reason: A misprint.
+  find: vos fletus
+  replace: vox fletus
 - in: do:missa/Sancti/06-24:Graduale
   language: la
   reason: A misprint.
   find: santificávi
   replace: sanctificávi
+- in: do:missa/Sancti/06-24:Introitus
+  language: la
+  reason: A misprint.
+  find: Dóminus in nómine
+  replace: Dóminus nómine
 - in: do:missa/Sancti/07-10:Introitus
   language: la
   reason: A misprint.
   find: ei usque
   replace: et usque
+- in: do:missa/Sancti/07-16:Introitus
+  language: la
+  reason: A misprint.
+  find: assumptione gaudent, angeli,
+  replace: sollemnitáte gaudent Ángeli
 - in: do:missa/Sancti/07-18:Introitus
   language: la
   reason: A misprint.
   find: in dic mala
   replace: in die mala
+- in: do:missa/Sancti/07-30:Graduale
+  language: la
+  reason: A misprint.
+  find: Déxtera tua.
+  replace: Déxtera tua,
 - in: do:missa/Sancti/09-21:Communio
   language: la
   reason: A misprint.
   find: deI córem
   replace: decórem
+- in: do:missa/Sancti/12-08:Graduale
+  language: la
+  reason: A misprint.
+  find: es tu.
+  replace: es tu,
 - in: do:missa/Tempora/Pent02-0:Introitus
   language: la
   reason: A misprint.
   find: te. Dómine
   replace: te, Dómine
+- in: do:missa/Tempora/Quad1-0:Graduale
+  language: la
+  reason: A misprint.
+  find: commorántur
+  replace: commorábitur
 - in: do:missa/Tempora/Quad1-5:Graduale
   language: la
   reason: A misprint.
@@ -60,6 +105,11 @@
   reason: A misprint.
   find: de duxérunt
   replace: deduxérunt
+- in: do:missa/Tempora/Quadp1-0:Graduale
+  language: la
+  reason: A misprint.
+  find: ad te.
+  replace: ad te,
 - in: do:missa/Tempora/Quadp3-0:Communio
   language: la
   reason: A misprint.

@@ -15,6 +15,11 @@
   reason: A misprint.
   find: prædicándam
   replace: prædicándum
+- in: do:missa/Sancti/03-28:Postcommunio
+  language: la
+  reason: A misprint.
+  find: spirituáli pópulo
+  replace: spirituáli póculo
 - in: do:missa/Sancti/04-30:Oratio
   language: la
   reason: A misprint.
@@ -30,6 +35,11 @@
   reason: A misprint.
   find: quǽsumus.
   replace: quǽsumus,
+- in: do:missa/Sancti/05-27:Oratio
+  language: la
+  reason: A misprint.
+  find: ilustrári
+  replace: illustrári
 - in: do:missa/Sancti/06-05:Secreta
   language: la
   reason: A misprint.
@@ -40,6 +50,11 @@
   reason: A misprint.
   find: quǽsumus.
   replace: quǽsumus,
+- in: do:missa/Sancti/06-12o:Secreta
+  language: la
+  reason: A misprint.
+  find: tibi.
+  replace: tibi,
 - in: do:missa/Sancti/06-24:Secreta
   language: la
   reason: A misprint.
@@ -60,11 +75,31 @@
   reason: A misprint.
   find: quǽsumus.
   replace: quǽsumus,
+- in: do:missa/Sancti/07-30:Oratio
+  language: la
+  reason: A misprint.
+  find: liberáti
+  replace: liberári
+- in: do:missa/Sancti/07-31:Secreta
+  language: la
+  reason: A misprint.
+  find: sanctíficet
+  replace: sanctíficent
 - in: do:missa/Sancti/08-06:Postcommunio
   language: la
   reason: A misprint.
   find: purificáta mentis
   replace: purificátæ mentis
+- in: do:missa/Sancti/08-07o:Secreta
+  language: la
+  reason: A misprint.
+  find: tu iet
+  replace: tui et
+- in: do:missa/Sancti/08-22:Secreta
+  language: la
+  reason: A misprint.
+  find: cui Cor
+  replace: qui Cor
 - in: do:missa/Sancti/10-07cc:Postcommunio
   language: la
   reason: A misprint.
@@ -90,6 +125,11 @@
   reason: A misprint.
   find: jugo et vetústa
   replace: jugo ex vetústa
+- in: do:missa/Tempora/Epi1-0:Secreta
+  language: la
+  reason: A misprint.
+  find: supplíciter
+  replace: supplíciter deprecántes
 - in: do:missa/Tempora/Epi6-0:Postcommunio
   language: la
   reason: A misprint.
@@ -105,8 +145,18 @@
   reason: A misprint.
   find: celebrámus
   replace: celebrémus
+- in: do:missa/Tempora/Quad2-2:Super populum
+  language: la
+  reason: A misprint.
+  find: lætámur
+  replace: lætémur
 - in: do:missa/Tempora/Quad4-1:Super populum
   language: la
   reason: A misprint.
   find: quǽsumus.
   replace: quǽsumus,
+- in: do:missa/Tempora/Quad4-3:Super populum
+  language: la
+  reason: A misprint.
+  find: tuæ.
+  replace: tuæ,

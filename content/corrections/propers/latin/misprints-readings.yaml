@@ -110,6 +110,16 @@
   reason: A misprint.
   find: Inter dígitum
   replace: Infer dígitum
+- in: do:missa/Sancti/12-25m3:Lectio
+  language: la
+  reason: A misprint.
+  find: substántia? ejus
+  replace: substántiæ ejus
+- in: do:missa/Tempora/093-6:LectioL5
+  language: la
+  reason: A misprint.
+  find: Amen. Et laudábilis et gloriósus
+  replace: Amen. Et laudábili et glorióso
 - in: do:missa/Tempora/Adv3-6:LectioL1
   language: la
   reason: A misprint.
@@ -135,6 +145,11 @@
   reason: A misprint.
   find: cœlis ei in
   replace: cœlis et in
+- in: do:missa/Tempora/Quad5-5Feria:Lectio
+  language: la
+  reason: A misprint.
+  find: Sana me.
+  replace: Sana me,
 - in: do:missa/Tempora/Quadp2-0:Lectio
   language: la
   reason: A misprint.

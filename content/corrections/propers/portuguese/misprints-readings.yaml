@@ -1,5 +1,10 @@
 # Misprints in the readings.
 
+- in: do:missa/Sancti/01-31:Lectio
+  language: pt
+  reason: A misprint.
+  find: o ,que
+  replace: o que
 - in: do:missa/Sancti/05-01r:Evangelium
   language: pt
   reason: A misprint.
@@ -30,3 +35,8 @@
   reason: A misprint.
   find: Naquele Naquele
   replace: Naquele
+- in: do:missa/Tempora/Quad4-3:Evangelium
+  language: pt
+  reason: A misprint.
+  find: não fosse Deus
+  replace: não fosse de Deus

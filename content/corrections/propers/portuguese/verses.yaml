@@ -1,5 +1,10 @@
 # Chants whose verses are divided or labelled otherwise than they are sung.
 
+- in: do:missa/Commune/C2a:Introitus
+  language: pt
+  reason: A sign has run into the verse.
+  find: Ps. Com efeito
+  replace: Com efeito
 - in: do:missa/Commune/C3a:Graduale
   language: pt
   reason: Two verses share a line.

@@ -75,6 +75,11 @@
   reason: A misprint.
   find: germanos
   replace: hermanos
+- in: do:missa/Tempora/Pent12-0:Evangelium
+  language: es
+  reason: A misprint.
+  find: vosotros veis, y no lo oyeron
+  replace: vosotros oís, y no lo oyeron
 - in: do:missa/Tempora/Pent18-0:Evangelium
   language: es
   reason: A misprint.
