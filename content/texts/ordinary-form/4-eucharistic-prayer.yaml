@@ -55,7 +55,7 @@ ordinary-form/shared/consecration:
   - { id: heading, style: heading, la: Consecrátio, en: Consecration, es: Consagración, pt: Consagração }
   - { id: kneel, posture: kneel }
 
-# The Lord's words are the same in every prayer, so all ten read one copy. The source's others have misprints.
+# The Lord's words are the same in every prayer, so all ten read one copy.
 ordinary-form/shared/body:
   - { id: words, from: 'of:plegaria_euc_2:18' }
   - id: elevation

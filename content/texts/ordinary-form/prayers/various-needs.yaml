@@ -1,4 +1,5 @@
 # One prayer in four forms, which differ only in the preface and in the intercession for the Church.
+# The rest is read once, from the first form.
 
 ordinary-form/prayer/various-needs-1:
   - { id: dialogue, use: ordinary-form/shared/preface-dialogue }
