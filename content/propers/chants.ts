@@ -19,7 +19,7 @@ interface Verse {
  * The upstream keeps a Gradual in one section with the Alleluia or Tract after it. The translations put their
  * alleluias and rubrics almost anywhere, so only their words are used: all else is read from the Latin.
  */
-export function versesOf(text: string, sectionName = ''): Verse[] {
+function versesOf(text: string, sectionName = ''): Verse[] {
   const isTractAlone = sectionName === 'Tractus' && !text.includes('!Tractus');
   const verses: Verse[] = [];
   let next: Omit<Verse, 'words'> = { chant: isTractAlone ? 'tract' : 'gradual' };

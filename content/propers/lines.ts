@@ -12,7 +12,7 @@ const inPlainSigns = (text: string): string =>
   text
     .replaceAll(' * ', ' ')
     .replace(/\[|\(\(/g, '(')
-    .replaceAll(']', ')');
+    .replace(/\]|\)\)/g, ')');
 
 /** Stock prayers stay as slots and Paschal alleluias are left out, since the Latin alone decides both. */
 export function linesOf(text: string): Line[] {

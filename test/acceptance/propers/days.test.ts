@@ -47,6 +47,10 @@ describe('where the upstream has the wrong text', () => {
     ['john-gualbert/gradual', 'la', 'praevenisti eum'],
     ['justin/paschal-alleluia/paschal', 'la', 'sapientia huius mundi'],
     ['seven-sorrows/collect', 'la', 'qui dolores eius'],
+    ['all-saints/secret', 'la', 'nostrae devotionis'],
+    ['josaphat/communion', 'la', 'pastor bonus: et cognosco'],
+    ['antony-the-abbot/secret', 'la', 'sanctus antonius'],
+    ['anicetus/collect/paschal', 'pt', 'aniceto'],
     ['requiem/tract', 'la', 'fidelium defunctorum'],
     ['holy-cross/postcommunion', 'en', 'holy cross'],
     ['basilicas-of-peter-and-paul/postcommunion', 'en', 'chosen stones'],
@@ -57,4 +61,9 @@ describe('where the upstream has the wrong text', () => {
   ])('%s (%s) says "%s"', async (key, language, words) => {
     expect(said(await readPassage(key), language)).toContain(words);
   });
+});
+
+it('cites the right psalm where the upstream has dropped a digit', async () => {
+  const citation = (await readPart('2027-04-03', 'offertory')).find(({ style }) => style === 'citation');
+  expect(citation.la).toBe('Ps 117:26-27');
 });

@@ -63,7 +63,9 @@ it('does not sing the Gradual again at the head of the Tract', () => {
 });
 
 it('leaves no verse number, citation, singer’s mark or blank among the words', () => {
-  expect(rowsWhere((row, language) => /[\d*[\]]|(^| )[NVR]\./.test(`${row.la} ${row[language]}`))).toEqual([]);
+  expect(rowsWhere((row, language) => /[\d*[\]]|\(\(|\)\)|(^| )[NVR]\./.test(`${row.la} ${row[language]}`))).toEqual(
+    [],
+  );
 });
 
 it('leaves no direction to kneel among the words', () => {

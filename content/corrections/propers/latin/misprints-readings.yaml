@@ -10,6 +10,11 @@
   reason: A misprint.
   find: exprobréverint
   replace: exprobráverint
+- in: do:missa/Commune/C5-1:Lectio
+  language: la
+  reason: A misprint.
+  find: confúndant
+  replace: confúndam
 - in: do:missa/Commune/C6a-1:Lectio
   language: la
   reason: A misprint.
@@ -25,6 +30,16 @@
   reason: A misprint.
   find: accés sit
   replace: accéssit
+- in: do:missa/Sancti/01-25:Lectio
+  language: la
+  reason: A misprint.
+  find: Ei conféstim
+  replace: Et conféstim
+- in: do:missa/Sancti/01-25:Lectio
+  language: la
+  reason: A misprint.
+  find: illos dúcere
+  replace: illos dúceret
 - in: do:missa/Sancti/02-27:Evangelium
   language: la
   reason: A misprint.
@@ -65,11 +80,21 @@
   reason: A misprint.
   find: sanctificári
   replace: sanctificávi
+- in: do:missa/Sancti/06-28:Lectio
+  language: la
+  reason: A misprint.
+  find: sacras;
+  replace: sacras
 - in: do:missa/Sancti/07-02:Lectio
   language: la
   reason: A misprint.
   find: foramínibus petra
   replace: foramínibus petræ
+- in: do:missa/Sancti/09-17:Lectio
+  language: la
+  reason: A misprint.
+  find: sin per illos
+  replace: super illos
 - in: do:missa/Sancti/09-18:Lectio
   language: la
   reason: A misprint.
@@ -115,6 +140,11 @@
   reason: A misprint.
   find: substántia? ejus
   replace: substántiæ ejus
+- in: do:missa/Sancti/12-26:Evangelium
+  language: la
+  reason: A misprint.
+  find: quóies
+  replace: quóties
 - in: do:missa/Tempora/093-6:LectioL5
   language: la
   reason: A misprint.
@@ -135,23 +165,83 @@
   reason: A misprint.
   find: Deo. electiónem
   replace: Deo, electiónem
+- in: do:missa/Tempora/Pasc0-1:Evangelium
+  language: la
+  reason: A misprint.
+  find: congregátas
+  replace: congregátos
 - in: do:missa/Tempora/Pasc5-4:Lectio
   language: la
   reason: A misprint.
   find: multas arguméntis
   replace: multis arguméntis
+- in: do:missa/Tempora/Pasc7-6:LectioL1
+  language: la
+  reason: A misprint.
+  find: ei horríbilis
+  replace: et horríbilis
 - in: do:missa/Tempora/Pent02-5:Lectio
   language: la
   reason: A misprint.
   find: cœlis ei in
   replace: cœlis et in
+- in: do:missa/Tempora/Pent10-0:Lectio
+  language: la
+  reason: A misprint.
+  find: vobisfacio
+  replace: vobis fácio
+- in: do:missa/Tempora/Pent12-0:Lectio
+  language: la
+  reason: A misprint.
+  find: fili Israël
+  replace: fílii Israël
+- in: do:missa/Tempora/Pent14-0:Lectio
+  language: la
+  reason: A misprint.
+  find: consequántur
+  replace: consequéntur
+- in: do:missa/Tempora/Quad1-4:Lectio
+  language: la
+  reason: A misprint.
+  find: avértent
+  replace: avérterit
+- in: do:missa/Tempora/Quad2-2:Lectio
+  language: la
+  reason: A misprint.
+  find: cóllige duo
+  replace: cólligo duo
+- in: do:missa/Tempora/Quad2-6:Lectio
+  language: la
+  reason: A misprint.
+  find: male díxerit
+  replace: maledíxerit
+- in: do:missa/Tempora/Quad4-1:Lectio
+  language: la
+  reason: A misprint.
+  find: dat dimídiam
+  replace: date dimídiam
+- in: do:missa/Tempora/Quad4-2:Lectio
+  language: la
+  reason: A misprint.
+  find: Ne quæro
+  replace: Ne quæso
 - in: do:missa/Tempora/Quad5-5Feria:Lectio
   language: la
   reason: A misprint.
   find: Sana me.
   replace: Sana me,
+- in: do:missa/Tempora/Quad6-3:Lectio
+  language: la
+  reason: A misprint.
+  find: dirigátur
+  replace: dirigétur
 - in: do:missa/Tempora/Quadp2-0:Lectio
   language: la
   reason: A misprint.
   find: revelatiónem extóllat
   replace: revelatiónum extóllat
+- in: do:missa/Tempora/Quadp3-5:Lectio
+  language: la
+  reason: A misprint.
+  find: cólligete
+  replace: cólliget te
