@@ -1,0 +1,115 @@
+import { dayOf } from '../calendar';
+import type { LiturgicalDay, Season } from '../calendar/types';
+import { addDays, partsOf, weekdayOf, type CivilDate } from '../dates';
+import { properKey } from '../mass/propersKeys';
+import type { Step } from '../text';
+import { sundayCompline } from './compline';
+import {
+  chapter,
+  collect,
+  conclusion,
+  eachWithItsAntiphon,
+  formula,
+  hymn,
+  opening,
+  part,
+  piecesOf,
+  underOneAntiphon,
+  versicle,
+  withAntiphon,
+} from './parts';
+import { FESTAL_LAUDS, PENITENTIAL_LAUDS, psalmsOfFirstVespers, psalmsOfSecondVespers, type Psalm } from './psalms';
+import { tideOf, type Tide } from './tide';
+
+export const SUNDAY_HOURS = ['lauds', 'vespers', 'compline'] as const;
+export type SundayHour = (typeof SUNDAY_HOURS)[number];
+
+type GreatHour = 'lauds' | 'first-vespers' | 'vespers';
+
+/** Today if it is a Sunday, or else the Sunday just past. */
+export const sundayOf = (today: CivilDate): LiturgicalDay => dayOf(addDays(today, -weekdayOf(today)));
+
+/**
+ * The feast whose first Vespers are said on this Sunday evening: one of the first class on Monday, unless Sunday is of
+ * the first class too (nn. 104-105). Christmas Eve has no Vespers of its own, and All Souls no first Vespers.
+ */
+export function feastBegunOn({ celebration, date }: LiturgicalDay): LiturgicalDay | undefined {
+  if (celebration.rank === 1 && celebration.kind !== 'vigil') return undefined;
+  const monday = dayOf(addDays(date, 1));
+  return monday.celebration.rank === 1 && monday.celebration.kind !== 'dead' ? monday : undefined;
+}
+
+const SEASONS_WITH_PROPERS: readonly Season[] = [
+  'advent',
+  'septuagesima',
+  'lent',
+  'passiontide',
+  'easter',
+  'ascension',
+];
+
+/** What the Sundays of a season share. A feast, and the Sunday after Christmas, have a whole office of their own. */
+function seasonalOfficeOf({ celebration, season, date }: LiturgicalDay): string | undefined {
+  if (celebration.kind !== 'sunday' || season === 'christmas') return undefined;
+  if (SEASONS_WITH_PROPERS.includes(season)) return `sunday-in-${season}`;
+  // From October until Lent, Lauds has the longer hymn.
+  return season === 'after-epiphany' || partsOf(date).month >= 10 ? 'sunday-in-winter' : 'sunday';
+}
+
+function psalmsOf({ celebration }: LiturgicalDay, hour: GreatHour, tide: Tide): readonly Psalm[] {
+  if (hour === 'first-vespers') return psalmsOfFirstVespers(celebration.id);
+  if (hour === 'vespers') return psalmsOfSecondVespers(celebration.id);
+  return tide === 'penitential' && celebration.kind === 'sunday' ? PENITENTIAL_LAUDS : FESTAL_LAUDS;
+}
+
+/** All that stands between the opening and the Gospel canticle. */
+function psalmsAndChapter(day: LiturgicalDay, hour: GreatHour, tide: Tide): Step[] {
+  const psalms = psalmsOf(day, hour, tide);
+  const own = piecesOf(day.celebration.id, hour, tide, true);
+  if (day.celebration.id === 'easter') {
+    const haecDies = part('haec-dies', { rubric: formula('haec-dies-rubric'), antiphon: formula('haec-dies') });
+    return [...eachWithItsAntiphon(psalms, own), ...haecDies];
+  }
+
+  const seasonalOffice = seasonalOfficeOf(day);
+  const seasonal = seasonalOffice ? piecesOf(seasonalOffice, hour, tide) : own;
+  const hasOwnAntiphons = day.season === 'advent' || (tide === 'penitential' && hour === 'lauds');
+  const hasOwnChapter = SEASONS_WITH_PROPERS.includes(day.season);
+  return [
+    ...(seasonalOffice && tide === 'paschal'
+      ? underOneAntiphon(psalms, formula('threefold-alleluia'))
+      : eachWithItsAntiphon(psalms, hasOwnAntiphons ? own : seasonal)),
+    ...chapter((hasOwnChapter ? own : seasonal)('chapter')),
+    ...hymn(seasonal('hymn')),
+    ...versicle(seasonal('versicle')),
+  ];
+}
+
+/** From 17 to 23 December the Magnificat has the day's O antiphon, and on two of those days the Benedictus its own. */
+function officeOfCanticleAntiphon({ celebration, date }: LiturgicalDay, hour: GreatHour): string {
+  const { month, day } = partsOf(date);
+  const goesByDate = hour === 'lauds' ? day === 21 || day === 23 : day >= 17 && day <= 23;
+  return month === 12 && goesByDate ? `december-${day}` : celebration.id;
+}
+
+function greatHour(day: LiturgicalDay, hour: GreatHour): Step[] {
+  const { id } = day.celebration;
+  const tide = tideOf(day.date, 'lauds');
+  const antiphon = piecesOf(officeOfCanticleAntiphon(day, hour), hour, tide, true)('canticle-antiphon');
+  const ofTheMass = (piece: string) => ({ passage: properKey(id, piece, tide === 'paschal'), proper: true });
+  return [
+    ...opening(tide),
+    ...psalmsAndChapter(day, hour, tide),
+    ...withAntiphon(hour === 'lauds' ? 'benedictus' : 'magnificat', antiphon),
+    ...collect(ofTheMass('collect'), ofTheMass('collect-conclusion')),
+    ...conclusion(id === 'easter' ? { dismissal: 'easter-benedicamus' } : {}),
+  ];
+}
+
+/** An hour of the 1962 Breviary, as it is said on this week's Sunday. Commemorations are not made. */
+export function outlineOfSundayHour(today: CivilDate, hour: SundayHour): Step[] {
+  const sunday = sundayOf(today);
+  if (hour === 'compline') return sundayCompline(sunday, today);
+  const feast = hour === 'vespers' && feastBegunOn(sunday);
+  return feast ? greatHour(feast, 'first-vespers') : greatHour(sunday, hour);
+}
