@@ -1,4 +1,16 @@
-// TODO: not yet written.
-export function HoursScreen() {
-  return null;
+import { CANONICAL_HOURS } from '../../../liturgy/hours';
+import { SUNDAY_HOURS } from '../../../liturgy/office/sundayOffice';
+import type { ScreenProps } from '../../../navigation/routes';
+import { HourList } from '../components/HourList';
+import { LittleOfficeReader, SundayHourReader } from '../components/HourReaders';
+
+export function HoursScreen({ navigation, route }: ScreenProps<'hours'>) {
+  const [office, wanted] = route.params?.path ?? [];
+  const place = route.params?.place;
+  const hour = CANONICAL_HOURS.find((each) => each === wanted);
+  const sundayHour = SUNDAY_HOURS.find((each) => each === wanted);
+
+  if (office === 'little-office' && hour) return <LittleOfficeReader hour={hour} place={place} />;
+  if (office === 'sunday' && sundayHour) return <SundayHourReader hour={sundayHour} place={place} />;
+  return <HourList onOpen={(path) => navigation.push('hours', { path })} />;
 }
