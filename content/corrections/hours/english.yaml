@@ -137,6 +137,76 @@
   reason: A capital is missing or misplaced.
   find: thy God who
   replace: Thy God who
+- in: do:horas/Sancti/08-15t:Ant Vespera
+  language: en
+  reason: The words in parentheses are said.
+  find: (of the tree)
+  replace: of the tree
+- in: do:horas/Sancti/05-01r:Ant 3
+  language: en
+  reason: The words in parentheses are said.
+  find: being (as it was supposed)
+  replace: being, as it was supposed,
+- in: do:horas/Sancti/05-01r:Hymnus Laudes
+  language: en
+  reason: The Latin says something else.
+  find: Strength and strife
+  replace: Violence and strife
+- in: do:horas/Tempora/Quadp2-0:Capitulum Laudes
+  language: en
+  reason: Some words are left out.
+  find: For you gladly
+  replace: 'Brothers: You gladly'
+- in: do:horas/Tempora/Quad1-0:Ant 3_
+  language: en
+  reason: A stop is missing or misplaced.
+  find: accepted time *
+  replace: accepted time; *
+- in: do:horas/Tempora/Quad3-0:Capitulum Laudes
+  language: en
+  reason: Some words are left out.
+  find: Be ye, therefore,
+  replace: 'Brothers: Be ye'
+- in: do:horas/Tempora/Quad5-0:Capitulum Laudes
+  language: en
+  reason: Some words are left out.
+  find: But Christ
+  replace: 'Brothers: Christ'
+- in: do:horas/Tempora/Quad6-0:Ant Laudes
+  language: en
+  reason: A stop is missing or misplaced.
+  find: about but in the Name of the Lord!
+  replace: about; but in the Name of the Lord
+- in: do:horas/Tempora/Pasc1-0:Ant 1
+  language: en
+  reason: These words are not in the Latin.
+  find: ' for fear of the Jews,'
+  replace: ''
+- in: do:horas/Tempora/Pasc6-0:Ant 1
+  language: en
+  reason: Some words are left out.
+  find: you from the Father,
+  replace: you, the Spirit of truth, Who proceedeth from the Father,
+- in: do:horas/Commune/C12A:Lectio1
+  language: en
+  reason: These words are not in the Latin.
+  find: And in the sixth month, the
+  replace: The
+- in: do:horas/Commune/C12A:Lectio3
+  language: en
+  reason: These words are not in the Latin.
+  find: ' And the angel departed from her.'
+  replace: ''
+- in: do:horas/Commune/C10:Benedictio
+  language: en
+  reason: Some words are left out.
+  find: May the prayers
+  replace: By the prayers
+- in: do:horas/Commune/C10:Benedictio
+  language: en
+  reason: Some words are left out.
+  find: Saints bring
+  replace: Saints, may the Lord bring
 - in: do:horas/Psalterium/Psalmorum/Psalm84
   language: en
   reason: Some words are left out.

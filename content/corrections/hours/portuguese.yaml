@@ -55,6 +55,11 @@
   reason: A capital is missing or misplaced.
   find: meu senhor
   replace: meu Senhor
+- in: do:horas/Psalterium/Special/Major Special:Hymnus Quad5 Laudes
+  language: pt
+  reason: The words in parentheses are said.
+  find: (Ó espinhos, fel e dados!);
+  replace: Ó espinhos, fel e dados!
 - in: do:horas/Psalterium/Psalmorum/Psalm109
   language: pt
   reason: A capital is missing or misplaced.

@@ -115,6 +115,42 @@
   reason: These words are not in the Latin.
   find: ', según el rito de Melquisedec'
   replace: ''
+- in: do:horas/Sancti/05-01r:Ant 1
+  language: es
+  reason: It translates the invitatory.
+  find: venid a adorarlo
+  modelTranslation: |
+    Cristo, el Señor, se dignó ser tenido por hijo del artesano, aleluya.
+- in: do:horas/Sancti/01-01:Capitulum Laudes
+  language: es
+  reason: Some words are left out.
+  find: deseos mundanos.
+  replace: deseos mundanos, para que vivamos en este mundo con sobriedad, justicia y piedad.
+- in: do:horas/Tempora/Quad4-0:Capitulum Laudes
+  language: es
+  reason: Some words are left out.
+  find: un significado.
+  replace: un significado alegórico.
+- in: do:horas/Tempora/Quad5-0:Ant 2
+  language: es
+  reason: Some words are left out.
+  find: El que es de Dios
+  replace: 'Decía Jesús a las turbas de los judíos y a los sumos sacerdotes: El que es de Dios'
+- in: do:horas/Tempora/Quad6-0:Ant 3
+  language: es
+  reason: Some words are left out.
+  find: a Galilea.
+  replace: 'a Galilea: allí me veréis, dice el Señor.'
+- in: do:horas/Tempora/Pasc7-0:Hymnus Laudes
+  language: es
+  reason: The Latin says something else.
+  find: "solo tan gran maravilla\nlos judíos desconocen"
+  replace: "tienen por ebrios de mosto\na quienes llenan sus dones"
+- in: do:horas/Commune/C12A:Lectio3
+  language: es
+  reason: A capital is missing or misplaced.
+  find: Pues Yo
+  replace: Pues yo
 - in: do:horas/Sancti/02-22:Ant 1
   language: es
   reason: A misprint.
