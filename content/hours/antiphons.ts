@@ -34,8 +34,11 @@ export function endingLikeTheLatin(wording: Wording): Wording {
   });
 }
 
-export function withoutAlleluia(row: Row): Row {
-  return { ...row, ...inEachLanguage((language) => withoutOuterAlleluias(row[language] ?? '')) };
+export function endingInAlleluias(row: Row, count: number): Row {
+  const ended = inEachLanguage((language) =>
+    withAlleluias(withoutOuterAlleluias(row[language] ?? ''), count, language),
+  );
+  return { ...row, ...ended };
 }
 
 /** Psalm 94 with its antiphon between the verses: in turn the whole of it, and the half after its asterisk. */

@@ -4,20 +4,24 @@ import { ContentError, within } from '../errors';
 import type { Importer } from '../passage';
 import type { Section } from '../propers/formulary';
 import type { Upstreams } from '../upstreams';
-import { antiphon, invitatory, withoutAlleluia } from './antiphons';
+import { antiphon, endingInAlleluias, invitatory } from './antiphons';
 import { Offices } from './offices';
 import { hymn, reading, refrain, responsory, versicle } from './pieces';
 import { psalm } from './psalms';
 import { requestedKeys } from './requests';
 
-/** Makes the passage of a key such as `hours/psalm/109` or `hours/advent-1/lauds/antiphon-2`. */
-export function passageMaker({ divinumOfficium, read }: Upstreams): (key: string) => Row[] {
+/**
+ * Makes the passage of a key such as `hours/psalm/109` or `hours/advent-1/lauds/antiphon-2`.
+ * An antiphon's key may end in `/with-alleluia` or `/without-alleluia`.
+ */
+function passageMaker({ divinumOfficium, read }: Upstreams): (key: string) => Row[] {
   const offices = new Offices(divinumOfficium);
   const makers: Record<string, (section: Section, number: number) => Row[]> = {
     invitatory: (section) =>
       invitatory(section, offices.read('Psalterium/Invitatorium'), offices.read('Psalterium/Common/Prayers:Gloria')),
     antiphon,
     'canticle-antiphon': antiphon,
+    'haec-dies': antiphon,
     chapter: reading,
     lesson: reading,
     hymn,
@@ -35,7 +39,7 @@ export function passageMaker({ divinumOfficium, read }: Upstreams): (key: string
     const make = makers[kind];
     if (!make) throw new ContentError(`nothing in content/hours makes a piece called "${kind}"`);
     const rows = make(offices.find(office, hour, piece.replace('refrain', 'responsory')), Number(number));
-    return variant === 'without-alleluia' ? rows.map(withoutAlleluia) : rows;
+    return variant ? rows.map((row) => endingInAlleluias(row, variant === 'with-alleluia' ? 1 : 0)) : rows;
   };
 }
 

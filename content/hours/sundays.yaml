@@ -81,6 +81,11 @@ december-23:
     lauds/canticle-antiphon: Psalterium/Special/Major Special:Adv Ant 23L
     vespers/canticle-antiphon: Psalterium/Special/Major Special:Adv Ant 23
 
+easter:
+  files: [Tempora/Pasc0-0]
+  pieces:
+    haec-dies: Tempora/Pasc0-0:Versum 2
+
 # Days that draw on a Common or on another feast
 immaculate-conception: { files: [Sancti/12-08, Commune/C11] }
 christmas-eve: { files: [Sancti/12-24s], like: sunday-in-advent }

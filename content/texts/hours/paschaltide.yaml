@@ -27,9 +27,6 @@ hours/haec-dies-rubric:
     es: Esta antífona sustituye a la capítula, al himno y al versículo.
     pt: Esta antífona substitui o capítulo, o hino e o versículo.
 
-hours/haec-dies:
-  - { id: antiphon, from: 'do:horas/Tempora/Pasc0-0:Versum 2', style: people }
-
 hours/easter-benedicamus:
   - { id: benedicamus, from: 'do:horas/Psalterium/Common/Prayers:Benedicamus Domino1' }
 
@@ -50,15 +47,8 @@ hours/paschal-in-manus-tuas-refrain:
 hours/paschal-custodi-nos:
   - id: versicle
     from: 'do:horas/Psalterium/Special/Minor Special:Versum 4'
-    reword: &ending-in-alleluia
+    reword:
       la: { '.': ', allelúia.' }
       en: { '.': ', alleluia.' }
       es: { '.': ', aleluya.' }
       pt: { '.': ', aleluia.' }
-
-hours/paschal-salva-nos:
-  - id: antiphon
-    from: 'do:horas/Psalterium/Special/Minor Special:Ant 4'
-    style: people
-    mark: antiphon
-    reword: *ending-in-alleluia

@@ -1,5 +1,6 @@
 import type { LiturgicalDay } from '../calendar/types';
-import type { CivilDate } from '../dates';
+import { addDays, type CivilDate } from '../dates';
+import { outlineOfAntiphon } from '../devotions/marian';
 import type { Step } from '../text';
 import {
   chapter,
@@ -21,9 +22,11 @@ const PSALMS = [4, 90, 133];
 
 /** The blessing, and the Marian antiphon of the day on which Compline is said. */
 export function endOfCompline(today: CivilDate): Step[] {
+  // The antiphon takes its Christmas versicle and collect from first Vespers of the feast.
+  const isChristmasEve = today.endsWith('-12-24');
   return [
     ...conclusion({ lastWords: 'night-blessing' }),
-    // MARIAN
+    ...outlineOfAntiphon(isChristmasEve ? addDays(today, 1) : today),
     ...part('divinum-auxilium', { words: formula('divinum-auxilium') }),
   ];
 }
@@ -31,7 +34,7 @@ export function endOfCompline(today: CivilDate): Step[] {
 /** Easter has no hymn, chapter or responsory, and its two antiphons only follow their psalms. */
 const ON_EASTER_DAY = [
   ...underOneAntiphon(PSALMS, undefined, formula('fourfold-alleluia')),
-  ...psalm('nunc-dimittis', undefined, formula('haec-dies')),
+  ...psalm('nunc-dimittis', undefined, piecesOf('easter', 'compline', 'paschal', true)('haec-dies')),
 ];
 
 function onOtherSundays({ season }: LiturgicalDay, tide: Tide): Step[] {
@@ -47,7 +50,7 @@ function onOtherSundays({ season }: LiturgicalDay, tide: Tide): Step[] {
       refrain: formula(isPaschal ? 'paschal-in-manus-tuas-refrain' : 'in-manus-tuas-refrain'),
     }),
     ...versicle(isPaschal ? formula('paschal-custodi-nos') : pieces('versicle')),
-    ...withAntiphon('nunc-dimittis', isPaschal ? formula('paschal-salva-nos') : pieces('canticle-antiphon')),
+    ...withAntiphon('nunc-dimittis', pieces(isPaschal ? 'canticle-antiphon/with-alleluia' : 'canticle-antiphon')),
   ];
 }
 

@@ -67,7 +67,7 @@ function psalmsAndChapter(day: LiturgicalDay, hour: GreatHour, tide: Tide): Step
   const psalms = psalmsOf(day, hour, tide);
   const own = piecesOf(day.celebration.id, hour, tide, true);
   if (day.celebration.id === 'easter') {
-    const haecDies = part('haec-dies', { rubric: formula('haec-dies-rubric'), antiphon: formula('haec-dies') });
+    const haecDies = part('haec-dies', { rubric: formula('haec-dies-rubric'), antiphon: own('haec-dies') });
     return [...eachWithItsAntiphon(psalms, own), ...haecDies];
   }
 
