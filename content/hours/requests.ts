@@ -1,14 +1,14 @@
-import range from 'lodash/range';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
-import { daysOfYear } from '../../src/liturgy/calendar';
+import { dayOf } from '../../src/liturgy/calendar';
 import type { LiturgicalDay } from '../../src/liturgy/calendar/types';
 import { SUNDAY } from '../../src/liturgy/calendar/weekdays';
-import { FIRST_YEAR, LAST_YEAR, partsOf } from '../../src/liturgy/dates';
+import { partsOf } from '../../src/liturgy/dates';
 import { CANONICAL_HOURS } from '../../src/liturgy/hours';
 import { outlineOfLittleOffice } from '../../src/liturgy/office/littleOffice';
 import { feastBegunOn, outlineOfSundayHour, SUNDAY_HOURS } from '../../src/liturgy/office/sundayOffice';
+import { datesOfEveryKindOfYear } from '../propers/requests';
 
 function kindOfSunday(sunday: LiturgicalDay): string {
   const { month, day } = partsOf(sunday.date);
@@ -22,7 +22,7 @@ function kindOfDay({ season, date, weekday, celebration }: LiturgicalDay): strin
 
 /** The key of every passage that some hour asks for. Days of one kind ask for the same, so one of each shows all. */
 export function requestedKeys(): string[] {
-  const days = range(FIRST_YEAR, LAST_YEAR + 1).flatMap(daysOfYear);
+  const days = datesOfEveryKindOfYear().map(dayOf);
   const sundays = days.filter(({ weekday }) => weekday === SUNDAY);
   const steps = [
     ...uniqBy(sundays, kindOfSunday).flatMap(({ date }) => SUNDAY_HOURS.map((hour) => outlineOfSundayHour(date, hour))),

@@ -2,6 +2,7 @@ import { dayOf } from '../calendar';
 import type { LiturgicalDay, Season } from '../calendar/types';
 import { addDays, partsOf, weekdayOf, type CivilDate } from '../dates';
 import { properKey } from '../mass/propersKeys';
+import { ordoOf } from '../ordo';
 import type { Step } from '../text';
 import { sundayCompline } from './compline';
 import {
@@ -17,6 +18,7 @@ import {
   underOneAntiphon,
   versicle,
   withAntiphon,
+  type Words,
 } from './parts';
 import { FESTAL_LAUDS, PENITENTIAL_LAUDS, psalmsOfFirstVespers, psalmsOfSecondVespers, type Psalm } from './psalms';
 import { tideOf, type Tide } from './tide';
@@ -92,17 +94,21 @@ function officeOfCanticleAntiphon({ celebration, date }: LiturgicalDay, hour: Gr
   return month === 12 && goesByDate ? `december-${day}` : celebration.id;
 }
 
+function collectOfTheMass(date: CivilDate): Step[] {
+  const ordo = ordoOf(date, 'day', 'low');
+  const words = (piece: string): Words => ({ passage: properKey(ordo, ordo.formulary, piece), proper: true });
+  return collect(words('collect'), words('collect-conclusion'));
+}
+
 function greatHour(day: LiturgicalDay, hour: GreatHour): Step[] {
-  const { id } = day.celebration;
   const tide = tideOf(day.date, 'lauds');
   const antiphon = piecesOf(officeOfCanticleAntiphon(day, hour), hour, tide, true)('canticle-antiphon');
-  const ofTheMass = (piece: string) => ({ passage: properKey(id, piece, tide === 'paschal'), proper: true });
   return [
     ...opening(tide),
     ...psalmsAndChapter(day, hour, tide),
     ...withAntiphon(hour === 'lauds' ? 'benedictus' : 'magnificat', antiphon),
-    ...collect(ofTheMass('collect'), ofTheMass('collect-conclusion')),
-    ...conclusion(id === 'easter' ? { dismissal: 'easter-benedicamus' } : {}),
+    ...collectOfTheMass(day.date),
+    ...conclusion(day.celebration.id === 'easter' ? { dismissal: 'easter-benedicamus' } : {}),
   ];
 }
 
