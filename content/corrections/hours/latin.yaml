@@ -15,6 +15,11 @@
   reason: A stop is missing or misplaced.
   find: 'manus ejus /:'
   replace: 'manus ejus: /:'
+- in: do:horas/Psalterium/Doxologies:Nat
+  language: la
+  reason: The brackets only tell singers to elide the vowel.
+  find: Patr[e]
+  replace: Patre
 - in: do:horas/Psalterium/Psalmorum/Psalm113
   language: la
   reason: A stop is missing or misplaced.
