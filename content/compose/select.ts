@@ -21,7 +21,7 @@ function cutAt(lines: readonly SpokenLine[], words: string, skip = 0): [SpokenLi
     if (at === 0) return [lines.slice(0, index), lines.slice(index)];
     return [
       [...lines.slice(0, index), { ...line, text: line.text.slice(0, at).trim() }],
-      [{ text: line.text.slice(at) }, ...lines.slice(index + 1)],
+      [{ ...line, mark: undefined, text: line.text.slice(at) }, ...lines.slice(index + 1)],
     ];
   }
   throw new ContentError(`it does not contain "${words}"`);
