@@ -7,6 +7,7 @@ import { View } from 'react-native';
  * test/browser holds the real list to the same behaviour.
  */
 const WIDTH = 390;
+const HEIGHT = 700;
 const heightOf = (item) => 40 + item.columns.reduce((letters, { text }) => letters + text.length, 0);
 
 const lists = [];
@@ -19,7 +20,9 @@ function layoutOf(data, index) {
 
 function scroll(list, y) {
   list.y = y;
-  list.props.onScroll({ nativeEvent: { contentOffset: { x: 0, y }, layoutMeasurement: { width: WIDTH } } });
+  list.props.onScroll({
+    nativeEvent: { contentOffset: { x: 0, y }, layoutMeasurement: { width: WIDTH, height: HEIGHT } },
+  });
 }
 
 export function FlashList({ ref, ...props }) {

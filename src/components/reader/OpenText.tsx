@@ -52,9 +52,9 @@ export function OpenText({ textId, title, blocks, place, renderAfter, footer }: 
     shown,
     measure: `${fontStep} ${fontScale} ${width}`,
     start,
-    onMove(reached) {
+    onMove(reached, showsEnd) {
       setTopBlockId(reached.blockId);
-      remember(reached);
+      remember(reached, showsEnd);
     },
   });
 

@@ -23,7 +23,7 @@ interface Options {
   /** Changes whenever the same blocks would take other heights. */
   measure: string;
   start: Place;
-  onMove(place: Place): void;
+  onMove(place: Place, showsEnd: boolean): void;
 }
 
 interface HeldPlace {
@@ -98,7 +98,7 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
     currentPlace: () => place.current,
     goTo(wanted) {
       place.current = wanted;
-      onMove(wanted);
+      onMove(wanted, false);
       hold();
     },
     listeners: {
@@ -117,7 +117,8 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
         const reached = list.current && placeAt(list.current, shown, contentOffset.y);
         if (!reached) return;
         place.current = reached;
-        onMove(reached);
+        const lastRow = list.current?.getLayout(shown.length - 1);
+        onMove(reached, Boolean(lastRow && lastRow.y < contentOffset.y + layoutMeasurement.height));
       },
     },
   };

@@ -10,12 +10,15 @@ import { showNotice } from '../ui/showNotice';
 const PAUSE_MS = 400;
 
 /** Saves the place when scrolling pauses, and at once when the text closes or the app leaves the screen. */
-export function useRememberPlace(textId: string): (place: Place) => void {
+export function useRememberPlace(textId: string): (place: Place, readToEnd: boolean) => void {
   const { t } = useTranslation();
   const { places } = useServices();
   const [hasFailed, setFailed] = useState(false);
   const [save] = useState(() =>
-    debounce((id: string, place: Place) => places.save(id, place).catch(() => setFailed(true)), PAUSE_MS),
+    debounce(
+      (id: string, place: Place, readToEnd: boolean) => places.save(id, place, readToEnd).catch(() => setFailed(true)),
+      PAUSE_MS,
+    ),
   );
 
   useEffect(() => {
@@ -31,5 +34,5 @@ export function useRememberPlace(textId: string): (place: Place) => void {
     if (hasFailed) showNotice(t('storage.placeNotSaved'));
   }, [hasFailed, t]);
 
-  return (place) => void save(textId, place);
+  return (place, readToEnd) => void save(textId, place, readToEnd);
 }

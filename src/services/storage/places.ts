@@ -13,24 +13,31 @@ export interface Place {
 export const Offset = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 export const Timestamp = v.pipe(v.string(), v.isoTimestamp());
 
-const StoredPlace = v.object({ blockId: v.string(), offset: Offset, savedAt: Timestamp });
+const StoredPlace = v.object({ blockId: v.string(), offset: Offset, readToEnd: v.boolean(), savedAt: Timestamp });
 
 /** Each day brings a new Mass, so only the latest of the texts with a date in their id are kept. The others are few. */
 export const MOST_DATED_PLACES = 14;
 const DATED = /\d{4}-\d\d-\d\d/;
 
+/** A prayer that was read to its end longer ago than this is being prayed anew, and opens at its top. */
+const SAME_SITTING_MS = 3 * 60 * 60 * 1000;
+
 export interface PlaceStore {
   read(textId: string): Promise<Place | undefined>;
-  save(textId: string, place: Place): Promise<void>;
+  save(textId: string, place: Place, readToEnd: boolean): Promise<void>;
 }
 
 export function placeStore(clock: Clock): PlaceStore {
   const store = recordStore('place', (stored) => v.parse(StoredPlace, stored));
   return {
-    read: async (textId) => (await store.read()).get(textId),
-    save: (textId, { blockId, offset }) =>
+    async read(textId) {
+      const place = (await store.read()).get(textId);
+      const isSpent = place?.readToEnd && clock().getTime() - Date.parse(place.savedAt) > SAME_SITTING_MS;
+      return isSpent ? undefined : place;
+    },
+    save: (textId, { blockId, offset }, readToEnd) =>
       store.edit(async ({ records, put, remove }) => {
-        await put(textId, { blockId, offset, savedAt: clock().toISOString() });
+        await put(textId, { blockId, offset, readToEnd, savedAt: clock().toISOString() });
         if (!DATED.test(textId)) return;
         const earlier = [...records]
           .filter(([id]) => id !== textId && DATED.test(id))
