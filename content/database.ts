@@ -13,7 +13,8 @@ const SCHEMA = `
 
 function fill(database: Database, passages: readonly Passage[], credits: Credits): void {
   const bodyIds = new Map<string, number>();
-  database.exec(`BEGIN; ${SCHEMA}`);
+  // A reading in four languages is longer than the default page, and would be chained across several.
+  database.exec(`PRAGMA page_size = 32768; BEGIN; ${SCHEMA}`);
   for (const { key, rows } of passages) {
     const body = JSON.stringify(rows);
     let bodyId = bodyIds.get(body);

@@ -9,5 +9,5 @@ export function launchChromium(): Promise<Browser> {
   const onPath = folders.flatMap((folder) => NAMES.map((name) => join(folder, name)));
   const executablePath = process.env.CHROMIUM ?? onPath.find((path) => existsSync(path));
   if (!executablePath) throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM to its program file.');
-  return chromium.launch({ executablePath });
+  return chromium.launch({ executablePath, args: ['--disable-gpu'] });
 }

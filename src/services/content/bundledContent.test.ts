@@ -63,7 +63,7 @@ it('opens the database once for many reads', async () => {
 it.each([
   ['empty', () => ''],
   ['cut short', () => assetSaying('Ave').subarray(0, 5000)],
-  ['damaged past its first page', () => assetSaying('Ave').fill(0xff, 4096)],
+  ['damaged past its first page', () => assetSaying('Ave').fill(0xff, 32768)],
 ])('copies again when the first copy is %s', async (_, copy) => {
   expect(await phoneWith({ 'content-new.db': copy() }).pray()).toBe('Ave');
 });
