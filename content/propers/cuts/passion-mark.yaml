@@ -5,7 +5,7 @@ do:missa/Tempora/Quad6-2:Evangelium:
   - [narrator, Et assúmit, And he taketh, Se llevó, 'E, levando']
   - [christ, Tristis est, My soul is, Me muero, «Minha alma]
   - [narrator, Et cum processísset, And when, 'Y, adelantándose', Depois Jesus]
-  - [christ, Abba, Abba, ¡Abba, «Meu Pai]
+  - [christ, Abba, Abba, ¡Abba, «Abá]
   - [narrator, Et venit, And he cometh, Volvió, Depois veio]
   - [christ, Simon, Simon, Simón, «Simão]
   - [narrator, Et íterum, And going, De nuevo, 'E, afastando-se']

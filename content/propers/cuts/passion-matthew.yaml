@@ -77,7 +77,7 @@ do:missa/Tempora/Quad6-0r:Evangelium:
   - [narrator, Videns autem, And Pilate, Al ver Pilato, Vendo Pilatos]
   - [others, Innocens, I am innocent, «Soy inocente, «Estou inocente]
   - [narrator, Et respóndens, And the whole, Todo el pueblo, Todo o povo]
-  - [others, Sanguis ejus, His blood, «¡Caiga su, «Que o sangue]
+  - [others, Sanguis ejus, His blood, «¡Caiga su, «Que o seu]
   - [narrator, Tunc dimísit, Then he released, Entonces, Então Pilatos]
   - [others, Ave, Hail, «¡Salve, «Salve]
   - [narrator, Et exspuéntes, And spitting, Luego le, 'E, cuspindo-Lhe']
