@@ -207,6 +207,21 @@
   reason: Some words are left out.
   find: Saints bring
   replace: Saints, may the Lord bring
+- in: do:horas/Commune/C12A:Lectio1
+  language: en
+  reason: A capital is missing or misplaced.
+  find: To a virgin
+  replace: to a virgin
+- in: do:horas/Commune/C12A:Lectio3
+  language: en
+  reason: A capital is missing or misplaced.
+  find: Because no word
+  replace: because no word
+- in: do:horas/Commune/C12:Lectio1
+  language: en
+  reason: A capital is missing or misplaced.
+  find: And he said
+  replace: and he said
 - in: do:horas/Psalterium/Psalmorum/Psalm84
   language: en
   reason: Some words are left out.

@@ -15,11 +15,26 @@
   reason: A stop is missing or misplaced.
   find: 'manus ejus /:'
   replace: 'manus ejus: /:'
-- in: do:horas/Psalterium/Doxologies:Nat
+- in: do:horas/Commune/C12A:Lectio1
   language: la
-  reason: The brackets only tell singers to elide the vowel.
-  find: Patr[e]
-  replace: Patre
+  reason: A capital is missing or misplaced.
+  find: Ad virginem
+  replace: ad virginem
+- in: do:horas/Commune/C12A:Lectio1
+  language: la
+  reason: The accent is missing.
+  find: Maria.
+  replace: María.
+- in: do:horas/Commune/C12A:Lectio2
+  language: la
+  reason: A capital is missing or misplaced.
+  find: Et regni
+  replace: et regni
+- in: do:horas/Commune/C12A:Lectio3
+  language: la
+  reason: A capital is missing or misplaced.
+  find: Quia non
+  replace: quia non
 - in: do:horas/Psalterium/Psalmorum/Psalm113
   language: la
   reason: A stop is missing or misplaced.
