@@ -5,8 +5,9 @@ import type { Row } from '../../src/liturgy/text';
 import { ContentError } from '../errors';
 import { closingAlleluias, withAlleluias, withoutOuterAlleluias } from '../propers/alleluia';
 import type { Section } from '../propers/formulary';
-import { linesOf, pair, speechOf, withFullStop } from '../propers/lines';
+import { pair, speechOf, withFullStop } from '../propers/lines';
 import { tidy } from '../upstreams/line';
+import { linesOf } from './lines';
 
 const PSALM_NUMBER = /;;.*/g;
 /** The signs that divide the verses of Psalm 94 for chanting. */

@@ -3,8 +3,9 @@ import takeWhile from 'lodash/takeWhile';
 import type { Wording } from '../../src/liturgy/languages';
 import type { Row } from '../../src/liturgy/text';
 import type { Section } from '../propers/formulary';
-import { citationRows, isCitation, linesOf, pair, speechOf, withFullStop } from '../propers/lines';
+import { citationRows, isCitation, pair, speechOf, withFullStop } from '../propers/lines';
 import { endingLikeTheLatin } from './antiphons';
+import { linesOf } from './lines';
 
 const KNEEL: Row = {
   id: 'kneel',

@@ -1,7 +1,8 @@
 import type { Canticle } from '../../src/liturgy/office/psalms';
 import type { Row } from '../../src/liturgy/text';
-import { citationRows, linesOf, pair, speechOf } from '../propers/lines';
+import { citationRows, pair, speechOf } from '../propers/lines';
 import { withoutAsides } from '../upstreams/line';
+import { linesOf } from './lines';
 import type { Offices } from './offices';
 
 /** The upstream numbers the canticles as further psalms. */

@@ -81,3 +81,8 @@ it('ends every psalm with the Gloria Patri', () => {
 it('ends every collect with its conclusion', () => {
   expect(hoursWhere(({ said }) => !said('collect').endsWith('saeculorum amen'))).toEqual([]);
 });
+
+it('marks one pause in every Latin verse of a psalm', () => {
+  const isUnmarked = ({ id, la }) => id.includes('-verses/verse') && la.split('*').length !== 2;
+  expect(hoursWhere(({ blocks }) => blocks.some(isUnmarked))).toEqual([]);
+});
