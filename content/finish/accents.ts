@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
-import memoize from 'lodash/memoize';
 
+import { remember } from './remember';
 import { keepingCase } from './words';
 
 /** A sign of the cross may stand inside a word (bene ✠ dícas), so what is on its two sides is taken together. */
@@ -46,6 +46,6 @@ export function learnAccents(texts: readonly string[]): (latin: string) => strin
     const [form = word, ...others] = formsOf.get(word) ?? [];
     return others.length === 0 ? form : word;
   };
-  const accentWord = memoize((word: string) => (isLeftAlone(word) ? word : keepingCase(word, accent)));
+  const accentWord = remember((word: string) => (isLeftAlone(word) ? word : keepingCase(word, accent)));
   return (latin) => latin.replace(LATIN_WORD, accentWord);
 }

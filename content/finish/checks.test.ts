@@ -71,7 +71,7 @@ it('wants a heading in every vernacular', () => {
   expect(faultsOf({ style: 'heading', en: undefined }, 'rosary/test')).toEqual(oneFault('it has no English'));
 });
 
-it.each(['$Per Dominum', 'v. Give us peace.', 'Peace. wait5', 'Peace /:he bows:/', '<i>Peace</i>'])(
+it.each(['$Per Dominum', 'v. Give us peace.', 'Peace. wait5', 'Ps 4:9 Peace.', 'Peace /:he bows:/', '<i>Peace</i>'])(
   'refuses the markup in "%s"',
   (en) => {
     expect(faultsOf({ en })).toEqual(oneFault('source markup'));

@@ -1,21 +1,22 @@
 import countBy from 'lodash/countBy';
-import memoize from 'lodash/memoize';
 
 import { LANGUAGES, TEXT_LANGUAGES, type TextLanguage } from '../../src/liturgy/languages';
 import { isSpoken, type Row } from '../../src/liturgy/text';
 import type { Passage } from '../passage';
 import { readCitation } from './citations';
 import { languageOf, repeats } from './language';
+import { remember } from './remember';
 
 const NAMES: Record<TextLanguage, string> = { la: 'Latin', en: 'English', es: 'Spanish', pt: 'Portuguese' };
 
 /** The 1962 Mass can be read in Latin alone, headings and rubrics included. */
 const WHOLLY_LATIN = /^(mass|proper|rite)\//;
 
-/** Signs and directives of the upstream formats. A psalm's * and † are meant for the page. */
+/** Signs, verse numbers and directives of the upstream formats. A psalm's * and † are meant for the page. */
 const MARKUP = [
   /[@$&~_#{}<>|\\\ufffd]/,
-  /^(!|[vrVR]\. )/,
+  /^!|(^|\s)[vrVR]\. /,
+  /\d+:\d+/,
   /\/:|:\/|wait\d/,
   /\((sed|deinde|rubrica|tempore) (rubric|dic|tempore|pasch|post|\d)/,
 ];
@@ -36,7 +37,7 @@ function languagesDue(row: Row, key: string): readonly TextLanguage[] {
   return WHOLLY_LATIN.test(key) ? TEXT_LANGUAGES : LANGUAGES;
 }
 
-const faultOfText = memoize(
+const faultOfText = remember(
   (text: string, language: TextLanguage): string | undefined => {
     const markup = MARKUP.map((pattern) => pattern.exec(text)?.[0]).find(Boolean);
     if (markup) return `has source markup ("${markup}")`;

@@ -23,6 +23,10 @@ it('leaves no letter alone on a line', () => {
   expect(shown('orátio', 'la')).toBe('orá-tio');
 });
 
+it('carries three letters or more to the next line', () => {
+  expect(shown('convosco', 'pt')).toBe('con-vosco');
+});
+
 it('never parts a letter from its accent', () => {
   expect(shown('fœ\u0301deris', 'la')).toBe('fœ\u0301-de-ris');
 });

@@ -3,9 +3,9 @@ import { hyphenateSync as american } from 'hyphen/en-us';
 import { hyphenateSync as es } from 'hyphen/es';
 import { hyphenateSync as la } from 'hyphen/la-x-liturgic';
 import { hyphenateSync as pt } from 'hyphen/pt';
-import memoize from 'lodash/memoize';
 
 import { inEachLanguage, type TextLanguage } from '../../src/liturgy/languages';
+import { remember } from './remember';
 import { WORD } from './words';
 
 const MISSED_BY_BOTH = ['al-mighty', 'arch-an-gel', 'arch-an-gels', 'breth-ren', 'mel-chis-e-dech', 'reign-eth'];
@@ -20,12 +20,11 @@ const PATTERNS = { la, en, es, pt };
 
 /** At the largest type, a column holds about six letters. */
 const SHORTEST_WORD = 6;
-const BESIDE_A_LONE_LETTER = /(?<=^.)\u00ad|\u00ad(?=.$)|\u00ad(?=\p{M})/gu;
+/** A break leaves two letters before it and three after, and never parts a letter from its accent. */
+const UNSIGHTLY = /(?<=^.)\u00ad|\u00ad(?=.\u00ad?.?$)|\u00ad(?=\p{M})/gu;
 
 const hyphenateWord = inEachLanguage((language) =>
-  memoize((word: string) =>
-    word.length < SHORTEST_WORD ? word : PATTERNS[language](word).replace(BESIDE_A_LONE_LETTER, ''),
-  ),
+  remember((word: string) => (word.length < SHORTEST_WORD ? word : PATTERNS[language](word).replace(UNSIGHTLY, ''))),
 );
 
 /** Marks with soft hyphens where long words may break, since neither phone can hyphenate Latin. */

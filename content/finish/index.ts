@@ -1,5 +1,3 @@
-import memoize from 'lodash/memoize';
-
 import { inEachLanguage, type TextLanguage } from '../../src/liturgy/languages';
 import type { Row } from '../../src/liturgy/text';
 import { ContentError } from '../errors';
@@ -9,6 +7,7 @@ import { findFaults } from './checks';
 import { readCitation } from './citations';
 import { hyphenate } from './hyphenate';
 import { balanceQuotes } from './quotes';
+import { remember } from './remember';
 import { spell } from './spell';
 import { splitRow } from './split';
 
@@ -16,15 +15,16 @@ type Stage = (rows: Row[]) => Row[];
 
 /** Many Masses share a passage, which goes through the stages only once. */
 function run(passages: readonly Passage[], stages: readonly Stage[]): Passage[] {
-  const throughAll = memoize<Stage>((rows) => stages.reduce((changed, stage) => stage(changed), rows), JSON.stringify);
+  const throughAll = remember((rows: Row[]) => stages.reduce((changed, stage) => stage(changed), rows), JSON.stringify);
   return passages.map(({ key, rows }) => ({ key, rows: throughAll(rows) }));
 }
 
 /** A stage that changes every text but the citations, which have a form of their own. */
 function eachText(change: (text: string, language: TextLanguage) => string): Stage {
+  const changeIn = inEachLanguage((language) => remember((text?: string) => text && change(text, language)));
   const changeRow = (row: Row): Row => ({
     ...row,
-    ...inEachLanguage((language) => row[language] && change(row[language], language)),
+    ...inEachLanguage((language) => changeIn[language](row[language])),
   });
   return (rows) => rows.map((row) => (row.style === 'citation' ? row : changeRow(row)));
 }

@@ -1,8 +1,8 @@
-import memoize from 'lodash/memoize';
 import * as v from 'valibot';
 
 import { inEachLanguage, TEXT_LANGUAGES, type TextLanguage } from '../../src/liturgy/languages';
 import { readList } from './lists';
+import { remember } from './remember';
 import { fold } from './words';
 
 /** A word or a punctuation mark, reduced to what might be recognised in another language. */
@@ -47,7 +47,7 @@ const stemOf = (word: string): string =>
 const readWord = inEachLanguage((language) => {
   const column = TEXT_LANGUAGES.indexOf(language);
   const senses = new Map(GLOSSARY.flatMap((line, index) => (line[column] ?? []).map((form) => [form, index + 1])));
-  return memoize((written: string) => {
+  return remember((written: string) => {
     const word = fold(written);
     const beginnings = [...word].map((_, cut) => `${word.slice(0, word.length - cut)}-`);
     return { stem: stemOf(word), sense: [word, ...beginnings].map((form) => senses.get(form)).find(Boolean) ?? 0 };
