@@ -8,12 +8,23 @@ import { inEachLanguage, type TextLanguage } from '../../src/liturgy/languages';
 import { remember } from './remember';
 import { WORD } from './words';
 
-const MISSED_BY_BOTH = ['al-mighty', 'arch-an-gel', 'arch-an-gels', 'breth-ren', 'mel-chis-e-dech', 'reign-eth'];
+const MISSED_BY_BOTH = [
+  'al-mighty',
+  'arch-an-gel',
+  'arch-an-gels',
+  'breth-ren',
+  'eleu-the-ri-us',
+  'mel-chis-e-dech',
+  'pas-chal-tide',
+  'reign-eth',
+];
 
 /** British patterns leave many a long word whole (apostles), and there the American ones serve. */
 function en(word: string): string {
   const broken = british(word);
-  return /\p{L}{8}/u.test(broken) ? american(word, { exceptions: MISSED_BY_BOTH }) : broken;
+  if (!/\p{L}{8}/u.test(broken)) return broken;
+  const finer = american(word, { exceptions: MISSED_BY_BOTH });
+  return finer.length > broken.length ? finer : broken;
 }
 
 const PATTERNS = { la, en, es, pt };

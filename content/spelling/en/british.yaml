@@ -5,6 +5,7 @@
 -honoring: -honouring
 -honors: -honours
 agoniz-: agonis-
+ardor-: ardour-
 armor: armour
 baptiz-: baptis-
 behavior: behaviour

@@ -3,40 +3,29 @@
 -áreis: -areis
 -uída: -uida
 -uído: -uido
-1Entonces: Entonces
-4convocó: convocó
 á: a
-Aaron: Aarón
 Abdon: Abdón
-acordáos: acordaos
 aflijida: afligida
 Agustin: Agustín
 aimas: almas
-alegria: alegría
-alelúia: aleluya
-alleluia: aleluya
-alléluia: aleluya
-allelúja: aleluya
 altisimo: altísimo
 alzanse: álzanse
 amparennos: ampárennos
-apostól: apóstol
 aqui: aquí
 arredes: arredres
-asamb1ea: asamblea
 Azarias: Azarías
 Basílides: Basilides
-Bejamín: Benjamín
+Belen: Belén
 Betsalda: Betsaida
-bién: bien
 biens: bienes
 buscábais: buscabais
 cabellos. y: cabellos, y
+Cafarnaúm: Cafarnaún
 cantico: cántico
 carisimos: carísimos
 ciudad. y: ciudad. Y
 clementísimo,’: clementísimo,
-coderos: corderos
+con ti gracia: con tu gracia
 concebísteis: concebisteis
 concuspiscencia: concupiscencia
 congragación: congregación
@@ -44,16 +33,14 @@ conscupicencias: concupiscencias
 conscupiscencias: concupiscencias
 contínua: continua
 convier: conviene
-corarazón: corazón
 corazon: corazón
 cordé: corrió
 creacion: creación
 cria: cría
 crímen: crimen
-crimer: crimen
 cuatroscientos: cuatrocientos
 decia: decía
-decian: decían
+demas: demás
 despues: después
 dia: día
 dias: días
@@ -65,112 +52,66 @@ díscipulos: discípulos
 dulcisima: dulcísima
 é: e
 e1: el
+Edón: Edom
 Efeso: Éfeso
-ejen1plo: ejemplo
 ensenarlo: enseñarlo
-entiendop: entiendo
 entravas: entrañas
 esparcióndose: esparciéndose
 espiritu: espíritu
 espítiru: espíritu
-estára: estará
-estingue: extingue
 Eúfrates: Éufrates
-faite: falte
 famllia: familia
-fatigan1os: fatigamos
 fué: fue
 gehenna: gehena
 gozáos: gozaos
 guia: guía
 habeis: habéis
 habia: había
-habian: habían
-hácia: hacia
 hizole: hízole
-hosana: hosanna
 huerfano: huérfano
-imágen: imagen
-inaultaban: insultaban
-incomovible: inconmovible
-intercensión: intercesión
-Israél: Israel
 Jericío: Jericó
-Jesucrito: Jesucristo
 Joaquim: Joaquín
-JUDIOCrucificaron: JUDÍOS. Crucificaron
-Judith: Judit
 la impiedad el impío: la impiedad del impío
 ladron: ladrón
-líbro: libro
 lido: sido
 limpianos: límpianos
 ls: la
-Lucase: Lucas
 manifestas: manifiestas
-manifestate: manifiéstate
 martir: mártir
 martires: mártires
-matengamos: mantengamos
 Matias: Matías
-melodias: melodías
-mericido: merecido
-mia: mía
-mios: míos
 misterior: misterios
 mostráos: mostraos
 muéstrare: muéstrate
 muette: muerte
-n1ártires: mártires
 nuéstras: nuestras
 oid: oíd
-oido: oído
 oiganse: óiganse
 oracion: oración
 orígen: origen
-pasion: pasión
-paz, 1 sobre: paz, sobre
 Pedro y pablo: Pedro y Pablo
-pensamientoo: pensamiento
-Pentecostes: Pentecostés
-Pero el respondió: Pero él respondió
-piés: pies
 pontifice: pontífice
 porqu: porque
-preveniste: previniste
 principes: príncipes
-prísion: prisión
-qne: que
 quemandura: quemadura
 quinees: quienes
 quisisite: quisiste
 Raaab: Rahab
-raices: raíces
 Recibe. Señor. los: Recibe, Señor, los
-reestablezca: restablezca
 remisiión: remisión
-rios: ríos
 rocio: rocío
 saber cuánto oí: saber cuanto oí
-sabíduria: sabiduría
-sacr1flclo: sacrificio
 sádado: sábado
-salvaciión: salvación
-satisfacieron: satisficieron
 sédo: solo
 Senen: Senén
-senor: señor
+sénos: senos
 sereis: seréis
 sigueme: sígueme
 sín: sin
 síno: sino
 sometéos: someteos
-Stanisláo: Estanislao
-susténtantos: susténtanos
 tambien: también
-tan1bien: también
 tendrén: tendrán
-teneis: tenéis
 teniamos: teníamos
 tepidió: te pidió
 terremotods: terremotos
@@ -179,18 +120,12 @@ tien: tiene
 tiens: tienes
 transplantado: trasplantado
 tuvire: tuviere
-uestro: nuestro
-unico: único
+varon: varón
 véis: veis
-venian: venían
-vereis: veréis
-verguenza: vergüenza
 vergüeza: vergüenza
 vió: vio
 vírgen: virgen
 viva s: vivas
 vivia: vivía
-ylugar: y lugar
-¡oh Dios Salvador uestro,: oh Dios, Salvador nuestro,
 ¡qué más me: ¿qué más me
 ¡Quién eres tú: ¿Quién eres tú

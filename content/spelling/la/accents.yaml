@@ -2,6 +2,7 @@
 
 aaron: áaron
 abana: ábana
+abdita: ábdita
 abiud: ábiud
 abrahæ: ábrahæ
 abstuli: ábstuli
@@ -42,6 +43,9 @@ arena: aréna
 asia: ásia
 asiæ: ásiæ
 asiam: ásiam
+asperum: ásperum
+asseclas: ásseclas
+assides: ássides
 assisto: assísto
 attendentes: attendéntes
 audio: áudio
@@ -101,6 +105,7 @@ imperet: ímperet
 implete: impléte
 implorantem: implorántem
 in eadem: in eádem
+indicos: índicos
 induet: índuet
 infirmitates: infirmitátes
 infirmorum: infirmórum
@@ -126,6 +131,7 @@ obsecro: óbsecro
 offendi: offéndi
 omega: ómega
 operi: óperi
+organa: órgana
 originali: origináli
 oriri: oríri
 pænitet: pǽnitet
@@ -185,6 +191,7 @@ ut eadem: ut éadem
 uteri: úteri
 valeat: váleat
 verborum: verbórum
+virginis Maria: vírginis María
 Virgo Maria: Virgo María
 visio: vísio
 zebedæo: zebedǽo

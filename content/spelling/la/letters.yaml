@@ -50,8 +50,10 @@ ráphæl: ráphaël
 raphǽl-: raphaél-
 
 # Words that the sources spell in two ways
+adici-: adiici-
 adsp-: asp-
 adst-: ast-
+brácch-: brách-
 cháritas: cáritas
 charit-: carit-
 cœc-: cæc-

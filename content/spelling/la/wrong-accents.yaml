@@ -4,6 +4,7 @@ adiúva: ádiuva
 admínistrat: adminístrat
 admonítus: admónitus
 ádspirent: aspírent
+agónia: agonía
 allegóriam: allegoríam
 alteríus: altérius
 ambuló: ámbulo
@@ -63,6 +64,7 @@ humilíter: humíliter
 ímploret: implóret
 ímpones: impónes
 índicens: indícens
+indígent: índigent
 ingrédi: íngredi
 intégri: íntegri
 intégrum: íntegrum
@@ -94,6 +96,7 @@ pérducat: perdúcat
 petiéris: petíeris
 phiálas: phíalas
 phílippi: philíppi
+pláteas: platéas
 possídere: possidére
 póssitis: possítis
 potérunt: póterunt

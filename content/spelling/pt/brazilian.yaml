@@ -68,6 +68,7 @@ d’Ele: Dele
 efect-: efet-
 efémer-: efêmer-
 egipto: egito
+émul-: êmul-
 espectácul-: espetácul-
 estupefact-: estupefat-
 exact-: exat-
@@ -137,6 +138,7 @@ subtis: sutis
 tão-pouco: tampouco
 tecto-: teto-
 ténue-: tênue-
+terramoto-: terremoto-
 tesoiro-: tesouro-
 Tiago-Menor: Tiago Menor
 trasbord-: transbord-

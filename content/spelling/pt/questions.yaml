@@ -1,6 +1,7 @@
 # Where it means "why", Brazil writes "por que" as two words.
 
 eis porque: eis por que
+Herodes, porque temes: Herodes, por que temes
 porque afastais de nós a vossa: por que afastais de nós a vossa
 porque amais a vaidade: por que amais a vaidade
 porque baptizas: por que baptizas
@@ -39,6 +40,7 @@ porque receais, homens: por que receais, homens
 porque reparas na palha: por que reparas na palha
 porque retraís a vossa: por que retraís a vossa
 porque saltastes como: por que saltastes como
+porque são então vermelhas: por que são então vermelhas
 porque se agitaram: por que se agitaram
 porque se inflama: por que se inflama
 porque se levantam: por que se levantam
