@@ -68,24 +68,24 @@ prayers/o-my-jesus:
 
 prayers/salve-regina:
   - id: salve
-    style: hymn
+    style: people
     from: &salve 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline'
     lines: 1-2
     join: true
     es: { from: *spanish, lines: 52, before: A Ti llamamos }
   - id: ad-te
-    style: hymn
+    style: people
     from: *salve
     lines: 3-5
     join: true
     es: { from: *spanish, lines: 52, starts: A Ti llamamos, before: 'Ea, pues' }
   - id: eia-ergo
-    style: hymn
+    style: people
     from: *salve
     lines: 6-9
     join: true
     es: { from: *spanish, lines: 52, starts: 'Ea, pues', before: ¡Oh clem }
-  - { id: o-clemens, style: hymn, from: *salve, lines: 10, es: { from: *spanish, lines: 52, starts: ¡Oh clem } }
+  - { id: o-clemens, style: people, from: *salve, lines: 10, es: { from: *spanish, lines: 52, starts: ¡Oh clem } }
 
 prayers/ora-pro-nobis:
   - { id: versicle, from: 'do:horas/Psalterium/Mariaant:Postpentecost', lines: 11-12 }

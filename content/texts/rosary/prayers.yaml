@@ -56,7 +56,7 @@ rosary/decade:
 rosary/closing:
   - { id: heading, style: heading, la: Preces fináles, en: Closing Prayers, es: Oraciones finales, pt: Orações finais }
   - { id: salve, style: subheading, la: Salve Regína, en: 'Hail, Holy Queen', es: Salve, pt: Salve-Rainha }
-  - { id: salve, use: prayers/salve-regina, style: people }
+  - { id: salve, use: prayers/salve-regina }
   - { id: ora, use: prayers/ora-pro-nobis }
   - { id: collect, use: common/oremus }
   - id: collect

@@ -1,7 +1,6 @@
-import { ANTIPHON_NAMES, marianAntiphonOf, type MarianAntiphon } from '../antiphons';
+import { marianAntiphonOf, type MarianAntiphon } from '../antiphons';
 import { civilDate, partsOf, type CivilDate } from '../dates';
-import { inEachLanguage } from '../languages';
-import type { Row, Step } from '../text';
+import type { Step } from '../text';
 import { passageStep } from './steps';
 
 function isFromChristmasToCandlemas(date: CivilDate): boolean {
@@ -11,10 +10,9 @@ function isFromChristmasToCandlemas(date: CivilDate): boolean {
 
 /** An antiphon, by default the season's, with the versicle and collect that it has on this day. */
 export function outlineOfAntiphon(date: CivilDate, antiphon: MarianAntiphon = marianAntiphonOf(date)): Step[] {
-  const heading: Row = { id: 'heading', style: 'heading', ...inEachLanguage(() => ANTIPHON_NAMES[antiphon]) };
   const collect = antiphon === 'alma-redemptoris' && isFromChristmasToCandlemas(date) ? 'christmas-collect' : 'collect';
   return [
-    { id: 'marian-title', part: 'marian-antiphon', rows: [heading] },
+    passageStep('marian-title', `marian/${antiphon}/title`),
     passageStep('marian-antiphon', `marian/${antiphon}`),
     passageStep('marian-collect', `marian/${antiphon}/${collect}`),
   ];
