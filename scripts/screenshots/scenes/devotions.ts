@@ -1,3 +1,98 @@
-import type { Scenes } from '../scene';
+import type { Page } from 'playwright-core';
 
-export const devotionsScenes: Scenes = {};
+import type { Menus } from '../../../src/i18n/menus';
+import { jumpThrough, tap, textOpens } from '../../browser/actions';
+import type { Scene, Scenes } from '../scene';
+
+type Action = NonNullable<Scene['reach']>;
+
+function scene(...actions: Action[]): Scene {
+  return {
+    async reach(page, menus) {
+      for (const action of actions) await action(page, menus);
+    },
+  };
+}
+
+function tile(section: keyof Menus['sections']): Action {
+  return (page, menus) => tap(page, menus.sections[section]);
+}
+
+/** Presses the control whose name begins so. */
+function press(start: (words: Menus['devotions']) => string): Action {
+  return (page, menus) => tap(page, new RegExp(`^${start(menus.devotions)}`));
+}
+
+function turn(pages: number): Action {
+  return async (page, menus) => {
+    for (let turns = 0; turns < pages; turns += 1) await tap(page, menus.devotions.pager.next);
+    await textOpens(page);
+  };
+}
+
+async function answer(page: Page, menus: Menus): Promise<void> {
+  await page.getByRole('checkbox').nth(1).click();
+  await page.getByRole('textbox').nth(1).fill(menus.devotions.rosary.days.sorrowful);
+}
+
+const rosary = [tile('rosary'), press((words) => `${words.rosary.today},`), textOpens];
+const examination = [
+  tile('confession'),
+  press(({ confession }) => confession.examination.title),
+  (page: Page) => page.getByRole('checkbox').first().waitFor(),
+];
+const rite = [tile('confession'), press(({ confession }) => confession.rite.title), textOpens];
+const consecration = [tile('marian'), press(({ marian }) => marian.consecration), textOpens];
+
+export const devotionsScenes: Scenes = {
+  rosary: scene(tile('rosary')),
+  'rosary-opening': scene(...rosary),
+  'rosary-mystery': scene(...rosary, turn(3)),
+  'rosary-closing': scene(...rosary, turn(6)),
+  stations: scene(tile('stations'), textOpens),
+  'stations-fifth': scene(tile('stations'), turn(4)),
+  'stations-closing': scene(tile('stations'), turn(13), (page) => jumpThrough(page, 1)),
+  confession: scene(tile('confession')),
+  'confession-before': scene(
+    tile('confession'),
+    press(({ confession }) => confession.before.title),
+    textOpens,
+  ),
+  'confession-examination': scene(...examination),
+  'confession-answered': scene(...examination, answer),
+  'confession-clear': scene(
+    ...examination,
+    answer,
+    press((words) => words.examination.clear),
+  ),
+  'confession-rite': scene(...rite),
+  'confession-sins': scene(...rite, (page) => jumpThrough(page, 0.43)),
+  'confession-after': scene(
+    tile('confession'),
+    press(({ confession }) => confession.after.title),
+    textOpens,
+  ),
+  marian: scene(tile('marian')),
+  'marian-antiphon': {
+    options: { now: '2027-12-10T09:30' },
+    ...scene(
+      tile('marian'),
+      press(({ marian }) => marian.antiphon),
+      textOpens,
+    ),
+  },
+  'marian-litany': scene(
+    tile('marian'),
+    press(({ marian }) => marian.litany),
+    textOpens,
+  ),
+  'marian-fatima': scene(
+    tile('marian'),
+    press(({ marian }) => marian.fatima),
+    textOpens,
+  ),
+  'marian-consecration': scene(...consecration),
+  'marian-consecration-short': scene(...consecration, (page, menus) =>
+    tap(page, menus.devotions.marian.short, 'radio'),
+  ),
+};
