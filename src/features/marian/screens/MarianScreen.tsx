@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Reader, type ReaderProps } from '../../../components/reader/Reader';
-import { useServices } from '../../../contexts/ServicesContext';
+import { useNow } from '../../../hooks/useNow';
 import { MARIAN_ANTIPHONS } from '../../../liturgy/antiphons';
 import { localDate } from '../../../liturgy/dates';
 import {
@@ -19,8 +18,7 @@ import { MarianList } from '../components/MarianList';
 
 export function MarianScreen({ navigation, route }: ScreenProps<'marian'>) {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const [openedOn] = useState(() => localDate(clock()));
+  const { today } = useNow();
 
   const { path = [], place } = route.params ?? {};
   const [text, wantedForm] = path;
@@ -31,7 +29,7 @@ export function MarianScreen({ navigation, route }: ScreenProps<'marian'>) {
     <Reader textId={textIdOf('marian', ...path)} outline={outline} place={place} header={header} />
   );
 
-  if (antiphon) return reader(outlineOfAntiphon(openedOn, antiphon), { title: t('home.antiphon') });
+  if (antiphon) return reader(outlineOfAntiphon(today, antiphon), { title: t('home.antiphon') });
   if (text === 'litany') return reader(LITANY, { title: t('devotions.marian.litany') });
   if (text === 'fatima') return reader(FATIMA_PRAYERS, { title: t('devotions.marian.fatima') });
   if (text === 'consecration' && form) {
