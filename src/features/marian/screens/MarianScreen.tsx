@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Reader, type ReaderProps } from '../../../components/reader/Reader';
 import { useNow } from '../../../hooks/useNow';
 import { MARIAN_ANTIPHONS } from '../../../liturgy/antiphons';
-import { localDate } from '../../../liturgy/dates';
 import {
   CONSECRATION_FORMS,
   FATIMA_PRAYERS,
