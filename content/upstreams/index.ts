@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { join } from 'node:path';
 
 import type { Corrections } from '../correct';
@@ -11,9 +12,6 @@ import { plainReader } from './plain';
 import { prosary } from './prosary';
 
 export interface Upstreams {
-  /** The folder that holds every upstream. */
-  folder: string;
-  corrections: Corrections;
   divinumOfficium: DivinumOfficium;
   /** Reads from whichever upstream the address begins with. */
   read: ReadLines;
@@ -34,5 +32,6 @@ export function openUpstreams(folder: string, corrections: Corrections): Upstrea
     if (!reader) throw new ContentError(`"${address}" must begin with one of: ${Object.keys(readers).join(', ')}`);
     return reader(address, language);
   };
-  return { folder, corrections, divinumOfficium, read };
+  // A rite takes its lines from one long passage, a few at a time.
+  return { divinumOfficium, read: memoize(read, (address, language) => `${language} ${address}`) };
 }

@@ -13,7 +13,7 @@ export type ReadLines = (address: string, language: TextLanguage) => SpokenLine[
 
 export function tidy(text: string): string {
   return text
-    .replace(/\s+/g, ' ')
+    .replace(/\s\s+|[^\S ]/g, ' ')
     .replace(/ ([,.;:?!])/g, '$1')
     .trim();
 }

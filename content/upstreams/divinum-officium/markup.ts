@@ -31,7 +31,7 @@ const QUOTES: Record<string, string> = { '\x91': '‘', '\x92': '’', '\x93': '
 
 function clean(text: string): string {
   const quoted = text.replace(/[\x91-\x94]/g, (control) => QUOTES[control] ?? '');
-  return tidy(quoted.replace(/wait\d+|\{:.*?:\}|\/:.*?:\//g, ' ').replace(/\s*\++\s*/g, ' ✠ '));
+  return tidy(quoted.replace(/wait\d+|\{:.*?:\}|\/:.*?:\//g, ' ').replace(/\++/g, ' ✠ '));
 }
 
 function parseLine(line: string, marks: Record<string, Mark>): Line {
