@@ -1,16 +1,27 @@
 import { isSpoken, type Block, type Posture, type Row, type Step } from '../../liturgy/text';
 import type { ContentDatabase } from './database';
 
-async function readPassages(database: ContentDatabase, keys: string[]): Promise<Map<string, Row[]>> {
+type Passages = Map<string, Row[] | undefined>;
+
+/** The passages of the text that was read last. One Mass shares nearly all of them with the next. */
+const lastRead = new WeakMap<ContentDatabase, Passages>();
+
+async function readPassages(database: ContentDatabase, keys: string[]): Promise<Passages> {
+  const last = lastRead.get(database);
+  const passages: Passages = new Map(keys.map((key) => [key, last?.get(key)]));
+  const wanted = keys.filter((key) => !passages.get(key));
   const found = await database.getAllAsync<{ key: string; rows: string }>(
-    `SELECT key, rows FROM passages JOIN bodies ON bodies.id = body WHERE key IN (${keys.map(() => '?').join()})`,
-    keys,
+    `SELECT key, rows FROM passages JOIN bodies ON bodies.id = body WHERE key IN (${wanted.map(() => '?').join()})`,
+    wanted,
   );
-  return new Map(found.map(({ key, rows }) => [key, JSON.parse(rows) as Row[]]));
+  for (const { key, rows } of found) passages.set(key, JSON.parse(rows) as Row[]);
+  lastRead.set(database, passages);
+  return passages;
 }
 
 function place(row: Row, step: Step): Block {
-  const block: Block = { ...row, id: `${step.id}/${row.id}`, part: step.part, proper: step.proper ?? false };
+  const block: Block = Object.assign({ part: step.part, proper: step.proper ?? false }, row);
+  block.id = `${step.id}/${row.id}`;
   if (step.silent && isSpoken(row)) block.silent = true;
   return block;
 }
