@@ -33,18 +33,22 @@ export function AppNavigator() {
     <NavigationContainer theme={themeOf(usePalette())} documentTitle={{ enabled: false }} onReady={hideSplash}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="tabs" component={Tabs} />
-        <Stack.Screen name="sources" component={SourcesScreen} />
-        <Stack.Screen name="day-picker" component={DayPickerScreen} options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="sources" getComponent={() => SourcesScreen} />
+        <Stack.Screen
+          name="day-picker"
+          getComponent={() => DayPickerScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
 
         {/* Every way into a prayer leads to one of these routes, so the gate stands here and nowhere else. */}
         <Stack.Group screenLayout={({ children }) => <Gate>{children}</Gate>}>
-          <Stack.Screen name="mass" component={MassScreen} />
-          <Stack.Screen name="latin-mass" component={LatinMassScreen} />
-          <Stack.Screen name="rosary" component={RosaryScreen} />
-          <Stack.Screen name="confession" component={ConfessionScreen} />
-          <Stack.Screen name="stations" component={StationsScreen} />
-          <Stack.Screen name="hours" component={HoursScreen} />
-          <Stack.Screen name="marian" component={MarianScreen} />
+          <Stack.Screen name="mass" getComponent={() => MassScreen} />
+          <Stack.Screen name="latin-mass" getComponent={() => LatinMassScreen} />
+          <Stack.Screen name="rosary" getComponent={() => RosaryScreen} />
+          <Stack.Screen name="confession" getComponent={() => ConfessionScreen} />
+          <Stack.Screen name="stations" getComponent={() => StationsScreen} />
+          <Stack.Screen name="hours" getComponent={() => HoursScreen} />
+          <Stack.Screen name="marian" getComponent={() => MarianScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

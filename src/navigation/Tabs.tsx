@@ -10,9 +10,9 @@ import type { TabRoutes } from './routes';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const TABS = [
-  { name: 'home', icon: 'home', screen: HomeScreen },
-  { name: 'bookmarks', icon: 'bookmark', screen: BookmarksScreen },
-  { name: 'settings', icon: 'settings', screen: SettingsScreen },
+  { name: 'home', icon: 'home', getScreen: () => HomeScreen },
+  { name: 'bookmarks', icon: 'bookmark', getScreen: () => BookmarksScreen },
+  { name: 'settings', icon: 'settings', getScreen: () => SettingsScreen },
 ] as const;
 
 function TabBar({ state, navigation }: BottomTabBarProps) {
@@ -36,8 +36,8 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
 export function Tabs() {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name, screen }) => (
-        <Tab.Screen key={name} name={name} component={screen} />
+      {TABS.map(({ name, getScreen }) => (
+        <Tab.Screen key={name} name={name} getComponent={getScreen} />
       ))}
     </Tab.Navigator>
   );
