@@ -15,3 +15,8 @@
   reason: The name is left in Latin.
   find: Nicolaus
   replace: Nicholas
+- in: do:missa/Sancti/11-25:Name
+  language: en
+  reason: The Collect and the feast's title spell her name so.
+  find: Catharine
+  replace: Catherine

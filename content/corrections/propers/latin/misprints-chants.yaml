@@ -115,3 +115,28 @@
   reason: A misprint.
   find: saturári
   replace: saturáti
+- in: do:missa/Commune/C6-1:Tractus
+  language: la
+  reason: Misprint.
+  find: iniquitátem proptérea
+  replace: 'iniquitátem: proptérea'
+- in: do:missa/Sancti/06-02:Communio
+  language: la
+  reason: Misprint in the punctuation.
+  find: malítiæ visi
+  replace: 'malítiæ: visi'
+- in: do:missa/Sancti/06-29:Introitus
+  language: la
+  reason: Misprint in the punctuation.
+  find: Dómine; probásti me
+  replace: Dómine, probásti me
+- in: do:missa/Sancti/09-15:Sequentia
+  language: la
+  reason: Misprint.
+  find: præclára.
+  replace: præclára,
+- in: do:missa/Sancti/09-15:Sequentia
+  language: la
+  reason: Misprint.
+  find: exíre.
+  replace: exíre,

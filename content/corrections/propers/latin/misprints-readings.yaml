@@ -245,3 +245,113 @@
   reason: A misprint.
   find: cólligete
   replace: cólliget te
+- in: do:missa/Commune/C2:Lectio
+  language: la
+  reason: Misprint.
+  find: Deinde Concupiscéntia
+  replace: Deinde concupiscéntia
+- in: do:missa/Sancti/04-14:Lectio
+  language: la
+  reason: Misprint in the punctuation.
+  find: Græcis. Christum
+  replace: Græcis, Christum
+- in: do:missa/Sancti/07-20:Lectio
+  language: la
+  reason: Misprint in the punctuation.
+  find: repléveris. Oriétur
+  replace: repléveris, oriétur
+- in: do:missa/Sancti/07-29:Evangelium
+  language: la
+  reason: Misprint in the punctuation.
+  find: suam et huic erat soror nomine Maria quae
+  replace: 'suam: et huic erat soror nomine Maria, quae'
+- in: do:missa/Sancti/07-29:Evangelium
+  language: la
+  reason: Misprint in the punctuation.
+  find: ministerium quae
+  replace: 'ministerium: quae'
+- in: do:missa/Sancti/07-29:Evangelium
+  language: la
+  reason: Misprint in the punctuation.
+  find: Domine non est tibi curae quod
+  replace: Domine, non est tibi curae, quod
+- in: do:missa/Sancti/07-29:Evangelium
+  language: la
+  reason: Misprint in the punctuation.
+  find: ministrare dic
+  replace: ministrare? Dic
+- in: do:missa/Sancti/07-29:Evangelium
+  language: la
+  reason: Misprint in the punctuation.
+  find: illi ut me adiuvet et respondens
+  replace: illi, ut me adiuvet. Et respondens,
+- in: do:missa/Sancti/07-29:Evangelium
+  language: la
+  reason: Misprint in the punctuation.
+  find: “Martha, Martha
+  replace: Martha, Martha
+- in: do:missa/Sancti/07-29:Evangelium
+  language: la
+  reason: Misprint in the punctuation.
+  find: ab ea.”
+  replace: ab ea.
+- in: do:missa/Sancti/09-14:Evangelium
+  language: la
+  reason: Misprint.
+  find: turba. Nos
+  replace: 'turba: Nos'
+- in: do:missa/Sancti/10-03:Evangelium
+  language: la
+  reason: Misprint.
+  find: dixit; Amen
+  replace: 'dixit: Amen'
+- in: do:missa/Sancti/10-28:Evangelium
+  language: la
+  reason: Misprint.
+  find: vos persequántur
+  replace: vos persequéntur
+- in: do:missa/Tempora/Epi6-0:Lectio
+  language: la
+  reason: Misprint.
+  find: quem suscitávit ex mórtuis Jesum
+  replace: – quem suscitávit ex mórtuis – Jesum
+- in: do:missa/Tempora/Pasc0-6:Lectio
+  language: la
+  reason: Misprint.
+  find: qui credíderit in eum, non confundátur
+  replace: qui credíderit in eum, non confundétur
+- in: do:missa/Tempora/Pent10-0:Lectio
+  language: la
+  reason: Misprint.
+  find: sapiéntiæ álii
+  replace: 'sapiéntiæ: álii'
+- in: do:missa/Tempora/Pent12-0:Lectio
+  language: la
+  reason: Misprint.
+  find: glória est multo
+  replace: 'glória est: multo'
+- in: do:missa/Tempora/Quad2-0:Lectio
+  language: la
+  reason: Misprint.
+  find: vobis Per Dominum
+  replace: vobis per Dóminum
+- in: do:missa/Tempora/Quad2-1:Lectio
+  language: la
+  reason: Misprint in the punctuation.
+  find: patrum nostrórum.
+  replace: patrum nostrórum,
+- in: do:missa/Tempora/Quad3-3:Evangelium
+  language: la
+  reason: Misprint.
+  find: Qui male díxerit patri
+  replace: Qui maledíxerit patri
+- in: do:missa/Tempora/Quad4-1:Lectio
+  language: la
+  reason: Misprint.
+  find: Hæc dicit Fílius meus
+  replace: 'Hæc dicit: Fílius meus'
+- in: do:missa/Tempora/Quadp1-0:Lectio
+  language: la
+  reason: Misprint.
+  find: bibérunt bibébant
+  replace: 'bibérunt: bibébant'

@@ -4,7 +4,7 @@
   language: pt
   reason: It leaves out her titles.
   find: Luzia
-  replace: Luzia, vossa Virgem e Mártir,
+  replace: Luzia, Virgem e Mártir,
 - in: do:missa/Sancti/04-17:Name
   language: pt
   reason: It names the wrong saint.

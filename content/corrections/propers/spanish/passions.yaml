@@ -160,3 +160,58 @@
   reason: It runs on past verse 53. A reading ends at a break.
   find: ' Era el día de la Preparación'
   replace: "\n_\nEra el día de la Preparación"
+- in: do:missa/Tempora/Quad6-0:Evangelium3
+  language: es
+  reason: The words are not in the Latin.
+  find: discípulos, los encontró dormidos y les dijo
+  replace: discípulos y les dijo
+- in: do:missa/Tempora/Quad6-0:Evangelium3
+  language: es
+  reason: Words of the Latin are left out.
+  find: Soy inocente de esta sangre
+  replace: Soy inocente de la sangre de este justo
+- in: do:missa/Tempora/Quad6-0:Evangelium3
+  language: es
+  reason: Misprint.
+  find: lemá sabaqtaní
+  replace: ¿lemá sabaqtaní?
+- in: do:missa/Tempora/Quad6-2:Evangelium
+  language: es
+  reason: Words of the Latin are left out.
+  find: contestarle. Volvió y les
+  replace: contestarle. Volvió por tercera vez y les
+- in: do:missa/Tempora/Quad6-2:Evangelium
+  language: es
+  reason: Misprint.
+  find: del palacio al pretorio y
+  replace: del palacio, al pretorio, y
+- in: do:missa/Tempora/Quad6-2:Evangelium
+  language: es
+  reason: Words of the Latin are left out.
+  find: Los sumos sacerdotes se burlaban también de él
+  replace: Los sumos sacerdotes, con los letrados, se burlaban también de él
+- in: do:missa/Tempora/Quad6-2:Evangelium
+  language: es
+  reason: Misprint.
+  find: un fuerte grito expiró
+  replace: un fuerte grito, expiró
+- in: do:missa/Tempora/Quad6-3:Evangelium
+  language: es
+  reason: Words of the Latin are left out.
+  find: no me vais a responder.
+  replace: no me vais a responder ni me soltaréis.
+- in: do:missa/Tempora/Quad6-3:Evangelium
+  language: es
+  reason: Words of the Latin are left out.
+  find: Y, tapándole la cara, le preguntaban
+  replace: Y, tapándole la cara, lo abofeteaban y le preguntaban
+- in: do:missa/Tempora/Quad6-3:Evangelium
+  language: es
+  reason: Misprint.
+  find: Y, estaba todavía
+  replace: Y estaba todavía
+- in: do:missa/Tempora/Quad6-3:Evangelium
+  language: es
+  reason: The Latin says "Lord".
+  find: Jesús, acuérdate de mí
+  replace: Señor, acuérdate de mí
