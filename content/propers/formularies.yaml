@@ -358,7 +358,7 @@ donatus: { file: Sancti/08-07o, prayersOnly: true }
 john-vianney: Sancti/08-09
 cyriacus-and-companions: { file: Sancti/08-08, prayersOnly: true }
 vigil-of-lawrence: Sancti/08-09t
-romanus: { file: Sancti/08-09cc, prayersOnly: true }
+romanus: Sancti/08-09cc
 lawrence: Sancti/08-10
 tiburtius-and-susanna: Sancti/08-11
 clare: Sancti/08-12

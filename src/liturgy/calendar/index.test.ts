@@ -16,10 +16,17 @@ describe('precedence', () => {
     ['a feria of Lent to a III class feast', '2028-03-07', 'lent-1-tuesday'],
     ['a III class feast to a feria of Advent', '2027-12-03', 'francis-xavier'],
     ['a II class feast to the vigil of the Ascension', '2067-05-11', 'philip-and-james'],
-    ['the vigil of St Lawrence to Our Lady on Saturday', '2025-08-09', 'vigil-of-lawrence'],
+    ['the vigil of St Lawrence to a feria', '2027-08-09', 'vigil-of-lawrence'],
     ['Christ the King to Sts Simon and Jude', '2029-10-28', 'christ-the-king'],
   ])('prefers %s', (_, date, id) => {
     expect(dayOf(date).celebration.id).toBe(id);
+  });
+});
+
+it.each(['2025-08-09', '2031-08-09'])('drops the vigil of a feast that is only commemorated, on %s', (date) => {
+  expect(dayOf(date)).toMatchObject({
+    celebration: { precedence: 'saturday-of-mary' },
+    commemorations: [{ id: 'romanus' }],
   });
 });
 

@@ -1,4 +1,4 @@
-import { addDays, type CivilDate } from '../dates';
+import type { CivilDate } from '../dates';
 import { byPrecedence } from './precedence';
 import type { ContestedDay } from './saints';
 import type { Celebration } from './types';
@@ -15,15 +15,13 @@ function mustMove(feast: Celebration, ofSeason: Celebration): boolean {
 
 const isFree = ({ ofSeason, saints }: ContestedDay): boolean => [ofSeason, ...saints].every(({ rank }) => rank > 2);
 
-/** A feast goes to the next day that is not of the I or II class (n. 96), and loses its vigil (n. 33). */
+/** A feast goes to the next day that is not of the I or II class (n. 96). */
 function move(days: readonly ContestedDay[], { feast, from }: { feast: Celebration; from: CivilDate }): ContestedDay[] {
   const to = days.find((day) => day.date > from && isFree(day))?.date;
   if (!to) throw new Error(`No day is free for ${feast.id} after ${from}`);
-  const eve = addDays(from, -1);
 
   return days.map((day) => {
     const { date, saints } = day;
-    if (date === eve) return { ...day, saints: saints.filter(({ kind }) => kind !== 'vigil') };
     if (date === from) return { ...day, saints: saints.filter((each) => each !== feast), movedAway: { feast, to } };
     if (date === to) return { ...day, saints: [feast, ...saints], movedFrom: from };
     return day;

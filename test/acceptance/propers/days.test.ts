@@ -67,3 +67,7 @@ it('cites the right psalm where the upstream has dropped a digit', async () => {
   const citation = (await readPart('2027-04-03', 'offertory')).find(({ style }) => style === 'citation');
   expect(citation.la).toBe('Ps 117:26-27');
 });
+
+it('has the whole Mass of St Romanus for the years without a vigil', async () => {
+  expect(said(await readPart('2031-08-09', 'introit', 'romanus'))).toMatch(/^laetabitur iustus/);
+});

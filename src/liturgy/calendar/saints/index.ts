@@ -1,6 +1,7 @@
 import { addDays, civilDate, dayNumber, type CivilDate } from '../../dates';
 import { fromRow } from '../celebration';
 import { easterOf, sundayFrom } from '../movable';
+import { byPrecedence } from '../precedence';
 import type { SeasonalDay } from '../seasons';
 import type { Celebration, LiturgicalDay } from '../types';
 import { APRIL_TO_JUNE } from './aprilToJune';
@@ -58,9 +59,14 @@ function saintsByDate(year: number): Map<CivilDate, Celebration[]> {
 
 export function addSaints(year: number, days: readonly SeasonalDay[]): ContestedDay[] {
   const byDate = saintsByDate(year);
-  return days.map((day) => {
+  const saintsOn = (date: CivilDate): Celebration[] => byDate.get(date) ?? [];
+  const keepsItsFeast = (day?: SeasonalDay): boolean =>
+    day !== undefined && saintsOn(day.date).some((feast) => byPrecedence(feast, day.ofSeason) < 0);
+
+  return days.map((day, index) => {
     const { date, weekday, season, ofSeason } = day;
-    const saints = byDate.get(date) ?? [];
+    // A vigil is left out when its feast is moved or only commemorated (n. 33).
+    const saints = saintsOn(date).filter(({ kind }) => kind !== 'vigil' || keepsItsFeast(days[index + 1]));
     const ourLady = saints.every(({ rank }) => rank === 4) ? ourLadyOnSaturday(day) : undefined;
     return { date, weekday, season, ofSeason: ourLady ?? ofSeason, saints };
   });
