@@ -28,3 +28,6 @@ Sancti/03-06:Communio: Sancti/12-13r:Communio
 
 # Sts Chrysanthus and Daria have the Epistle "Exhibeamus".
 Sancti/10-25:Lectio: Sancti/07-30:Lectio
+
+# St Agnes has the Tract of a virgin martyr, which speaks of the blood that she shed.
+Sancti/01-21:Tractus: Commune/C6:Tractus

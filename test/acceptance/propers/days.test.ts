@@ -71,3 +71,7 @@ it('cites the right psalm where the upstream has dropped a digit', async () => {
 it('has the whole Mass of St Romanus for the years without a vigil', async () => {
   expect(said(await readPart('2031-08-09', 'introit', 'romanus'))).toMatch(/^laetabitur iustus/);
 });
+
+it('gives St Agnes the Tract of a martyr', async () => {
+  expect(said(await readPart('2008-01-21', 'chants'))).toContain('pro cuius amore sanguinem tuum fudisti');
+});
