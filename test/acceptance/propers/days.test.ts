@@ -75,3 +75,7 @@ it('has the whole Mass of St Romanus for the years without a vigil', async () =>
 it('gives St Agnes the Tract of a martyr', async () => {
   expect(said(await readPart('2008-01-21', 'chants'))).toContain('pro cuius amore sanguinem tuum fudisti');
 });
+
+it('ends the Communion of the Maccabees as the Common does', async () => {
+  expect(said(await readPassage('maccabees/communion'))).toMatch(/qui vos persequuntur\.$/);
+});

@@ -45,3 +45,8 @@
   reason: He was a pope, and has that Common.
   find: vide C4
   replace: vide C4b
+- in: do:missa/Sancti/08-01r:Communio
+  language: la
+  reason: It ends as the Gospel does, and not as the antiphon of the Common.
+  find: his qui occídunt corpus
+  replace: his, qui vos persequúntur
