@@ -16,6 +16,11 @@ it.each(['passiontide', 'requiem'])('leaves out the Gloria Patri when the Mass i
   expect(outline('introit', { [kind]: true })).not.toContain('gloria-patri');
 });
 
+it('heads the prayer of Mission Sunday by its name alone', () => {
+  const { joined } = ordoOf('2027-10-24', 'day', 'low');
+  expect(outline('collect', { joined })).toContain('For the spread of the Faith');
+});
+
 it('says all the commemorations under the conclusion of the last', () => {
   const commemorations = ['a', 'b'].map((formulary) => ({ name, formulary }));
   expect(outline('collect', { commemorations })).toEqual([

@@ -16,8 +16,8 @@ const COMMEMORATION: Wording = { la: 'Commemorátio', en: 'Commemoration', es: '
 
 function addedPrayers(added: AddedPrayers | undefined, part: PrayerPart): Prayer[] {
   if (!added) return [];
-  const { name, formulary, joined } = added;
-  const title = inEachLanguage((language) => `${COMMEMORATION[language]}: ${name[language]}`);
+  const { name, formulary, votive, joined } = added;
+  const title = votive ? name : inEachLanguage((language) => `${COMMEMORATION[language]}: ${name[language]}`);
   return [{ id: `${part}-of-${formulary}`, formulary, piece: part, title }, ...addedPrayers(joined, part)];
 }
 

@@ -19,6 +19,7 @@ const ANASTASIA: AddedPrayers = {
 };
 const MISSIONS: AddedPrayers = {
   formulary: 'propagation-of-the-faith',
+  votive: true,
   name: {
     la: 'Pro Fidei propagatione',
     en: 'For the spread of the Faith',

@@ -57,6 +57,8 @@ export type Rite = 'candles' | 'ashes' | 'palms' | 'holy-thursday' | 'good-frida
 export interface AddedPrayers {
   name: Wording;
   formulary: string;
+  /** It prays for a need, and commemorates no day or saint. */
+  votive?: boolean;
   /** A prayer that is never parted from this one and counts as one with it: St Paul's after St Peter's (n. 110). */
   joined?: AddedPrayers;
 }
