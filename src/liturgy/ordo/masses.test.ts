@@ -60,3 +60,7 @@ it('leaves no trace of the day or the season in a Requiem', () => {
     dismissal: 'requiescant',
   });
 });
+
+it('calls the Mass of Holy Saturday the Easter Vigil', () => {
+  expect(ordoOf('2027-03-27', 'day', 'sung').title.en).toBe('The Easter Vigil');
+});

@@ -19,6 +19,7 @@ export const LABELS = {
   day: { la: 'Missa diei', en: 'Mass of the day', es: 'Misa del día', pt: 'Missa do dia' },
   midnight: { la: 'Missa in nocte', en: 'Midnight Mass', es: 'Misa del Gallo', pt: 'Missa do Galo' },
   dawn: { la: 'Missa in aurora', en: 'Mass at dawn', es: 'Misa de la aurora', pt: 'Missa da aurora' },
+  easterVigil: { la: 'Vigilia Paschalis', en: 'The Easter Vigil', es: 'Vigilia Pascual', pt: 'Vigília Pascal' },
   first: { la: 'Missa prima', en: 'First Mass', es: 'Primera Misa', pt: 'Primeira Missa' },
   second: { la: 'Missa secunda', en: 'Second Mass', es: 'Segunda Misa', pt: 'Segunda Missa' },
   third: { la: 'Missa tertia', en: 'Third Mass', es: 'Tercera Misa', pt: 'Terceira Missa' },
@@ -54,6 +55,7 @@ function massesOfTheCelebration(day: LiturgicalDay): Mass[] {
   const mass: Mass = { day, choice: { id: 'day', label: LABELS.day }, of, commemorations, rite: RITES[of.id] };
 
   if (of.id === 'christmas') return [sibling(mass, 'midnight'), sibling(mass, 'dawn'), mass];
+  if (mass.rite === 'easter-vigil') return [{ ...mass, of: { ...of, name: LABELS.easterVigil } }];
   if (of.id === 'all-souls') {
     return [{ ...mass, choice: { id: 'day', label: LABELS.first } }, sibling(mass, 'second'), sibling(mass, 'third')];
   }

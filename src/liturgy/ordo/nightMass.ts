@@ -12,8 +12,6 @@ export interface NightMass {
 const NIGHT_BEGINS = 20;
 const NIGHT_ENDS = 4;
 
-const EASTER_VIGIL = { la: 'Vigilia Paschalis', en: 'The Easter Vigil', es: 'Vigilia Pascual', pt: 'Vigília Pascal' };
-
 /** The Mass being said at this hour of the night (0-23), where it is not the one that the date opens to. */
 export function nightMassAt(date: CivilDate, hour: number): NightMass | undefined {
   const { year } = partsOf(date);
@@ -23,5 +21,5 @@ export function nightMassAt(date: CivilDate, hour: number): NightMass | undefine
   if (date === addDays(christmas, -1) && hour >= NIGHT_BEGINS) return midnightMass;
   if (hour >= NIGHT_ENDS) return undefined;
   if (date === christmas) return midnightMass;
-  return date === easterOf(year) ? { date: addDays(date, -1), choice: 'day', title: EASTER_VIGIL } : undefined;
+  return date === easterOf(year) ? { date: addDays(date, -1), choice: 'day', title: LABELS.easterVigil } : undefined;
 }
