@@ -13,6 +13,14 @@ it('keeps the Sunday just past until Saturday, even across the new year', () => 
   expect(sundayOf('2028-01-01').date).toBe('2027-12-26');
 });
 
+it.each(['1962-01-01', '1962-01-06'])('takes the first Sunday of the calendar on %s', (date) => {
+  expect(sundayOf(date).date).toBe('1962-01-07');
+});
+
+it.each(['lauds', 'vespers', 'compline'])('has %s on the first day of the calendar', (hour) => {
+  expect(outlineOfSundayHour('1962-01-01', hour)).toEqual(outlineOfSundayHour('1962-01-07', hour));
+});
+
 it.each([
   ['a green Sunday', '2027-07-04', '92 99 62 benedicite 148 benedictus'],
   ['Advent', '2027-11-28', '92 99 62 benedicite 148 benedictus'],

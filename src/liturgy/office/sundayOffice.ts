@@ -1,6 +1,6 @@
 import { dayOf } from '../calendar';
 import type { LiturgicalDay, Season } from '../calendar/types';
-import { addDays, partsOf, weekdayOf, type CivilDate } from '../dates';
+import { addDays, FIRST_YEAR, partsOf, weekdayOf, type CivilDate } from '../dates';
 import { properKey } from '../mass/propersKeys';
 import { ordoOf } from '../ordo';
 import type { Step } from '../text';
@@ -28,8 +28,11 @@ export type SundayHour = (typeof SUNDAY_HOURS)[number];
 
 type GreatHour = 'lauds' | 'first-vespers' | 'vespers';
 
-/** Today if it is a Sunday, or else the Sunday just past. */
-export const sundayOf = (today: CivilDate): LiturgicalDay => dayOf(addDays(today, -weekdayOf(today)));
+/** Today if it is a Sunday, or else the Sunday just past. The calendar's first days have none, and take the next. */
+export function sundayOf(today: CivilDate): LiturgicalDay {
+  const sunday = addDays(today, -weekdayOf(today));
+  return dayOf(partsOf(sunday).year < FIRST_YEAR ? addDays(sunday, 7) : sunday);
+}
 
 /**
  * The feast whose first Vespers are said on this Sunday evening: one of the first class on Monday, unless Sunday is of
