@@ -79,3 +79,7 @@ it('gives St Agnes the Tract of a martyr', async () => {
 it('ends the Communion of the Maccabees as the Common does', async () => {
   expect(said(await readPassage('maccabees/communion'))).toMatch(/qui vos persequuntur\.$/);
 });
+
+it('has Christ lifted up from the earth in the Spanish Gospel of the Holy Cross', async () => {
+  expect(said(await readPassage('holy-cross/gospel'), 'es')).toContain('levantado de la tierra');
+});

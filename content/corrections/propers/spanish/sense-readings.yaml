@@ -141,7 +141,7 @@
   language: es
   reason: Mistranslates "a terra".
   find: en alto en la tierra
-  replace: en alto sobre la tierra
+  replace: de la tierra
 - in: do:missa/Sancti/09-21:Evangelium
   language: es
   reason: Drops the sense of "telónio".
@@ -812,3 +812,8 @@
   reason: The opening is the Bible's, not the missal's.
   find: viéndolos
   replace: viendo a sus discípulos
+- in: do:missa/Tempora/Quad5-6:Evangelium
+  language: es
+  reason: A gloss stands in the text.
+  find: en alto o crucificado
+  replace: en alto
