@@ -83,3 +83,10 @@ it('ends the Communion of the Maccabees as the Common does', async () => {
 it('has Christ lifted up from the earth in the Spanish Gospel of the Holy Cross', async () => {
   expect(said(await readPassage('holy-cross/gospel'), 'es')).toContain('levantado de la tierra');
 });
+
+it.each(['symphorosa-and-sons', 'sixtus-and-companions'])(
+  'follows the Latin in the English Postcommunion of %s',
+  async (formulary) => {
+    expect(said(await readPassage(`${formulary}/postcommunion`), 'en')).toMatch(/o lord, .* receive with a pure mind/);
+  },
+);

@@ -140,3 +140,13 @@
   reason: The dangers are left out.
   find: and pardon all our offenses, whom
   replace: and free us from all guilt and danger, whom
+- in: do:missa/Commune/C3a:Postcommunio
+  language: en
+  reason: The Latin has "nobis" and "Dómine".
+  find: Grant, we beseech You, O almighty and merciful God
+  replace: Grant us, we beseech You, O Lord
+- in: do:missa/Commune/C3a:Postcommunio
+  language: en
+  reason: Mistranslates "pura mente capiámus".
+  find: eat with pure heart
+  replace: receive with a pure mind
