@@ -1,3 +1,4 @@
+import { inEachLanguage, type Wording } from '../../src/liturgy/languages';
 import type { Row } from '../../src/liturgy/text';
 import { ContentError } from '../errors';
 import { cutReading } from './cuts';
@@ -12,6 +13,12 @@ function bodyOf(text: string): string[] {
   const end = read.findIndex(({ kind }) => kind === 'break');
   const words = speechOf(end < 0 ? read : read.slice(0, end)).join(' ');
   return words && lines.some(isCitation) ? [withFullStop(words)] : [];
+}
+
+/** The lesson of the three young men stops at "saying", and the chant after it is what they said. */
+function leadingIntoChant(words: Wording): Wording {
+  if (!words.la.endsWith('dicéntes.')) return words;
+  return inEachLanguage((language) => words[language].replace(/\.$/, ':'));
 }
 
 function gloriaTibi(formulary: Formulary): Row[] {
@@ -34,6 +41,6 @@ export function reading(formulary: Formulary, name: string): Row[] {
     { id: 'title', style: 'priest', mark: isSigned ? 'versicle' : undefined, ...title },
     ...(isSigned ? gloriaTibi(formulary) : []),
     ...citationRows('citation', latin[citation]?.text),
-    ...pair(section, bodyOf).flatMap((words) => cutReading(section.address, words)),
+    ...pair(section, bodyOf).flatMap((words) => cutReading(section.address, leadingIntoChant(words))),
   ];
 }

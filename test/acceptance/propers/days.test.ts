@@ -90,3 +90,10 @@ it.each(['symphorosa-and-sons', 'sixtus-and-companions'])(
     expect(said(await readPassage(`${formulary}/postcommunion`), 'en')).toMatch(/o lord, .* receive with a pure mind/);
   },
 );
+
+it.each(['la', 'en', 'es', 'pt'])(
+  'leads from the last Ember lesson into its hymn with a colon in %s',
+  async (language) => {
+    expect(said(await readPassage('advent-ember-saturday/lesson-5'), language)).toMatch(/\w:$/);
+  },
+);
