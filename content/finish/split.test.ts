@@ -75,6 +75,11 @@ it('is not misled by a translation that leaves a sentence out', () => {
   expect(second.pt).toMatch(/^Então os sacerdotes/);
 });
 
+it('opens no piece with a dash', () => {
+  const pieces = splitRow({ ...reading, en: reading.en.replace(/Martha.*years\./, '– $& –') });
+  expect(pieces.map(({ en }) => en[0])).not.toContain('–');
+});
+
 it('loses and moves no word, and leaves no piece empty, whatever the translations say', () => {
   const anySentences = fc.array(fc.constantFrom(...SENTENCES), { minLength: 1, maxLength: 20, size: 'max' });
   fc.assert(

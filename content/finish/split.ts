@@ -1,6 +1,6 @@
 import minBy from 'lodash/minBy';
 
-import { inEachLanguage, LANGUAGES, type TextLanguage } from '../../src/liturgy/languages';
+import { inEachLanguage, LANGUAGES, TEXT_LANGUAGES, type TextLanguage } from '../../src/liturgy/languages';
 import { isSpoken, type Row } from '../../src/liturgy/text';
 import { pairStops } from './align';
 import { tokensOf } from './tokens';
@@ -19,6 +19,10 @@ export function isLong(row: Row): boolean {
   return isSpoken(row) && wordsOf(row.la ?? '').length > longest;
 }
 
+/** A dash after a stop may close an aside, and would be a stray at the head of a row. */
+const isBeforeDash = (row: Row, cut: Cut): boolean =>
+  TEXT_LANGUAGES.some((language) => /[–—]/.test(row[language]?.charAt(cut[language]) ?? ''));
+
 function safeCuts(row: Row, latin: string): Cut[] {
   const tokens = tokensOf(latin, 'la');
   const translated = LANGUAGES.filter((language) => row[language]);
@@ -27,7 +31,8 @@ function safeCuts(row: Row, latin: string): Cut[] {
   );
   return tokens
     .filter(({ kind, end }) => kind === 'stop' && [...pairs.values()].every((paired) => paired.has(end)))
-    .map(({ end }) => inEachLanguage((language) => pairs.get(language)?.get(end) ?? end));
+    .map(({ end }) => inEachLanguage((language) => pairs.get(language)?.get(end) ?? end))
+    .filter((cut) => !isBeforeDash(row, cut));
 }
 
 /** A row best ends with its sentence, and worst between "he said:" and what he said. */

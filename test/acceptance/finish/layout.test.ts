@@ -32,6 +32,10 @@ it.each(LANGUAGES)('keeps each piece of a long row near the length of its Latin 
   expect(pieces.filter(isLopsided)).toEqual([]);
 });
 
+it.each(TEXT_LANGUAGES)('opens no row with a dash in %s', (language) => {
+  expect(rows.filter((row) => /^[–—-]/.test(row[language] ?? ''))).toEqual([]);
+});
+
 it('lets every long word break', async () => {
   const texts = (await storedPassages())
     .flatMap((passage) => JSON.parse(passage))
