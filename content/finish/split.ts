@@ -35,10 +35,13 @@ function safeCuts(row: Row, latin: string): Cut[] {
     .filter((cut) => !isBeforeDash(row, cut));
 }
 
-/** A row best ends with its sentence, and worst between "he said:" and what he said. */
+/** A speech of which no more than three words have been said. */
+const SPEECH_JUST_BEGUN = /: \p{Lu}\S*( \S+){0,2}\s*$/u;
+
+/** A row best ends with its sentence, and worst between "he said:" and what he said, or after his first words. */
 function awkwardness(piece: string, rest: string): number {
   if (!/[:;]\s*$/.test(piece)) return 0;
-  return /^\p{Lu}/u.test(rest) ? 600 : 150;
+  return /^\p{Lu}/u.test(rest) || SPEECH_JUST_BEGUN.test(piece) ? 600 : 150;
 }
 
 /** Chooses, of the safe cuts, those that give the most even pieces. The first is the start of the row. */

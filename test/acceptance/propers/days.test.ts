@@ -97,3 +97,8 @@ it.each(['la', 'en', 'es', 'pt'])(
     expect(said(await readPassage('advent-ember-saturday/lesson-5'), language)).toMatch(/\w:$/);
   },
 );
+
+it('keeps the words over the bread in one row on Holy Thursday', async () => {
+  const rows = (await readPassage('holy-thursday/epistle')).map((block) => said([block]));
+  expect(rows).toContainEqual(expect.stringContaining('manducate: hoc est corpus meum'));
+});
