@@ -23,8 +23,11 @@ it('leaves no letter alone on a line', () => {
   expect(shown('orátio', 'la')).toBe('orá-tio');
 });
 
-it('carries three letters or more to the next line', () => {
-  expect(shown('convosco', 'pt')).toBe('con-vosco');
+it.each([
+  ['pt', 'convosco', 'con-vosco'],
+  ['en', 'spirit', 'spirit'],
+])('carries three letters or more to the next line in %s', (language, word, broken) => {
+  expect(shown(word, language)).toBe(broken);
 });
 
 it('never parts a letter from its accent', () => {
