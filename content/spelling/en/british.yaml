@@ -26,7 +26,6 @@ hemorrhage: haemorrhage
 honorabl-: honourabl-
 labor: labour
 labore-: laboure-
-laboring: labouring
 labors: labours
 marveled: marvelled
 marvelous-: marvellous-
@@ -53,6 +52,5 @@ skillful: skilful
 smolder-: smoulder-
 splendor-: splendour-
 St.: St
-tranquility: tranquillity
 traveling: travelling
 vapor: vapour

@@ -1,6 +1,5 @@
 # Misprints of the English sources.
 
-a levite: a Levite
 allelúja: alleluia
 anymore: any more
 Aphonsus: Alphonsus
@@ -14,5 +13,4 @@ Pamphilia: Pamphylia
 ‘neath: ’neath
 ‘Tis: ’Tis
 ‘tis: ’tis
-‘Whelmed: ’Whelmed
 ‘Yes, Lord, I: Yes, Lord, I

@@ -1,7 +1,5 @@
 # Abbreviations written out. Each stands with the word that gives it its gender and number.
 
-B. Virgen: bienaventurada Virgen
-N. S.: Nuestro Señor
 S. Agustín: San Agustín
 S. Esteban: San Esteban
 S. Francisco: San Francisco
@@ -12,8 +10,6 @@ S. Lorenzo: San Lorenzo
 S. Luis: San Luis
 S. Mateo: San Mateo
 S. Nicomedes: San Nicomedes
-S. Pablo: San Pablo
-S. Pedro: San Pedro
 S. Ramón: San Ramón
 S. Wenceslao: San Wenceslao
 Sma.: Santísima

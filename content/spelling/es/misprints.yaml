@@ -19,13 +19,10 @@ Belen: Belén
 Betsalda: Betsaida
 biens: bienes
 buscábais: buscabais
-cabellos. y: cabellos, y
 Cafarnaúm: Cafarnaún
 cantico: cántico
 carisimos: carísimos
-ciudad. y: ciudad. Y
 clementísimo,’: clementísimo,
-con ti gracia: con tu gracia
 concebísteis: concebisteis
 concuspiscencia: concupiscencia
 congragación: congregación
@@ -51,7 +48,6 @@ discipulos: discípulos
 díscipulos: discípulos
 dulcisima: dulcísima
 é: e
-e1: el
 Edón: Edom
 Efeso: Éfeso
 ensenarlo: enseñarlo
@@ -89,7 +85,6 @@ oid: oíd
 oiganse: óiganse
 oracion: oración
 orígen: origen
-Pedro y pablo: Pedro y Pablo
 pontifice: pontífice
 porqu: porque
 principes: príncipes
@@ -97,7 +92,6 @@ quemandura: quemadura
 quinees: quienes
 quisisite: quisiste
 Raaab: Rahab
-Recibe. Señor. los: Recibe, Señor, los
 remisiión: remisión
 rocio: rocío
 saber cuánto oí: saber cuanto oí
@@ -125,7 +119,6 @@ véis: veis
 vergüeza: vergüenza
 vió: vio
 vírgen: virgen
-viva s: vivas
 vivia: vivía
 ¡qué más me: ¿qué más me
 ¡Quién eres tú: ¿Quién eres tú

@@ -51,7 +51,6 @@ attendentes: attendéntes
 audio: áudio
 auxilia: auxília
 bartholomæum: bartholomǽum
-cælicus: cǽlicus
 cæsare: cǽsare
 calcandi: calcándi
 cantico: cántico
@@ -191,7 +190,6 @@ ut eadem: ut éadem
 uteri: úteri
 valeat: váleat
 verborum: verbórum
-virginis Maria: vírginis María
 Virgo Maria: Virgo María
 visio: vísio
 zebedæo: zebedǽo

@@ -1,56 +1,33 @@
 # Accents that the sources put on the wrong syllable. A word that has two right accents is mended by its phrase.
 
-adiúva: ádiuva
 admínistrat: adminístrat
-admonítus: admónitus
 ádspirent: aspírent
 agónia: agonía
-allegóriam: allegoríam
 alteríus: altérius
-ambuló: ámbulo
-apostólorum: apostolórum
-appáruerit: apparúerit
 arbóre: árbore
 arbórem: árborem
 arbóris: árboris
-arbórum: árborum
-argentó: argénto
 aromátum: arómatum
 asséqui: ássequi
 attúlerunt: attulérunt
 audiéris: audíeris
 audiérit: audíerit
 ávarus: avárus
-baptismátis: baptísmatis
 caróli: cároli
 carólo: cárolo
 celébrat: célebrat
-cérvicem: cervícem
-cólligete: collígite
 confidére: confídere
-confitéantur: confiteántur
 constítuti: constitúti
-consúmptaque: consumptáque
-crastínum: crástinum
 déinde: deínde
 délibor: delíbor
 desérunt: déserunt
-díligentés: diligéntes
-díligó: díligo
-dívitiæ: divítiæ
-égenos: egénos
 eíusdem: eiúsdem
-électó: elécto
 erúditur: erudítur
 evangélista: evangelísta
-excíta: éxcita
-exhíbetur: exhibétur
 expédit: éxpedit
-extrinsécus: extrínsecus
 fámilia: família
 fámiliam: famíliam
 félicis: felícis
-féstinat: festínat
 háberent: habérent
 háberet: habéret
 hæc eádem: hæc éadem
@@ -66,35 +43,20 @@ humilíter: humíliter
 índicens: indícens
 indígent: índigent
 ingrédi: íngredi
-intégri: íntegri
-intégrum: íntegrum
 íntroduc: intróduc
 intróducat: introdúcat
 invénitur: invenítur
-invísibilem: invisíbilem
-ínvitat: invítat
-ísraëlíticam: israëlíticam
-iúdicií: iudícii
-iústitiá: iustítia
-iústitiæ: iustítiæ
-libánus: líbanus
 mánducat: mandúcat
 mansúetos: mansuétos
-medió: médio
-Mihi non loquéris: Mihi non lóqueris
 mínistrat: minístrat
-monáchi: mónachi
 múnimen: munímen
 mýsteriis: mystériis
-naúfrago: náufrago
 néscitis: nescítis
-nullaténus: nullátenus
 obsécro: óbsecro
 occurrérit: occúrrerit
 palam loquéris: palam lóqueris
 pérducat: perdúcat
 petiéris: petíeris
-phiálas: phíalas
 phílippi: philíppi
 pláteas: platéas
 possídere: possidére
@@ -102,7 +64,6 @@ póssitis: possítis
 potérunt: póterunt
 potúerunt: potuérunt
 prævénimus festivitátem: prævenímus festivitátem
-pretiósó: pretióso
 prímitiis: primítiis
 proiíce: próiice
 prophétiæ: prophetíæ
@@ -112,26 +73,13 @@ quaténus: quátenus
 quid loquéris: quid lóqueris
 rádice: radíce
 rédemit: redémit
-réliquit: relíquit
 respóndere: respondére
 sǽculáribus: sæculáribus
-sémitárum: semitárum
 sicúti: sícuti
 Sínite utráque: Sínite útraque
-spírituum: spirítuum
 suavissímo: suavíssimo
-súblimis: sublímis
 suppétunt: súppetunt
-supplémentum: suppleméntum
-súppliciis: supplíciis
 suscéperunt: suscepérunt
-tenébræ: ténebræ
-tenébras: ténebras
-tháddæi: thaddǽi
-thésaurós: thesáuros
 tibi, lóqueris: tibi, loquéris
-tránsibit: transíbit
 úbique: ubíque
 unicúique: unicuíque
-víctricem: victrícem
-vindíca: víndica

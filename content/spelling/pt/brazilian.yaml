@@ -5,21 +5,13 @@
 -cómod-: -cômod-
 -êem: -eem
 -éia: -eia
--éias: -eias
--énio-: -ênio-
 -génita-: -gênita-
 -génito-: -gênito-
--gü-: -gu-
 -ónia: -ônia
--ónias: -ônias
 -ónic-: -ônic-
 -ónim-: -ônim-
 -ónio: -ônio
 -ónios: -ônios
--ôo: -oo
--ôos: -oos
--qü-: -qu-
-abençôe: abençoe
 abjecç-: abjeç-
 abrogar: ab-rogar
 abysm-: abism-
@@ -31,94 +23,59 @@ actua-: atua-
 adopç-: adoç-
 adopt-: adot-
 afect-: afet-
-alleluia: aleluia
-alléluia: aleluia
 amen: amém
-ámen: amém
 atónit-: atônit-
 atractiv-: atrativ-
-avé: ave
 bapti-: bati-
 blasfémi-: blasfêmi-
-boa-vontade: boa vontade
 carácter: caráter
 ceptro-: cetro-
 co-eterno: coeterno
 co-herdeiros: coerdeiros
-cobard-: covard-
-colect-: colet-
 connosco: conosco
 corôa: coroa
-correcç-: correç-
-correct-: corret-
 cousa-: coisa-
 Cristo-Rei: Cristo Rei
 dEle: Dele
 dêmos: demos
 dextra: destra
-dezanove: dezenove
-dezasseis: dezesseis
-dezassete: dezessete
 dilect-: dilet-
 direcç-: direç-
 direct-: diret-
-dous: dois
 d’Aquele: Daquele
 d’Ele: Dele
-efect-: efet-
-efémer-: efêmer-
 egipto: egito
 émul-: êmul-
 espectácul-: espetácul-
 estupefact-: estupefat-
 exact-: exat-
-excepç-: exceç-
 excepto: exceto
 facto: fato
-factos: fatos
-fémea-: fêmea-
 femur: fêmur
-fenómen-: fenômen-
 fracç-: fraç-
-frémit-: frêmit-
-gémeo-: gêmeo-
 género-: gênero-
-génesis: gênesis
-genuflect-: genuflet-
-gérmen: germe
 há-de: há de
 hão-de: hão de
 hás-de: hás de
 hei-de: hei de
-heis-de: haveis de
 heróic-: heroic-
 hissope: hissopo
-hossana: hosana
 humid-: umid-
-húmid-: úmid-
 idóne-: idône-
 incarn-: encarn-
-jerarquia-: hierarquia-
 jóia-: joia-
 lh’O: lho
 l’O: Lo
 meio dia: meio-dia
 mystéri-: mistéri-
 nEle: Nele
-nocturna-: noturna-
 nocturno-: noturno-
-n’Aquele: Naquele
 n’Ele: Nele
 n’O: No
 object-: objet-
-oiç-: ouç-
-oiro: ouro
 omnipot-: onipot-
 ónus: ônus
-óptim-: ótim-
 pêlo: pelo
-pêlos: pelos
-planearam: planejaram
 predilect-: predilet-
 prémio-: prêmio-
 project-: projet-
@@ -128,20 +85,13 @@ quotidian-: cotidian-
 recta-: reta-
 rectid-: retid-
 recto-: reto-
-reflect-: reflet-
 registo: registro
 sicómor-: sicômor-
 Simão-Pedro: Simão Pedro
 súbdit-: súdit-
-subtil: sutil
-subtis: sutis
 tão-pouco: tampouco
 tecto-: teto-
-ténue-: tênue-
 terramoto-: terremoto-
-tesoiro-: tesouro-
-Tiago-Menor: Tiago Menor
 trasbord-: transbord-
 trasladação: transladação
 trémul-: trêmul-
-víctim-: vítim-

@@ -1,27 +1,20 @@
 # Names as they are written in Brazil.
 
-Abdénago: Abdênago
 Ábdon: Abdon
 Abilínia: Abilene
 Amão: Amon
-Anastasia: Anastácia
-Basan: Basã
 Bétfage: Betfagé
 Canaan: Canaã
 Cédron: Cedron
 Cristovão: Cristóvão
-Dan: Dã
-Datan: Datã
 David: Davi
 Dótain: Dotaim
-Edídio: Egídio
 Edon: Edom
 Efrem: Efrém
 Elí: Eli
 Éliude: Eliude
 Eufémia: Eufêmia
 Fabião: Fabiano
-Finéas: Fineias
 Getsémani: Getsêmani
 Giézi: Giezi
 Hébron: Hebron
@@ -30,13 +23,10 @@ Ireneu: Irineu
 Isaque: Isaac
 Jabob: Jacó
 Jacob: Jacó
-Jacób: Jacó
 Jesse: Jessé
 Job: Jó
 Jónatas: Jônatas
 Lístria: Listra
-Lot: Ló
-Madian: Madiã
 Mádian: Madiã
 Manasses: Manassés
 Marcellino: Marcelino
@@ -49,7 +39,6 @@ Natánael: Natanael
 Nehemias: Neemias
 Néreo: Nereu
 Ninive: Nínive
-Oseas: Oseias
 Pharphar: Farfar
 Ruben: Rúben
 Salátiel: Salatiel
@@ -58,7 +47,6 @@ Saran: Saron
 Sichar: Sicar
 Sidon: Sídon
 Sixto: Sisto
-Stanisláo: Estanislau
 Symphorosa: Sinforosa
 Teodolo: Teódulo
 Xisto: Sisto
