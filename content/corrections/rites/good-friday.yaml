@@ -370,3 +370,13 @@
   find: 'o primeiro piloto'
   replace: 'a arca'
   reason: Not what the Latin says
+- in: do:missa/Ordo/Prayers:Qui tecum
+  language: en
+  reason: The full stop is missing.
+  find: Amen
+  replace: Amen.
+- in: do:missa/Ordo/Prayers:Qui tecum
+  language: pt
+  reason: The full stop is missing.
+  find: Amen
+  replace: Amen.

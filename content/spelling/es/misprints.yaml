@@ -10,6 +10,7 @@ Agustin: Agustín
 aimas: almas
 altisimo: altísimo
 alzanse: álzanse
+Amen.: Amén.
 amparennos: ampárennos
 aqui: aquí
 arredes: arredres

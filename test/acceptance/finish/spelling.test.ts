@@ -57,3 +57,12 @@ describe.each(TEXT_LANGUAGES)('the typography of %s', (language) => {
     expect(found(rows, language, wrong)).toEqual([]);
   });
 });
+
+it.each([
+  ['en', 'Amen.'],
+  ['es', 'Amén.'],
+  ['pt', 'Amém.'],
+])('has one form of the answer Amen in %s', (language, amen) => {
+  const answers = rows.filter(({ la }) => la === 'Amen.').map((row) => row[language]);
+  expect([...new Set(answers)]).toEqual([amen]);
+});
