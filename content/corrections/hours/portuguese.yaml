@@ -109,3 +109,23 @@
     Tende piedade de nós, Senhor, * tende piedade de nós.
     Venha sobre nós, Senhor, a vossa misericórdia, * assim como em Vós esperamos.
     Em Vós, Senhor, esperei: * não serei confundido eternamente.
+- in: do:horas/Psalterium/Psalmorum/Psalm21
+  language: pt
+  reason: Misprint.
+  find: vitelos me cercara
+  replace: vitelos me cercou
+- in: do:horas/Psalterium/Psalmorum/Psalm71
+  language: pt
+  reason: It mistakes the sense of the Latin.
+  find: confins da órbita terrestre
+  replace: confins da terra
+- in: do:horas/Psalterium/Psalmorum/Psalm103
+  language: pt
+  reason: It mistakes the sense of the Latin.
+  find: rosto, turvar-se-ão
+  replace: rosto, perturbar-se-ão
+- in: do:horas/Psalterium/Psalmorum/Psalm23
+  language: pt
+  reason: Misprint.
+  find: terrestre e quantos nela
+  replace: terrestre e quantos nele

@@ -100,3 +100,13 @@
   reason: A capital is missing or misplaced.
   find: Como sucedió
   replace: como sucedió
+- in: do:horas/Psalterium/Psalmorum/Psalm231
+  language: es
+  reason: Misprint.
+  find: le sirvamos.
+  replace: le sirvamos
+- in: do:horas/Psalterium/Psalmorum/Psalm71
+  language: es
+  reason: It mistakes the sense of the Latin.
+  find: y en los ríos
+  replace: y desde el río

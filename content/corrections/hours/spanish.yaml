@@ -186,3 +186,13 @@
   reason: A stop is missing or misplaced.
   find: su cuerpo.
   replace: su cuerpo
+- in: do:horas/Tempora/Pasc0-0:Ant 2
+  language: es
+  reason: It leaves out words that the Latin has.
+  find: al salir el sol, iban
+  replace: muy de mañana, salido ya el sol, iban
+- in: do:horas/Sancti/09-14:Ant Matutinum
+  language: es
+  reason: It leaves out words that the Latin has.
+  find: te rogamos que acudas en
+  replace: te rogamos, Dios nuestro, que acudas en

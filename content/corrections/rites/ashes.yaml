@@ -58,3 +58,18 @@
   find: 'Niniveh'
   replace: 'Nineveh'
   reason: A misprint.
+- in: do:missa/Tempora/Quadp3-3:Prelude
+  language: pt
+  reason: It leaves out words that the Latin has.
+  find: vosso Anjo para abençoar
+  replace: vosso santo Anjo para abençoar
+- in: do:missa/Tempora/Quadp3-3:Prelude
+  language: es
+  reason: It mistakes the sense of the Latin.
+  find: los que a Ti claman, oh
+  replace: los que te cantan, oh
+- in: do:missa/Tempora/Quadp3-3:Prelude
+  language: es
+  reason: It leaves out words that the Latin has.
+  find: somos polvo y en polvo
+  replace: somos ceniza y que, en castigo de nuestra maldad, en polvo

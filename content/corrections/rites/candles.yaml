@@ -97,3 +97,18 @@
   find: 'dois pombinhos *'
   replace: 'dois pombinhos: *'
   reason: The stop is missing.
+- in: do:missa/Sancti/02-02:Prelude (rubrica 1570 aut rubrica divino)
+  language: pt
+  reason: Misprint.
+  find: Espírito Santo sejam livres
+  replace: Espírito Santo, sejam livres
+- in: do:missa/Sancti/02-02:Prelude (rubrica 1570 aut rubrica divino)
+  language: pt
+  reason: Misprint.
+  find: Dignai-vos ouvir o vosso povo
+  replace: Dignai-Vos ouvir o vosso povo
+- in: do:missa/Sancti/02-02:Prelude
+  language: es
+  reason: It mistakes the sense of the Latin.
+  find: así den luz exterior
+  replace: de tal modo den luz exterior

@@ -380,3 +380,23 @@
   reason: The full stop is missing.
   find: Amen
   replace: Amen.
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  reason: It mistakes the sense of the Latin.
+  find: viajantes feliz viagem
+  replace: viajantes o regresso
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  reason: It mistakes the sense of the Latin.
+  find: fiquei extasiado
+  replace: estremeci
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  reason: The words are not in the Latin.
+  find: manifestar-Vos-eis outra vez
+  replace: manifestar-Vos-eis
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  reason: It mistakes the sense of the Latin.
+  find: não me deixeis à mercê dos seus desejos, para que não triunfem contra mim
+  replace: 'eles tramaram contra mim: não me abandoneis, para que não triunfem'

@@ -79,3 +79,8 @@
   find: 'tambien'
   replace: 'también'
   reason: An accent is missing.
+- in: do:missa/Tempora/Quad6-4rm2:Post Missam
+  language: es
+  reason: It mistakes the sense of the Latin.
+  find: venidera lo contará al
+  replace: venidera será anunciada al

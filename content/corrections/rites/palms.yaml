@@ -114,3 +114,13 @@
   find: 'estes Ramos de palmeira e de oliveira, e concedei'
   replace: 'estes ramos de palmeira (ou de oliveira, ou de outras árvores), e concedei'
   reason: The priest names only the branches that are there.
+- in: do:missa/Tempora/Quad6-0:Prelude
+  language: es
+  reason: Misprint.
+  find: '. Y el Hombre mortal'
+  replace: ', y el hombre mortal'
+- in: do:missa/Tempora/Quad6-0r:Prelude
+  language: es
+  reason: It mistakes the sense of the Latin.
+  find: Al acercarse a la bajada, toda la multitud
+  replace: Toda la multitud de los que bajaban

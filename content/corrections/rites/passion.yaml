@@ -288,3 +288,33 @@
   find: ' S. «'
   replace: "\nS. «"
   reason: Each voice of the Passion begins a line
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  reason: Caiphas was high priest that year, not Annas.
+  find: Caifás e pontífice
+  replace: Caifás, o pontífice
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  reason: The Hebrew is the name, not its meaning.
+  find: em hebreu significa
+  replace: em hebreu se diz
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  reason: The words are not in the Latin.
+  find: um lugar, fora da cidade, chamado
+  replace: um lugar chamado
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  reason: It mistakes the sense of the Latin.
+  find: para que lhe deis crédito
+  replace: para que também vós creiais
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  reason: It mistakes the sense of the Latin.
+  find: mais que morra um só homem, do que todo o povo
+  replace: que um só homem morra pelo povo
+- in: do:missa/Tempora/Quad6-5:Prelude
+  language: pt
+  reason: It mistakes the sense of the Latin.
+  find: porque se diz Filho
+  replace: porque se fez Filho

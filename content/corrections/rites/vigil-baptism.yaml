@@ -283,3 +283,13 @@
   find: 'os seus vestidos eram brancos'
   replace: 'as suas vestes eram brancas'
   reason: Not Brazilian usage
+- in: do:missa/Tempora/Quad6-6:Benedictio Fontis
+  language: pt
+  reason: It mistakes the sense of the Latin.
+  find: verdadeira inocência de uma nova infância
+  replace: nova infância da verdadeira inocência
+- in: do:missa/Tempora/Quad6-6:Benedictio Fontis
+  language: pt
+  reason: Misprint.
+  find: aparecerei perante Deus!
+  replace: aparecerei perante Deus?

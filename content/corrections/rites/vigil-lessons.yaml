@@ -215,3 +215,23 @@
   find: 'santos; bem como aqueles'
   replace: 'santos: todos aqueles'
   reason: Not what the Latin says
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: es
+  reason: It leaves out words that the Latin has.
+  find: hierba verde, y árbol que da
+  replace: hierba verde que da semilla según su género, y árbol que da
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: es
+  reason: It mistakes the sense of the Latin.
+  find: toda hierba verde para alimento
+  replace: para que tengan qué comer
+- in: do:missa/Tempora/Quad6-6:Proph_Deut31
+  language: pt
+  reason: It mistakes the sense of the Latin.
+  find: as suas leis são justas
+  replace: todos os seus caminhos são justos
+- in: do:missa/Tempora/Quad6-6:Proph_Deut31
+  language: pt
+  reason: It mistakes the sense of the Latin.
+  find: Deus é a verdade;
+  replace: Deus é fiel;
