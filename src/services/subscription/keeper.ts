@@ -12,8 +12,6 @@ export interface EntitlementKeeper {
   subscribe(listener: () => void): () => void;
   entitlement(): Entitlement | undefined;
   standing(): Standing;
-  /** The store has answered since launch, and has been asked nothing since. */
-  isCurrent(): boolean;
   /** Resolves once the store has answered, failed or timed out. An answer that comes later is still taken. */
   refresh(): Promise<void>;
   purchase(productId: string): Promise<PurchaseOutcome>;
@@ -27,7 +25,6 @@ export function entitlementKeeper(
 ): EntitlementKeeper {
   const listeners = new Set<() => void>();
   let held: Entitlement | undefined;
-  let isCurrent = false;
   let refreshing: Promise<void> | undefined;
   // Answers are ordered by turn, so that a slow "no" cannot undo a purchase made while it was on its way.
   let lastTurn = 0;
@@ -44,7 +41,6 @@ export function entitlementKeeper(
     if (turn < heldTurn || (held && isOlderYes(answer, held, clock()))) return;
     const isStillNo = !answer.active && held?.active === false;
     heldTurn = turn;
-    isCurrent = true;
     if (isStillNo) return;
     hold(answer);
     // If this fails, the answer still serves this launch, and the next one asks the store again.
@@ -53,7 +49,6 @@ export function entitlementKeeper(
 
   async function askCacheThenStore(): Promise<void> {
     const turn = ++lastTurn;
-    isCurrent = false;
     const cached = await cache.read().catch(() => undefined);
     if (cached && !held) hold(cached);
     accept(await store.getEntitlement(), turn);
@@ -62,7 +57,6 @@ export function entitlementKeeper(
   return {
     standing,
     entitlement: () => held,
-    isCurrent: () => isCurrent,
 
     subscribe(listener) {
       listeners.add(listener);
@@ -78,7 +72,6 @@ export function entitlementKeeper(
     },
 
     async purchase(productId) {
-      isCurrent = false;
       try {
         const { status, entitlement } = await store.purchase(productId);
         if (entitlement) accept(entitlement);

@@ -67,6 +67,12 @@ describe('the entitlement', () => {
     expect(standingOf(await store.getEntitlement(), NOW)).toBe('active');
   });
 
+  it('sees a renewal that comes in while the store is being reached', async () => {
+    const { billing, store } = start({ held: [onAppStore()] });
+    billing.getPurchases.mockResolvedValueOnce([]);
+    expect(await store.getEntitlement()).toMatchObject({ active: true });
+  });
+
   it('is a no when the store is in reach and holds nothing', async () => {
     expect(await start().store.getEntitlement()).toMatchObject({ active: false });
   });

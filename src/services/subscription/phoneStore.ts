@@ -53,11 +53,10 @@ export function phoneStore(billing: StoreBilling, clock: Clock): SubscriptionSer
   }
 
   async function getEntitlement(): Promise<Entitlement> {
-    const owned = newestIn('active', await readPurchases());
-    if (!owned) {
-      await reachStore();
-      return noEntitlement(clock());
-    }
+    const readOwned = async () => newestIn('active', await readPurchases());
+    // A "no" counts only if it is read after the store was reached, by when a renewal may have come in.
+    const owned = (await readOwned()) ?? (await reachStore().then(readOwned));
+    if (!owned) return noEntitlement(clock());
     // An end date that the store has signed is as good offline as online.
     if ((endOf(owned) ?? 0) > clock().getTime()) return entitlementOf(owned, clock());
     // Play's cache may say "owned" for ever. Out of reach, that vouches only for the day of the purchase.

@@ -9,7 +9,7 @@ export function Checking() {
   const { t } = useTranslation();
   return (
     <View style={styles.checking}>
-      <ActivityIndicator aria-hidden size="large" color={usePalette().gold} />
+      <ActivityIndicator size="large" color={usePalette().gold} />
       <AppText tone="muted" centred>
         {t('subscription.checking')}
       </AppText>

@@ -10,7 +10,7 @@ const ASK_EVERY_MS = 5000;
  */
 export function useStoreWatch(): { isChecking: boolean } {
   const { keeper } = useSubscription();
-  const [isChecking, setChecking] = useState(() => !keeper.isCurrent());
+  const [isChecking, setChecking] = useState(true);
 
   useEffect(() => {
     void keeper.refresh().then(() => setChecking(false));
