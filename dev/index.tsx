@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { App } from '../src/App';
 import { bundledContent } from '../src/services/content/bundledContent';
@@ -12,6 +12,9 @@ import { storeInState } from './storeStates';
 
 /** A browser has no file system for expo-file-system to reach. SQLite keeps the copy in the page's own storage. */
 const browserFolder: CopyFolder = { uri: () => '.', clear: () => undefined, freeBytes: () => Infinity };
+
+// Nor has it a system theme for the app to set.
+Appearance.setColorScheme ??= () => undefined;
 
 const clock = settableClock(devOption('now', process.env.EXPO_PUBLIC_NOW));
 const content = bundledContent({ asset, hash, folder: Platform.OS === 'web' ? browserFolder : cacheFolder });

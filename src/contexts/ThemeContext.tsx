@@ -2,11 +2,13 @@ import { EBGaramond_400Regular } from '@expo-google-fonts/eb-garamond/400Regular
 import { EBGaramond_400Regular_Italic } from '@expo-google-fonts/eb-garamond/400Regular_Italic';
 import { EBGaramond_600SemiBold } from '@expo-google-fonts/eb-garamond/600SemiBold';
 import { NotoSansSymbols_400Regular } from '@expo-google-fonts/noto-sans-symbols/400Regular';
+import FontAwesome5 from '@expo/vector-icons/FontAwesome5';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, use, useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 
 import { FONTS, PALETTES, type Palette } from '../constants/theme';
 import { useSettings } from './SettingsContext';
@@ -16,6 +18,8 @@ const FONT_FILES = {
   [FONTS.serifItalic]: EBGaramond_400Regular_Italic,
   [FONTS.serifBold]: EBGaramond_600SemiBold,
   [FONTS.symbols]: NotoSansSymbols_400Regular,
+  ...Ionicons.font,
+  ...FontAwesome5.font,
 };
 
 const ThemeContext = createContext(PALETTES.light);
@@ -27,6 +31,8 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const palette = isDark ? PALETTES.dark : PALETTES.light;
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
 
+  // The keyboard and the system's bars follow the user's choice too.
+  useEffect(() => Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance), [appearance]);
   // The window shows behind the screens while they slide or rotate.
   useEffect(() => void setBackgroundColorAsync(palette.page), [palette]);
 

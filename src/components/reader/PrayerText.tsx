@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, type TextStyle } from 'react-native';
+import { Text, type TextStyle } from 'react-native';
 
 import { FONTS, type Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
@@ -40,6 +40,9 @@ const SIGNS: Record<Mark, string> = {
   others: 'S.',
 };
 
+/** The cross's font has very tall lines. Any larger, and iOS would lift the line that it stands in. */
+const CROSS_SCALE = 0.66;
+
 interface PrayerTextProps {
   block: Pick<Block, 'style' | 'mark' | 'silent' | 'consecration'>;
   column: Column;
@@ -55,8 +58,9 @@ export function PrayerText({ block, column, size }: PrayerTextProps) {
   const fontSize = size * face.scale;
   const words = plainWords(column.text);
 
+  const cross = { fontFamily: FONTS.symbols, fontSize: fontSize * CROSS_SCALE };
   const sign = (text: string, key?: number) => (
-    <Text key={key} style={[text === '✠' && styles.cross, { color: palette.rubric }]}>
+    <Text key={key} style={[text === '✠' && cross, { color: palette.rubric }]}>
       {text}
     </Text>
   );
@@ -81,7 +85,3 @@ export function PrayerText({ block, column, size }: PrayerTextProps) {
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  cross: { fontFamily: FONTS.symbols },
-});

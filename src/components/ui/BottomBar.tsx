@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SPACE } from '../../constants/theme';
@@ -21,7 +21,12 @@ export function BottomBar({ role, children }: BottomBarProps) {
       edges={['bottom', 'left', 'right']}
       style={[styles.bar, { backgroundColor: palette.card, borderColor: palette.line }]}
     >
-      <View testID="bar" role={role} style={styles.buttons}>
+      {/* VoiceOver calls a button a tab only inside a `tabbar`, a role that Android lacks. */}
+      <View
+        testID="bar"
+        accessibilityRole={role === 'tablist' && Platform.OS === 'ios' ? 'tabbar' : role}
+        style={styles.buttons}
+      >
         {children}
       </View>
     </SafeAreaView>

@@ -5,7 +5,14 @@ import { usePalette } from '../../contexts/ThemeContext';
 
 export function Loading() {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('common.loading')} color={usePalette().gold} style={styles.fill} />;
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={t('common.loading')}
+      color={usePalette().gold}
+      style={styles.fill}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

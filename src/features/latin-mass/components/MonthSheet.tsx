@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import type { IconName } from '../../../components/ui/Icon';
@@ -28,9 +28,14 @@ export function MonthSheet({ shown, onChoose, onClose }: MonthSheetProps) {
   const [year, setYear] = useState(shown.year);
   const months = Array.from({ length: 12 }, (_, index) => ({ year, month: index + 1 }));
 
+  function turnTo(next: number): void {
+    setYear(next);
+    AccessibilityInfo.announceForAccessibility(String(next));
+  }
+
   function stepper(years: number, icon: IconName, label: string) {
     const next = clamp(year + years, FIRST_YEAR, LAST_YEAR);
-    return <IconButton icon={icon} label={label} disabled={next === year} onPress={() => setYear(next)} />;
+    return <IconButton icon={icon} label={label} disabled={next === year} onPress={() => turnTo(next)} />;
   }
 
   return (
@@ -38,9 +43,7 @@ export function MonthSheet({ shown, onChoose, onClose }: MonthSheetProps) {
       <View style={styles.years}>
         {stepper(-10, 'play-back-outline', t('dayPicker.previousDecade'))}
         {stepper(-1, 'chevron-back', t('dayPicker.previousYear'))}
-        <AppText variant="title" aria-live="polite">
-          {year}
-        </AppText>
+        <AppText variant="title">{year}</AppText>
         {stepper(1, 'chevron-forward', t('dayPicker.nextYear'))}
         {stepper(10, 'play-forward-outline', t('dayPicker.nextDecade'))}
       </View>
