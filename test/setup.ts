@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -25,6 +25,9 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+// A query may answer between two steps of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 // The first screen of a file loads React Native itself, which is slow on a busy machine.
 configure({ asyncUtilTimeout: 20000 });

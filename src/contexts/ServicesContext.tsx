@@ -4,6 +4,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import type { Clock } from '../services/clock';
 import type { Content } from '../services/content/database';
 import { bookmarkStore, type BookmarkStore } from '../services/storage/bookmarks';
+import { pageStore, type PageStore } from '../services/storage/pages';
 import { placeStore, type PlaceStore } from '../services/storage/places';
 import { settingsStore, type SettingsStore } from '../services/storage/settings';
 
@@ -13,6 +14,7 @@ interface Services {
   settings: SettingsStore;
   bookmarks: BookmarkStore;
   places: PlaceStore;
+  pages: PageStore;
 }
 
 const ServicesContext = createContext<Services | undefined>(undefined);
@@ -34,6 +36,7 @@ export function ServicesProvider({ clock, content, children }: ServicesProviderP
     settings: settingsStore(),
     bookmarks: bookmarkStore(clock),
     places: placeStore(clock),
+    pages: pageStore(clock),
   }));
   useEffect(() => () => queryClient.clear(), [queryClient]);
 

@@ -9,7 +9,7 @@ export const FIRST_YEAR = 1962;
 export const LAST_YEAR = 2200;
 
 const DAY_MS = 86_400_000;
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
+export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 export function civilDate(year: number, month: number, day: number): CivilDate {
   return `${year}-${twoDigits(month)}-${twoDigits(day)}`;

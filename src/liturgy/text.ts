@@ -1,6 +1,6 @@
 import type { TextLanguage, Wording } from './languages';
 
-export const SPOKEN_STYLES = ['priest', 'people', 'scripture', 'hymn'] as const;
+const SPOKEN_STYLES = ['priest', 'people', 'scripture', 'hymn'] as const;
 
 /** A `heading` opens a part and is listed in Contents; a `subheading` is not. */
 export const STYLES = [...SPOKEN_STYLES, 'heading', 'subheading', 'citation', 'rubric', 'posture'] as const;

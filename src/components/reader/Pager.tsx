@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SPACE } from '../../constants/theme';
+import { useServices } from '../../contexts/ServicesContext';
 import { usePalette } from '../../contexts/ThemeContext';
 import type { Step } from '../../liturgy/text';
 import type { Place } from '../../services/storage/places';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { pageStyles } from '../ui/Page';
+import { showNotice } from '../ui/showNotice';
 import { Reader, type ReaderProps } from './Reader';
 
 export interface PagerPage {
@@ -23,9 +26,10 @@ export interface PagerPage {
 
 interface PagerProps extends Pick<ReaderProps, 'header' | 'place'> {
   pages: readonly PagerPage[];
-  /** The id of the page to show. If it names none, the first is shown. */
+  /** The id of the page to show. Without it, the devotion goes on where it was broken off, or else begins. */
   current: string | undefined;
-  textIdOfPage(id: string): string;
+  /** Made by `textIdOf`. A page's own id is added to it. */
+  textId: string;
   onTurn(id: string): void;
 }
 
@@ -40,22 +44,32 @@ const TURN = 60;
 const EDGE = 24;
 
 /** A devotion that is read a page at a time. Each page is a text of its own, so a bookmark opens that page. */
-export function Pager({ pages, current, textIdOfPage, onTurn, header, place = TOP }: PagerProps) {
+export function Pager({ pages, current, textId, onTurn, header, place }: PagerProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
+  const store = useServices().pages;
+  const [hasTurned, setTurned] = useState(false);
+  const left = useQuery({
+    queryKey: ['page', textId],
+    queryFn: async () => ({ at: await store.read(textId) }),
+    gcTime: 0,
+  });
 
   // From iOS 26, a swipe to the right anywhere on the screen would otherwise close it.
   useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
-  const page = pages.find(({ id }) => id === current) ?? pages[0];
-  if (!page) return null;
+  const page = pages.find(({ id }) => id === (current ?? left.data?.at)) ?? pages[0];
+  if (!page || left.isPending) return null;
   const previous = pages[pages.indexOf(page) - 1];
   const next = pages[pages.indexOf(page) + 1];
 
   const turnTo = (wanted: PagerPage | undefined): void => {
     if (!wanted) return;
+    setTurned(true);
     onTurn(wanted.id);
+    const saved = wanted === pages.at(-1) ? store.forget(textId) : store.save(textId, wanted.id);
+    saved.catch(() => showNotice(t('storage.placeNotSaved')));
     AccessibilityInfo.announceForAccessibility(wanted.label);
   };
 
@@ -96,7 +110,13 @@ export function Pager({ pages, current, textIdOfPage, onTurn, header, place = TO
   return (
     <GestureDetector gesture={swipe}>
       <View collapsable={false} style={pageStyles.fill}>
-        <Reader textId={textIdOfPage(page.id)} header={header} outline={page.outline} place={place} footer={footer} />
+        <Reader
+          textId={`${textId}/${page.id}`}
+          header={header}
+          outline={page.outline}
+          place={hasTurned ? TOP : place}
+          footer={footer}
+        />
       </View>
     </GestureDetector>
   );

@@ -3,7 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { kill, launch, moveApp, scrollTo, tap, textOpens, topBlock, topWords } from '../../../test/app';
 import { echoContent } from '../../../test/echoContent';
-import { failNextWrite } from '../../../test/storage';
+import { failNextWrite, store } from '../../../test/storage';
 import { DiskFullError } from '../../services/content/database';
 
 async function openMass(options) {
@@ -36,6 +36,19 @@ describe('the top block', () => {
     await tap(/^Sung Mass/, 'radio');
     await screen.findAllByText(/incense/);
     expect(topBlock().part).toBe('sanctus');
+  });
+
+  it('is remembered when it moves off a part that Low Mass leaves out', async () => {
+    await store({ 'hodie:1:setting:massForm': 'sung' });
+    await openMass();
+    await scrollTo('mass/offering-incense');
+    await tap(/^Low or Sung/);
+    await tap(/^Low Mass/, 'radio');
+    await screen.findAllByText(/leonine/);
+    await kill();
+    await openMass();
+    await textOpens();
+    expect(topBlock().part).toBe('lavabo');
   });
 
   it('is the part chosen from Contents', async () => {

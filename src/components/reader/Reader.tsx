@@ -1,9 +1,9 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
+import { useBlocks } from '../../hooks/useBlocks';
 import type { Step } from '../../liturgy/text';
-import { readBlocks } from '../../services/content/readBlocks';
 import type { Place } from '../../services/storage/places';
 import { ContentFault } from '../ui/ContentFault';
 import { Header, type HeaderProps } from '../ui/Header';
@@ -22,13 +22,8 @@ export interface ReaderProps extends Pick<OpenTextProps, 'renderAfter' | 'footer
 }
 
 function LoadedText({ textId, header, outline, place, ...slots }: ReaderProps) {
-  const { content, places } = useServices();
-  const blocks = useQuery({
-    queryKey: ['blocks', outline],
-    queryFn: () => content.read((database) => readBlocks(database, outline)),
-    placeholderData: keepPreviousData,
-    structuralSharing: false,
-  });
+  const { places } = useServices();
+  const blocks = useBlocks(outline);
   const left = useQuery({
     queryKey: ['place', textId],
     queryFn: async () => ({ at: await places.read(textId) }),

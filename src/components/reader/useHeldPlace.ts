@@ -58,6 +58,12 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
   const holding = useRef<ReturnType<typeof setTimeout>>(undefined);
   const scrolledTo = useRef(0);
 
+  function heldOffset(): number | undefined {
+    const row = list.current?.getLayout(indexOfPlace(shown, place.current));
+    // Never the very foot of the block, where the next one would be the first visible.
+    return row && row.y + Math.min(row.height * place.current.offset, row.height - 3 * TOLERANCE);
+  }
+
   function release(): void {
     clearTimeout(holding.current);
     holding.current = undefined;
@@ -65,16 +71,18 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
 
   function prolong(): void {
     clearTimeout(holding.current);
-    holding.current = setTimeout(release, SETTLED_MS);
+    holding.current = setTimeout(() => {
+      release();
+      // When its rows change, the list may shift itself and report no scroll.
+      const offset = heldOffset();
+      if (offset !== undefined) list.current?.scrollToOffset({ offset, animated: false });
+    }, SETTLED_MS);
   }
 
   function correct(): void {
     if (holding.current === undefined) return;
-    const row = list.current?.getLayout(indexOfPlace(shown, place.current));
-    if (!row) return;
-    // Never the very foot of the block, where the next one would be the first visible.
-    const offset = row.y + Math.min(row.height * place.current.offset, row.height - 3 * TOLERANCE);
-    if (Math.abs(offset - scrolledTo.current) < TOLERANCE) return;
+    const offset = heldOffset();
+    if (offset === undefined || Math.abs(offset - scrolledTo.current) < TOLERANCE) return;
     prolong();
     list.current?.scrollToOffset({ offset, animated: false });
   }
@@ -85,7 +93,9 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
   }
 
   const holdThroughChange = useEffectEvent(() => {
-    place.current = carryPlace(place.current, earlier.current, shown);
+    const carried = carryPlace(place.current, earlier.current, shown);
+    if (carried !== place.current) onMove(carried, false);
+    place.current = carried;
     earlier.current = blocks;
     hold();
   });

@@ -3,8 +3,8 @@ import truncate from 'lodash/truncate';
 import * as v from 'valibot';
 
 import type { Clock } from '../clock';
-import { Offset, Timestamp, type Place } from './places';
-import { recordStore, type Editor } from './recordStore';
+import { Offset, type Place } from './places';
+import { recordStore, Timestamp, type Editor } from './recordStore';
 
 export const MOST_BOOKMARKS = 500;
 const LONGEST_LABEL = 60;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import type { Clock } from '../clock';
-import { recordStore } from './recordStore';
+import { isSameSitting, type Clock } from '../clock';
+import { recordStore, Timestamp } from './recordStore';
 
 /** A point in a text that means the same at any size and in any language. */
 export interface Place {
@@ -11,16 +11,12 @@ export interface Place {
 }
 
 export const Offset = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
-export const Timestamp = v.pipe(v.string(), v.isoTimestamp());
 
 const StoredPlace = v.object({ blockId: v.string(), offset: Offset, readToEnd: v.boolean(), savedAt: Timestamp });
 
 /** Each day brings a new Mass, so only the latest of the texts with a date in their id are kept. The others are few. */
 export const MOST_DATED_PLACES = 14;
 const DATED = /\d{4}-\d\d-\d\d/;
-
-/** A prayer that was read to its end longer ago than this is being prayed anew, and opens at its top. */
-const SAME_SITTING_MS = 3 * 60 * 60 * 1000;
 
 export interface PlaceStore {
   read(textId: string): Promise<Place | undefined>;
@@ -32,7 +28,8 @@ export function placeStore(clock: Clock): PlaceStore {
   return {
     async read(textId) {
       const place = (await store.read()).get(textId);
-      const isSpent = place?.readToEnd && clock().getTime() - Date.parse(place.savedAt) > SAME_SITTING_MS;
+      // A prayer that was finished at an earlier sitting is being prayed anew, and opens at its top.
+      const isSpent = place?.readToEnd && !isSameSitting(new Date(place.savedAt), clock());
       return isSpent ? undefined : place;
     },
     save: (textId, { blockId, offset }, readToEnd) =>

@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
 
 /** A release that changes the shape of a record takes the next number, and migrates the records under this one. */
 const FORMAT = 1;
+
+export const Timestamp = v.pipe(v.string(), v.isoTimestamp());
 
 export interface Editor<T> {
   records: ReadonlyMap<string, T>;

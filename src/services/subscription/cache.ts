@@ -1,11 +1,10 @@
 import * as v from 'valibot';
 
-import { recordStore } from '../storage/recordStore';
+import { recordStore, Timestamp } from '../storage/recordStore';
 import type { Entitlement } from './service';
 
 const NAME = 'latest';
 
-const Timestamp = v.pipe(v.string(), v.isoTimestamp());
 const StoredEntitlement = v.object({
   active: v.boolean(),
   productId: v.nullable(v.string()),

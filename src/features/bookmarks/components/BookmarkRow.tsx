@@ -34,7 +34,6 @@ export function BookmarkRow({ bookmark, onDelete }: BookmarkRowProps) {
     <Card>
       {/* This Swipeable is deprecated, but its successor would bring in Reanimated for one gesture. */}
       <Swipeable
-        testID={`swipe:${bookmark.id}`}
         onSwipeableOpen={(_, row) => {
           onDelete(bookmark);
           // If the deletion cannot be saved, the row stays.

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useStayAwake } from '../../../components/reader/useStayAwake';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Header } from '../../../components/ui/Header';
@@ -19,6 +20,7 @@ export function Examination() {
   const { sitting, isAway, clear } = useExamination();
   const [isAsking, setAsking] = useState(false);
   usePrivateScreen();
+  useStayAwake();
 
   function ask(): void {
     Keyboard.dismiss();

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import groupBy from 'lodash/groupBy';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -12,11 +11,10 @@ import { IconSquare } from '../../../components/ui/IconSquare';
 import { Loading } from '../../../components/ui/Loading';
 import { pageStyles } from '../../../components/ui/Page';
 import { SPACE } from '../../../constants/theme';
-import { useServices } from '../../../contexts/ServicesContext';
 import { useSettings } from '../../../contexts/SettingsContext';
+import { useBlocks } from '../../../hooks/useBlocks';
 import { EXAMINATION } from '../../../liturgy/devotions/confession';
 import { isSpoken } from '../../../liturgy/text';
-import { readBlocks } from '../../../services/content/readBlocks';
 import { MINUTES_KEPT } from './ExaminationProvider';
 import { Question } from './Question';
 
@@ -42,12 +40,8 @@ function Part({ rows }: { rows: ShownBlock[] }) {
 
 export function QuestionList() {
   const { t } = useTranslation();
-  const { content } = useServices();
   const { language, displayMode } = useSettings();
-  const blocks = useQuery({
-    queryKey: ['examination-questions'],
-    queryFn: () => content.read((database) => readBlocks(database, EXAMINATION)),
-  });
+  const blocks = useBlocks(EXAMINATION);
 
   if (blocks.isError) return <ContentFault error={blocks.error} onRetry={blocks.refetch} />;
   if (blocks.isPending) return <Loading />;

@@ -4,20 +4,21 @@ import { View } from 'react-native';
 import { Reader } from '../../../components/reader/Reader';
 import { Button } from '../../../components/ui/Button';
 import { pageStyles } from '../../../components/ui/Page';
+import { useOpenText } from '../../../hooks/useOpenText';
 import { CONFESSION_TEXTS, outlineOfConfession, TELLING_OF_SINS } from '../../../liturgy/devotions/confession';
 import type { ScreenProps } from '../../../navigation/routes';
 import { textIdOf } from '../../../navigation/textId';
 import { ConfessionHub } from '../components/ConfessionHub';
 import { Examination } from '../components/Examination';
 
-export function ConfessionScreen({ navigation, route }: ScreenProps<'confession'>) {
+export function ConfessionScreen({ route }: ScreenProps<'confession'>) {
   const { t } = useTranslation();
-  const open = (part: string): void => navigation.push('confession', { path: [part] });
+  const open = useOpenText('confession');
 
   const wanted = route.params?.path?.[0];
   if (wanted === 'examination') return <Examination />;
   const text = CONFESSION_TEXTS.find((each) => each === wanted);
-  if (!text) return <ConfessionHub onOpen={open} />;
+  if (!text) return <ConfessionHub onOpen={(part) => open([part])} />;
 
   return (
     <Reader
@@ -31,7 +32,7 @@ export function ConfessionScreen({ navigation, route }: ScreenProps<'confession'
             <Button
               kind="secondary"
               label={t('devotions.confession.seeExamination')}
-              onPress={() => open('examination')}
+              onPress={() => open(['examination'])}
             />
           </View>
         )

@@ -10,14 +10,13 @@ import { SPACE } from '../../../constants/theme';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useFormatDate } from '../../../hooks/useFormatDate';
 import { useNow } from '../../../hooks/useNow';
+import { twoDigits } from '../../../liturgy/dates';
 import { CANONICAL_HOURS, canonicalHourAt, HOUR_NAMES, HOUR_STARTS, type CanonicalHour } from '../../../liturgy/hours';
 import { feastBegunOn, SUNDAY_HOURS, sundayOf } from '../../../liturgy/office/sundayOffice';
 
 interface HourListProps {
   onOpen(path: string[]): void;
 }
-
-const twoDigits = (clockHour: number): string => String(clockHour).padStart(2, '0');
 
 function bandOf(hour: CanonicalHour): { from: string; to: string } {
   const next = CANONICAL_HOURS[CANONICAL_HOURS.indexOf(hour) + 1];

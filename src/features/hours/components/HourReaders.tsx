@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Reader } from '../../../components/reader/Reader';
-import { useServices } from '../../../contexts/ServicesContext';
 import { useSettings } from '../../../contexts/SettingsContext';
-import { localDate, type CivilDate } from '../../../liturgy/dates';
+import { useDayOfOpening } from '../../../hooks/useDayOfOpening';
 import { HOUR_NAMES, type CanonicalHour } from '../../../liturgy/hours';
 import { littleOfficeFormOf, outlineOfLittleOffice } from '../../../liturgy/office/littleOffice';
 import { feastBegunOn, outlineOfSundayHour, sundayOf, type SundayHour } from '../../../liturgy/office/sundayOffice';
@@ -14,12 +12,6 @@ import type { Place } from '../../../services/storage/places';
 interface HourReaderProps<Hour> {
   hour: Hour;
   place?: Place;
-}
-
-/** The clock is read once, so that Compline does not change under the reader's eyes at midnight. */
-function useDayOfOpening(): CivilDate {
-  const { clock } = useServices();
-  return useState(() => localDate(clock()))[0];
 }
 
 export function LittleOfficeReader({ hour, place }: HourReaderProps<CanonicalHour>) {

@@ -1,10 +1,12 @@
+import { useOpenText } from '../../../hooks/useOpenText';
 import { CANONICAL_HOURS } from '../../../liturgy/hours';
 import { SUNDAY_HOURS } from '../../../liturgy/office/sundayOffice';
 import type { ScreenProps } from '../../../navigation/routes';
 import { HourList } from '../components/HourList';
 import { LittleOfficeReader, SundayHourReader } from '../components/HourReaders';
 
-export function HoursScreen({ navigation, route }: ScreenProps<'hours'>) {
+export function HoursScreen({ route }: ScreenProps<'hours'>) {
+  const open = useOpenText('hours');
   const [office, wanted] = route.params?.path ?? [];
   const place = route.params?.place;
   const hour = CANONICAL_HOURS.find((each) => each === wanted);
@@ -12,5 +14,5 @@ export function HoursScreen({ navigation, route }: ScreenProps<'hours'>) {
 
   if (office === 'little-office' && hour) return <LittleOfficeReader hour={hour} place={place} />;
   if (office === 'sunday' && sundayHour) return <SundayHourReader hour={sundayHour} place={place} />;
-  return <HourList onOpen={(path) => navigation.push('hours', { path })} />;
+  return <HourList onOpen={open} />;
 }

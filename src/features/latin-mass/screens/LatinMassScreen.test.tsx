@@ -22,6 +22,23 @@ it('keeps its date across midnight', async () => {
   expect(screen.getByText(/^27 March/)).toBeOnTheScreen();
 });
 
+it('keeps its date when the phone is locked for a while across midnight', async () => {
+  const { clock } = await openMass('2027-03-27T23:30');
+  await moveApp('background');
+  clock.set('2027-03-28T00:30');
+  await moveApp('active');
+  expect(screen.getByText(/^27 March/)).toBeOnTheScreen();
+});
+
+it('turns to today’s Mass when it was left open last Sunday', async () => {
+  const { clock } = await openMass('2027-03-28T11:00');
+  await moveApp('background');
+  clock.set('2027-04-04T09:30');
+  await moveApp('active');
+  await textOpens();
+  expect(screen.getByText(/^4 April/)).toBeOnTheScreen();
+});
+
 it('remembers Sung Mass', async () => {
   await openMass();
   await tap(/^Low or Sung/);

@@ -1,15 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Reader } from '../../../components/reader/Reader';
 import { ChoicePill } from '../../../components/ui/ChoicePill';
 import { ColourDot } from '../../../components/ui/ColourDot';
 import { IconButton } from '../../../components/ui/IconButton';
-import { useServices } from '../../../contexts/ServicesContext';
 import { useSettings } from '../../../contexts/SettingsContext';
+import { useDayOfOpening } from '../../../hooks/useDayOfOpening';
 import { useDescribeDay } from '../../../hooks/useDescribeDay';
 import { useFormatDate } from '../../../hooks/useFormatDate';
-import { localDate, partsOf } from '../../../liturgy/dates';
+import { partsOf } from '../../../liturgy/dates';
 import { outlineOfMass } from '../../../liturgy/mass';
 import { massesOn, ordoOf } from '../../../liturgy/ordo';
 import { MASS_FORMS } from '../../../liturgy/ordo/types';
@@ -18,13 +17,11 @@ import { textIdOf } from '../../../navigation/textId';
 
 export function LatinMassScreen({ navigation, route }: ScreenProps<'latin-mass'>) {
   const { t } = useTranslation();
-  const { clock } = useServices();
   const { language, massForm, choose } = useSettings();
   const formatDate = useFormatDate();
   const describeDay = useDescribeDay();
 
-  // The clock is read once, so that a Mass that is open keeps its date across midnight.
-  const [openedOn] = useState(() => localDate(clock()));
+  const openedOn = useDayOfOpening();
   const [date = openedOn, wanted] = route.params?.path ?? [];
   const masses = massesOn(date);
   const choice = masses.find(({ id }) => id === wanted)?.id ?? 'day';

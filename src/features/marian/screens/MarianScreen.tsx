@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Reader, type ReaderProps } from '../../../components/reader/Reader';
 import { useNow } from '../../../hooks/useNow';
+import { useOpenText } from '../../../hooks/useOpenText';
 import { MARIAN_ANTIPHONS } from '../../../liturgy/antiphons';
 import {
   CONSECRATION_FORMS,
@@ -18,6 +19,7 @@ import { MarianList } from '../components/MarianList';
 export function MarianScreen({ navigation, route }: ScreenProps<'marian'>) {
   const { t } = useTranslation();
   const { today } = useNow();
+  const open = useOpenText('marian');
 
   const { path = [], place } = route.params ?? {};
   const [text, wantedForm] = path;
@@ -37,5 +39,5 @@ export function MarianScreen({ navigation, route }: ScreenProps<'marian'>) {
       controls: <FormToggle value={form} onChoose={(chosen) => navigation.replaceParams({ path: [text, chosen] })} />,
     });
   }
-  return <MarianList onOpen={(chosen) => navigation.push('marian', { path: chosen })} />;
+  return <MarianList onOpen={open} />;
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Pager, type PagerPage } from '../../../components/reader/Pager';
 import { useSettings } from '../../../contexts/SettingsContext';
+import { useOpenText } from '../../../hooks/useOpenText';
 import { CLOSING_PRAYERS, MYSTERIES, OPENING_PRAYERS, outlineOfMystery } from '../../../liturgy/devotions/rosary';
 import { MYSTERY_SET_NAMES, MYSTERY_SETS } from '../../../liturgy/rosary';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -11,10 +12,11 @@ import { MysterySetList } from '../components/MysterySetList';
 export function RosaryScreen({ navigation, route }: ScreenProps<'rosary'>) {
   const { t } = useTranslation();
   const { language } = useSettings();
+  const open = useOpenText('rosary');
 
   const [wanted, page] = route.params?.path ?? [];
   const set = MYSTERY_SETS.find((each) => each === wanted);
-  if (!set) return <MysterySetList onOpen={(chosen) => navigation.push('rosary', { path: [chosen] })} />;
+  if (!set) return <MysterySetList onOpen={(chosen) => open([chosen])} />;
 
   const pages: PagerPage[] = [
     { id: 'opening', label: t('devotions.rosary.opening'), outline: OPENING_PRAYERS },
@@ -32,7 +34,7 @@ export function RosaryScreen({ navigation, route }: ScreenProps<'rosary'>) {
       pages={pages}
       current={page}
       place={route.params?.place}
-      textIdOfPage={(id) => textIdOf('rosary', set, id)}
+      textId={textIdOf('rosary', set)}
       onTurn={(id) => navigation.replaceParams({ path: [set, id] })}
     />
   );

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { launch, scrollTo, tap, textOpens, topBlock } from '../../../../test/app';
+import { kill, launch, scrollTo, tap, textOpens, topBlock } from '../../../../test/app';
 
 async function swipe(translationX, state = State.END) {
   await act(async () =>
@@ -66,4 +66,15 @@ it('opens a bookmark at its place within the station', async () => {
   await tap(/^Way of the Cross/);
   await textOpens();
   expect(topBlock().en).toBe('stations/cross/stabat-mater (en)');
+});
+
+it.each([
+  ['goes on at the same station after the app was killed', '2027-03-28T09:45', '2 of 14'],
+  ['begins anew on another day', '2027-04-02T15:00', '1 of 14'],
+])('%s', async (_, at, position) => {
+  await tap('Next page');
+  await kill();
+  await launch({ at });
+  await tap('Stations');
+  expect(await screen.findByText(position)).toBeOnTheScreen();
 });

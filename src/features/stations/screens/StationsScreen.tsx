@@ -19,7 +19,7 @@ export function StationsScreen({ navigation, route }: ScreenProps<'stations'>) {
       pages={pages}
       current={route.params?.path?.[0]}
       place={route.params?.place}
-      textIdOfPage={(station) => textIdOf('stations', station)}
+      textId={textIdOf('stations')}
       onTurn={(station) => navigation.replaceParams({ path: [station] })}
     />
   );
