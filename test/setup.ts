@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanup, configure } from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -33,3 +33,4 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 configure({ asyncUtilTimeout: 20000 });
 
 beforeEach(() => AsyncStorage.clear());
+afterEach(cleanup);

@@ -19,6 +19,7 @@ export function BlockRow({ shown }: { shown: ShownBlock }) {
   const { fontStep, language } = useSettings();
   const { block, columns, voice, lacksLatin } = shown;
   const size = PRAYER_SIZES[fontStep];
+  const spokenMark = block.mark && t(`marks.${block.mark}`);
   const isScripture = block.style === 'scripture';
 
   return (
@@ -58,7 +59,7 @@ export function BlockRow({ shown }: { shown: ShownBlock }) {
               { borderColor: isScripture ? palette.gold : palette.line },
             ]}
           >
-            <PrayerText block={block} column={column} size={size} />
+            <PrayerText block={block} column={column} size={size} spokenMark={spokenMark} />
           </View>
         ))}
       </View>

@@ -29,6 +29,9 @@ export interface OpenTextProps {
   footer?: ReactNode;
 }
 
+/** A prayer is scrolled slowly, and every row drawn ahead delays opening and a change of language. */
+const DRAWN_AHEAD = 120;
+
 const keyOf = ({ block }: ShownBlock): string => block.id;
 const typeOf = ({ block }: ShownBlock): string => block.style;
 
@@ -91,6 +94,7 @@ export function OpenText({ textId, title, blocks, place, renderAfter, footer }: 
               <Icon name="cross" size={18} tone="gold" />
             </View>
           }
+          drawDistance={DRAWN_AHEAD}
           scrollEventThrottle={16}
           {...listeners}
         />

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Text, type TextStyle } from 'react-native';
 
 import { FONTS, type Tone } from '../../constants/theme';
@@ -47,11 +46,12 @@ interface PrayerTextProps {
   block: Pick<Block, 'style' | 'mark' | 'silent' | 'consecration'>;
   column: Column;
   size: number;
+  /** What a screen reader says in place of the block's mark. */
+  spokenMark?: string;
 }
 
 /** The words of one block in one language. */
-export function PrayerText({ block, column, size }: PrayerTextProps) {
-  const { t } = useTranslation();
+export function PrayerText({ block, column, size, spokenMark }: PrayerTextProps) {
   const palette = usePalette();
   const face = block.consecration ? FACES.people : FACES[block.style];
   const isHushed = block.silent && !block.consecration;
@@ -68,7 +68,7 @@ export function PrayerText({ block, column, size }: PrayerTextProps) {
   return (
     <Text
       accessibilityRole={block.style === 'heading' || block.style === 'subheading' ? 'header' : 'text'}
-      accessibilityLabel={block.mark ? `${t(`marks.${block.mark}`)}: ${words}` : words}
+      accessibilityLabel={spokenMark ? `${spokenMark}: ${words}` : words}
       accessibilityLanguage={VOICES[column.language]}
       android_hyphenationFrequency="full"
       style={{

@@ -44,7 +44,7 @@ export function bookmarkStore(clock: Clock): BookmarkStore {
   const store = recordStore('bookmark', (stored) => v.parse(StoredBookmark, stored));
   return {
     async list() {
-      return [...(await store.read()).values()].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+      return [...(await store.read()).values()].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
     },
     add(textId, place, label) {
       const bookmark = {
