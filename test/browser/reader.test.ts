@@ -86,6 +86,14 @@ describe('deep inside the Easter Vigil', () => {
     await expectSamePlace();
   });
 
+  it('opens Contents at the part being read', async () => {
+    await tap(page, 'Contents');
+    await page.waitForTimeout(500);
+    const { y } = await page.getByRole('dialog').locator('[aria-selected=true]').boundingBox();
+    expect(y).toBeGreaterThan(0);
+    expect(y).toBeLessThan(PHONE.height);
+  });
+
   it('returns to the top block from its bookmark', async () => {
     await tap(page, 'Bookmark');
     await jumpThrough(page, 0.1);

@@ -41,15 +41,6 @@ export const subscriptionScenes: Scenes = {
   'paywall-plans': atPaywall('new', ({ plans }) => plans.month),
   'paywall-no-trial': atPaywall('lapsed', ({ terms }) => terms),
   'paywall-checking': atPaywall('stalled', ({ checking }) => checking),
-  'paywall-loading': {
-    options: { store: 'slow' },
-    async reach(page, menus) {
-      await tap(page, menus.tabs.settings, 'tab');
-      await show(page, menus.subscription.status.none);
-      await tap(page, menus.tabs.home, 'tab');
-      await tap(page, menus.sections.rosary);
-    },
-  },
   'paywall-buying': atPaywall('slow', subscribe, subscribe),
   'paywall-timed-out': atPaywall('stalled', ({ outcomes }) => outcomes.slow),
   'paywall-declined': atPaywall('declines', ({ outcomes }) => outcomes.failed, subscribe),

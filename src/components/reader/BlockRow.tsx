@@ -12,8 +12,13 @@ import type { ShownBlock } from './present';
 
 const PROPER_RULE = 3;
 
+interface BlockRowProps {
+  shown: ShownBlock;
+  isFirst?: boolean;
+}
+
 /** One row of a text. */
-export function BlockRow({ shown }: { shown: ShownBlock }) {
+export function BlockRow({ shown, isFirst }: BlockRowProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { fontStep, language } = useSettings();
@@ -27,7 +32,7 @@ export function BlockRow({ shown }: { shown: ShownBlock }) {
       testID={`block:${block.id}`}
       style={[
         styles.row,
-        block.style === 'heading' && styles.heading,
+        (isFirst || block.style === 'heading') && styles.opening,
         block.proper && { backgroundColor: palette.tint, borderColor: palette.gold },
       ]}
     >
@@ -74,7 +79,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.lg - PROPER_RULE,
     paddingRight: SPACE.lg,
   },
-  heading: { paddingTop: SPACE.md },
+  opening: { paddingTop: SPACE.md },
   padded: { paddingVertical: SPACE.xs },
   voice: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingTop: SPACE.xs },
   columns: { flexDirection: 'row' },

@@ -7,6 +7,9 @@ import { Sheet } from '../ui/Sheet';
 import { headingOver } from './places';
 import { captionOf, type ShownBlock } from './present';
 
+/** The list opens with this many parts above the one being read. */
+const PARTS_ABOVE = 2;
+
 interface ContentsProps {
   shown: readonly ShownBlock[];
   place: Place;
@@ -19,9 +22,14 @@ export function Contents({ shown, place, onChoose, onClose }: ContentsProps) {
   const { t } = useTranslation();
   const entries = shown.filter(({ block }, index) => index === 0 || block.style === 'heading');
   const current = headingOver(shown, place) ?? shown[0];
+  const currentIndex = entries.findIndex((entry) => entry === current);
 
   return (
-    <Sheet title={t('reader.contents')} onClose={onClose}>
+    <Sheet
+      title={t('reader.contents')}
+      onClose={onClose}
+      opensAt={Math.max(0, currentIndex - PARTS_ABOVE) / entries.length}
+    >
       <Card>
         {entries.map((entry) => (
           <ListRow

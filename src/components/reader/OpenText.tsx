@@ -82,9 +82,9 @@ export function OpenText({ textId, title, blocks, place, renderAfter, footer }: 
           keyExtractor={keyOf}
           getItemType={typeOf}
           initialScrollIndex={startIndex > 0 ? startIndex : undefined}
-          renderItem={({ item }) => (
+          renderItem={({ item, index }) => (
             <>
-              <BlockRow shown={item} />
+              <BlockRow shown={item} isFirst={index === 0} />
               {renderAfter?.(item.block)}
             </>
           )}

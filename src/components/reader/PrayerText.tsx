@@ -1,4 +1,4 @@
-import { Text, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, Text, type TextStyle } from 'react-native';
 
 import { FONTS, type Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
@@ -39,9 +39,6 @@ const SIGNS: Record<Mark, string> = {
   others: 'S.',
 };
 
-/** The cross's font has very tall lines. Any larger, and iOS would lift the line that it stands in. */
-const CROSS_SCALE = 0.66;
-
 interface PrayerTextProps {
   block: Pick<Block, 'style' | 'mark' | 'silent' | 'consecration'>;
   column: Column;
@@ -58,12 +55,17 @@ export function PrayerText({ block, column, size, spokenMark }: PrayerTextProps)
   const fontSize = size * face.scale;
   const words = plainWords(column.text);
 
-  const cross = { fontFamily: FONTS.symbols, fontSize: fontSize * CROSS_SCALE };
   const sign = (text: string, key?: number) => (
-    <Text key={key} style={[text === '✠' && cross, { color: palette.rubric }]}>
+    <Text key={key} style={[text === '✠' && styles.cross, { color: palette.rubric }]}>
       {text}
     </Text>
   );
+  const withSigns = (text: string) =>
+    text.split(/([✠℣℟†*])/).map((piece, index) => (index % 2 === 1 ? sign(piece, index) : piece));
+
+  // A litany's row holds the people's answer as well.
+  const [call = ''] = column.text.split('℟');
+  const answer = column.text.slice(call.length);
 
   return (
     <Text
@@ -81,7 +83,14 @@ export function PrayerText({ block, column, size, spokenMark }: PrayerTextProps)
     >
       {block.mark && sign(SIGNS[block.mark])}
       {block.mark && ' '}
-      {column.text.split(/([✠℣℟†*])/).map((piece, index) => (index % 2 === 1 ? sign(piece, index) : piece))}
+      {withSigns(call)}
+      {answer ? <Text style={styles.answer}>{withSigns(answer)}</Text> : null}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  // Noto's lines are so tall that iOS would lift the line that the cross stands in.
+  cross: { fontFamily: Platform.OS === 'ios' ? 'ZapfDingbatsITC' : FONTS.symbols },
+  answer: { fontFamily: FONTS.serifBold },
+});

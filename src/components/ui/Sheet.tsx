@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,14 +11,22 @@ import { IconButton } from './IconButton';
 interface SheetProps {
   title: string;
   onClose(): void;
+  /** How far through a long body to open, from 0 to 1. */
+  opensAt?: number;
   children: ReactNode;
 }
 
 /** Stands at the foot of the screen for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+export function Sheet({ title, onClose, opensAt = 0, children }: SheetProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const body = useRef<ScrollView>(null);
+
+  function reveal(_: number, height: number): void {
+    body.current?.scrollTo({ y: height * opensAt, animated: false });
+  }
+
   return (
     <Modal
       transparent
@@ -37,7 +45,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + SPACE.lg }]}>
+          <ScrollView
+            ref={body}
+            onContentSizeChange={reveal}
+            contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + SPACE.lg }]}
+          >
             {children}
           </ScrollView>
         </View>
