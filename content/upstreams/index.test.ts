@@ -28,6 +28,11 @@ it('reads the lines of a web page without its rubrics', () => {
   expect(read('mr:p.html:#a', 'en')).toEqual([{ text: 'One two.' }, { text: 'Three.' }]);
 });
 
+it('does not take a page’s scripts and styles for words', () => {
+  const read = readerOf({ 'missale-romanum/misal_v2/p.html': '<p>One.<script>show()</script><style>p {}</style></p>' });
+  expect(read('mr:p.html:p', 'en')).toEqual([{ text: 'One.' }]);
+});
+
 it('names the address and language of a text that is not there', () => {
   expect(() => readerOf({})('pr:r:p', 'pt')).toThrow('There is no pr:r:p (pt)');
 });

@@ -1,13 +1,12 @@
-import { load } from 'cheerio';
 import memoize from 'lodash/memoize';
 import range from 'lodash/range';
 import { join } from 'node:path';
 
 import type { TextLanguage } from '../../../src/liturgy/languages';
 import type { Corrections } from '../../correct';
-import { readTextIfThere } from '../../files';
 import type { ReadLines } from '../line';
 import { plainReader } from '../plain';
+import { readHtml } from './html';
 import { speechOf } from './speech';
 
 const EDITIONS: Record<TextLanguage, string> = { la: 'latin', en: 'engl', es: 'cast', pt: 'port' };
@@ -21,7 +20,7 @@ interface Slot {
 
 /** A slot is `hijo_N` in a language's file, and `padre_N` in the skeleton. */
 function readSlots(path: string): Slot[] {
-  const $ = load(readTextIfThere(path) ?? '');
+  const $ = readHtml(path);
   return $('.hijo, .padre')
     .toArray()
     .map((slot) => ({ classes: $(slot).attr('class')?.split(/\s+/) ?? [], html: $(slot).html() ?? '' }));
