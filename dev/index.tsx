@@ -3,17 +3,15 @@ import { Appearance, Platform } from 'react-native';
 
 import { App } from '../src/App';
 import { bundledContent } from '../src/services/content/bundledContent';
-import { cacheFolder, type CopyFolder } from '../src/services/content/cacheFolder';
+import { cacheFolder } from '../src/services/content/cacheFolder';
+import { browserFolder } from './browserFolder';
 import asset from './generated/content.db';
 import { hash } from './generated/content.json';
 import { devOption } from './options';
 import { settableClock } from './settableClock';
 import { storeInState } from './storeStates';
 
-/** A browser has no file system for expo-file-system to reach. SQLite keeps the copy in the page's own storage. */
-const browserFolder: CopyFolder = { uri: () => '.', clear: () => undefined, freeBytes: () => Infinity };
-
-// Nor has it a system theme for the app to set.
+// A browser has no system theme for the app to set.
 Appearance.setColorScheme ??= () => undefined;
 
 const clock = settableClock(devOption('now', process.env.EXPO_PUBLIC_NOW));

@@ -19,7 +19,7 @@ export function bundledContent({ asset, hash, folder }: Bundle): Content {
   let opening: Promise<SQLiteDatabase> | undefined;
 
   async function open(): Promise<SQLiteDatabase> {
-    folder.clear(name);
+    await folder.clear(name);
     await importDatabaseFromAssetAsync(name, { assetId: asset }, folder.uri());
     return openDatabaseAsync(name, {}, folder.uri());
   }
@@ -27,7 +27,7 @@ export function bundledContent({ asset, hash, folder }: Bundle): Content {
   async function copyAgain(failed: Promise<SQLiteDatabase>): Promise<SQLiteDatabase> {
     // It may never have opened. Either way, its file is about to go.
     await failed.then((database) => database.closeAsync()).catch(() => undefined);
-    folder.clear();
+    await folder.clear();
     return open();
   }
 

@@ -4,7 +4,7 @@ import { Directory, Paths } from 'expo-file-system';
 export interface CopyFolder {
   uri(): string;
   /** Deletes every file in the folder but the one named. */
-  clear(keep?: string): void;
+  clear(keep?: string): Promise<void>;
   freeBytes(): number;
 }
 
@@ -13,7 +13,7 @@ const directory = (): Directory => new Directory(Paths.cache, 'content');
 
 export const cacheFolder: CopyFolder = {
   uri: () => directory().uri,
-  clear(keep) {
+  async clear(keep) {
     const folder = directory();
     if (!folder.exists) return;
     for (const file of folder.list()) if (file.name !== keep) file.delete();
