@@ -32,7 +32,7 @@ export function headingOf(psalm: Psalm): Row {
 export const FESTAL_LAUDS: readonly Psalm[] = [92, 99, 62, 'benedicite', 148];
 export const PENITENTIAL_LAUDS: readonly Psalm[] = [50, 117, 62, 'benedictus-es', 148];
 
-export const SUNDAY_VESPERS: readonly Psalm[] = [109, 110, 111, 112, 113];
+const SUNDAY_VESPERS: readonly Psalm[] = [109, 110, 111, 112, 113];
 export const VESPERS_OF_OUR_LADY: readonly Psalm[] = [109, 112, 121, 126, 147];
 const CHRISTMAS_VESPERS: readonly Psalm[] = [109, 110, 111, 129, 131];
 const vespersEndingWith = (last: Psalm): readonly Psalm[] => [109, 110, 111, 112, last];
