@@ -18,7 +18,7 @@ import { prefaceOf } from './preface';
 import { chantsOf, hasPassion, hasSequence, lessonsOf } from './readings';
 import type { MassChoice, MassForm, MassOrdo } from './types';
 
-export { nightMassAt, type NightMass } from './nightMass';
+export { nightMassAt } from './nightMass';
 
 /** The Masses that may be said on a date, in the order shown. One of them is always `day`, the default. */
 export function massesOn(date: CivilDate): MassChoice[] {
