@@ -17,10 +17,21 @@ const USAGE = `Usage: npm run passage -- ADDRESS|KEY [${TEXT_LANGUAGES.join('|')
 
 function printUpstream(address: string, languages: readonly TextLanguage[]): void {
   const { read } = openUpstreams(sourcesFolder(console.error), loadCorrections(join(CONTENT, 'corrections')));
+  const faults: string[] = [];
   for (const language of languages) {
-    read(address, language).forEach(({ text }, index) => console.log(`${language} ${index + 1}  ${text}`));
-    console.log();
+    try {
+      read(address, language).forEach(({ text }, index) => console.log(`${language} ${index + 1}  ${text}`));
+      console.log();
+    } catch (error) {
+      if (!(error instanceof ContentError)) throw error;
+      faults.push(error.message);
+    }
   }
+
+  // Most upstreams lack a language, and that must not hide the others.
+  const message = [...new Set(faults)].join('\n');
+  if (faults.length === languages.length) throw new ContentError(message);
+  if (message) console.error(message);
 }
 
 async function printBuilt(start: string, languages: readonly TextLanguage[]): Promise<void> {
