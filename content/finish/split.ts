@@ -14,7 +14,7 @@ const IDEAL_LENGTH = 33;
 /** Where a piece begins, in each language. */
 type Cut = Record<TextLanguage, number>;
 
-export function isLong(row: Row): boolean {
+function isLong(row: Row): boolean {
   const longest = row.style === 'scripture' ? LONGEST_READING : LONGEST_PRAYER;
   return isSpoken(row) && wordsOf(row.la ?? '').length > longest;
 }

@@ -56,6 +56,8 @@ export function withoutSoftHyphens(text: string): string {
   return text.replaceAll('\u00ad', '');
 }
 
+export const postureRow = (posture: Posture): Row => ({ id: 'posture', style: 'posture', posture });
+
 export function postureStep(id: string, part: string, posture: Posture): Step {
-  return { id, part, rows: [{ id: 'posture', style: 'posture', posture }] };
+  return { id, part, rows: [postureRow(posture)] };
 }

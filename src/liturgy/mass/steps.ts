@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
 
-import type { Posture, Row, Step } from '../text';
+import { postureRow, type Posture, type Row, type Step } from '../text';
 import type { MassPart } from './parts';
 
 /** A step that has yet to be given its part. */
@@ -18,7 +18,7 @@ export const rubric = (name: string, variant?: string): Piece => words(`${name}-
 export const greeting = (name: string): Piece => ({ id: `${name}-greeting`, passage: 'common/dominus-vobiscum' });
 
 export function posture(name: string, held: Posture): Piece {
-  return { id: `${name}-posture`, rows: [{ id: 'posture', style: 'posture', posture: held }] };
+  return { id: `${name}-posture`, rows: [postureRow(held)] };
 }
 
 export const proper = (piece: Piece, isProper = true): Piece => ({ ...piece, proper: isProper });
