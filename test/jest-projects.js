@@ -10,8 +10,8 @@ const phoneProjects = (pattern) =>
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [pattern],
-    // React's act() waits on these, and would hang after a test that faked them.
-    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
+    // Time passes only while a test waits, so nothing fires between its steps. React's act() needs the three left real.
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   }));

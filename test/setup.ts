@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -18,19 +18,14 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => undefined),
 }));
 
-// A query's five minutes in the cache must not keep Jest waiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearInterval: (timer) => clearInterval(timer),
-});
-
 // A query may answer between two steps of a test.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
-// The first screen of a file loads React Native itself, which is slow on a busy machine.
+// In the fake timers' time, so a wait can outlast the store's timeout at no cost.
 configure({ asyncUtilTimeout: 20000 });
 
 beforeEach(() => AsyncStorage.clear());
-afterEach(cleanup);
+afterEach(() => {
+  cleanup();
+  jest.clearAllTimers();
+});

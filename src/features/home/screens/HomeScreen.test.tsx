@@ -3,8 +3,6 @@ import { getLocales } from 'expo-localization';
 
 import { launch, moveApp, tap } from '../../../../test/app';
 
-afterEach(() => jest.useRealTimers());
-
 it('shows the day with its colour and class', async () => {
   await launch({ at: '2027-03-28T09:30' });
   expect(screen.getByRole('heading', { name: 'Easter Sunday' })).toBeOnTheScreen();
@@ -29,14 +27,12 @@ it('starts in the first of the device’s languages that it speaks', async () =>
 });
 
 it('turns to the next day at local midnight', async () => {
-  jest.useFakeTimers();
   await launch({ at: '2027-03-27T23:59' });
   await act(() => jest.advanceTimersByTimeAsync(60_000));
   expect(screen.getByText('Easter Sunday')).toBeOnTheScreen();
 });
 
 it('follows a clock that is set back while the app is open', async () => {
-  jest.useFakeTimers();
   const { clock } = await launch({ at: '2027-03-28T01:00' });
   clock.set('2027-03-27T20:00');
   await act(() => jest.advanceTimersByTimeAsync(60_000));
