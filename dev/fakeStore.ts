@@ -1,9 +1,10 @@
 import dayjs from 'dayjs';
 
 import type { Clock } from '../src/services/clock';
-import { noEntitlement } from '../src/services/subscription/entitlement';
+import { noEntitlement, onHold } from '../src/services/subscription/entitlement';
 import { periodOf, PERIODS, PRODUCT_IDS } from '../src/services/subscription/products';
-import type { Entitlement, Period, PurchaseResult, SubscriptionService } from '../src/services/subscription/service';
+import { resultOf } from '../src/services/subscription/purchases';
+import type { Entitlement, Period, SubscriptionService } from '../src/services/subscription/service';
 
 const PRICES: Record<Period, string> = { month: '$2.99', year: '$24.99' };
 const TRIAL_DAYS: Record<Period, number> = { month: 7, year: 14 };
@@ -14,6 +15,8 @@ export interface FakeSubscription {
   expiresAt?: string;
   /** It ends at `expiresAt`, and does not renew. */
   cancelled?: boolean;
+  /** It is paused, or on hold after a failed payment. */
+  suspended?: boolean;
 }
 
 export interface FakeState {
@@ -23,7 +26,7 @@ export interface FakeState {
   /** For a free trial. */
   eligible: boolean;
   /** How the payment sheet ends. */
-  purchase: PurchaseResult['status'];
+  purchase: 'success' | 'cancelled' | 'failed' | 'pending';
   /** How long after a pending purchase it is approved. */
   approvalMs: number;
   /** The calls that reject. */
@@ -60,7 +63,8 @@ const NEW_USER: FakeState = {
 export function fakeStore(start: Partial<FakeState> = {}, ledger?: Ledger): FakeStore {
   const state = { ...NEW_USER, ...start };
   const sales: string[] = [];
-  let awaited: { period: Period; approvedAt: number } | undefined;
+  const listeners = new Set<() => void>();
+  let awaited: Period | undefined;
 
   async function sell(period: Period): Promise<void> {
     const now = dayjs(state.clock());
@@ -72,17 +76,23 @@ export function fakeStore(start: Partial<FakeState> = {}, ledger?: Ledger): Fake
     await ledger?.write(state.subscription);
   }
 
+  function awaitApproval(period: Period): void {
+    awaited = period;
+    setTimeout(() => sell(period).then(() => listeners.forEach((listener) => listener())), state.approvalMs);
+  }
+
   async function reach(call: keyof SubscriptionService): Promise<void> {
     if (state.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, state.latencyMs));
     if (state.offline || state.failing.includes(call)) throw new Error(`The fake store did not answer ${call}.`);
     if (ledger) state.subscription ??= await ledger.read();
-    if (awaited && awaited.approvedAt <= state.clock().getTime()) await sell(awaited.period);
   }
 
   function entitlement(): Entitlement {
     const now = state.clock();
+    if (awaited) return onHold('pending', PRODUCT_IDS[awaited], now);
     if (!state.subscription) return noEntitlement(now);
-    const { period, cancelled, expiresAt = now } = state.subscription;
+    const { period, cancelled, suspended, expiresAt = now } = state.subscription;
+    if (suspended) return onHold('suspended', PRODUCT_IDS[period], now);
     let end = dayjs(expiresAt);
     if (cancelled && !end.isAfter(now)) return noEntitlement(now);
     while (!end.isAfter(now)) end = end.add(1, period);
@@ -108,15 +118,22 @@ export function fakeStore(start: Partial<FakeState> = {}, ledger?: Ledger): Fake
       await reach('purchase');
       const period = periodOf(productId);
       if (!period) return { status: 'failed', entitlement: null };
-      if (state.purchase === 'pending') awaited ??= { period, approvedAt: state.clock().getTime() + state.approvalMs };
-      if (state.purchase !== 'success') return { status: state.purchase, entitlement: null };
-      if (!entitlement().active) await sell(period);
-      return { status: 'success', entitlement: entitlement() };
+      if (!entitlement().productId) {
+        if (state.purchase === 'success') await sell(period);
+        else if (state.purchase === 'pending') awaitApproval(period);
+        else return { status: state.purchase, entitlement: null };
+      }
+      return resultOf(productId, entitlement());
     },
 
     async restore() {
       await reach('restore');
-      return entitlement().active ? entitlement() : null;
+      return entitlement().productId ? entitlement() : null;
+    },
+
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
     },
 
     getEntitlement: () => reach('getEntitlement').then(entitlement),

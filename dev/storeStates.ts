@@ -13,6 +13,7 @@ const STATES = new Map<string, Partial<FakeState>>([
   ['new', {}],
   ['subscribed', { subscription: { period: 'year' }, eligible: false }],
   ['lapsed', { eligible: false }],
+  ['suspended', { subscription: { period: 'month', suspended: true }, eligible: false }],
   ['cancels', { purchase: 'cancelled' }],
   ['declines', { purchase: 'failed' }],
   ['pending', { purchase: 'pending' }],

@@ -20,7 +20,7 @@ export async function launch({
 } = {}) {
   jest.mocked(AppState.addEventListener).mockClear();
   const clock = settableClock(at);
-  store.set({ clock: clock.now });
+  store.set?.({ clock: clock.now });
   render(<App clock={clock.now} content={content} store={store} />);
   await screen.findAllByRole('tab');
   return { clock, store };

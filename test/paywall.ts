@@ -13,6 +13,9 @@ export async function askForMass(state = {}, at = undefined) {
 /** Lets time go by, under Jest's fake timers. */
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
+/** The name of the button that buys, with a trial or without. */
+export const SUBSCRIBE = /^Subscribe/;
+
 export const paywall = () => screen.queryByText('One plan opens everything');
 export const prayer = () => screen.queryByTestId('text');
 export const home = () => screen.queryByRole('tab', { name: 'Home', selected: true });

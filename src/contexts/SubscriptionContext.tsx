@@ -25,7 +25,7 @@ interface SubscriptionProviderProps {
   children: ReactNode;
 }
 
-/** Refreshes the entitlement at launch and on each return to the app. It makes no screen wait. */
+/** Refreshes the entitlement at launch, on each return to the app and at the store's word. No screen waits for it. */
 export function SubscriptionProvider({ store, children }: SubscriptionProviderProps) {
   const { clock } = useServices();
   const [keeper] = useState(() => entitlementKeeper(store, entitlementCache(), clock));
@@ -37,6 +37,8 @@ export function SubscriptionProvider({ store, children }: SubscriptionProviderPr
     });
     return () => appState.remove();
   }, [keeper]);
+
+  useEffect(() => keeper.follow(), [keeper]);
 
   return <SubscriptionContext value={{ store, keeper }}>{children}</SubscriptionContext>;
 }

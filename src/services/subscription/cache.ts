@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { recordStore, Timestamp } from '../storage/recordStore';
-import type { Entitlement } from './service';
+import { HOLDS, type Entitlement } from './service';
 
 const NAME = 'latest';
 
@@ -10,6 +10,9 @@ const StoredEntitlement = v.object({
   productId: v.nullable(v.string()),
   expiresAt: v.nullable(Timestamp),
   checkedAt: Timestamp,
+  hold: v.optional(v.picklist(HOLDS)),
+  purchasedAt: v.optional(Timestamp),
+  trialDays: v.optional(v.number()),
 });
 
 export interface EntitlementCache {

@@ -1,11 +1,20 @@
 import type { Clock } from '../clock';
 import type { EntitlementCache } from './cache';
-import { isOlderYes, noEntitlement, standingOf, type Standing } from './entitlement';
-import type { Entitlement, PurchaseResult, SubscriptionService } from './service';
+import { noEntitlement, reconcile, standingOf, type Standing } from './entitlement';
+import type { Entitlement, Hold, PurchaseResult, SubscriptionService } from './service';
 import { withTimeout } from './timeout';
 
 export type PurchaseOutcome = PurchaseResult['status'] | 'unreachable';
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'unreachable';
+export type RestoreOutcome = 'restored' | 'nothingToRestore' | Hold | 'unreachable';
+
+const RESTORE_OUTCOMES: Record<Standing, RestoreOutcome> = {
+  active: 'restored',
+  none: 'nothingToRestore',
+  pending: 'pending',
+  suspended: 'suspended',
+  unverified: 'unreachable',
+  unknown: 'unreachable',
+};
 
 /** Holds the store's latest answer, in memory and in the cache. None of its calls rejects. */
 export interface EntitlementKeeper {
@@ -14,6 +23,8 @@ export interface EntitlementKeeper {
   standing(): Standing;
   /** Resolves once the store has answered, failed or timed out. An answer that comes later is still taken. */
   refresh(): Promise<void>;
+  /** Takes each change that the store announces, until the function that it returns is called. */
+  follow(): () => void;
   purchase(productId: string): Promise<PurchaseOutcome>;
   restore(): Promise<RestoreOutcome>;
 }
@@ -32,25 +43,25 @@ export function entitlementKeeper(
 
   const standing = () => standingOf(held, clock());
 
-  function hold(entitlement: Entitlement): void {
+  function keep(entitlement: Entitlement): void {
     held = entitlement;
     listeners.forEach((listener) => listener());
   }
 
   function accept(answer: Entitlement, turn = ++lastTurn): void {
-    if (turn < heldTurn || (held && isOlderYes(answer, held, clock()))) return;
-    const isStillNo = !answer.active && held?.active === false;
+    if (turn < heldTurn) return;
     heldTurn = turn;
-    if (isStillNo) return;
-    hold(answer);
+    const next = held ? reconcile(answer, held, clock()) : answer;
+    if (next === held) return;
+    keep(next);
     // If this fails, the answer still serves this launch, and the next one asks the store again.
-    cache.save(answer).catch(() => undefined);
+    cache.save(next).catch(() => undefined);
   }
 
   async function askCacheThenStore(): Promise<void> {
     const turn = ++lastTurn;
     const cached = await cache.read().catch(() => undefined);
-    if (cached && !held) hold(cached);
+    if (cached && !held) keep(cached);
     accept(await store.getEntitlement(), turn);
   }
 
@@ -71,6 +82,9 @@ export function entitlementKeeper(
       return refreshing;
     },
 
+    // It joins no refresh that is under way, since that may have been answered before the change.
+    follow: () => store.onChange(() => void askCacheThenStore().catch(() => undefined)),
+
     async purchase(productId) {
       try {
         const { status, entitlement } = await store.purchase(productId);
@@ -83,10 +97,8 @@ export function entitlementKeeper(
 
     async restore() {
       try {
-        const entitlement = await store.restore();
-        accept(entitlement ?? noEntitlement(clock()));
-        if (!entitlement) return 'nothingToRestore';
-        return standing() === 'active' ? 'restored' : 'unreachable';
+        accept((await store.restore()) ?? noEntitlement(clock()));
+        return RESTORE_OUTCOMES[standing()];
       } catch {
         return 'unreachable';
       }

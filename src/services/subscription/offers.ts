@@ -8,7 +8,7 @@ import type { Plan } from './service';
 
 dayjs.extend(duration);
 
-function trialDaysOf({ phases: [first] }: StoreOffer): number {
+export function trialDaysOf({ phases: [first] }: StoreOffer): number {
   return first?.isFree ? Math.round(dayjs.duration(first.period).asDays() * first.cycles) : 0;
 }
 

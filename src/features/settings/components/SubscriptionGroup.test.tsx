@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fakeStore } from '../../../../dev/fakeStore';
 import { kill, launch, tap } from '../../../../test/app';
+import { PRODUCT_IDS } from '../../../services/subscription/products';
 
 const SUBSCRIBER = { subscription: { period: 'month' } };
 
@@ -10,9 +11,6 @@ async function openSettings(state, at = '2027-06-01T12:00') {
   await tap('Settings', 'tab');
   return store;
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it('shows a subscriber’s plan and its date', async () => {
   await openSettings(SUBSCRIBER);
@@ -23,6 +21,20 @@ it('shows a subscriber’s plan and its date', async () => {
 it('tells a new user where the plans are', async () => {
   await openSettings({});
   expect(screen.getByText('Open any prayer to see the plans.')).toBeOnTheScreen();
+});
+
+it('asks nobody to verify a subscription that they never had', async () => {
+  await openSettings({ offline: true });
+  expect(screen.getByText('No answer from the store yet')).toBeOnTheScreen();
+  expect(screen.queryByText(/verif/)).toBeNull();
+});
+
+it('follows a purchase from its wait to its approval', async () => {
+  const store = await openSettings({ purchase: 'pending' });
+  await store.purchase(PRODUCT_IDS.year);
+  await tap('Restore purchases');
+  expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
+  expect(await screen.findByText('Yearly plan')).toBeOnTheScreen();
 });
 
 it.each([

@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { showNotice } from '../../../components/ui/showNotice';
 import { useSubscription } from '../../../contexts/SubscriptionContext';
 import { useFormatDate } from '../../../hooks/useFormatDate';
+import { useManageSubscription } from '../../../hooks/useManageSubscription';
 import { useNow } from '../../../hooks/useNow';
 import { useStoreCall } from '../../../hooks/useStoreCall';
 import { localDate } from '../../../liturgy/dates';
@@ -13,21 +14,26 @@ import type { RestoreOutcome } from '../../../services/subscription/keeper';
 import { periodOf } from '../../../services/subscription/products';
 import { Paragraphs } from './Paragraphs';
 
+const WHY_CLOSED = {
+  unknown: 'subscription.status.unknownDetail',
+  none: 'subscription.status.noneDetail',
+  pending: 'subscription.outcomes.pending',
+  suspended: 'subscription.outcomes.suspended',
+  unverified: 'subscription.verify',
+} as const;
+
 function Status() {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
   const { today } = useNow();
   const { standing, entitlement } = useSubscription();
 
-  if (standing === 'none') {
-    return <Paragraphs title={t('subscription.status.none')} lines={[t('subscription.status.noneDetail')]} />;
-  }
-  if (standing !== 'active' || !entitlement) {
-    return <Paragraphs title={t('subscription.status.unverified')} lines={[t('subscription.verify')]} />;
+  if (standing !== 'active') {
+    return <Paragraphs title={t(`subscription.status.${standing}`)} lines={[t(WHY_CLOSED[standing])]} />;
   }
 
-  const title = t(`subscription.status.${periodOf(entitlement.productId) ?? 'active'}`);
-  if (!entitlement.expiresAt) return <Paragraphs title={title} lines={[t('subscription.status.activeDetail')]} />;
+  const title = t(`subscription.status.${periodOf(entitlement?.productId ?? null) ?? 'active'}`);
+  if (!entitlement?.expiresAt) return <Paragraphs title={title} lines={[t('subscription.status.activeDetail')]} />;
 
   const lastDay = localDate(new Date(entitlement.expiresAt));
   const until = t('subscription.status.until', { date: formatDate(lastDay, 'dayAndYear') });
@@ -36,7 +42,8 @@ function Status() {
 
 export function SubscriptionGroup() {
   const { t } = useTranslation();
-  const { store, keeper } = useSubscription();
+  const { keeper } = useSubscription();
+  const manage = useManageSubscription();
   const restore = useStoreCall<RestoreOutcome>((outcome) => showNotice(t(`subscription.outcomes.${outcome}`)));
 
   return (
@@ -51,12 +58,7 @@ export function SubscriptionGroup() {
           endIcon={null}
           onPress={() => restore.run(keeper.restore)}
         />
-        <ListRow
-          icon="card-outline"
-          title={t('subscription.manage')}
-          endIcon="open-outline"
-          onPress={() => store.openManage().catch(() => showNotice(t('subscription.outcomes.unreachable')))}
-        />
+        <ListRow icon="card-outline" title={t('subscription.manage')} endIcon="open-outline" onPress={manage} />
       </Card>
     </Group>
   );

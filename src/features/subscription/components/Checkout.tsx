@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/ui/Button';
+import { showNotice } from '../../../components/ui/showNotice';
 import { SPACE } from '../../../constants/theme';
 import { useSubscription } from '../../../contexts/SubscriptionContext';
 import { useStoreCall } from '../../../hooks/useStoreCall';
@@ -18,27 +19,36 @@ interface CheckoutProps {
   onCancel(): void;
 }
 
-/** The plans, Subscribe and Restore. Success needs no handling here: the gate sees the entitlement and opens. */
+/** The plans, Subscribe and Restore. An outcome that changes the user's standing needs no note: the screen follows. */
 export function Checkout({ catalogue: { plans, isLoading, fault, reload }, onCancel }: CheckoutProps) {
   const { t } = useTranslation();
-  const { keeper } = useSubscription();
+  const { keeper, standing } = useSubscription();
   const [chosenId, setChosenId] = useState<string>();
   const [notes, setNotes] = useState<{ purchase?: Note; restore?: Note }>({});
 
   const purchase = useStoreCall<PurchaseOutcome>((outcome) => {
     if (outcome === 'cancelled') onCancel();
-    else if (outcome !== 'success') setNotes({ purchase: outcome });
+    if (outcome === 'slow') setNotes({ purchase: 'slowPurchase' });
+    else setNotes(outcome === 'failed' || outcome === 'unreachable' ? { purchase: outcome } : {});
   });
   const restore = useStoreCall<RestoreOutcome>((outcome) => {
-    if (outcome !== 'restored') setNotes({ restore: outcome });
+    const foundNothing = outcome === 'nothingToRestore' || outcome === 'unreachable' || outcome === 'slow';
+    setNotes(foundNothing ? { restore: outcome } : {});
   });
 
   const chosen = plans.find(({ productId }) => productId === chosenId) ?? plans[0];
   const purchaseNote = fault ?? notes.purchase;
 
+  async function buy(productId: string): Promise<PurchaseOutcome> {
+    const outcome = await keeper.purchase(productId);
+    // That plan has opened the gate, so there is no paywall left to hold a note.
+    if (outcome === 'hasOtherPlan') showNotice(t('subscription.outcomes.hasOtherPlan'));
+    return outcome;
+  }
+
   function startPurchase(): void {
     setNotes({});
-    if (chosen) purchase.run(() => keeper.purchase(chosen.productId));
+    if (chosen) purchase.run(() => buy(chosen.productId));
     else reload();
   }
 
@@ -63,9 +73,10 @@ export function Checkout({ catalogue: { plans, isLoading, fault, reload }, onCan
           ))}
         </View>
       )}
+      {standing === 'pending' && <StoreNote note="pending" />}
       {purchaseNote && <StoreNote note={purchaseNote} />}
       <Button
-        label={t(fault || notes.purchase === 'slow' ? 'common.retry' : 'subscription.subscribe')}
+        label={t(fault || notes.purchase === 'slowPurchase' ? 'common.retry' : 'subscription.subscribe')}
         busy={isLoading || purchase.isBusy}
         disabled={restore.isBusy}
         onPress={startPurchase}

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fakeStore } from '../../../../dev/fakeStore';
 import { kill, launch, moveApp, tap, textOpens } from '../../../../test/app';
-import { askForMass, home, paywall, prayer, wait } from '../../../../test/paywall';
+import { askForMass, home, paywall, prayer, SUBSCRIBE, wait } from '../../../../test/paywall';
 
 const SUBSCRIBER = { subscription: { period: 'month' } };
 const VERIFY = 'Connect to verify your subscription.';
@@ -19,9 +19,6 @@ async function refund(store) {
   store.set({ subscription: null });
   await moveApp('active');
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it.each([
   ...['Mass', 'Latin Mass', 'Rosary', 'Confession', 'Stations', 'Hours', 'Marian'],
@@ -42,7 +39,7 @@ it('stands before a bookmark, and then opens that very text', async () => {
   await tap('Bookmarks', 'tab');
   await tap(/Easter Sunday/);
   await screen.findAllByRole('radio');
-  await tap('Subscribe');
+  await tap(SUBSCRIBE);
   await textOpens();
   expect(screen.getByText(/^28 March/)).toBeOnTheScreen();
 });

@@ -11,6 +11,7 @@ const NOTES = {
   failed: { icon: 'alert-circle-outline', tone: 'rubric' },
   unreachable: { icon: 'cloud-offline-outline', tone: 'rubric' },
   slow: { icon: 'time-outline', tone: 'label' },
+  slowPurchase: { icon: 'time-outline', tone: 'label' },
   pending: { icon: 'hourglass-outline', tone: 'label' },
   nothingToRestore: { icon: 'information-circle-outline', tone: 'label' },
 } as const;

@@ -1,8 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import { useSubscription } from '../../../contexts/SubscriptionContext';
 import type { Plan } from '../../../services/subscription/service';
 import { StoreTimeout, withTimeout } from '../../../services/subscription/timeout';
+import { ASK_EVERY_MS } from './useStoreWatch';
 
 export interface Catalogue {
   plans: readonly Plan[];
@@ -12,17 +13,30 @@ export interface Catalogue {
   reload(): void;
 }
 
-/** Each paywall asks afresh, since a price or the right to a trial may have changed. */
+/**
+ * Each paywall asks afresh, since a price or the right to a trial may have changed. It asks again after each failure,
+ * and takes the answer to any of its questions, however late.
+ */
 export function usePlans(): Catalogue {
-  const { store, standing } = useSubscription();
-  const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ['plans'],
-    queryFn: () => withTimeout(store.getPlans()),
-    enabled: standing !== 'unverified',
-    gcTime: 0,
-  });
-  const plans = data ?? [];
-  const cause = error instanceof StoreTimeout ? 'slow' : 'unreachable';
-  const hasFailed = plans.length === 0 && !isFetching;
-  return { plans, isLoading: isFetching, fault: hasFailed ? cause : undefined, reload: () => void refetch() };
+  const { store } = useSubscription();
+  const [plans, setPlans] = useState<Plan[]>();
+  const [failure, setFailure] = useState<{ fault: Catalogue['fault'] }>();
+
+  useEffect(() => {
+    if (plans) return;
+    const ask = () =>
+      withTimeout(store.getPlans().then(setPlans)).catch((error: unknown) =>
+        setFailure({ fault: error instanceof StoreTimeout ? 'slow' : 'unreachable' }),
+      );
+    if (!failure) return void ask();
+    const timer = setTimeout(ask, ASK_EVERY_MS);
+    return () => clearTimeout(timer);
+  }, [store, plans, failure]);
+
+  return {
+    plans: plans ?? [],
+    isLoading: !plans && !failure,
+    fault: plans ? undefined : failure?.fault,
+    reload: () => setFailure(undefined),
+  };
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useSubscription } from '../../../contexts/SubscriptionContext';
 
-const ASK_EVERY_MS = 5000;
+export const ASK_EVERY_MS = 5000;
 
 /**
  * Keeps asking the store while the paywall stands, since an approval or a signal can come at any time. `isChecking`

@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 
 import { fakeStore } from '../../../../dev/fakeStore';
 import { kill, launch, moveApp, tap, textOpens } from '../../../../test/app';
-import { askForMass, home, paywall, wait } from '../../../../test/paywall';
+import { askForMass, home, paywall, SUBSCRIBE, wait } from '../../../../test/paywall';
 import { PRODUCT_IDS } from '../../../services/subscription/products';
 
 const SLOW = /slow to answer/;
@@ -15,9 +15,6 @@ async function seePlans(state = {}) {
   store.set(state);
   return store;
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe('the plans', () => {
   it('state the terms of the one that is chosen', async () => {
@@ -50,12 +47,33 @@ describe('the plans', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(SLOW);
   });
 
+  it('speak of no payment while there has been no price', async () => {
+    await askForMass({ latencyMs: 600_000 });
+    await wait(15_100);
+    expect(screen.getByRole('alert')).not.toHaveTextContent(/pay/);
+  });
+
+  it('show when they come after the timeout', async () => {
+    await askForMass({ latencyMs: 20_000 });
+    await wait(20_000);
+    expect(screen.getAllByRole('radio')).toHaveLength(2);
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('load by themselves when the signal comes back', async () => {
+    const { store } = await askForMass({ offline: true });
+    await wait(60_000);
+    store.set({ offline: false });
+    await wait(5000);
+    expect(screen.getAllByRole('radio')).toHaveLength(2);
+  });
+
   it('load on another try after the store could not be reached', async () => {
     const { store } = await askForMass({ offline: true });
     expect(await screen.findByRole('alert')).toHaveTextContent(/could not be reached/);
     store.set({ offline: false });
     await tap('Try again');
-    expect(await screen.findAllByRole('radio')).toHaveLength(2);
+    expect(screen.getAllByRole('radio')).toHaveLength(2);
   });
 });
 
@@ -63,14 +81,14 @@ describe('a purchase', () => {
   it('buys the chosen plan and opens what was asked for', async () => {
     const store = await seePlans();
     await tap(/^Monthly/, 'radio');
-    await tap('Subscribe');
+    await tap(SUBSCRIBE);
     expect(await textOpens()).toBeOnTheScreen();
     expect(store.sales).toEqual([PRODUCT_IDS.month]);
   });
 
   it('holds at the next launch with no signal', async () => {
     await seePlans();
-    await tap('Subscribe');
+    await tap(SUBSCRIBE);
     await kill();
     await askForMass({ offline: true });
     expect(await textOpens()).toBeOnTheScreen();
@@ -78,7 +96,7 @@ describe('a purchase', () => {
 
   it('is made once by a double tap', async () => {
     const purchase = jest.spyOn(await seePlans({ latencyMs: 1000 }), 'purchase');
-    const button = screen.getByRole('button', { name: 'Subscribe' });
+    const button = screen.getByRole('button', { name: SUBSCRIBE });
     await act(async () => {
       fireEvent.press(button);
       fireEvent.press(button);
@@ -91,14 +109,14 @@ describe('a purchase', () => {
     ['cannot reach the store', { offline: true }, /could not be reached/],
   ])('shows an error and stays when it %s', async (_, state, words) => {
     await seePlans(state);
-    await tap('Subscribe');
+    await tap(SUBSCRIBE);
     expect(screen.getByRole('alert')).toHaveTextContent(words);
     expect(paywall()).toBeOnTheScreen();
   });
 
   it('waits for approval, and opens when it comes', async () => {
     await seePlans({ purchase: 'pending', approvalMs: 60_000 });
-    await tap('Subscribe');
+    await tap(SUBSCRIBE);
     expect(screen.getByRole('alert')).toHaveTextContent(/waiting for approval/);
     await wait(60_000);
     expect(await textOpens()).toBeOnTheScreen();
@@ -106,9 +124,9 @@ describe('a purchase', () => {
 
   it('spins for 15 s, and then offers another try', async () => {
     const store = await seePlans({ latencyMs: 600_000 });
-    await tap('Subscribe');
+    await tap(SUBSCRIBE);
     await wait(14_900);
-    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeBusy();
+    expect(screen.getByRole('button', { name: SUBSCRIBE })).toBeBusy();
     await wait(100);
     expect(screen.getByRole('alert')).toHaveTextContent(SLOW);
     store.set({ latencyMs: 0 });
@@ -118,14 +136,14 @@ describe('a purchase', () => {
 
   it('opens the prayer when it completes after the timeout', async () => {
     await seePlans({ latencyMs: 40_000, failing: ['getEntitlement'] });
-    await tap('Subscribe');
+    await tap(SUBSCRIBE);
     await wait(40_000);
     expect(await textOpens()).toBeOnTheScreen();
   });
 
   it('counts when it completes after the paywall was closed', async () => {
     await seePlans({ latencyMs: 5000, failing: ['getEntitlement'] });
-    await tap('Subscribe');
+    await tap(SUBSCRIBE);
     await tap('Close');
     await wait(5000);
     await tap('Latin Mass');
@@ -134,23 +152,23 @@ describe('a purchase', () => {
 
   it('does not time out while the store’s own sheet is open', async () => {
     await seePlans({ latencyMs: 120_000 });
-    await tap('Subscribe');
+    await tap(SUBSCRIBE);
     await moveApp('inactive');
     await wait(100_000);
     expect(screen.queryByRole('alert')).toBeNull();
-    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeBusy();
+    expect(screen.getByRole('button', { name: SUBSCRIBE })).toBeBusy();
   });
 
   it('returns to Home when it is cancelled after the timeout', async () => {
     await seePlans({ latencyMs: 40_000, purchase: 'cancelled' });
-    await tap('Subscribe');
+    await tap(SUBSCRIBE);
     await wait(40_000);
     expect(home()).toBeOnTheScreen();
   });
 
   it('moves nobody who has left the paywall when it is cancelled', async () => {
     await seePlans({ latencyMs: 5000, purchase: 'cancelled' });
-    await tap('Subscribe');
+    await tap(SUBSCRIBE);
     await tap('Close');
     await tap('Settings', 'tab');
     await wait(5000);

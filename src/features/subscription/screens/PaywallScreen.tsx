@@ -1,16 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Header } from '../../../components/ui/Header';
 import { Page, pageStyles } from '../../../components/ui/Page';
 import { useSubscription } from '../../../contexts/SubscriptionContext';
+import type { Standing } from '../../../services/subscription/entitlement';
 import { Checking } from '../components/Checking';
 import { Checkout } from '../components/Checkout';
 import { ConnectToVerify } from '../components/ConnectToVerify';
 import { Pitch } from '../components/Pitch';
+import { Suspended } from '../components/Suspended';
 import { usePlans } from '../hooks/usePlans';
 import { useStoreWatch } from '../hooks/useStoreWatch';
+
+/** Takes the place of the plans for someone who has one already. */
+const NOT_FOR_SALE: Partial<Record<Standing, ComponentType>> = { unverified: ConnectToVerify, suspended: Suspended };
 
 export function PaywallScreen() {
   const { t } = useTranslation();
@@ -23,11 +29,12 @@ export function PaywallScreen() {
   const goHome = () => navigation.navigate('tabs', { screen: 'home' }, { pop: true });
   const header = { title: t('subscription.appName'), closes: true, onLeave: goHome };
 
-  if (isChecking || standing === 'unverified') {
+  const Obstacle = isChecking ? Checking : NOT_FOR_SALE[standing];
+  if (Obstacle) {
     return (
       <View style={pageStyles.fill}>
         <Header {...header} />
-        {isChecking ? <Checking /> : <ConnectToVerify />}
+        <Obstacle />
       </View>
     );
   }
