@@ -1,4 +1,4 @@
-import { isFeast } from './celebration';
+import { honoured, isFeast } from './celebration';
 import type { Celebration, Kind } from './types';
 
 const PRIVILEGED: readonly Kind[] = ['sunday', 'octave', 'feria', 'litanies'];
@@ -23,7 +23,7 @@ function withinLimit(kept: Celebration, due: readonly Celebration[], onSunday: b
 /** Which of the others, given in order of precedence, are commemorated at a Low Mass of the one that is kept. */
 export function commemorationsAt(kept: Celebration, others: readonly Celebration[], onSunday: boolean): Celebration[] {
   // A IV class feria is never commemorated (n. 26).
-  const due = others.filter(({ precedence, kind }) => precedence !== 'feria-4' && !EXCLUDES[kept.kind]?.includes(kind));
+  const due = others.filter((each) => each.precedence !== 'feria-4' && !EXCLUDES[kept.kind]?.includes(honoured(each)));
   // The season comes first, and what exceeds the limit is dropped (nn. 113-114).
   const inOrder = [...due.filter(isPrivileged), ...due.filter((each) => !isPrivileged(each))];
   return withinLimit(kept, inOrder, onSunday);

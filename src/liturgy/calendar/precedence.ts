@@ -1,6 +1,6 @@
 /**
  * The table of precedence, which alone settles a clash (nn. 7, 91), from the highest day to the lowest.
- * Each row ends with its line in n. 91. The lines left out belong to local calendars.
+ * Each row ends with its line in n. 91. The lines left out are of local feasts that no calendar here has.
  */
 const TABLE = [
   ['greatest-feast', 1], // 1: Christmas, Easter and Pentecost
@@ -14,6 +14,7 @@ const TABLE = [
   ['vigil-of-pentecost', 1], // 9
   ['octave-1', 1], // 10: Easter week and Pentecost week
   ['feast-1', 1], // 11
+  ['proper-feast-1', 1], // 12: a nation's own
   ['lord-2', 2], // 14: II class feasts of the Lord
   ['sunday-2', 2], // 15
   ['feast-2', 2], // 16
@@ -21,6 +22,7 @@ const TABLE = [
   ['feria-2', 2], // 18: 17 to 23 December, and the Ember days of Advent, Lent and September
   ['vigil-2', 2], // 21
   ['feria-of-lent', 3], // 22: Passiontide included
+  ['proper-feast-3', 3], // 23: a nation's own
   ['feast-3', 3], // 24
   ['feria-of-advent', 3], // 25: to 16 December
   ['vigil-3', 3], // 26

@@ -1,5 +1,7 @@
 import type { CivilDate, Weekday } from '../dates';
 import type { Wording } from '../languages';
+import type { CalendarId } from './calendars';
+import type { CelebrationId } from './ids';
 import type { Precedence } from './precedence';
 
 /** The class of a day: 1 is the highest. */
@@ -24,9 +26,9 @@ export type Season =
 export type Kind =
   'sunday' | 'feria' | 'octave' | 'vigil' | 'litanies' | 'dead' | 'lord' | 'mary' | 'apostle' | 'saint';
 
-export interface Celebration {
+export interface Celebration<Id extends string = CelebrationId> {
   /** Reads as words, such as `annunciation`. */
-  id: string;
+  id: Id;
   name: Wording;
   rank: Rank;
   /** The colour of the Mass. */
@@ -38,9 +40,12 @@ export interface Celebration {
   /** The day whose Mass is said, on a feria that has none of its own (n. 299). */
   repeats?: Celebration;
   ember?: boolean;
+  /** A national calendar added it, or raised its class. */
+  national?: boolean;
 }
 
 export interface LiturgicalDay {
+  calendar: CalendarId;
   date: CivilDate;
   weekday: Weekday;
   season: Season;

@@ -1,7 +1,7 @@
 import type { DatedRow } from '../celebration';
 
 // prettier-ignore
-export const APRIL_TO_JUNE: readonly DatedRow[] = [
+export const APRIL_TO_JUNE = [
   ['04-02', 'francis-of-paola', 'feast-3', 'saint', 'white', 'S. Francisci de Paula', 'St Francis of Paola', 'San Francisco de Paula', 'São Francisco de Paula'],
   ['04-04', 'isidore', 'feast-3', 'saint', 'white', 'S. Isidori', 'St Isidore of Seville', 'San Isidoro de Sevilla', 'Santo Isidoro de Sevilha'],
   ['04-05', 'vincent-ferrer', 'feast-3', 'saint', 'white', 'S. Vincentii Ferrerii', 'St Vincent Ferrer', 'San Vicente Ferrer', 'São Vicente Ferrer'],
@@ -81,4 +81,4 @@ export const APRIL_TO_JUNE: readonly DatedRow[] = [
   ['06-28', 'vigil-of-peter-and-paul', 'vigil-2', 'vigil', 'violet', 'Vigilia Ss. Petri et Pauli', 'Vigil of Sts Peter and Paul', 'Vigilia de San Pedro y San Pablo', 'Vigília de São Pedro e São Paulo'],
   ['06-29', 'peter-and-paul', 'feast-1', 'apostle', 'red', 'Ss. Petri et Pauli', 'Sts Peter and Paul', 'San Pedro y San Pablo', 'São Pedro e São Paulo'],
   ['06-30', 'commemoration-of-paul', 'feast-3', 'apostle', 'red', 'Commemoratio S. Pauli', 'The Commemoration of St Paul', 'Conmemoración de San Pablo', 'Comemoração de São Paulo'],
-];
+] as const satisfies readonly DatedRow[];

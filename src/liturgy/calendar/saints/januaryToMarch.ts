@@ -1,7 +1,7 @@
 import type { DatedRow } from '../celebration';
 
 // prettier-ignore
-export const JANUARY_TO_MARCH: readonly DatedRow[] = [
+export const JANUARY_TO_MARCH = [
   ['01-05', 'telesphorus', 'commemoration', 'saint', 'red', 'S. Telesphori', 'St Telesphorus', 'San Telesforo', 'São Telésforo'],
   ['01-11', 'hyginus', 'commemoration', 'saint', 'red', 'S. Hygini', 'St Hyginus', 'San Higinio', 'Santo Higino'],
   ['01-13', 'baptism-of-the-lord', 'lord-2', 'lord', 'white', 'Baptisma Domini', 'The Baptism of Our Lord', 'El Bautismo del Señor', 'Batismo do Senhor'],
@@ -67,4 +67,4 @@ export const JANUARY_TO_MARCH: readonly DatedRow[] = [
   ['03-25', 'annunciation', 'feast-1', 'mary', 'white', 'Annuntiatio B. Mariæ Virginis', 'The Annunciation', 'La Anunciación', 'Anunciação de Nossa Senhora'],
   ['03-27', 'john-damascene', 'feast-3', 'saint', 'white', 'S. Ioannis Damasceni', 'St John Damascene', 'San Juan Damasceno', 'São João Damasceno'],
   ['03-28', 'john-of-capistrano', 'feast-3', 'saint', 'white', 'S. Ioannis de Capistrano', 'St John of Capistrano', 'San Juan de Capistrano', 'São João de Capistrano'],
-];
+] as const satisfies readonly DatedRow[];

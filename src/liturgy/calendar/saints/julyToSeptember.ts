@@ -1,7 +1,7 @@
 import type { DatedRow } from '../celebration';
 
 // prettier-ignore
-export const JULY_TO_SEPTEMBER: readonly DatedRow[] = [
+export const JULY_TO_SEPTEMBER = [
   ['07-01', 'precious-blood', 'feast-1', 'lord', 'red', 'Pretiosissimi Sanguinis Domini', 'The Precious Blood', 'La Preciosísima Sangre', 'Preciosíssimo Sangue'],
   ['07-02', 'visitation', 'feast-2', 'mary', 'white', 'Visitatio B. Mariæ Virginis', 'Our Lady’s Visitation', 'Visitación de Nuestra Señora', 'Visitação de Nossa Senhora'],
   ['07-02', 'processus-and-martinian', 'commemoration', 'saint', 'red', 'Ss. Processi et Martiniani', 'Sts Processus and Martinian', 'Santos Proceso y Martiniano', 'Santos Processo e Martiniano'],
@@ -110,4 +110,4 @@ export const JULY_TO_SEPTEMBER: readonly DatedRow[] = [
   ['09-28', 'wenceslaus', 'feast-3', 'saint', 'red', 'S. Wenceslai', 'St Wenceslaus', 'San Wenceslao', 'São Venceslau'],
   ['09-29', 'michael', 'feast-1', 'saint', 'white', 'Dedicatio S. Michaelis Archangeli', 'St Michael the Archangel', 'San Miguel Arcángel', 'São Miguel Arcanjo'],
   ['09-30', 'jerome', 'feast-3', 'saint', 'white', 'S. Hieronymi', 'St Jerome', 'San Jerónimo', 'São Jerônimo'],
-];
+] as const satisfies readonly DatedRow[];

@@ -1,7 +1,7 @@
 import type { DatedRow } from '../celebration';
 
 // prettier-ignore
-export const OCTOBER_TO_DECEMBER: readonly DatedRow[] = [
+export const OCTOBER_TO_DECEMBER = [
   ['10-01', 'remigius', 'commemoration', 'saint', 'white', 'S. Remigii', 'St Remigius', 'San Remigio', 'São Remígio'],
   ['10-02', 'guardian-angels', 'feast-3', 'saint', 'white', 'Ss. Angelorum Custodum', 'The Guardian Angels', 'Santos Ángeles Custodios', 'Santos Anjos da Guarda'],
   ['10-03', 'therese-of-the-child-jesus', 'feast-3', 'saint', 'white', 'S. Teresiæ a Iesu Infante', 'St Thérèse of the Child Jesus', 'Santa Teresa del Niño Jesús', 'Santa Teresinha do Menino Jesus'],
@@ -83,4 +83,4 @@ export const OCTOBER_TO_DECEMBER: readonly DatedRow[] = [
   ['12-28', 'holy-innocents', 'feast-2', 'saint', 'red', 'Ss. Innocentium', 'Holy Innocents', 'Santos Inocentes', 'Santos Inocentes'],
   ['12-29', 'thomas-becket', 'commemoration', 'saint', 'red', 'S. Thomæ Cantuariensis', 'St Thomas Becket', 'Santo Tomás Becket', 'São Tomás Becket'],
   ['12-31', 'sylvester', 'commemoration', 'saint', 'white', 'S. Silvestri I', 'St Sylvester I', 'San Silvestre I', 'São Silvestre I'],
-];
+] as const satisfies readonly DatedRow[];

@@ -10,15 +10,19 @@ const NAME = {
   pt: 'Nossa Senhora no sábado',
 };
 
+export type OurLadyId =
+  `our-lady-${'in-advent' | 'after-christmas' | 'after-candlemas' | 'in-paschaltide' | 'after-trinity'}`;
+
 /** Her Mass changes with the time of year (n. 309a). Advent has no free Saturday, so its Mass is only ever votive. */
-function idOn({ date, season }: SeasonalDay): string {
+export function ourLadyInSeason({ date, season }: Pick<SeasonalDay, 'date' | 'season'>): OurLadyId {
+  if (season === 'advent') return 'our-lady-in-advent';
   if (season === 'after-pentecost') return 'our-lady-after-trinity';
-  if (season === 'easter' || season === 'ascension') return 'our-lady-in-paschaltide';
-  return date.slice(5) < '02-02' ? 'our-lady-after-christmas' : 'our-lady-after-candlemas';
+  if (season === 'easter' || season === 'ascension' || season === 'pentecost') return 'our-lady-in-paschaltide';
+  return season === 'christmas' || date.slice(5) < '02-02' ? 'our-lady-after-christmas' : 'our-lady-after-candlemas';
 }
 
 /** A Saturday that would be a IV class feria is Our Lady's (n. 78). */
 export function ourLadyOnSaturday(day: SeasonalDay): Celebration | undefined {
   if (day.ofSeason.rank !== 4 || day.weekday !== SATURDAY) return undefined;
-  return celebration(idOn(day), 'saturday-of-mary', 'mary', 'white', NAME);
+  return celebration(ourLadyInSeason(day), 'saturday-of-mary', 'mary', 'white', NAME);
 }

@@ -1,7 +1,9 @@
 import { fromRow } from '../celebration';
 import type { Celebration, Colour } from '../types';
 
-const beginningIn = (firstColour: Colour, day: Celebration): Celebration => ({ ...day, firstColour });
+function beginningIn<Id extends string>(firstColour: Colour, day: Celebration<Id>): Celebration<Id> {
+  return { ...day, firstColour };
+}
 
 /** The days of the seasons that have a name, where the rest have a number. */
 // prettier-ignore

@@ -52,9 +52,14 @@ const EMBER_WEEKS = {
 };
 export type EmberWeek = keyof typeof EMBER_WEEKS;
 
+const WEEKDAY_IDS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
+
+type CountedWeek = `${Series}-${number}`;
+type WeekId = CountedWeek | NamedWeek | `${EmberWeek}-ember`;
+
 /** A day's id and its name, which are made from the same parts. */
 export interface Title {
-  id: string;
+  id: CountedWeek | `${WeekId}-${(typeof WEEKDAY_IDS)[Weekday]}` | `epiphany-${number}-resumed` | 'christmas-octave';
   name: Wording;
 }
 
@@ -63,8 +68,6 @@ const roman = (count: number): string => `${'X'.repeat(Math.floor(count / 10))}$
 
 const ENGLISH_ENDINGS: Record<number, string> = { 1: 'st', 2: 'nd', 3: 'rd', 21: 'st', 22: 'nd', 23: 'rd' };
 const ordinal = (count: number): string => `${count}${ENGLISH_ENDINGS[count] ?? 'th'}`;
-
-const idOf = (weekday: Weekday): string => WEEKDAYS[weekday].en.toLowerCase();
 
 export function sundayTitle(series: Series, week: number): Title {
   const { la, en, es, pt } = SERIES[series];
@@ -80,9 +83,9 @@ export function sundayTitle(series: Series, week: number): Title {
 }
 
 export function resumedSundayTitle(week: number): Title {
-  const { id, name } = sundayTitle('epiphany', week);
+  const { name } = sundayTitle('epiphany', week);
   return {
-    id: `${id}-resumed`,
+    id: `epiphany-${week}-resumed`,
     name: {
       la: `Dominica ${roman(week)} quæ superfuit post Epiphaniam`,
       en: `${name.en} (resumed)`,
@@ -92,9 +95,9 @@ export function resumedSundayTitle(week: number): Title {
   };
 }
 
-function titleInWeek(weekId: string, weekName: Wording, weekday: Weekday): Title {
+function titleInWeek(weekId: WeekId, weekName: Wording, weekday: Weekday): Title {
   return {
-    id: `${weekId}-${idOf(weekday)}`,
+    id: `${weekId}-${WEEKDAY_IDS[weekday]}`,
     name: inEachLanguage((language) => `${WEEKDAYS[weekday][language]} ${weekName[language]}`),
   };
 }
@@ -118,7 +121,7 @@ export function emberTitle(week: EmberWeek, weekday: Weekday): Title {
   const day = WEEKDAYS[weekday];
   const { la, en, es, pt } = EMBER_WEEKS[week];
   return {
-    id: `${week}-ember-${idOf(weekday)}`,
+    id: `${week}-ember-${WEEKDAY_IDS[weekday]}`,
     name: {
       la: `${day.la} Quatuor Temporum ${la}`,
       en: `Ember ${day.en} ${en}`,
