@@ -1,8 +1,9 @@
 import { isFeast } from '../calendar/celebration';
+import type { CelebrationId } from '../calendar/ids';
 import type { Celebration } from '../calendar/types';
 import { partsOf, type CivilDate } from '../dates';
 import { inEachLanguage, type Wording } from '../languages';
-import type { Mass } from './masses';
+import type { Mass } from './mass';
 
 const MONTHS = {
   la: 'ianuarii februarii martii aprilis maii iunii iulii augusti septembris octobris novembris decembris',
@@ -39,7 +40,7 @@ const givesWay = ({ name }: Celebration): Wording => ({
 });
 
 /** What follows "the Mass", for the three Masses that a feria can repeat and that are not a Sunday's. */
-const OF_FEAST: Record<string, Wording> = {
+const OF_FEAST: Partial<Record<CelebrationId, Wording>> = {
   'octave-day-of-christmas': {
     la: 'diei 1 ianuarii',
     en: 'of 1 January',
@@ -79,7 +80,7 @@ const replaced = (whose: Wording): Wording => ({
 });
 
 /** Why this Mass is said, where the date would suggest another. A Mass that the user chose needs no reason. */
-export function noteOf({ day, of }: Mass): Wording | undefined {
+export function noteOf({ day, of, rank }: Mass): Wording | undefined {
   if (day.movedFrom) return movedHere(day.celebration, dayAndMonth(day.movedFrom));
   if (day.movedAway) return movedAway(day.movedAway.feast, dayAndMonth(day.movedAway.to));
   if (of !== day.celebration) return undefined;
@@ -92,6 +93,6 @@ export function noteOf({ day, of }: Mass): Wording | undefined {
   const displaced = [...day.commemorations, ...day.omitted];
   const sunday = displaced.find(({ kind }) => kind === 'sunday');
   if (sunday) return replaced(ofSunday(sunday));
-  const equalFeast = displaced.find((each) => isFeast(each) && each.rank === of.rank && each.rank < 4);
+  const equalFeast = displaced.find((each) => isFeast(each) && each.rank === rank && each.rank < 4);
   return equalFeast && givesWay(equalFeast);
 }

@@ -1,34 +1,39 @@
 import { isFeast } from '../calendar/celebration';
 import type { Season } from '../calendar/types';
 import { SUNDAY } from '../calendar/weekdays';
-import type { Mass } from './masses';
+import type { Mass } from './mass';
 
 export const isOnSunday = ({ day }: Mass): boolean => day.weekday === SUNDAY;
 
-export const isRequiem = ({ of }: Mass): boolean => of.kind === 'dead';
+export const isRequiem = ({ kind }: Mass): boolean => kind === 'requiem';
 
 /** Holy Saturday is a day of Passiontide, but its Mass is the first of Easter (n. 76). */
 export const seasonOf = ({ day, rite }: Mass): Season => (rite === 'easter-vigil' ? 'easter' : day.season);
 
 const isIn = (mass: Mass, ...seasons: Season[]): boolean => seasons.includes(seasonOf(mass));
 
+/** The Mass of a Sunday, feria, vigil or octave, as against a feast's or a votive Mass. */
+const isOfTheSeason = ({ kind, of }: Mass): boolean => kind === 'day' && !isFeast(of);
+
+export const isOfTriduum = ({ kind, day }: Mass): boolean => kind === 'day' && day.celebration.precedence === 'triduum';
+
 export const isPaschal = (mass: Mass): boolean => isIn(mass, 'easter', 'ascension', 'pentecost') && !isRequiem(mass);
 
-/** A feast in Passiontide keeps Psalm 42 and the Gloria Patri (nn. 425, 428). */
-export const isOfPassiontide = (mass: Mass): boolean => isIn(mass, 'passiontide') && !isFeast(mass.of);
+/** Any other Mass in Passiontide keeps Psalm 42 and the Gloria Patri (nn. 425, 428). */
+export const isOfPassiontide = (mass: Mass): boolean => isIn(mass, 'passiontide') && isOfTheSeason(mass);
 
 export const isWithoutAlleluia = (mass: Mass): boolean => isIn(mass, 'septuagesima', 'lent', 'passiontide');
 
 /** The weekday's own Mass, from Ash Wednesday to the Wednesday of Holy Week. */
 export function isOfLentenFeria(mass: Mass): boolean {
-  return isIn(mass, 'lent', 'passiontide') && mass.of.kind === 'feria' && mass.of.precedence !== 'triduum';
+  return isIn(mass, 'lent', 'passiontide') && mass.of.kind === 'feria' && !isOfTriduum(mass);
 }
 
 /** Masses for the dead, and of the violet ferias and vigils but for Septuagesima's and Christmas Eve (n. 521). */
 export function isPenitential(mass: Mass): boolean {
-  const { kind, colour, rank } = mass.of;
+  const { kind, colour } = mass.of;
   if (colour !== 'violet') return isRequiem(mass);
-  return (kind === 'feria' && rank < 4) || (kind === 'vigil' && rank > 1);
+  return (kind === 'feria' && mass.rank < 4) || (kind === 'vigil' && mass.rank > 1);
 }
 
 /** Which of the three octaves the day is in, counted from the feast itself (n. 64). */

@@ -1,6 +1,7 @@
 import { isFeast } from '../calendar/celebration';
-import type { Mass } from './masses';
-import { isOnSunday, isPaschal, isRequiem, octaveOf, seasonOf } from './occasion';
+import { featuresOf } from './formularies';
+import type { Mass } from './mass';
+import { isOfTriduum, isOnSunday, isPaschal, isRequiem, octaveOf, seasonOf } from './occasion';
 import type { Communicantes, MassForm, MassOrdo } from './types';
 
 /** Before a Sung Mass on Sunday. The Missal leaves it out only before the blessing of palms. */
@@ -16,29 +17,21 @@ export function hasGloria({ of: { colour, kind } }: Mass): boolean {
 
 /** nn. 475-476. */
 export function hasCreed(mass: Mass): boolean {
-  const { id, kind, rank } = mass.of;
+  const { rank, of } = mass;
+  if (isRequiem(mass)) return false;
   if (isOnSunday(mass) || octaveOf(mass)) return true;
-  if (rank === 1) return isFeast(mass.of);
-  if (rank === 2) return kind === 'lord' || kind === 'mary' || kind === 'apostle';
-  return id === 'barnabas';
+  if (rank === 1) return isFeast(of);
+  if (rank === 2) return of.kind === 'lord' || of.kind === 'mary' || of.kind === 'apostle';
+  return of.id === 'barnabas';
 }
 
 /** On the two feasts of the Incarnation, with all three Masses of Christmas (n. 518). */
-export const kneelsAtIncarnatus = ({ day }: Mass): boolean =>
-  ['christmas', 'annunciation'].includes(day.celebration.id);
-
-/** Said on the day alone, and not by a feria that repeats its Mass. */
-const OWN_COMMUNICANTES: Record<string, Communicantes> = {
-  'christmas-midnight': 'christmas-night',
-  epiphany: 'epiphany',
-  'holy-saturday': 'easter-night',
-  ascension: 'ascension',
-  'vigil-of-pentecost': 'pentecost',
-};
+export const kneelsAtIncarnatus = ({ of }: Mass): boolean => featuresOf(of).incarnation === true;
 
 /** Within an octave, every Mass has the form of its feast (n. 501). */
 export function communicantesOf(mass: Mass): Communicantes {
-  return OWN_COMMUNICANTES[mass.of.id] ?? octaveOf(mass) ?? 'common';
+  const own = mass.kind === 'day' ? featuresOf(mass.of).communicantes : undefined;
+  return own ?? octaveOf(mass) ?? 'common';
 }
 
 const isOfEaster = (mass: Mass): boolean => mass.rite === 'easter-vigil' || octaveOf(mass) === 'easter';
@@ -56,8 +49,9 @@ export function dismissalOf(mass: Mass): MassOrdo['dismissal'] {
 }
 
 /** nn. 509-510. */
-export function lastGospelOf({ of, rite }: Mass): MassOrdo['lastGospel'] {
+export function lastGospelOf(mass: Mass): MassOrdo['lastGospel'] {
+  const { of, rite } = mass;
   if (of.id === 'palm-sunday') return rite ? 'none' : 'proper';
   // The third Mass of Christmas has just had it as its Gospel.
-  return of.id === 'christmas' || of.precedence === 'triduum' ? 'none' : 'john';
+  return of.id === 'christmas' || isOfTriduum(mass) ? 'none' : 'john';
 }

@@ -1,8 +1,8 @@
 import { isPrivileged } from '../calendar/commemorations';
 import { sundayFrom } from '../calendar/movable';
-import type { Celebration } from '../calendar/types';
 import { partsOf } from '../dates';
-import type { Mass } from './masses';
+import type { FormularyId } from './formularies';
+import { formularyOf, type Mass } from './mass';
 import type { AddedPrayers, MassForm } from './types';
 
 const PETER: AddedPrayers = {
@@ -29,14 +29,11 @@ const MISSIONS: AddedPrayers = {
 };
 
 /** Neither of the two apostles is ever named without the other (n. 110). */
-const OTHER_APOSTLE: Record<string, AddedPrayers> = {
+const OTHER_APOSTLE: Partial<Record<FormularyId, AddedPrayers>> = {
   'conversion-of-paul': PETER,
   'chair-of-peter': PAUL,
   'commemoration-of-paul': PETER,
 };
-
-/** A feria with no Mass of its own borrows one, and is commemorated with that Mass's prayers (n. 299). */
-export const formularyOf = (celebration: Celebration): string => (celebration.repeats ?? celebration).id;
 
 /** The prayers said under one conclusion with the Mass's own, at Sung Mass too (nn. 444, 446). */
 export function joinedPrayersOf({ day, of }: Mass): AddedPrayers | undefined {

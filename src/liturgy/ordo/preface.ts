@@ -1,28 +1,8 @@
 import type { Kind, Season } from '../calendar/types';
-import type { Mass } from './masses';
+import { featuresOf } from './formularies';
+import type { Mass } from './mass';
 import { isOnSunday, octaveOf, seasonOf } from './occasion';
 import type { Preface } from './types';
-
-const OF_CELEBRATION: Record<string, Preface> = {
-  purification: 'nativity', // n. 484a
-  'holy-cross': 'cross', // n. 487a
-  'precious-blood': 'cross',
-  'holy-saturday': 'easter-night', // n. 489a
-  'sacred-heart': 'sacred-heart', // n. 491
-  'christ-the-king': 'christ-the-king', // n. 492
-  trinity: 'trinity', // n. 494a
-  annunciation: 'mary-annunciation', // n. 495
-  visitation: 'mary-visitation',
-  assumption: 'mary-assumption',
-  'birth-of-mary': 'mary-nativity',
-  'presentation-of-mary': 'mary-presentation',
-  'immaculate-conception': 'mary-immaculate-conception',
-  'our-lady-of-lourdes': 'mary-immaculate-conception',
-  'seven-sorrows': 'mary-transfixion',
-  'our-lady-of-mount-carmel': 'mary-commemoration',
-  joseph: 'joseph-feast', // n. 496
-  'joseph-the-worker': 'joseph-solemnity',
-};
 
 const OF_KIND: Partial<Record<Kind, Preface>> = {
   mary: 'mary-feast', // n. 495
@@ -41,8 +21,7 @@ const OF_SEASON: Partial<Record<Season, Preface>> = {
 };
 
 function ownPreface({ of }: Mass): Preface | undefined {
-  if (of.precedence === 'saturday-of-mary') return 'mary-veneration';
-  return OF_CELEBRATION[of.id] ?? OF_KIND[of.kind];
+  return featuresOf(of).preface ?? OF_KIND[of.kind];
 }
 
 function seasonalPreface(mass: Mass): Preface | undefined {

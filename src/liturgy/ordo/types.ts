@@ -1,9 +1,19 @@
+import type { CalendarId } from '../calendar/calendars';
 import type { Colour, Rank } from '../calendar/types';
 import type { CivilDate } from '../dates';
 import type { Wording } from '../languages';
+import type { FormularyId } from './formularies';
 
 export const MASS_FORMS = ['low', 'sung'] as const;
 export type MassForm = (typeof MASS_FORMS)[number];
+
+/** `day` is any Mass of a celebration on its own date, whether or not that one is kept (nn. 301-302). */
+export type MassKind = 'day' | 'votive' | 'requiem' | 'nuptial';
+
+/** What a Mass depends on, besides its date, id and form. */
+export interface MassOptions {
+  calendar?: CalendarId;
+}
 
 /** One of the Masses that may be said on a date. */
 export interface MassChoice {
@@ -56,7 +66,7 @@ export type Rite = 'candles' | 'ashes' | 'palms' | 'holy-thursday' | 'good-frida
 /** A further Collect, Secret and Postcommunion. */
 export interface AddedPrayers {
   name: Wording;
-  formulary: string;
+  formulary: FormularyId;
   /** It prays for a need, and commemorates no day or saint. */
   votive?: boolean;
   /** A prayer that is never parted from this one and counts as one with it: St Paul's after St Peter's (n. 110). */
@@ -72,6 +82,8 @@ export interface MassOrdo {
   choice: MassChoice;
   form: MassForm;
   title: Wording;
+  kind: MassKind;
+  /** The class of the Mass, which need not be the day's. */
   rank: Rank;
   colour: Colour;
   /** The colour in which the `rite` begins, where that is not the colour of the Mass. */
@@ -81,7 +93,7 @@ export interface MassOrdo {
   rite?: Rite;
 
   /** Whose Propers are said. content/propers/formularies.yaml lists them. */
-  formulary: string;
+  formulary: FormularyId;
   /** Said under one conclusion with the day's own prayers, and not counted as a commemoration. */
   joined?: AddedPrayers;
   commemorations: readonly AddedPrayers[];
