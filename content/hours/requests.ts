@@ -22,7 +22,7 @@ function kindOfDay({ season, date, weekday, celebration }: LiturgicalDay): strin
 
 /** The key of every passage that some hour asks for. Days of one kind ask for the same, so one of each shows all. */
 export function requestedKeys(): string[] {
-  const days = datesOfEveryKindOfYear().map(dayOf);
+  const days = datesOfEveryKindOfYear().map((date) => dayOf(date));
   const sundays = days.filter(({ weekday }) => weekday === SUNDAY);
   const steps = [
     ...uniqBy(sundays, kindOfSunday).flatMap(({ date }) => SUNDAY_HOURS.map((hour) => outlineOfSundayHour(date, hour))),

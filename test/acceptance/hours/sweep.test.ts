@@ -32,7 +32,11 @@ beforeAll(async () => {
   );
   hours = await Promise.all([
     ...hoursOf(sundays, SUNDAY_HOURS, outlineOfSundayHour),
-    ...hoursOf(YEARS_OF_LITTLE_OFFICE.flatMap(daysOfYear), CANONICAL_HOURS, outlineOfLittleOffice),
+    ...hoursOf(
+      YEARS_OF_LITTLE_OFFICE.flatMap((year) => daysOfYear(year)),
+      CANONICAL_HOURS,
+      outlineOfLittleOffice,
+    ),
   ]);
 }, 240_000);
 
