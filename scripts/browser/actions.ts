@@ -20,3 +20,9 @@ export async function jumpThrough(page: Page, share: number): Promise<void> {
   await parts.first().waitFor();
   await parts.nth(Math.max(1, Math.round(((await parts.count()) - 1) * share))).click();
 }
+
+/** Scrolls the open text down. */
+export async function wheel(page: Page, pixels: number): Promise<void> {
+  await page.mouse.move(200, 300);
+  await page.mouse.wheel(0, pixels);
+}

@@ -1,4 +1,4 @@
-import { jumpThrough, tap, textOpens } from '../../scripts/browser/actions';
+import { jumpThrough, tap, textOpens, wheel } from '../../scripts/browser/actions';
 import { LANDSCAPE, PHONE } from '../../scripts/browser/preview';
 import { sampleBookmarks } from '../../scripts/browser/sampleBookmarks';
 import { preview } from './preview';
@@ -7,11 +7,6 @@ import { topBlock } from './topBlock';
 async function choose(page, control, option) {
   await tap(page, control);
   await tap(page, option, 'radio');
-}
-
-async function wheel(page, pixels) {
-  await page.mouse.move(200, 300);
-  await page.mouse.wheel(0, pixels);
 }
 
 it('walks from Home to the Introit of today’s Mass, Latin beside English', async () => {

@@ -90,7 +90,7 @@ export function OpenText({ textId, title, blocks, place, renderAfter, footer }: 
           )}
           // The space under the end lets the last blocks come to the top like any other.
           ListFooterComponent={
-            <View style={[styles.end, { minHeight: listHeight - SPACE.xl }]}>
+            <View testID="end" style={[styles.end, { minHeight: listHeight - SPACE.xl }]}>
               <Icon name="cross" size={18} tone="gold" />
             </View>
           }
