@@ -9,6 +9,7 @@ const SCHEMA = `
   CREATE TABLE bodies (id INTEGER PRIMARY KEY, rows TEXT NOT NULL);
   CREATE TABLE passages (key TEXT PRIMARY KEY, body INTEGER NOT NULL REFERENCES bodies) WITHOUT ROWID;
   CREATE TABLE credits (json TEXT NOT NULL);
+  CREATE TABLE format1_rows (passage TEXT PRIMARY KEY, rows TEXT NOT NULL);
 `;
 
 function fill(database: Database, passages: readonly Passage[], credits: Credits): void {
