@@ -3,11 +3,13 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import app from '../app.json';
 import { hashOfContents } from '../content/fingerprint';
 import { DATABASE } from '../content/paths';
+import { androidSettingFaults } from './release/androidSettings';
 import { exportBundles } from './release/bundles';
 import { generateNativeProjects } from './release/nativeProjects';
-import { androidFaults, bundleFaults, iosFaults } from './release/rules';
+import { androidFaults, bundleFaults, iosFaults, numberingFaults } from './release/rules';
 
 function findFaults(scratch: string): string[] {
   const { android, ios } = generateNativeProjects(join(scratch, 'native'));
@@ -19,7 +21,9 @@ function findFaults(scratch: string): string[] {
   return [
     ...bundles.flatMap((bundle) => bundleFaults(bundle, hashOfContents(DATABASE))),
     ...androidFaults(android),
+    ...androidSettingFaults(android),
     ...iosFaults(ios),
+    ...numberingFaults(app.expo),
   ];
 }
 

@@ -11,6 +11,9 @@ export interface AndroidProject {
   manifest: string;
   /** Gradle merges these into the app's own. */
   libraryManifests: string[];
+  styles: string;
+  /** The billing module's build.gradle. */
+  billingBuild: string;
 }
 
 export interface IosProject {
@@ -18,7 +21,7 @@ export interface IosProject {
   plists: string[];
 }
 
-const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets/images', 'modules'];
+const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets/images', 'modules', 'plugins'];
 
 const AndroidSources = v.object({ sourceDir: v.string() });
 const ExpoModules = v.object({
@@ -58,6 +61,8 @@ export function generateNativeProjects(folder: string): { android: AndroidProjec
       linked,
       manifest: read(manifestIn(join(folder, 'android/app'))),
       libraryManifests: androidFolders.map(manifestIn).filter(existsSync).map(read),
+      styles: read(join(folder, 'android/app/src/main/res/values/styles.xml')),
+      billingBuild: read(join(folder, 'modules/store-billing/android/build.gradle')),
     },
     ios: {
       linked: autolink('ios').linked,

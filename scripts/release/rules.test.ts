@@ -1,4 +1,4 @@
-import { androidFaults, bundleFaults, iosFaults } from './rules';
+import { androidFaults, bundleFaults, iosFaults, numberingFaults } from './rules';
 
 describe('a bundle', () => {
   const faultsOf = ({ sources = [], assetHashes = ['database'] }) =>
@@ -29,6 +29,11 @@ describe('a bundle', () => {
       'The ios bundle holds @sentry/core, which reports on its users.',
     ]);
   });
+});
+
+it('asks for each store’s build number', () => {
+  expect(numberingFaults({ android: {}, ios: { buildNumber: '2' } })).toEqual(['app.json lacks android.versionCode.']);
+  expect(numberingFaults({ android: { versionCode: 2 }, ios: {} })).toEqual(['app.json lacks ios.buildNumber.']);
 });
 
 describe('the Android project', () => {

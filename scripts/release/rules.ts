@@ -52,6 +52,12 @@ export function bundleFaults({ platform, sources, assetHashes }: Bundle, databas
   return faults.map((fault) => `The ${platform} bundle ${fault}.`);
 }
 
+/** Prebuild writes 1 for a number that app.json lacks, and the stores refuse a second upload under one number. */
+export function numberingFaults(app: { android: { versionCode?: number }; ios: { buildNumber?: string } }): string[] {
+  const numbers = { 'android.versionCode': app.android.versionCode, 'ios.buildNumber': app.ios.buildNumber };
+  return Object.entries(numbers).flatMap(([name, number]) => (number ? [] : `app.json lacks ${name}.`));
+}
+
 function permissionsIn(manifest: string): { name: string; isRemoved: boolean }[] {
   return load(manifest, { xml: true })('uses-permission, uses-permission-sdk-23')
     .toArray()
