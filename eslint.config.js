@@ -7,7 +7,20 @@ const { join } = require('node:path');
 const TESTS = ['**/*.test.ts', '**/*.test.tsx', 'test/**'];
 
 // Imports run one way: a layer may import only from its own row and the rows below it.
-const LAYERS = [['features'], ['components', 'hooks', 'contexts'], ['services'], ['liturgy']];
+const LAYERS = [
+  ['App.tsx'],
+  ['navigation'],
+  ['features'],
+  ['components', 'hooks', 'contexts'],
+  ['services'],
+  ['routes.ts', 'constants', 'i18n'],
+  ['liturgy'],
+];
+const unplaced = readdirSync(join(__dirname, 'src'), { withFileTypes: true }).find(
+  (entry) => entry.isDirectory() && !LAYERS.flat().includes(entry.name),
+);
+if (unplaced) throw new Error(`Give src/${unplaced.name} a layer in eslint.config.js.`);
+
 const inSource = (folders) => folders.map((folder) => `./src/${folder}`);
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: inSource(layer),

@@ -7,7 +7,7 @@ import type { Entitlement } from '../src/services/subscription/service';
 import { fakeStore, type FakeState, type FakeStore, type FakeSubscription, type Ledger } from './fakeStore';
 
 const LEDGER_KEY = 'fake-store:subscription';
-const APP_CACHE_KEY = 'hodie:1:entitlement:latest';
+const APP_CACHE_KEY = 'hodie:2:entitlement:latest';
 
 const STATES = new Map<string, Partial<FakeState>>([
   ['new', {}],

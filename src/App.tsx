@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Notices } from './components/ui/Notices';
 import { ServicesProvider } from './contexts/ServicesContext';
 import { SettingsProvider } from './contexts/SettingsContext';
+import { SittingsProvider } from './contexts/SittingsContext';
 import { SubscriptionProvider } from './contexts/SubscriptionContext';
 import { ThemeProvider } from './contexts/ThemeContext';
 import { ExaminationProvider } from './features/confession/components/ExaminationProvider';
@@ -31,14 +32,16 @@ export function App({ clock, content, store }: AppProps) {
         <ServicesProvider clock={clock} content={content}>
           <SettingsProvider>
             <SubscriptionProvider store={store}>
-              <ThemeProvider>
-                <ExaminationProvider>
-                  <Recovery>
-                    <AppNavigator />
-                  </Recovery>
-                </ExaminationProvider>
-                <Notices />
-              </ThemeProvider>
+              <SittingsProvider>
+                <ThemeProvider>
+                  <ExaminationProvider>
+                    <Recovery>
+                      <AppNavigator />
+                    </Recovery>
+                  </ExaminationProvider>
+                  <Notices />
+                </ThemeProvider>
+              </SittingsProvider>
             </SubscriptionProvider>
           </SettingsProvider>
         </ServicesProvider>

@@ -5,7 +5,7 @@ import { Swipeable } from 'react-native-gesture-handler';
 import { fakeStore } from '../dev/fakeStore';
 import { settableClock } from '../dev/settableClock';
 import { App } from '../src/App';
-import { plainWords } from '../src/components/reader/present';
+import { plainWords } from '../src/liturgy/text';
 import { echoContent } from './echoContent';
 import { dragTo, topItem } from './MeasuredList';
 

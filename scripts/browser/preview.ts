@@ -46,7 +46,7 @@ export async function startPreview(): Promise<Preview> {
 
   async function open({ options, settings = {}, stored = {}, viewport = PHONE, fontScale, prepare }: Visit = {}) {
     const records = [
-      ...Object.entries(settings).map(([name, value]) => [`hodie:1:setting:${name}`, value] as const),
+      ...Object.entries(settings).map(([name, value]) => [`hodie:2:setting:${name}`, value] as const),
       ...Object.entries(stored),
     ];
     const localStorage = records.map(([name, value]) => ({ name, value: JSON.stringify(value) }));

@@ -4,17 +4,16 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import type { Clock } from '../services/clock';
 import type { Content } from '../services/content/database';
 import { bookmarkStore, type BookmarkStore } from '../services/storage/bookmarks';
-import { pageStore, type PageStore } from '../services/storage/pages';
-import { placeStore, type PlaceStore } from '../services/storage/places';
 import { settingsStore, type SettingsStore } from '../services/storage/settings';
+import { openSittingStore, type SittingStore } from '../services/storage/sittings';
 
 interface Services {
   clock: Clock;
   content: Content;
   settings: SettingsStore;
   bookmarks: BookmarkStore;
-  places: PlaceStore;
-  pages: PageStore;
+  /** They are read beside the settings. Screens take them from `useSittings`. */
+  sittings: Promise<SittingStore>;
 }
 
 const ServicesContext = createContext<Services | undefined>(undefined);
@@ -32,12 +31,14 @@ export function ServicesProvider({ clock, content, children }: ServicesProviderP
   const [queryClient] = useState(
     () => new QueryClient({ defaultOptions: { queries: { ...OFFLINE, staleTime: Infinity }, mutations: OFFLINE } }),
   );
-  const [stores] = useState(() => ({
-    settings: settingsStore(),
-    bookmarks: bookmarkStore(clock),
-    places: placeStore(clock),
-    pages: pageStore(clock),
-  }));
+  const [stores] = useState(() => {
+    const settings = settingsStore();
+    return {
+      settings,
+      bookmarks: bookmarkStore(clock, content, settings),
+      sittings: openSittingStore(clock, settings),
+    };
+  });
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return (

@@ -1,43 +1,64 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showNotice } from '../components/ui/showNotice';
+import { ACTION_MS, showNotice } from '../components/ui/showNotice';
 import { useServices } from '../contexts/ServicesContext';
-import { MOST_BOOKMARKS, type Bookmark, type BookmarkOutcome } from '../services/storage/bookmarks';
-import type { Place } from '../services/storage/places';
+import {
+  MOST_BOOKMARKS,
+  type Bookmark,
+  type BookmarkOutcome,
+  type DamagedBookmark,
+  type Marked,
+} from '../services/storage/bookmarks';
 
 const queryKey = ['bookmarks'];
 
-export function useBookmarks(): UseQueryResult<Bookmark[]> {
+export function useBookmarks(): UseQueryResult<(Bookmark | DamagedBookmark)[]> {
   const { bookmarks } = useServices();
-  return useQuery({ queryKey, queryFn: bookmarks.list });
+  return useQuery({ queryKey, queryFn: bookmarks.list, structuralSharing: false });
 }
 
 interface BookmarkActions {
-  add(textId: string, place: Place, label: string): void;
-  remove(bookmark: Bookmark): void;
+  add(marked: Marked): void;
+  remove(bookmark: Bookmark | DamagedBookmark): void;
 }
 
 /** Each action tells the user how it went. */
 export function useBookmarkActions(): BookmarkActions {
   const { t } = useTranslation();
-  const { bookmarks } = useServices();
+  const { bookmarks, clock } = useServices();
   const queryClient = useQueryClient();
+  const undoable = useRef({ deleted: [] as Bookmark[], until: 0 });
 
   const tell = (outcome: BookmarkOutcome): void => showNotice(t(`bookmarks.${outcome}`, { most: MOST_BOOKMARKS }));
 
   function settle(edit: Promise<void>): void {
-    edit.then(
-      () => queryClient.invalidateQueries({ queryKey }),
-      () => showNotice(t('storage.bookmarksNotChanged')),
-    );
+    void edit
+      .catch(() => showNotice(t('storage.bookmarksNotChanged')))
+      .then(() => queryClient.invalidateQueries({ queryKey }));
+  }
+
+  async function undo(): Promise<void> {
+    const outcomes = await Promise.all(undoable.current.deleted.splice(0).map(bookmarks.restore));
+    const number = outcomes.length;
+    if (outcomes.includes('full')) tell('full');
+    else showNotice(number > 1 ? t('bookmarks.manyRestored', { number }) : t('bookmarks.restored'));
+  }
+
+  /** A deletion made while Undo is on offer joins the ones before it, and Undo brings them all back. */
+  function offerUndo(bookmark: Bookmark | DamagedBookmark): void {
+    const now = clock().getTime();
+    const earlier = now < undoable.current.until ? undoable.current.deleted : [];
+    const deleted = bookmark.textId === undefined ? earlier : [...earlier, bookmark];
+    undoable.current = { deleted, until: now + ACTION_MS };
+    const number = deleted.length;
+    const action = number > 0 ? { label: t('bookmarks.undo'), onPress: () => settle(undo()) } : undefined;
+    showNotice(number > 1 ? t('bookmarks.manyDeleted', { number }) : t('bookmarks.deleted'), action);
   }
 
   return {
-    add: (textId, place, label) => settle(bookmarks.add(textId, place, label).then(tell)),
-    remove(bookmark) {
-      const undo = { label: t('bookmarks.undo'), onPress: () => settle(bookmarks.restore(bookmark).then(tell)) };
-      settle(bookmarks.remove(bookmark.id).then(() => showNotice(t('bookmarks.deleted'), undo)));
-    },
+    add: (marked) => settle(bookmarks.add(marked).then(tell)),
+    remove: (bookmark) => settle(bookmarks.remove(bookmark.id).then(() => offerUndo(bookmark))),
   };
 }

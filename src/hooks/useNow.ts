@@ -4,14 +4,14 @@ import { AppState } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 import { localDate, type CivilDate } from '../liturgy/dates';
 
-interface Now {
+export interface Now {
   today: CivilDate;
   /** Of the local clock, from 0 to 23. */
   hour: number;
 }
 
 const MINUTE_MS = 60_000;
-const nowAt = (instant: Date): Now => ({ today: localDate(instant), hour: instant.getHours() });
+export const nowAt = (instant: Date): Now => ({ today: localDate(instant), hour: instant.getHours() });
 
 /** Looks at the clock each minute and on return to the app, so a change of clock or time zone is caught as well. */
 export function useNow(): Now {

@@ -35,6 +35,12 @@ export function dateOfDayNumber(days: number): CivilDate {
   return civilDate(midnight.getUTCFullYear(), midnight.getUTCMonth() + 1, midnight.getUTCDate());
 }
 
+/** Whether this is a real day, written as YYYY-MM-DD, in the years that the calendar covers. */
+export function isCalendarDate(text: string): boolean {
+  const { year } = partsOf(text);
+  return year >= FIRST_YEAR && year <= LAST_YEAR && dateOfDayNumber(dayNumber(text)) === text;
+}
+
 export function addDays(date: CivilDate, days: number): CivilDate {
   return dateOfDayNumber(dayNumber(date) + days);
 }

@@ -28,7 +28,7 @@ export interface Row extends Partial<Wording> {
   only?: TextLanguage;
 }
 
-interface Place {
+interface StepBase {
   /** Names the place in the rite, and is unique within the text. Bookmarks store it, so it must not change. */
   id: string;
   part: string;
@@ -39,7 +39,7 @@ interface Place {
 }
 
 /** One entry of a text's outline: the key of a passage in the content database, or rows made on the spot. */
-export type Step = Place & ({ passage: string } | { rows: readonly Row[] });
+export type Step = StepBase & ({ passage: string } | { rows: readonly Row[] });
 
 /** A row in its place in a text, as the reader shows it. Its id is `<step id>/<row id>`. */
 export interface Block extends Row {
@@ -54,6 +54,14 @@ export function isSpoken({ style }: Pick<Row, 'style'>): boolean {
 /** The content build marks where long words may break. Anything but the page wants the plain words. */
 export function withoutSoftHyphens(text: string): string {
   return text.replaceAll('\u00ad', '');
+}
+
+/** The words alone, without soft hyphens or the signs that are only for the eye. */
+export function plainWords(text: string): string {
+  return withoutSoftHyphens(text)
+    .replace(/[✠℣℟†*‡]\.?/g, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 export const postureRow = (posture: Posture): Row => ({ id: 'posture', style: 'posture', posture });

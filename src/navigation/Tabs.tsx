@@ -5,7 +5,7 @@ import { BarButton, BottomBar } from '../components/ui/BottomBar';
 import { BookmarksScreen } from '../features/bookmarks/screens/BookmarksScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '../routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

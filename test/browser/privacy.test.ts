@@ -44,7 +44,7 @@ describe('a walk through every section, after writing an examination note', () =
   });
 
   it('stores the bookmarks and not the note', () => {
-    expect(stored.match(/hodie:1:bookmark:/g)).toHaveLength(WAYS.length);
+    expect(stored.match(/hodie:2:bookmark:/g)).toHaveLength(WAYS.length);
     expect(stored).not.toContain(NOTE);
   });
 

@@ -102,7 +102,7 @@ describe('deep inside the Easter Vigil', () => {
 it('deletes a bookmark that is swiped to the left', async () => {
   const page = await preview.open({ stored: sampleBookmarks(1) });
   await tap(page, 'Bookmarks', 'tab');
-  const row = await page.getByRole('button', { name: /^Easter Sunday/ }).boundingBox();
+  const row = await page.getByRole('button', { name: /^Gospel/ }).boundingBox();
   await page.mouse.move(330, row.y + 20);
   await page.mouse.down();
   await page.mouse.move(80, row.y + 20, { steps: 10 });

@@ -6,13 +6,13 @@ import type { Scene, Scenes } from '../scene';
 import { coreScenes } from './core';
 import { devotionsScenes } from './devotions';
 import { hoursScenes } from './hours';
-import { massScenes } from './mass';
+import { ordinaryFormScenes } from './ordinaryForm';
 import { subscriptionScenes } from './subscription';
 
 export const SCENES: Scenes = {
   ...coreScenes,
   ...subscriptionScenes,
-  ...massScenes,
+  ...ordinaryFormScenes,
   ...devotionsScenes,
   ...hoursScenes,
 };

@@ -7,22 +7,21 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { SPACE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useBookmarkActions, useBookmarks } from '../../hooks/useBookmarks';
+import type { Sitting } from '../../hooks/useSitting';
+import { excerptAt } from '../../liturgy/excerpt';
 import type { Block } from '../../liturgy/text';
-import type { Place } from '../../services/storage/places';
+import { formatTextRef } from '../../liturgy/textRef';
+import { isBookmarkAt } from '../../services/storage/bookmarks';
 import { Icon } from '../ui/Icon';
 import { BlockRow } from './BlockRow';
 import { Contents } from './Contents';
-import { carryPlace, indexOfPlace, labelOfPlace } from './places';
 import { present, type ShownBlock } from './present';
 import { Toolbar } from './Toolbar';
 import { useHeldPlace } from './useHeldPlace';
-import { useRememberPlace } from './useRememberPlace';
 
 export interface OpenTextProps {
-  textId: string;
-  title: string;
+  sitting: Pick<Sitting, 'text' | 'start' | 'opening' | 'moveTo'>;
   blocks: readonly Block[];
-  place: Place | undefined;
   /** Draws a control inside the text, under a block. */
   renderAfter?(block: Block): ReactNode;
   /** Stands between the text and the toolbar. */
@@ -36,36 +35,32 @@ const keyOf = ({ block }: ShownBlock): string => block.id;
 const typeOf = ({ block }: ShownBlock): string => block.style;
 
 /** A text whose words have been read, with its toolbar. */
-export function OpenText({ textId, title, blocks, place, renderAfter, footer }: OpenTextProps) {
+export function OpenText({ sitting, blocks, renderAfter, footer }: OpenTextProps) {
   const { language, displayMode, fontStep } = useSettings();
   const { width, fontScale } = useWindowDimensions();
   const shown = useMemo(() => present(blocks, language, displayMode), [blocks, language, displayMode]);
 
-  const [start] = useState(() => carryPlace(place, blocks, shown));
-  const [startIndex] = useState(() => indexOfPlace(shown, start));
-  const [topBlockId, setTopBlockId] = useState(start.blockId);
   const [listHeight, setListHeight] = useState(0);
   const [showsContents, setShowsContents] = useState(false);
 
   const list = useRef<FlashListRef<ShownBlock>>(null);
-  const remember = useRememberPlace(textId);
-  const { currentPlace, goTo, listeners } = useHeldPlace({
+  const { startIndex, blockBeingRead, placeBeingRead, goTo, listeners } = useHeldPlace({
     list,
     blocks,
     shown,
     measure: `${fontStep} ${fontScale} ${width}`,
-    start,
-    onMove(reached, showsEnd) {
-      setTopBlockId(reached.blockId);
-      remember(reached, showsEnd);
-    },
+    start: sitting.start,
+    onMove: sitting.moveTo,
   });
 
+  const textId = formatTextRef(sitting.text);
   const bookmarks = useBookmarks().data ?? [];
   const { add } = useBookmarkActions();
   function bookmark(): void {
+    const place = placeBeingRead();
+    if (!place) return;
     void selectionAsync();
-    add(textId, currentPlace(), labelOfPlace(shown, currentPlace(), title));
+    add({ text: sitting.text, place, excerpt: excerptAt(blocks, place.blockId) });
   }
 
   return (
@@ -101,17 +96,12 @@ export function OpenText({ textId, title, blocks, place, renderAfter, footer }: 
       </SafeAreaView>
       {footer}
       <Toolbar
-        isBookmarked={bookmarks.some((saved) => saved.textId === textId && saved.blockId === topBlockId)}
+        isBookmarked={bookmarks.some((saved) => isBookmarkAt(saved, textId, blockBeingRead))}
         onContents={() => setShowsContents(true)}
         onBookmark={bookmark}
       />
       {showsContents && (
-        <Contents
-          shown={shown}
-          place={{ blockId: topBlockId, offset: 0 }}
-          onChoose={goTo}
-          onClose={() => setShowsContents(false)}
-        />
+        <Contents shown={shown} blockId={blockBeingRead} onChoose={goTo} onClose={() => setShowsContents(false)} />
       )}
     </>
   );

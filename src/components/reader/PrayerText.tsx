@@ -3,8 +3,8 @@ import { Platform, StyleSheet, Text, type TextStyle } from 'react-native';
 import { FONTS, type Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
 import { VOICES } from '../../i18n';
-import type { Block, Mark, Style } from '../../liturgy/text';
-import { plainWords, type Column } from './present';
+import { plainWords, type Block, type Mark, type Style } from '../../liturgy/text';
+import type { Column } from './present';
 
 interface Face {
   font: string;

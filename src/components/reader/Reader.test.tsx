@@ -39,7 +39,7 @@ describe('the top block', () => {
   });
 
   it('is remembered when it moves off a part that Low Mass leaves out', async () => {
-    await store({ 'hodie:1:setting:massForm': 'sung' });
+    await store({ 'hodie:2:setting:massForm': 'sung' });
     await openMass();
     await scrollTo('mass/offering-incense');
     await tap(/^Low or Sung/);

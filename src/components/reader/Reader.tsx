@@ -1,10 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
-import { useServices } from '../../contexts/ServicesContext';
 import { useBlocks } from '../../hooks/useBlocks';
-import type { Step } from '../../liturgy/text';
-import type { Place } from '../../services/storage/places';
+import { useNameText } from '../../hooks/useNameText';
+import { outlineOf } from '../../liturgy/outline';
 import { ContentFault } from '../ui/ContentFault';
 import { Header, type HeaderProps } from '../ui/Header';
 import { Loading } from '../ui/Loading';
@@ -12,38 +10,28 @@ import { pageStyles } from '../ui/Page';
 import { OpenText, type OpenTextProps } from './OpenText';
 import { useStayAwake } from './useStayAwake';
 
-export interface ReaderProps extends Pick<OpenTextProps, 'renderAfter' | 'footer'> {
-  /** Made by `textIdOf`. A new id opens a new text; a new outline under the same id keeps the place. */
-  textId: string;
-  header: HeaderProps;
-  outline: readonly Step[];
-  /** Where to open, if not where the text was left. */
-  place?: Place;
+type TextProps = Omit<OpenTextProps, 'blocks'>;
+
+interface ReaderProps extends TextProps {
+  /** What stands around the text's title. */
+  header?: Omit<HeaderProps, 'title'>;
 }
 
-function LoadedText({ textId, header, outline, place, ...slots }: ReaderProps) {
-  const { places } = useServices();
-  const blocks = useBlocks(outline);
-  const left = useQuery({
-    queryKey: ['place', textId],
-    queryFn: async () => ({ at: await places.read(textId) }),
-    gcTime: 0,
-  });
-
+function LoadedText(props: TextProps) {
+  const blocks = useBlocks(outlineOf(props.sitting.text));
   if (blocks.isError) return <ContentFault error={blocks.error} onRetry={blocks.refetch} />;
-  if (blocks.isPending || left.isPending) return <Loading />;
-  return (
-    <OpenText textId={textId} title={header.title} blocks={blocks.data} place={place ?? left.data?.at} {...slots} />
-  );
+  if (blocks.isPending) return <Loading />;
+  return <OpenText {...props} blocks={blocks.data} />;
 }
 
 /** The screen on which every prayer is read. */
-export function Reader(props: ReaderProps) {
+export function Reader({ header, ...props }: ReaderProps) {
+  const nameText = useNameText();
   useStayAwake();
   return (
     <View style={pageStyles.fill}>
-      <Header {...props.header} />
-      <LoadedText key={props.textId} {...props} />
+      <Header title={nameText(props.sitting.text).title} {...header} />
+      <LoadedText key={props.sitting.opening} {...props} />
     </View>
   );
 }

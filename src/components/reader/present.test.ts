@@ -1,4 +1,4 @@
-import { plainWords, present } from './present';
+import { present } from './present';
 
 const block = (fields) => ({ id: 'a', style: 'priest', la: 'Pax', en: 'Peace', es: 'La paz', pt: 'A paz', ...fields });
 const wordsOf = (blocks, language, mode) =>
@@ -60,8 +60,4 @@ it('marks where the priest falls silent and where he speaks up', () => {
 it('marks silence again under a new heading', () => {
   const blocks = [block({ silent: true }), block({ style: 'heading' }), block({ silent: true })];
   expect(present(blocks, 'en', 'side')[2].voice).toBe('silent');
-});
-
-it('leaves signs and soft hyphens out of plain words', () => {
-  expect(plainWords('℣. In nó\u00admine ✠ Patris, * et Fílii')).toBe('In nómine Patris, et Fílii');
 });

@@ -1,5 +1,5 @@
 import type { Language, TextLanguage } from '../../liturgy/languages';
-import { isSpoken, withoutSoftHyphens, type Block } from '../../liturgy/text';
+import { isSpoken, plainWords, type Block } from '../../liturgy/text';
 import type { DisplayMode } from '../../services/storage/settings';
 
 export interface Column {
@@ -54,14 +54,6 @@ export function present(blocks: readonly Block[], language: Language, mode: Disp
     lastSpoken = block;
   }
   return shown;
-}
-
-/** The words alone, without soft hyphens or the signs that are only for the eye. */
-export function plainWords(text: string): string {
-  return withoutSoftHyphens(text)
-    .replace(/[✠℣℟†*‡]\.?/g, ' ')
-    .replace(/\s+/g, ' ')
-    .trim();
 }
 
 /** The plain words of a block, in the user's language where that is shown. */

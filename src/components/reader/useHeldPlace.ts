@@ -1,10 +1,9 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import clamp from 'lodash/clamp';
-import { useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 
+import { findPlace, placeIn, type Place } from '../../liturgy/place';
 import type { Block } from '../../liturgy/text';
-import type { Place } from '../../services/storage/places';
-import { carryPlace, indexOfPlace } from './places';
 import type { ShownBlock } from './present';
 
 /** The list has settled once it has needed no correction for this long. */
@@ -13,6 +12,8 @@ const SETTLED_MS = 250;
 const TOLERANCE = 1;
 /** A width that differs by more than this has been rotated or resized. */
 const RESIZE = 24;
+/** About one line. A block that is leaving the screen with less than this to show has been read. */
+const LAST_LINE = 32;
 
 type List = FlashListRef<ShownBlock>;
 
@@ -22,12 +23,17 @@ interface Options {
   shown: readonly ShownBlock[];
   /** Changes whenever the same blocks would take other heights. */
   measure: string;
-  start: Place;
-  onMove(place: Place, showsEnd: boolean): void;
+  /** Where to open, unless at the top. */
+  start: Place | undefined;
+  onMove(place: Place): void;
 }
 
 interface HeldPlace {
-  currentPlace(): Place;
+  startIndex: number;
+  /** The id of the first block that shows enough of itself to be read. */
+  blockBeingRead: string;
+  /** The place in that block. A text with no rows has none. */
+  placeBeingRead(): Place | undefined;
   goTo(place: Place): void;
   listeners: Pick<
     FlashListProps<ShownBlock>,
@@ -35,12 +41,20 @@ interface HeldPlace {
   >;
 }
 
-function placeAt(list: List, shown: readonly ShownBlock[], y: number): Place | undefined {
+const blocksOf = (shown: readonly ShownBlock[]): Block[] => shown.map(({ block }) => block);
+
+const indexOf = (place: Place | undefined, shown: readonly ShownBlock[]): number =>
+  shown.findIndex(({ block }) => block.id === place?.blockId);
+
+/** The place at the very top of the screen, and the one being read, which may be the start of the next block. */
+function placesAt(list: List, shown: readonly ShownBlock[], y: number): { top: Place; read: Place } | undefined {
   for (const [index, { block }] of shown.entries()) {
     const row = list.getLayout(index);
-    if (row && row.y + row.height > y + TOLERANCE) {
-      return { blockId: block.id, offset: clamp((y - row.y) / row.height, 0, 1) };
-    }
+    if (!row || row.y + row.height <= y + TOLERANCE) continue;
+    const top = placeIn(block, clamp((y - row.y) / row.height, 0, 1));
+    const isLeaving = row.y + row.height - y < Math.min(LAST_LINE, row.height / 2);
+    const next = shown[index + 1];
+    return { top, read: isLeaving && next ? placeIn(next.block) : top };
   }
   return undefined;
 }
@@ -53,15 +67,29 @@ function placeAt(list: List, shown: readonly ShownBlock[], y: number): Place | u
  * or a finger drags it, the place follows the scroll again.
  */
 export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Options): HeldPlace {
-  const place = useRef(start);
+  const [opened] = useState(() => {
+    const found = findPlace(start, blocksOf(shown), blocks);
+    return { place: found, index: indexOf(found, shown) };
+  });
+  const [blockBeingRead, setBlockBeingRead] = useState(opened.place?.blockId ?? '');
+  const place = useRef(opened.place);
+  const beingRead = useRef(opened.place);
   const earlier = useRef(blocks);
   const holding = useRef<ReturnType<typeof setTimeout>>(undefined);
   const scrolledTo = useRef(0);
 
+  function move(top: Place, read = top): void {
+    place.current = top;
+    beingRead.current = read;
+    setBlockBeingRead(read.blockId);
+    onMove(top);
+  }
+
   function heldOffset(): number | undefined {
-    const row = list.current?.getLayout(indexOfPlace(shown, place.current));
+    const row = list.current?.getLayout(indexOf(place.current, shown));
+    if (!row || !place.current) return undefined;
     // Never the very foot of the block, where the next one would be the first visible.
-    return row && row.y + Math.min(row.height * place.current.offset, row.height - 3 * TOLERANCE);
+    return row.y + Math.min(row.height * place.current.offset, row.height - 3 * TOLERANCE);
   }
 
   function release(): void {
@@ -93,9 +121,10 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
   }
 
   const holdThroughChange = useEffectEvent(() => {
-    const carried = carryPlace(place.current, earlier.current, shown);
-    if (carried !== place.current) onMove(carried, false);
-    place.current = carried;
+    // The top stays the top, though another Mass may begin with a note of its own.
+    const isAtTop = place.current?.blockId === earlier.current[0]?.id && place.current?.offset === 0;
+    const carried = findPlace(isAtTop ? undefined : place.current, blocksOf(shown), earlier.current);
+    if (carried && carried.blockId !== place.current?.blockId) move(carried);
     earlier.current = blocks;
     hold();
   });
@@ -105,10 +134,11 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
   }, [shown, measure]);
 
   return {
-    currentPlace: () => place.current,
+    startIndex: opened.index,
+    blockBeingRead,
+    placeBeingRead: () => beingRead.current,
     goTo(wanted) {
-      place.current = wanted;
-      onMove(wanted, false);
+      move(wanted);
       hold();
     },
     listeners: {
@@ -124,11 +154,8 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
         scrolledTo.current = contentOffset.y;
         if (holding.current !== undefined) return correct();
 
-        const reached = list.current && placeAt(list.current, shown, contentOffset.y);
-        if (!reached) return;
-        place.current = reached;
-        const lastRow = list.current?.getLayout(shown.length - 1);
-        onMove(reached, Boolean(lastRow && lastRow.y < contentOffset.y + layoutMeasurement.height));
+        const reached = list.current && placesAt(list.current, shown, contentOffset.y);
+        if (reached) move(reached.top, reached.read);
       },
     },
   };

@@ -28,6 +28,7 @@ const variants = StyleSheet.create({
   title: { fontFamily: FONTS.serifBold, fontSize: 21, lineHeight: 25 },
   name: { fontFamily: FONTS.serifBold, fontSize: 19, lineHeight: 23 },
   latin: { fontFamily: FONTS.serifItalic, fontSize: 18, lineHeight: 23 },
+  quote: { fontFamily: FONTS.serifItalic, fontSize: 16, lineHeight: 20 },
   body: { fontSize: 16, lineHeight: 22 },
   action: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
   small: { fontSize: 14, lineHeight: 20 },

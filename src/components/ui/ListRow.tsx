@@ -11,6 +11,8 @@ interface ListRowProps extends Omit<TouchableProps, 'style' | 'children'> {
   title: string;
   /** A small line over the title. */
   overline?: string;
+  /** Some words of a prayer, under the title. */
+  quote?: string;
   /** A small line under the title. */
   detail?: string;
   icon?: IconName;
@@ -22,6 +24,7 @@ interface ListRowProps extends Omit<TouchableProps, 'style' | 'children'> {
 export function ListRow({
   title,
   overline,
+  quote,
   detail,
   icon,
   highlighted,
@@ -31,7 +34,7 @@ export function ListRow({
   const palette = usePalette();
   return (
     <Touchable
-      aria-label={[overline, title, detail].filter(Boolean).join(', ')}
+      aria-label={[overline, title, quote, detail].filter(Boolean).join(', ')}
       aria-selected={highlighted}
       style={[styles.row, { backgroundColor: highlighted ? palette.tint : palette.card }]}
       {...props}
@@ -44,6 +47,7 @@ export function ListRow({
           </AppText>
         ) : null}
         <AppText variant="name">{title}</AppText>
+        {quote ? <AppText variant="quote">{quote}</AppText> : null}
         {detail ? (
           <AppText variant="caption" tone="muted">
             {detail}

@@ -8,7 +8,8 @@ export interface NoticeAction {
 
 const READING_MS_PER_LETTER = 70;
 const GLANCE_MS = 1200;
-const ACTION_MS = 8000;
+/** How long a notice offers its action. */
+export const ACTION_MS = 8000;
 
 /** Shows a passing message at the foot of the screen, and speaks it to a screen reader. */
 export function showNotice(text: string, action?: NoticeAction): void {

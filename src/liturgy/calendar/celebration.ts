@@ -5,12 +5,18 @@ import { RANKS, type Precedence } from './precedence';
 import type { Celebration, Colour, Kind } from './types';
 
 type Names = [la: string, en: string, es: string, pt: string];
-type Row<Id extends string> = readonly [id: Id, precedence: Precedence, kind: Kind, colour: Colour, ...names: Names];
+type CelebrationRow<Id extends string> = readonly [
+  id: Id,
+  precedence: Precedence,
+  kind: Kind,
+  colour: Colour,
+  ...names: Names,
+];
 
 /** A month and day such as `03-25`, or the rule that finds a movable feast. */
 export type FeastDate = `${number}-${number}` | ((year: number) => CivilDate);
 /** A row of a feast table. */
-export type DatedRow<Id extends string = string> = readonly [date: FeastDate, ...row: Row<Id>];
+export type DatedRow<Id extends string = string> = readonly [date: FeastDate, ...row: CelebrationRow<Id>];
 
 export function celebration<Id extends string>(
   id: Id,
@@ -22,7 +28,16 @@ export function celebration<Id extends string>(
   return { id, name, rank: RANKS[precedence], colour, kind, precedence };
 }
 
-export function fromRow<Id extends string>([id, precedence, kind, colour, la, en, es, pt]: Row<Id>): Celebration<Id> {
+export function fromRow<Id extends string>([
+  id,
+  precedence,
+  kind,
+  colour,
+  la,
+  en,
+  es,
+  pt,
+]: CelebrationRow<Id>): Celebration<Id> {
   return celebration(id, precedence, kind, colour, { la, en, es, pt });
 }
 

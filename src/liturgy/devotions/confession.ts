@@ -1,11 +1,11 @@
 import type { Step } from '../text';
 import { passageStep } from './steps';
 
-export const CONFESSION_TEXTS = ['before', 'rite', 'after'] as const;
-type ConfessionText = (typeof CONFESSION_TEXTS)[number];
+export const CONFESSION_PARTS = ['before', 'rite', 'after'] as const;
+type ConfessionPart = (typeof CONFESSION_PARTS)[number];
 
-export function outlineOfConfession(text: ConfessionText): Step[] {
-  return [passageStep(text, `confession/${text}`)];
+export function outlineOfConfession(part: ConfessionPart): Step[] {
+  return [passageStep(part, `confession/${part}`)];
 }
 
 /** The id of the block in the rite at which the penitent tells their sins. */

@@ -8,11 +8,11 @@ export const MYSTERIES = {
   sorrowful: ['agony', 'scourging', 'crowning-with-thorns', 'carrying-of-the-cross', 'crucifixion'],
   glorious: ['resurrection', 'ascension', 'pentecost', 'assumption', 'coronation'],
 } as const satisfies Record<MysterySet, readonly string[]>;
-type Mystery = (typeof MYSTERIES)[MysterySet][number];
+type RosaryPage = 'opening' | (typeof MYSTERIES)[MysterySet][number] | 'closing';
 
-export const OPENING_PRAYERS: readonly Step[] = [passageStep('opening', 'rosary/opening')];
-export const CLOSING_PRAYERS: readonly Step[] = [passageStep('closing', 'rosary/closing')];
+export const pagesOfRosary = (set: MysterySet): RosaryPage[] => ['opening', ...MYSTERIES[set], 'closing'];
 
-export function outlineOfMystery(mystery: Mystery): Step[] {
-  return [passageStep('mystery', `rosary/mystery/${mystery}`), passageStep('decade', 'rosary/decade')];
+export function outlineOfRosaryPage(page: RosaryPage): Step[] {
+  if (page === 'opening' || page === 'closing') return [passageStep(page, `rosary/${page}`)];
+  return [passageStep('mystery', `rosary/mystery/${page}`), passageStep('decade', 'rosary/decade')];
 }

@@ -1,5 +1,5 @@
 import type { Step } from '../text';
-import { EUCHARISTIC_PRAYERS, type EucharisticPrayer } from './eucharisticPrayers';
+import type { EucharisticPrayer } from './eucharisticPrayers';
 
 /** The heading that stands over whichever prayer is chosen. */
 export const PRAYER_HEADING = 'eucharistic-prayer';
@@ -41,11 +41,6 @@ export function orderOfMass(prayer: EucharisticPrayer): Step[] {
     ...stepsOf('ordinary-form/prayer', [prayer]),
     ...stepsOf('ordinary-form', AFTER_THE_PRAYER),
   ];
-}
-
-/** The Eucharistic Prayer that a block of the Order of Mass lies in, if any. */
-export function prayerOfBlock(blockId: string): EucharisticPrayer | undefined {
-  return EUCHARISTIC_PRAYERS.find((prayer) => blockId.startsWith(`${prayer}/`));
 }
 
 export const BENEDICTION = stepsOf('benediction', [

@@ -10,39 +10,39 @@ const put = (counts, name, value) => counts.edit((editor) => editor.put(name, va
 
 it('keeps a record under the format version', async () => {
   await put(open(), 'a', 1);
-  expect(await AsyncStorage.getAllKeys()).toEqual(['hodie:1:count:a']);
+  expect(await AsyncStorage.getAllKeys()).toEqual(['hodie:2:count:a']);
 });
 
 it.each([
   ['cut short', '{"cou'],
   ['of the wrong shape', '"two"'],
 ])('loses only the record that is %s', async (_, damaged) => {
-  await store({ 'hodie:1:count:a': 1 });
-  await AsyncStorage.setItem('hodie:1:count:b', damaged);
+  await store({ 'hodie:2:count:a': 1 });
+  await AsyncStorage.setItem('hodie:2:count:b', damaged);
   expect(await readAfresh()).toEqual({ a: 1 });
 });
 
 it('sets a damaged record aside before writing in its place', async () => {
-  await AsyncStorage.setItem('hodie:1:count:a', '{"cou');
+  await AsyncStorage.setItem('hodie:2:count:a', '{"cou');
   await put(open(), 'a', 1);
-  expect(await AsyncStorage.getItem('damaged:hodie:1:count:a')).toBe('{"cou');
+  expect(await AsyncStorage.getItem('damaged:hodie:2:count:a')).toBe('{"cou');
 });
 
 it('leaves the records of a later format alone', async () => {
-  await store({ 'hodie:2:count:a': { total: 9 } });
+  await store({ 'hodie:3:count:a': { total: 9 } });
   await put(open(), 'a', 1);
-  expect(await AsyncStorage.getItem('hodie:2:count:a')).toBe('{"total":9}');
+  expect(await AsyncStorage.getItem('hodie:3:count:a')).toBe('{"total":9}');
 });
 
 it('writes nothing while the storage cannot be read', async () => {
-  await store({ 'hodie:1:count:a': 1 });
+  await store({ 'hodie:2:count:a': 1 });
   failNextRead();
   await expect(put(open(), 'a', 2)).rejects.toThrow('I/O error');
   expect(await readAfresh()).toEqual({ a: 1 });
 });
 
 it('reads again after a read that failed', async () => {
-  await store({ 'hodie:1:count:a': 1 });
+  await store({ 'hodie:2:count:a': 1 });
   const counts = open();
   failNextRead();
   await expect(counts.read()).rejects.toThrow();

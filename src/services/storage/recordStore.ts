@@ -1,13 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as v from 'valibot';
 
-/** A release that changes the shape of a record takes the next number, and migrates the records under this one. */
-const FORMAT = 1;
-
-export const Timestamp = v.pipe(v.string(), v.isoTimestamp());
+import { keyOf, readEntries } from './entries';
+import { format1KeyOf, migrate, type Conversion } from './format1/migrate';
 
 export interface Editor<T> {
   records: ReadonlyMap<string, T>;
+  /** The names of the records that are not sound. */
+  damaged: readonly string[];
   put(name: string, record: T): Promise<void>;
   remove(name: string): Promise<void>;
 }
@@ -21,20 +20,22 @@ export interface RecordStore<T> {
 
 /**
  * Keeps each record under a key of its own, so that damage to one, or a failed write of one, cannot reach another.
- * `parse` throws on a record that is not sound.
+ * `parse` throws on a record that is not sound. Without a `conversion`, the records of format 1 are taken as they are.
  */
-export function recordStore<T>(kind: string, parse: (stored: unknown, name: string) => T): RecordStore<T> {
-  const prefix = `hodie:${FORMAT}:${kind}:`;
+export function recordStore<T>(
+  kind: string,
+  parse: (stored: unknown, name: string) => T,
+  conversion?: Conversion,
+): RecordStore<T> {
   const damaged = new Map<string, string>();
   let loaded: Map<string, T> | undefined;
   let queue: Promise<unknown> = Promise.resolve();
 
   async function load(): Promise<Map<string, T>> {
-    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    const keys = await AsyncStorage.getAllKeys();
+    const entries = new Map([...(await migrate(kind, keys, conversion)), ...(await readEntries(keyOf(kind), keys))]);
     const records = new Map<string, T>();
-    for (const [key, text] of keys.length > 0 ? await AsyncStorage.multiGet(keys) : []) {
-      if (text === null) continue;
-      const name = key.slice(prefix.length);
+    for (const [name, text] of entries) {
       try {
         records.set(name, parse(JSON.parse(text), name));
       } catch {
@@ -47,15 +48,18 @@ export function recordStore<T>(kind: string, parse: (stored: unknown, name: stri
   function editorOf(records: Map<string, T>): Editor<T> {
     return {
       records,
+      damaged: [...damaged.keys()],
       async put(name, record) {
         const unread = damaged.get(name);
-        if (unread !== undefined) await AsyncStorage.setItem(`damaged:${prefix}${name}`, unread);
+        if (unread !== undefined) await AsyncStorage.setItem(`damaged:${keyOf(kind, name)}`, unread);
         damaged.delete(name);
-        await AsyncStorage.setItem(prefix + name, JSON.stringify(record));
+        await AsyncStorage.setItem(keyOf(kind, name), JSON.stringify(record));
         records.set(name, record);
       },
       async remove(name) {
-        await AsyncStorage.removeItem(prefix + name);
+        // After a migration that was cut short, the old copy would bring the record back.
+        await AsyncStorage.multiRemove([format1KeyOf(kind, name), keyOf(kind, name)]);
+        damaged.delete(name);
         records.delete(name);
       },
     };

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { recordStore, Timestamp } from '../storage/recordStore';
+import { Timestamp } from '../storage/fields';
+import { recordStore } from '../storage/recordStore';
 import { HOLDS, type Entitlement } from './service';
 
 const NAME = 'latest';

@@ -54,7 +54,7 @@ it('12. Bookmarks, in the Latin Mass: one is saved, opened and swiped away', asy
   await tap('Back');
 
   await tap('Bookmarks', 'tab');
-  await tap(/^Preface.* · Easter Sunday/);
+  await tap(/^Preface.*, Lift up.*, Easter Sunday/);
   await textOpens();
   expect(topWords()).toMatch(/^Sursum corda/);
 

@@ -1,7 +1,7 @@
 import { findFaults } from '../../../content/finish/checks';
 import { MARIAN_ANTIPHONS } from '../../../src/liturgy/antiphons';
 import {
-  CONFESSION_TEXTS,
+  CONFESSION_PARTS,
   EXAMINATION,
   outlineOfConfession,
   TELLING_OF_SINS,
@@ -13,7 +13,7 @@ import {
   outlineOfAntiphon,
   outlineOfConsecration,
 } from '../../../src/liturgy/devotions/marian';
-import { CLOSING_PRAYERS, MYSTERIES, OPENING_PRAYERS, outlineOfMystery } from '../../../src/liturgy/devotions/rosary';
+import { MYSTERIES, outlineOfRosaryPage } from '../../../src/liturgy/devotions/rosary';
 import { outlineOfStation, STATIONS } from '../../../src/liturgy/devotions/stations';
 import { LANGUAGES, TEXT_LANGUAGES } from '../../../src/liturgy/languages';
 import { isSpoken, withoutSoftHyphens } from '../../../src/liturgy/text';
@@ -33,11 +33,11 @@ const wordsOf = async (outline, start, language) =>
 const mysteries = Object.values(MYSTERIES).flat();
 
 describe.each([
-  ['the Rosary’s opening', OPENING_PRAYERS],
-  ...mysteries.map((mystery) => [`the mystery ${mystery}`, outlineOfMystery(mystery)]),
-  ['the Rosary’s closing', CLOSING_PRAYERS],
+  ['the Rosary’s opening', outlineOfRosaryPage('opening')],
+  ...mysteries.map((mystery) => [`the mystery ${mystery}`, outlineOfRosaryPage(mystery)]),
+  ['the Rosary’s closing', outlineOfRosaryPage('closing')],
   ...STATIONS.map((station) => [`the station ${station}`, outlineOfStation(station)]),
-  ...CONFESSION_TEXTS.map((text) => [`confession: ${text}`, outlineOfConfession(text)]),
+  ...CONFESSION_PARTS.map((text) => [`confession: ${text}`, outlineOfConfession(text)]),
   ['the examination', EXAMINATION],
   ...MARIAN_ANTIPHONS.map((antiphon) => [antiphon, outlineOfAntiphon('2027-12-10', antiphon)]),
   ['the Alma at Christmas', outlineOfAntiphon('2027-12-25')],
@@ -66,15 +66,17 @@ it.each(['rosary', 'confession', 'stations', 'marian'])(
 
 describe('the Rosary', () => {
   it.each(LANGUAGES)('has a hundred different meditations in %s', async (language) => {
-    expect(new Set(await wordsOf(mysteries.flatMap(outlineOfMystery), 'mystery/meditation', language)).size).toBe(100);
+    expect(new Set(await wordsOf(mysteries.flatMap(outlineOfRosaryPage), 'mystery/meditation', language)).size).toBe(
+      100,
+    );
   });
 
   it.each(mysteries)('gives %s five meditations', async (mystery) => {
-    expect(await wordsOf(outlineOfMystery(mystery), 'mystery/meditation', 'en')).toHaveLength(5);
+    expect(await wordsOf(outlineOfRosaryPage(mystery), 'mystery/meditation', 'en')).toHaveLength(5);
   });
 
   it('writes out the decade, and ends it with the Fatima prayer', async () => {
-    const decade = await wordsOf(outlineOfMystery('nativity'), 'decade/', 'en');
+    const decade = await wordsOf(outlineOfRosaryPage('nativity'), 'decade/', 'en');
     expect(decade.join(' ')).toMatch(/Our Father, who art.*Hail Mary, full.*Glory be to.*O my Jesus.*mercy\.$/);
   });
 });

@@ -1,75 +1,50 @@
-import { useNavigation } from '@react-navigation/native';
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Swipeable } from 'react-native-gesture-handler';
 
-import { AppText } from '../../../components/ui/AppText';
-import { Card } from '../../../components/ui/Card';
-import { Icon } from '../../../components/ui/Icon';
 import { ListRow } from '../../../components/ui/ListRow';
-import { SECTION_ICONS } from '../../../constants/sectionIcons';
-import { SPACE } from '../../../constants/theme';
-import { usePalette } from '../../../contexts/ThemeContext';
-import { useFormatDate } from '../../../hooks/useFormatDate';
-import { routeOfText } from '../../../navigation/textId';
+import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
+import { SECTION_OF_TEXT } from '../../../constants/sections';
+import { useSettings } from '../../../contexts/SettingsContext';
+import { useNameText } from '../../../hooks/useNameText';
+import { useOpenPlace } from '../../../hooks/useOpenPlace';
+import { parseTextRef, type TextRef } from '../../../liturgy/textRef';
 import type { Bookmark } from '../../../services/storage/bookmarks';
+import { useRecut } from '../hooks/useRecut';
+import { UnreadableRow } from './UnreadableRow';
 
 interface BookmarkRowProps {
-  bookmark: Bookmark;
-  onDelete(bookmark: Bookmark): void;
+  stored: Bookmark;
+  onDelete(): void;
 }
 
-export function BookmarkRow({ bookmark, onDelete }: BookmarkRowProps) {
+/** Names what was marked: its part, its opening words and its text. */
+export function BookmarkRow({ stored, onDelete }: BookmarkRowProps) {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const navigation = useNavigation();
-  const formatDate = useFormatDate();
+  const { language, displayMode } = useSettings();
+  const nameText = useNameText();
+  const openPlace = useOpenPlace();
+  const { bookmark, whenRecut } = useRecut(stored);
 
-  const route = routeOfText(bookmark.textId);
-  const massDate = route?.section === 'latin-mass' ? route.path[0] : undefined;
-  const details = [route && t(`sections.${route.section}`), massDate && formatDate(massDate, 'dayAndYear')];
-  const place = { blockId: bookmark.blockId, offset: bookmark.scrollOffset };
+  const text = parseTextRef(bookmark.textId);
+  if (!text) return <UnreadableRow onDelete={onDelete} />;
+  const { title, detail } = nameText(text);
+  const { excerpt, format1Label } = bookmark;
+  const heading = excerpt?.heading[language] || format1Label || title;
+
+  async function open(shown: TextRef): Promise<void> {
+    const { textId, place } = await whenRecut();
+    openPlace(parseTextRef(textId) ?? shown, place);
+  }
 
   return (
-    <Card>
-      {/* This Swipeable is deprecated, but its successor would bring in Reanimated for one gesture. */}
-      <Swipeable
-        onSwipeableOpen={(_, row) => {
-          onDelete(bookmark);
-          // If the deletion cannot be saved, the row stays.
-          row.close();
-        }}
-        renderRightActions={() => (
-          <View aria-hidden style={[styles.delete, { backgroundColor: palette.rubric }]}>
-            <Icon name="trash-outline" tone="onPrimary" />
-            <AppText variant="action" tone="onPrimary" inBar>
-              {t('bookmarks.delete')}
-            </AppText>
-          </View>
-        )}
-        rightThreshold={96}
-        childrenContainerStyle={{ backgroundColor: palette.card }}
-      >
-        <ListRow
-          icon={route ? SECTION_ICONS[route.section] : 'bookmark-outline'}
-          title={bookmark.label}
-          detail={details.filter(Boolean).join(' · ')}
-          accessibilityActions={[{ name: 'delete', label: t('bookmarks.delete') }]}
-          onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete(bookmark)}
-          onPress={() => route && navigation.navigate(route.section, { path: route.path, place })}
-        />
-      </Swipeable>
-    </Card>
+    <ListRow
+      icon={SECTION_ICONS[SECTION_OF_TEXT[text.kind]]}
+      title={heading}
+      quote={(displayMode === 'latin' && excerpt?.words.la) || excerpt?.words[language]}
+      detail={compact([heading !== title && title, detail]).join(' · ')}
+      accessibilityActions={[{ name: 'delete', label: t('bookmarks.delete') }]}
+      onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && onDelete()}
+      onPress={() => void open(text)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  delete: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-  },
-});

@@ -15,7 +15,7 @@ async function deleteByScreenReader() {
   await store(sampleBookmarks(1));
   await launch();
   await tap('Bookmarks', 'tab');
-  const row = await screen.findByRole('button', { name: /^Easter Sunday/ });
+  const row = await screen.findByRole('button', { name: /^Gospel.*Easter Sunday/ });
   await act(async () => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }));
 }
 
@@ -34,13 +34,13 @@ it('opens a bookmark on its own date, Mass and block', async () => {
   expect(topBlock().part).toBe('sanctus');
 });
 
-it('opens at the top a bookmark whose block is gone', async () => {
+it('opens at its part a bookmark whose row is gone', async () => {
   await store(sampleBookmarks(1));
   await launch();
   await tap('Bookmarks', 'tab');
-  await tap(/^Easter Sunday/);
+  await tap(/^Gospel.*Easter Sunday/);
   await textOpens();
-  expect(topBlock().part).toBe('entrance');
+  expect(topBlock().part).toBe('gospel');
 });
 
 it('fills the ribbon on a bookmarked block', async () => {
@@ -59,7 +59,7 @@ it('undoes a deletion', async () => {
   await deleteByScreenReader();
   await screen.findByText(EMPTY);
   await tap('Undo');
-  expect(await screen.findByRole('button', { name: /^Easter Sunday/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Gospel.*Easter Sunday/ })).toBeOnTheScreen();
 });
 
 it('says what to do at the limit', async () => {
@@ -86,5 +86,5 @@ it('does not call the list empty when it could not be read', async () => {
   await tap('Bookmarks', 'tab');
   expect(await screen.findByText(/could not be read/)).toBeOnTheScreen();
   await tap('Try again');
-  expect(await screen.findByRole('button', { name: /^Easter Sunday/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Gospel.*Easter Sunday/ })).toBeOnTheScreen();
 });

@@ -10,6 +10,8 @@ import { pageStyles } from '../../../components/ui/Page';
 import { SPACE } from '../../../constants/theme';
 import { useBookmarkActions, useBookmarks } from '../../../hooks/useBookmarks';
 import { BookmarkRow } from '../components/BookmarkRow';
+import { SwipeToDelete } from '../components/SwipeToDelete';
+import { UnreadableRow } from '../components/UnreadableRow';
 
 function BookmarkList() {
   const { t } = useTranslation();
@@ -29,7 +31,18 @@ function BookmarkList() {
   return (
     <FlatList
       data={bookmarks.data}
-      renderItem={({ item }) => <BookmarkRow bookmark={item} onDelete={remove} />}
+      renderItem={({ item }) => {
+        const onDelete = (): void => remove(item);
+        return (
+          <SwipeToDelete onDelete={onDelete}>
+            {item.textId === undefined ? (
+              <UnreadableRow onDelete={onDelete} />
+            ) : (
+              <BookmarkRow stored={item} onDelete={onDelete} />
+            )}
+          </SwipeToDelete>
+        );
+      }}
       windowSize={3}
       contentContainerStyle={[pageStyles.column, styles.list]}
       ListFooterComponent={

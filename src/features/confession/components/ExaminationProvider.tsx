@@ -11,7 +11,7 @@ export interface Answer {
   note?: string;
 }
 
-interface Sitting {
+interface Draft {
   /** Goes up each time that the answers are wiped. */
   number: number;
   /** By the id of the question's block. */
@@ -19,7 +19,7 @@ interface Sitting {
 }
 
 interface ExaminationState {
-  sitting: Sitting;
+  draft: Draft;
   /** The app is off the screen, so the answers may have expired and must not be drawn. */
   isAway: boolean;
   answer(questionId: string, change: Answer): void;
@@ -28,12 +28,12 @@ interface ExaminationState {
 
 const ExaminationContext = createContext<ExaminationState | undefined>(undefined);
 
-const wiped = ({ number }: Sitting): Sitting => ({ number: number + 1, answers: {} });
+const wiped = ({ number }: Draft): Draft => ({ number: number + 1, answers: {} });
 
 /** Holds the penitent's ticks and notes. They live in this state alone: never store, log or pass them to a route. */
 export function ExaminationProvider({ children }: { children: ReactNode }) {
   const { clock } = useServices();
-  const [sitting, setSitting] = useState<Sitting>({ number: 0, answers: {} });
+  const [draft, setDraft] = useState<Draft>({ number: 0, answers: {} });
   const [isAway, setAway] = useState(false);
 
   // Timers stop in the background, so the times are compared on return.
@@ -43,7 +43,7 @@ export function ExaminationProvider({ children }: { children: ReactNode }) {
       const now = clock().getTime();
       const minutesAway = (now - (leftAt ?? now)) / 60_000;
       // A clock that has gone backwards cannot say how long it has been.
-      if (minutesAway > MINUTES_KEPT || minutesAway < 0) setSitting(wiped);
+      if (minutesAway > MINUTES_KEPT || minutesAway < 0) setDraft(wiped);
       leftAt = state === 'active' ? undefined : (leftAt ?? now);
       setAway(state !== 'active');
     });
@@ -51,16 +51,14 @@ export function ExaminationProvider({ children }: { children: ReactNode }) {
   }, [clock]);
 
   function answer(questionId: string, change: Answer): void {
-    setSitting(({ number, answers }) => ({
+    setDraft(({ number, answers }) => ({
       number,
       answers: { ...answers, [questionId]: { ...answers[questionId], ...change } },
     }));
   }
 
   return (
-    <ExaminationContext value={{ sitting, isAway, answer, clear: () => setSitting(wiped) }}>
-      {children}
-    </ExaminationContext>
+    <ExaminationContext value={{ draft, isAway, answer, clear: () => setDraft(wiped) }}>{children}</ExaminationContext>
   );
 }
 

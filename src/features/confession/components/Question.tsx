@@ -14,10 +14,10 @@ export function Question({ question }: { question: ShownBlock }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { fontStep } = useSettings();
-  const { sitting, answer } = useExamination();
+  const { draft, answer } = useExamination();
 
   const { block, columns } = question;
-  const { checked = false, note = '' } = sitting.answers[block.id] ?? {};
+  const { checked = false, note = '' } = draft.answers[block.id] ?? {};
   const words = captionOf(question);
 
   return (

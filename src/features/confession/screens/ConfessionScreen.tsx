@@ -1,42 +1,48 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Reader } from '../../../components/reader/Reader';
-import { Button } from '../../../components/ui/Button';
-import { pageStyles } from '../../../components/ui/Page';
-import { useOpenText } from '../../../hooks/useOpenText';
-import { CONFESSION_TEXTS, outlineOfConfession, TELLING_OF_SINS } from '../../../liturgy/devotions/confession';
-import type { ScreenProps } from '../../../navigation/routes';
-import { textIdOf } from '../../../navigation/textId';
-import { ConfessionHub } from '../components/ConfessionHub';
-import { Examination } from '../components/Examination';
+import { Card } from '../../../components/ui/Card';
+import { Group } from '../../../components/ui/Group';
+import type { IconName } from '../../../components/ui/Icon';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Page } from '../../../components/ui/Page';
+import type { ScreenProps } from '../../../routes';
 
-export function ConfessionScreen({ route }: ScreenProps<'confession'>) {
+const STAGES = [
+  { stage: 'prepare', parts: ['before'] },
+  { stage: 'examine', parts: ['examination'] },
+  { stage: 'confess', parts: ['rite', 'after'] },
+] as const;
+type Part = (typeof STAGES)[number]['parts'][number];
+
+const ICONS: Record<Part, IconName> = {
+  before: 'kneel',
+  examination: 'checkbox-outline',
+  rite: 'key-outline',
+  after: 'heart-outline',
+};
+
+export function ConfessionScreen({ navigation }: ScreenProps<'confession'>) {
   const { t } = useTranslation();
-  const open = useOpenText('confession');
-
-  const wanted = route.params?.path?.[0];
-  if (wanted === 'examination') return <Examination />;
-  const text = CONFESSION_TEXTS.find((each) => each === wanted);
-  if (!text) return <ConfessionHub onOpen={(part) => open([part])} />;
+  const open = (part: Part): void =>
+    part === 'examination' ? navigation.navigate('examination') : navigation.navigate('confession-part', { part });
 
   return (
-    <Reader
-      textId={textIdOf('confession', text)}
-      header={{ title: t(`devotions.confession.${text}.title`) }}
-      outline={outlineOfConfession(text)}
-      place={route.params?.place}
-      renderAfter={({ id }) =>
-        id === TELLING_OF_SINS && (
-          <View style={pageStyles.column}>
-            <Button
-              kind="secondary"
-              label={t('devotions.confession.seeExamination')}
-              onPress={() => open(['examination'])}
-            />
-          </View>
-        )
-      }
-    />
+    <Page header={{ title: t('sections.confession') }}>
+      {STAGES.map(({ stage, parts }) => (
+        <Group key={stage} title={t(`devotions.confession.${stage}`)}>
+          <Card>
+            {parts.map((part) => (
+              <ListRow
+                key={part}
+                icon={ICONS[part]}
+                title={t(`devotions.confession.${part}.title`)}
+                detail={t(`devotions.confession.${part}.detail`)}
+                onPress={() => open(part)}
+              />
+            ))}
+          </Card>
+        </Group>
+      ))}
+    </Page>
   );
 }

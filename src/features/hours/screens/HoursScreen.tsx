@@ -1,18 +1,73 @@
-import { useOpenText } from '../../../hooks/useOpenText';
-import { CANONICAL_HOURS } from '../../../liturgy/hours';
-import { SUNDAY_HOURS } from '../../../liturgy/office/sundayOffice';
-import type { ScreenProps } from '../../../navigation/routes';
-import { HourList } from '../components/HourList';
-import { LittleOfficeReader, SundayHourReader } from '../components/HourReaders';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-export function HoursScreen({ route }: ScreenProps<'hours'>) {
-  const open = useOpenText('hours');
-  const [office, wanted] = route.params?.path ?? [];
-  const place = route.params?.place;
-  const hour = CANONICAL_HOURS.find((each) => each === wanted);
-  const sundayHour = SUNDAY_HOURS.find((each) => each === wanted);
+import { AppText } from '../../../components/ui/AppText';
+import { Card } from '../../../components/ui/Card';
+import { Group } from '../../../components/ui/Group';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Page } from '../../../components/ui/Page';
+import { SPACE } from '../../../constants/theme';
+import { useSettings } from '../../../contexts/SettingsContext';
+import { useFormatDate } from '../../../hooks/useFormatDate';
+import { useNow } from '../../../hooks/useNow';
+import { twoDigits } from '../../../liturgy/dates';
+import { CANONICAL_HOURS, canonicalHourAt, HOUR_NAMES, HOUR_STARTS, type CanonicalHour } from '../../../liturgy/hours';
+import { feastBegunOn, SUNDAY_HOURS, sundayOf } from '../../../liturgy/office/sundayOffice';
+import type { ScreenProps } from '../../../routes';
 
-  if (office === 'little-office' && hour) return <LittleOfficeReader hour={hour} place={place} />;
-  if (office === 'sunday' && sundayHour) return <SundayHourReader hour={sundayHour} place={place} />;
-  return <HourList onOpen={open} />;
+function bandOf(hour: CanonicalHour): { from: string; to: string } {
+  const next = CANONICAL_HOURS[CANONICAL_HOURS.indexOf(hour) + 1];
+  const end = next ? HOUR_STARTS[next] : 24;
+  return { from: `${twoDigits(HOUR_STARTS[hour])}:00`, to: `${twoDigits(end - 1)}:59` };
 }
+
+export function HoursScreen({ navigation }: ScreenProps<'hours'>) {
+  const { t } = useTranslation();
+  const { language } = useSettings();
+  const formatDate = useFormatDate();
+  const now = useNow();
+  const current = canonicalHourAt(now.hour);
+  const sunday = sundayOf(now.today);
+  const feast = feastBegunOn(sunday)?.celebration.name[language];
+
+  return (
+    <Page header={{ title: t('sections.hours') }}>
+      <Group title={t('hours.littleOffice')}>
+        <Card>
+          {CANONICAL_HOURS.map((hour) => (
+            <ListRow
+              key={hour}
+              overline={hour === current ? t('hours.now') : undefined}
+              title={HOUR_NAMES[hour][language]}
+              detail={t('hours.band', bandOf(hour))}
+              highlighted={hour === current}
+              onPress={() => navigation.navigate('little-office', { hour })}
+            />
+          ))}
+        </Card>
+      </Group>
+      <Group title={t('hours.sundayOffice')}>
+        <View style={styles.sunday}>
+          <AppText variant="name">{sunday.celebration.name[language]}</AppText>
+          <AppText variant="caption" tone="muted">
+            {formatDate(sunday.date, 'day')}
+          </AppText>
+        </View>
+        <Card>
+          {SUNDAY_HOURS.map((hour) => (
+            <ListRow
+              key={hour}
+              title={t(`hours.sundayHours.${hour}`)}
+              detail={hour === 'vespers' && feast ? t('hours.firstVespers', { feast }) : undefined}
+              onPress={() => navigation.navigate('sunday-office', { hour })}
+            />
+          ))}
+        </Card>
+      </Group>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  sunday: { paddingHorizontal: SPACE.xs },
+});

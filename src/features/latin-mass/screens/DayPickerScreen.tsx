@@ -8,7 +8,7 @@ import { pageStyles } from '../../../components/ui/Page';
 import { TextButton } from '../../../components/ui/TextButton';
 import { useNow } from '../../../hooks/useNow';
 import { partsOf, type CivilDate } from '../../../liturgy/dates';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../routes';
 import { MonthBar } from '../components/MonthBar';
 import { MonthList } from '../components/MonthList';
 import { firstDayOf, type Month } from '../months';
@@ -17,7 +17,7 @@ export function DayPickerScreen({ navigation, route }: ScreenProps<'day-picker'>
   const { t } = useTranslation();
   const { today } = useNow();
   const [month, setMonth] = useState<Month>(partsOf(route.params.date));
-  const open = (date: CivilDate): void => navigation.popTo('latin-mass', { path: [date] });
+  const open = (date: CivilDate): void => navigation.popTo('latin-mass', { date });
 
   return (
     <View style={pageStyles.fill}>

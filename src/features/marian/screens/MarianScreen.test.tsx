@@ -32,6 +32,6 @@ it('opens a bookmarked antiphon after its season', async () => {
 
   await launch({ at: '2027-08-15T09:30' });
   await tap('Bookmarks', 'tab');
-  await tap('Marian antiphon, Marian');
+  await tap(/^Marian antiphon, marian/);
   expect(await screen.findByText('marian/regina-caeli (en)')).toBeOnTheScreen();
 });

@@ -56,8 +56,8 @@ it('applies a setting that could not be saved, and says so', async () => {
 });
 
 it('keeps the other settings when one is damaged', async () => {
-  await store({ 'hodie:1:setting:fontStep': 3 });
-  await AsyncStorage.setItem('hodie:1:setting:language', '"klingon"');
+  await store({ 'hodie:2:setting:fontStep': 3 });
+  await AsyncStorage.setItem('hodie:2:setting:language', '"klingon"');
   await openSettings();
   expect(screen.getByRole('radio', { name: 'Largest' })).toBeChecked();
 });

@@ -74,7 +74,7 @@ it('shows no paywall for a purchase that finished while the app was closed', asy
 });
 
 it('asks the store when the cache is damaged', async () => {
-  await AsyncStorage.setItem('hodie:1:entitlement:latest', '{"active":true,"expiresAt":"never"');
+  await AsyncStorage.setItem('hodie:2:entitlement:latest', '{"active":true,"expiresAt":"never"');
   await askForMass(SUBSCRIBER);
   expect(await textOpens()).toBeOnTheScreen();
 });

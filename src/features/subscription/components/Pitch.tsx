@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
-import { SECTION_ICONS } from '../../../constants/sectionIcons';
+import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { usePalette } from '../../../contexts/ThemeContext';
 

@@ -1,7 +1,7 @@
 import app from './app.json';
 import devotions from './devotions.json';
 import hours from './hours.json';
-import mass from './mass.json';
+import ordinaryForm from './ordinaryForm.json';
 import subscription from './subscription.json';
 
-export const es = { ...app, devotions, hours, mass, subscription };
+export const es = { ...app, devotions, hours, ordinaryForm, subscription };

@@ -1,0 +1,30 @@
+import type { CivilDate } from './dates';
+import type { TextRef } from './textRef';
+
+/** Longer than any pause within one Mass or one devotion. */
+const SITTING_MS = 3 * 60 * 60 * 1000;
+
+export function isSameSitting(lastUse: Date, now: Date): boolean {
+  return Math.abs(now.getTime() - lastUse.getTime()) <= SITTING_MS;
+}
+
+/** Texts that share a name share a sitting: the Masses of one day, or the pages of one Rosary. */
+export function sittingNameOf(text: TextRef, today: CivilDate): string {
+  // Today's has no date in its name, so that Compline is found again after midnight.
+  const ifNotToday = 'date' in text && text.date !== today ? `/${text.date}` : '';
+  switch (text.kind) {
+    case 'latin-mass':
+      return `${text.kind}/${text.calendar}/${text.date}`;
+    case 'little-office':
+    case 'sunday-office':
+      return `${text.kind}/${text.hour}${ifNotToday}`;
+    case 'marian-antiphon':
+      return `${text.kind}/${text.antiphon}${ifNotToday}`;
+    case 'mysteries':
+      return `${text.kind}/${text.set}`;
+    case 'confession-part':
+      return `${text.kind}/${text.part}`;
+    default:
+      return `${text.kind}${ifNotToday}`;
+  }
+}
