@@ -90,6 +90,10 @@ describe('deep inside the Easter Vigil', () => {
   });
 
   it('returns to the top block from its bookmark', async () => {
+    await jumpThrough(page, 0.6);
+    await topBlock(page);
+    await wheel(page, 10);
+    before = await topBlock(page);
     await tap(page, 'Bookmark');
     await jumpThrough(page, 0.1);
     await tap(page, 'Back');
@@ -97,6 +101,19 @@ describe('deep inside the Easter Vigil', () => {
     await tap(page, /27 March 2027/);
     await expectSamePlace();
   });
+});
+
+it('bookmarks the Gospel when its heading is just below the top', async () => {
+  const page = await preview.open();
+  for (const control of ['Latin Mass', 'Contents', /^Gospel/]) await tap(page, control);
+  await topBlock(page);
+  await wheel(page, -5);
+  expect((await topBlock(page)).id).not.toMatch(/gospel/);
+  await tap(page, 'Bookmark');
+  await tap(page, 'Back');
+  await tap(page, 'Bookmarks', 'tab');
+  await tap(page, /^Gospel, /);
+  expect((await topBlock(page)).id).toMatch(/gospel-heading/);
 });
 
 it('deletes a bookmark that is swiped to the left', async () => {
