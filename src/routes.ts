@@ -23,6 +23,8 @@ type TextRoutes = {
     : TextParams<Kind> | undefined;
 };
 
+export const LEGAL_PAGES = ['privacy', 'terms'] as const;
+
 export type TabRoutes = Record<'home' | 'bookmarks' | 'settings', undefined>;
 
 export type StackRoutes = TextRoutes & {
@@ -35,6 +37,7 @@ export type StackRoutes = TextRoutes & {
   marian: undefined;
   'day-picker': { date: CivilDate };
   sources: undefined;
+  legal: { page: (typeof LEGAL_PAGES)[number] };
 };
 
 export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Route>;

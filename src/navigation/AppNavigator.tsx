@@ -12,6 +12,7 @@ import { LittleOfficeScreen } from '../features/hours/screens/LittleOfficeScreen
 import { SundayOfficeScreen } from '../features/hours/screens/SundayOfficeScreen';
 import { DayPickerScreen } from '../features/latin-mass/screens/DayPickerScreen';
 import { LatinMassScreen } from '../features/latin-mass/screens/LatinMassScreen';
+import { LegalScreen } from '../features/legal/screens/LegalScreen';
 import { AntiphonScreen } from '../features/marian/screens/AntiphonScreen';
 import { ConsecrationScreen } from '../features/marian/screens/ConsecrationScreen';
 import { MarianPrayerScreen } from '../features/marian/screens/MarianPrayerScreen';
@@ -44,6 +45,7 @@ export function AppNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="tabs" component={Tabs} />
         <Stack.Screen name="sources" getComponent={() => SourcesScreen} />
+        <Stack.Screen name="legal" getComponent={() => LegalScreen} />
         <Stack.Screen
           name="day-picker"
           getComponent={() => DayPickerScreen}

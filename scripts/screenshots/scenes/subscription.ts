@@ -16,7 +16,7 @@ function atPaywall(store: string, awaited: Words, button?: Words): Scene {
       await tap(page, menus.sections.rosary);
       if (button) {
         await page.getByRole('radio').first().waitFor();
-        await tap(page, button(menus.subscription));
+        await tap(page, new RegExp(`^${button(menus.subscription)}`));
       }
       await show(page, awaited(menus.subscription));
     },
@@ -29,6 +29,16 @@ function inSettings(store: string): Scene {
     async reach(page, menus) {
       await tap(page, menus.tabs.settings, 'tab');
       await show(page, menus.subscription.manage);
+    },
+  };
+}
+
+function legalPage(name: keyof Menus['legal']): Scene {
+  return {
+    async reach(page, menus) {
+      await tap(page, menus.tabs.settings, 'tab');
+      await tap(page, menus.legal[name].title);
+      await show(page, menus.legal[name].summary);
     },
   };
 }
@@ -48,7 +58,12 @@ export const subscriptionScenes: Scenes = {
   'paywall-nothing-to-restore': atPaywall('new', ({ outcomes }) => outcomes.nothingToRestore, restore),
   'paywall-offline': atPaywall('offline', ({ outcomes }) => outcomes.unreachable),
   'paywall-unverified': atPaywall('unverified', ({ verify }) => verify),
+  'paywall-suspended': atPaywall('suspended', ({ outcomes }) => outcomes.suspended),
   'subscription-active': inSettings('subscribed'),
   'subscription-none': inSettings('new'),
   'subscription-unverified': inSettings('unverified'),
+  'subscription-unknown': inSettings('offline'),
+  'subscription-suspended': inSettings('suspended'),
+  'legal-privacy': legalPage('privacy'),
+  'legal-terms': legalPage('terms'),
 };

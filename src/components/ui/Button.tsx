@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE, type Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
@@ -14,6 +14,8 @@ const KINDS = {
 
 interface ButtonProps {
   label: string;
+  /** A smaller line under the label. */
+  detail?: string;
   onPress(): void;
   kind?: keyof typeof KINDS;
   icon?: IconName;
@@ -22,21 +24,28 @@ interface ButtonProps {
   disabled?: boolean;
 }
 
-export function Button({ label, onPress, kind = 'primary', icon, busy, disabled }: ButtonProps) {
+export function Button({ label, detail, onPress, kind = 'primary', icon, busy, disabled }: ButtonProps) {
   const palette = usePalette();
   const { fill, border, text } = KINDS[kind];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={detail ? `${label}, ${detail}` : label}
       aria-busy={busy}
       disabled={disabled}
       onPress={busy ? undefined : () => onPress()}
       style={[styles.button, { backgroundColor: palette[fill], borderColor: palette[border] }]}
     >
       {busy ? <ActivityIndicator color={palette[text]} /> : icon && <Icon name={icon} size={19} tone={text} />}
-      <AppText variant="action" tone={text} centred>
-        {label}
-      </AppText>
+      <View style={styles.words}>
+        <AppText variant="action" tone={text} centred>
+          {label}
+        </AppText>
+        {detail ? (
+          <AppText variant="small" tone={text} centred>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
     </Touchable>
   );
 }
@@ -52,4 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     borderWidth: 1,
   },
+  words: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fakeStore } from '../../../dev/fakeStore';
 import { kill, launch, tap, textOpens, topWords } from '../../app';
-import { home, paywall } from '../../paywall';
+import { home, paywall, SUBSCRIBE } from '../../paywall';
 import { realContent } from '../realContent';
 
 /** Each section's tile, and the row that leads on to a prayer where it opens as a list. */
@@ -34,7 +34,7 @@ describe('10. Offline use: in airplane mode with a subscription verified within 
 it('11. Paywall: with no entitlement, Rosary shows both plans, and cancelling returns to Home', async () => {
   await launch({ store: fakeStore({ purchase: 'cancelled' }), content: realContent });
 
-  for (const wayOut of ['Subscribe', 'Close']) {
+  for (const wayOut of [SUBSCRIBE, 'Close']) {
     await tap('Rosary');
     expect(await screen.findByRole('radio', { name: 'Monthly, $2.99 a month, 7 days free' })).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Yearly, $24.99 a year, 14 days free' })).toBeOnTheScreen();
@@ -44,4 +44,10 @@ it('11. Paywall: with no entitlement, Rosary shows both plans, and cancelling re
     expect(paywall()).toBeNull();
     expect(home()).toBeOnTheScreen();
   }
+});
+
+it('shows rows of the Mass on the paywall', async () => {
+  await launch({ store: fakeStore(), content: realContent });
+  await tap('Rosary');
+  expect(await screen.findByLabelText(/Sursum corda/)).toBeOnTheScreen();
 });

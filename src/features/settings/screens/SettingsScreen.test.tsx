@@ -44,7 +44,7 @@ it.each([
 it('turns dark at once', async () => {
   await openSettings();
   await choose(/^Appearance/, 'Dark');
-  expect(screen.getByText('Privacy')).toHaveStyle({ color: PALETTES.dark.ink });
+  expect(screen.getByText('Privacy Policy')).toHaveStyle({ color: PALETTES.dark.ink });
 });
 
 it('applies a setting that could not be saved, and says so', async () => {

@@ -10,7 +10,6 @@ import { useSettings } from '../../../contexts/SettingsContext';
 import { useLanguageChoice } from '../../../hooks/useLanguageChoice';
 import { APPEARANCES, DISPLAY_MODES } from '../../../services/storage/settings';
 import { FontSizeGroup } from '../components/FontSizeGroup';
-import { Paragraphs } from '../components/Paragraphs';
 import { SettingRow } from '../components/SettingRow';
 import { SubscriptionGroup } from '../components/SubscriptionGroup';
 
@@ -49,7 +48,16 @@ export function SettingsScreen() {
       <Group title={t('settings.about')}>
         <Card>
           <ListRow icon="library-outline" title={t('sources.title')} onPress={() => navigation.navigate('sources')} />
-          <Paragraphs title={t('settings.privacy')} lines={[t('settings.privacyStatement')]} />
+          <ListRow
+            icon="lock-closed-outline"
+            title={t('legal.privacy.title')}
+            onPress={() => navigation.navigate('legal', { page: 'privacy' })}
+          />
+          <ListRow
+            icon="document-text-outline"
+            title={t('legal.terms.title')}
+            onPress={() => navigation.navigate('legal', { page: 'terms' })}
+          />
         </Card>
       </Group>
     </Page>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { showNotice } from '../../../components/ui/showNotice';
 import { SPACE } from '../../../constants/theme';
@@ -9,10 +10,10 @@ import { useSubscription } from '../../../contexts/SubscriptionContext';
 import { useStoreCall } from '../../../hooks/useStoreCall';
 import type { PurchaseOutcome, RestoreOutcome } from '../../../services/subscription/keeper';
 import { PERIODS } from '../../../services/subscription/products';
+import type { Plan } from '../../../services/subscription/service';
 import type { Catalogue } from '../hooks/usePlans';
 import { BlankPlanCard, PlanCard } from './PlanCard';
 import { StoreNote, type Note } from './StoreNote';
-import { Terms } from './Terms';
 
 interface CheckoutProps {
   catalogue: Catalogue;
@@ -38,6 +39,13 @@ export function Checkout({ catalogue: { plans, isLoading, fault, reload }, onCan
 
   const chosen = plans.find(({ productId }) => productId === chosenId) ?? plans[0];
   const purchaseNote = fault ?? notes.purchase;
+
+  /** Apple refuses a paywall that makes more of the trial than of the price, so the button names both. */
+  function offerOf({ period, price, trialDays }: Plan): string {
+    const cost = t(`subscription.prices.${period}`, { price });
+    if (!trialDays) return t('subscription.fromToday', { cost });
+    return t('subscription.afterTrial', { trial: t('subscription.trial', { count: trialDays }), cost });
+  }
 
   async function buy(productId: string): Promise<PurchaseOutcome> {
     const outcome = await keeper.purchase(productId);
@@ -77,11 +85,16 @@ export function Checkout({ catalogue: { plans, isLoading, fault, reload }, onCan
       {purchaseNote && <StoreNote note={purchaseNote} />}
       <Button
         label={t(fault || notes.purchase === 'slowPurchase' ? 'common.retry' : 'subscription.subscribe')}
+        detail={chosen && offerOf(chosen)}
         busy={isLoading || purchase.isBusy}
         disabled={restore.isBusy}
         onPress={startPurchase}
       />
-      {chosen && <Terms plan={chosen} />}
+      {chosen && (
+        <AppText variant="caption" tone="muted" centred>
+          {t(chosen.trialDays ? 'subscription.trialTerms' : 'subscription.terms')}
+        </AppText>
+      )}
       {notes.restore && <StoreNote note={notes.restore} />}
       <Button
         kind="secondary"

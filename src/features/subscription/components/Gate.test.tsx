@@ -44,11 +44,11 @@ it('stands before a bookmark, and then opens that very text', async () => {
   expect(screen.getByText(/^28 March/)).toBeOnTheScreen();
 });
 
-it('reads no text for a user who is not entitled', async () => {
-  const content = { read: jest.fn() };
-  await launch({ content, store: fakeStore() });
+it('reads only the paywall’s own rows for a user who is not entitled', async () => {
+  const getAllAsync = jest.fn(async () => []);
+  await launch({ content: { read: (query) => query({ getAllAsync }) }, store: fakeStore() });
   await tap('Latin Mass');
-  expect(content.read).not.toHaveBeenCalled();
+  expect(getAllAsync.mock.calls.flatMap(([, keys]) => keys)).toEqual(['mass/preface-dialogue']);
 });
 
 it('opens from the cache without waiting for the store', async () => {

@@ -6,8 +6,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { usePalette } from '../../../contexts/ThemeContext';
-
-const MOTTO = 'Introíbo ad altáre Dei';
+import { ReaderSample } from './ReaderSample';
 
 const BENEFITS = [
   { name: 'latinMass', icon: SECTION_ICONS['latin-mass'] },
@@ -22,32 +21,29 @@ export function Pitch() {
   const palette = usePalette();
   return (
     <View style={[styles.card, { backgroundColor: palette.hero }]}>
-      <AppText variant="capitals" tone="accent">
-        {t('subscription.overline')}
-      </AppText>
-      <View>
+      <View style={styles.words}>
+        <AppText variant="capitals" tone="accent">
+          {t('subscription.overline')}
+        </AppText>
         <AppText role="heading" variant="display" tone="onHero">
           {t('subscription.headline')}
         </AppText>
-        <AppText variant="latin" tone="onHero">
-          {MOTTO}
-        </AppText>
+        {BENEFITS.map(({ name, icon }) => (
+          <View key={name} style={styles.benefit}>
+            <Icon name={icon} size={20} tone="accent" />
+            <AppText variant="small" tone="onHero">
+              {t(`subscription.benefits.${name}`)}
+            </AppText>
+          </View>
+        ))}
       </View>
-      <View style={[styles.rule, { backgroundColor: palette.gold }]} />
-      {BENEFITS.map(({ name, icon }) => (
-        <View key={name} style={styles.benefit}>
-          <Icon name={icon} size={20} tone="accent" />
-          <AppText variant="small" tone="onHero">
-            {t(`subscription.benefits.${name}`)}
-          </AppText>
-        </View>
-      ))}
+      <ReaderSample />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm, padding: SPACE.lg + SPACE.xs, borderRadius: RADIUS.xl },
-  rule: { width: 40, height: 1, marginVertical: SPACE.xs },
+  card: { borderRadius: RADIUS.xl },
+  words: { gap: SPACE.xs + 2, paddingVertical: SPACE.lg, paddingHorizontal: SPACE.lg + SPACE.xs },
   benefit: { flexDirection: 'row', gap: SPACE.md },
 });

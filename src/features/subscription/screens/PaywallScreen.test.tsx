@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 
 import { fakeStore } from '../../../../dev/fakeStore';
 import { kill, launch, moveApp, tap, textOpens } from '../../../../test/app';
+import { echoContent } from '../../../../test/echoContent';
 import { askForMass, home, paywall, SUBSCRIBE, wait } from '../../../../test/paywall';
 import { PRODUCT_IDS } from '../../../services/subscription/products';
 
@@ -21,13 +22,13 @@ describe('the plans', () => {
     await seePlans();
     await tap(/^Monthly/, 'radio');
     expect(screen.getByRole('radio', { name: /^Monthly/ })).toBeChecked();
-    expect(screen.getByText('7 days free, then $2.99 a month.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Subscribe, 7 days free, then $2.99 a month' })).toBeOnTheScreen();
     expect(screen.getByText(/renews automatically/)).toBeOnTheScreen();
   });
 
   it('speak of no trial to a user who is not eligible', async () => {
     await askForMass({ eligible: false });
-    expect(await screen.findByText('$24.99 a year, starting today.')).toBeOnTheScreen();
+    expect(await screen.findByText('$24.99 a year, starting today')).toBeOnTheScreen();
     expect(screen.queryByText(/free|trial/)).toBeNull();
   });
 
@@ -74,6 +75,36 @@ describe('the plans', () => {
     store.set({ offline: false });
     await tap('Try again');
     expect(screen.getAllByRole('radio')).toHaveLength(2);
+  });
+});
+
+describe('the rows of the Mass', () => {
+  const holding = (row) => ({
+    read: (query) => query({ getAllAsync: async (_, [key]) => [{ key, rows: JSON.stringify([row]) }] }),
+  });
+
+  async function seePaywall(content) {
+    const { store } = await launch({ content, store: fakeStore() });
+    await tap('Rosary');
+    await wait(0);
+    return store;
+  }
+
+  it('come from the database, with the Latin beside the user’s language', async () => {
+    await seePaywall(echoContent);
+    expect(screen.getByText('mass/preface-dialogue (la)')).toBeOnTheScreen();
+    expect(screen.getByText('mass/preface-dialogue (en)')).toBeOnTheScreen();
+  });
+
+  it('show in the user’s language alone if they lack their Latin', async () => {
+    await seePaywall(holding({ id: 'row', style: 'priest', en: 'Only English' }));
+    expect(screen.getByText('Only English')).toBeOnTheScreen();
+  });
+
+  it('stop no sale if they cannot be read', async () => {
+    const store = await seePaywall({ read: () => Promise.reject(new Error('The disk is full')) });
+    await tap(SUBSCRIBE);
+    expect(store.sales).toEqual([PRODUCT_IDS.year]);
   });
 });
 

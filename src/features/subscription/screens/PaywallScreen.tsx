@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Header } from '../../../components/ui/Header';
 import { Page, pageStyles } from '../../../components/ui/Page';
+import { SafeArea } from '../../../components/ui/SafeArea';
 import { useSubscription } from '../../../contexts/SubscriptionContext';
 import type { Standing } from '../../../services/subscription/entitlement';
 import { Checking } from '../components/Checking';
 import { Checkout } from '../components/Checkout';
 import { ConnectToVerify } from '../components/ConnectToVerify';
+import { LegalLinks } from '../components/LegalLinks';
 import { Pitch } from '../components/Pitch';
 import { Suspended } from '../components/Suspended';
 import { usePlans } from '../hooks/usePlans';
@@ -32,16 +33,18 @@ export function PaywallScreen() {
   const Obstacle = isChecking ? Checking : NOT_FOR_SALE[standing];
   if (Obstacle) {
     return (
-      <View style={pageStyles.fill}>
+      <SafeArea edges={['bottom']} style={pageStyles.fill}>
         <Header {...header} />
         <Obstacle />
-      </View>
+        <LegalLinks />
+      </SafeArea>
     );
   }
   return (
     <Page header={header}>
       <Pitch />
       <Checkout catalogue={catalogue} onCancel={goHome} />
+      <LegalLinks />
     </Page>
   );
 }

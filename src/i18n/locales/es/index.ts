@@ -1,7 +1,8 @@
 import app from './app.json';
 import devotions from './devotions.json';
 import hours from './hours.json';
+import legal from './legal.json';
 import ordinaryForm from './ordinaryForm.json';
 import subscription from './subscription.json';
 
-export const es = { ...app, devotions, hours, ordinaryForm, subscription };
+export const es = { ...app, devotions, hours, legal, ordinaryForm, subscription };
