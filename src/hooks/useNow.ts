@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '../contexts/ServicesContext';
-import { localDate, type CivilDate } from '../liturgy/dates';
+import type { CivilDate } from '../liturgy/dates';
+import { localTime } from '../services/clock';
 
 export interface Now {
   today: CivilDate;
@@ -11,7 +12,11 @@ export interface Now {
 }
 
 const MINUTE_MS = 60_000;
-export const nowAt = (instant: Date): Now => ({ today: localDate(instant), hour: instant.getHours() });
+
+export function nowAt(instant: Date): Now {
+  const { date, hour } = localTime(instant);
+  return { today: date, hour };
+}
 
 /** Looks at the clock each minute and on return to the app, so a change of clock or time zone is caught as well. */
 export function useNow(): Now {

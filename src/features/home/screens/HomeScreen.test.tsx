@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 
 import { launch, moveApp, tap } from '../../../../test/app';
+import { inTimeZone } from '../../../../test/timeZone';
 
 it('shows the day with its colour and class', async () => {
   await launch({ at: '2027-03-28T09:30' });
@@ -46,6 +47,15 @@ it('catches up with the clock on return from the background', async () => {
   await moveApp('active');
   expect(screen.getByText('Easter Sunday')).toBeOnTheScreen();
   expect(screen.getByText('Vespers')).toBeOnTheScreen();
+});
+
+it('shows a traveller the day and hour of the new time zone', async () => {
+  const { clock } = await launch();
+  await moveApp('background');
+  jest.setSystemTime(Date.now() + Date.parse('2027-03-27T22:30Z') - clock.now().getTime());
+  await inTimeZone('Asia/Tokyo', () => moveApp('active'));
+  expect(screen.getByText('Easter Sunday')).toBeOnTheScreen();
+  expect(screen.getByText('Prime')).toBeOnTheScreen();
 });
 
 it('promises no Mass on Good Friday', async () => {

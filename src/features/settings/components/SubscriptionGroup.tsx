@@ -9,7 +9,7 @@ import { useFormatDate } from '../../../hooks/useFormatDate';
 import { useManageSubscription } from '../../../hooks/useManageSubscription';
 import { useNow } from '../../../hooks/useNow';
 import { useStoreCall } from '../../../hooks/useStoreCall';
-import { localDate } from '../../../liturgy/dates';
+import { localTime } from '../../../services/clock';
 import type { RestoreOutcome } from '../../../services/subscription/keeper';
 import { periodOf } from '../../../services/subscription/products';
 import { Paragraphs } from './Paragraphs';
@@ -35,7 +35,7 @@ function Status() {
   const title = t(`subscription.status.${periodOf(entitlement?.productId ?? null) ?? 'active'}`);
   if (!entitlement?.expiresAt) return <Paragraphs title={title} lines={[t('subscription.status.activeDetail')]} />;
 
-  const lastDay = localDate(new Date(entitlement.expiresAt));
+  const lastDay = localTime(new Date(entitlement.expiresAt)).date;
   const until = t('subscription.status.until', { date: formatDate(lastDay, 'dayAndYear') });
   return <Paragraphs title={title} lines={[lastDay < today ? t('subscription.status.overdue') : until]} />;
 }
