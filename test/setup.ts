@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -25,6 +26,8 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 configure({ asyncUtilTimeout: 20000 });
 
 beforeEach(() => AsyncStorage.clear());
+// React Native's own stand-in doubles the type.
+beforeEach(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
 afterEach(() => {
   cleanup();
   jest.clearAllTimers();

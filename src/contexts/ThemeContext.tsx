@@ -9,7 +9,7 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, use, useEffect, type ReactNode } from 'react';
-import { Appearance, useColorScheme } from 'react-native';
+import { Appearance, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { FONTS, PALETTES, type Palette } from '../constants/theme';
 import { useSettings } from './SettingsContext';
@@ -24,12 +24,14 @@ const FONT_FILES = {
 };
 
 const ThemeContext = createContext(PALETTES.light);
+const FontScaleContext = createContext(1);
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const { appearance } = useSettings();
   const system = useColorScheme();
   const isDark = (appearance === 'system' ? system : appearance) === 'dark';
   const palette = isDark ? PALETTES.dark : PALETTES.light;
+  const { fontScale } = useWindowDimensions();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
 
   // The keyboard and the system's bars follow the user's choice too.
@@ -42,11 +44,16 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
     <ThemeContext value={palette}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <NavigationBar style={isDark ? 'light' : 'dark'} />
-      {children}
+      <FontScaleContext value={fontScale}>{children}</FontScaleContext>
     </ThemeContext>
   );
 }
 
 export function usePalette(): Palette {
   return use(ThemeContext);
+}
+
+/** The system's, without a listener for each text that asks. */
+export function useFontScale(): number {
+  return use(FontScaleContext);
 }

@@ -4,6 +4,7 @@ import { FONTS, type Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
 import { VOICES } from '../../i18n';
 import { plainWords, type Block, type Mark, type Style } from '../../liturgy/text';
+import { ScaledText } from '../ui/ScaledText';
 import type { Column } from './present';
 
 interface Face {
@@ -68,7 +69,7 @@ export function PrayerText({ block, column, size, spokenMark }: PrayerTextProps)
   const answer = column.text.slice(call.length);
 
   return (
-    <Text
+    <ScaledText
       accessibilityRole={block.style === 'heading' || block.style === 'subheading' ? 'header' : 'text'}
       accessibilityLabel={spokenMark ? `${spokenMark}: ${words}` : words}
       accessibilityLanguage={VOICES[column.language]}
@@ -85,7 +86,7 @@ export function PrayerText({ block, column, size, spokenMark }: PrayerTextProps)
       {block.mark && ' '}
       {withSigns(call)}
       {answer ? <Text style={styles.answer}>{withSigns(answer)}</Text> : null}
-    </Text>
+    </ScaledText>
   );
 }
 

@@ -1,7 +1,8 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
 
 import { BAR_FONT_SCALE, FONTS, type Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
+import { ScaledText } from './ScaledText';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
@@ -14,7 +15,7 @@ interface AppTextProps extends TextProps {
 export function AppText({ variant = 'body', tone = 'ink', centred, inBar, style, ...props }: AppTextProps) {
   const palette = usePalette();
   return (
-    <Text
+    <ScaledText
       android_hyphenationFrequency="normal"
       maxFontSizeMultiplier={inBar ? BAR_FONT_SCALE : undefined}
       style={[variants[variant], { color: palette[tone] }, centred && styles.centred, styles.fitted, style]}
