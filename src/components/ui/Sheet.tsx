@@ -1,11 +1,12 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
+import { GuardedPressable } from './GuardedPressable';
 import { IconButton } from './IconButton';
 
 interface SheetProps {
@@ -37,7 +38,7 @@ export function Sheet({ title, onClose, opensAt = 0, children }: SheetProps) {
       onRequestClose={onClose}
     >
       <View style={[styles.scrim, { backgroundColor: palette.scrim }]}>
-        <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <GuardedPressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View aria-modal onAccessibilityEscape={onClose} style={[styles.sheet, { backgroundColor: palette.page }]}>
           <View testID="bar" style={styles.head}>
             <AppText role="heading" variant="title" inBar>

@@ -1,15 +1,16 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TOUCH_TARGET } from '../../constants/theme';
+import { GuardedPressable } from './GuardedPressable';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: large enough for a thumb, and dimmed while pressed. */
 export function Touchable({ style, ...props }: TouchableProps) {
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, props.disabled && styles.disabled]}
       {...props}
