@@ -36,6 +36,10 @@ const releaseZone = {
   from: ['./dev', './test', './content', './scripts'],
 };
 
+// These pass in Jest and in a browser, and go wrong only on a phone.
+const LATE_INSETS = { name: 'react-native-safe-area-context', importNames: ['SafeAreaView'], message: 'Use SafeArea.' };
+const STALE_ZONE = { property: 'getHours', message: 'Use localTime, which follows a change of time zone.' };
+
 module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '.cache/', 'ios/', 'android/'] },
   expo,
@@ -45,7 +49,14 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: { 'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones, releaseZone] }] },
   },
-  { files: ['src/**'], rules: { 'no-console': 'error' } },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-imports': ['error', { paths: [LATE_INSETS] }],
+      'no-restricted-properties': ['error', STALE_ZONE],
+    },
+  },
   {
     files: ['src/liturgy/**'],
     ignores: TESTS,

@@ -2,21 +2,21 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '../components/ui/Button';
 import { Message } from '../components/ui/Message';
 import { pageStyles } from '../components/ui/Page';
+import { SafeArea } from '../components/ui/SafeArea';
 import { usePalette } from '../contexts/ThemeContext';
 
 function WayBack({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   return (
-    <SafeAreaView style={[pageStyles.fill, { backgroundColor: usePalette().page }]}>
+    <SafeArea style={[pageStyles.fill, { backgroundColor: usePalette().page }]}>
       <Message icon="alert-circle-outline" text={t('faults.screen')}>
         <Button label={t('faults.goHome')} onPress={resetErrorBoundary} />
       </Message>
-    </SafeAreaView>
+    </SafeArea>
   );
 }
 

@@ -2,7 +2,6 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { selectionAsync } from 'expo-haptics';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SPACE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
@@ -13,6 +12,7 @@ import type { Block } from '../../liturgy/text';
 import { formatTextRef } from '../../liturgy/textRef';
 import { isBookmarkAt } from '../../services/storage/bookmarks';
 import { Icon } from '../ui/Icon';
+import { SafeArea } from '../ui/SafeArea';
 import { BlockRow } from './BlockRow';
 import { Contents } from './Contents';
 import { present, type ShownBlock } from './present';
@@ -65,7 +65,7 @@ export function OpenText({ sitting, blocks, renderAfter, footer }: OpenTextProps
 
   return (
     <>
-      <SafeAreaView
+      <SafeArea
         edges={['left', 'right']}
         style={styles.text}
         onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
@@ -93,7 +93,7 @@ export function OpenText({ sitting, blocks, renderAfter, footer }: OpenTextProps
           scrollEventThrottle={16}
           {...listeners}
         />
-      </SafeAreaView>
+      </SafeArea>
       {footer}
       <Toolbar
         isBookmarked={bookmarks.some((saved) => isBookmarkAt(saved, textId, blockBeingRead))}

@@ -3,7 +3,6 @@ import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
@@ -13,6 +12,7 @@ import { formatTextRef, type TextKind, type TextRef } from '../../liturgy/textRe
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { pageStyles } from '../ui/Page';
+import { SafeArea } from '../ui/SafeArea';
 import { Reader } from './Reader';
 
 interface PagerProps<Kind extends TextKind> {
@@ -60,27 +60,28 @@ export function Pager<Kind extends TextKind>({ sitting, pages }: PagerProps<Kind
     });
 
   const footer = (
-    <SafeAreaView
-      testID="bar"
+    <SafeArea
       edges={['left', 'right']}
       style={[styles.footer, { backgroundColor: palette.card, borderColor: palette.line }]}
     >
-      <IconButton
-        icon="arrow-back"
-        label={t('devotions.pager.previous')}
-        disabled={!previous}
-        onPress={() => turnTo(previous)}
-      />
-      <AppText variant="small" tone="label" centred inBar>
-        {nameText(sitting.text).detail}
-      </AppText>
-      <IconButton
-        icon="arrow-forward"
-        label={t('devotions.pager.next')}
-        disabled={!next}
-        onPress={() => turnTo(next)}
-      />
-    </SafeAreaView>
+      <View testID="bar" style={styles.arrows}>
+        <IconButton
+          icon="arrow-back"
+          label={t('devotions.pager.previous')}
+          disabled={!previous}
+          onPress={() => turnTo(previous)}
+        />
+        <AppText variant="small" tone="label" centred inBar>
+          {nameText(sitting.text).detail}
+        </AppText>
+        <IconButton
+          icon="arrow-forward"
+          label={t('devotions.pager.next')}
+          disabled={!next}
+          onPress={() => turnTo(next)}
+        />
+      </View>
+    </SafeArea>
   );
 
   return (
@@ -93,11 +94,11 @@ export function Pager<Kind extends TextKind>({ sitting, pages }: PagerProps<Kind
 }
 
 const styles = StyleSheet.create({
-  footer: {
+  footer: { borderTopWidth: 1 },
+  arrows: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: SPACE.xl,
-    borderTopWidth: 1,
   },
 });

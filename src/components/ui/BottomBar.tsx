@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { SafeArea } from './SafeArea';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface BottomBarProps {
@@ -17,7 +17,7 @@ interface BottomBarProps {
 export function BottomBar({ role, children }: BottomBarProps) {
   const palette = usePalette();
   return (
-    <SafeAreaView
+    <SafeArea
       edges={['bottom', 'left', 'right']}
       style={[styles.bar, { backgroundColor: palette.card, borderColor: palette.line }]}
     >
@@ -29,7 +29,7 @@ export function BottomBar({ role, children }: BottomBarProps) {
       >
         {children}
       </View>
-    </SafeAreaView>
+    </SafeArea>
   );
 }
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { SPACE, TOUCH_TARGET } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SafeArea } from './SafeArea';
 
 export interface HeaderProps {
   title: string;
@@ -33,7 +33,7 @@ export function Header({ title, subtitle, ornament, closes, onLeave, action, con
   const isLandscape = width > height;
 
   return (
-    <SafeAreaView
+    <SafeArea
       edges={['top', 'left', 'right']}
       style={[styles.header, { backgroundColor: palette.card, borderColor: palette.line }]}
     >
@@ -62,7 +62,7 @@ export function Header({ title, subtitle, ornament, closes, onLeave, action, con
         </View>
         {controls && !isLandscape && <View style={styles.controls}>{controls}</View>}
       </View>
-    </SafeAreaView>
+    </SafeArea>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, SPACE } from '../../constants/theme';
 import { Header, type HeaderProps } from './Header';
+import { SafeArea } from './SafeArea';
 
 interface PageProps {
   /** A screen in the stack has a header. A tab has none, and the tab bar takes the foot of the safe area. */
@@ -16,9 +16,9 @@ export function Page({ header, children }: PageProps) {
   return (
     <View style={pageStyles.fill}>
       {header && <Header {...header} />}
-      <SafeAreaView edges={[header ? 'bottom' : 'top', 'left', 'right']} style={pageStyles.fill}>
+      <SafeArea edges={[header ? 'bottom' : 'top', 'left', 'right']} style={pageStyles.fill}>
         <ScrollView contentContainerStyle={pageStyles.column}>{children}</ScrollView>
-      </SafeAreaView>
+      </SafeArea>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets, type Edge } from 'react-native-safe-area-context';
 
 interface SafeAreaProps extends ViewProps {
-  /** All four, unless some are named. */
+  /** All four, unless some are named. Their padding is the inset, so any other goes on a view inside. */
   edges?: readonly Edge[];
 }
 

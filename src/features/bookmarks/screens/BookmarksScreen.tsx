@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Loading } from '../../../components/ui/Loading';
 import { Message } from '../../../components/ui/Message';
 import { pageStyles } from '../../../components/ui/Page';
+import { SafeArea } from '../../../components/ui/SafeArea';
 import { SPACE } from '../../../constants/theme';
 import { useBookmarkActions, useBookmarks } from '../../../hooks/useBookmarks';
 import { BookmarkRow } from '../components/BookmarkRow';
@@ -57,14 +57,14 @@ function BookmarkList() {
 export function BookmarksScreen() {
   const { t } = useTranslation();
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={pageStyles.fill}>
+    <SafeArea edges={['top', 'left', 'right']} style={pageStyles.fill}>
       <View testID="bar" style={pageStyles.column}>
         <AppText role="heading" variant="display" tone="primary" inBar>
           {t('tabs.bookmarks')}
         </AppText>
       </View>
       <BookmarkList />
-    </SafeAreaView>
+    </SafeArea>
   );
 }
 

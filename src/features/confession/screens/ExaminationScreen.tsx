@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useStayAwake } from '../../../components/reader/useStayAwake';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Header } from '../../../components/ui/Header';
 import { pageStyles } from '../../../components/ui/Page';
+import { SafeArea } from '../../../components/ui/SafeArea';
 import { Sheet } from '../../../components/ui/Sheet';
 import { showNotice } from '../../../components/ui/showNotice';
 import { TextButton } from '../../../components/ui/TextButton';
@@ -40,14 +40,14 @@ export function ExaminationScreen() {
         title={t('devotions.confession.examination.title')}
         action={<TextButton label={t('devotions.examination.clear')} onPress={ask} />}
       />
-      <SafeAreaView
+      <SafeArea
         edges={['bottom', 'left', 'right']}
         aria-hidden={isAway}
         style={[pageStyles.fill, isAway && styles.unseen]}
       >
         {/* Each draft has new fields, so that the system's Undo cannot bring a wiped note back. */}
         <QuestionList key={draft.number} />
-      </SafeAreaView>
+      </SafeArea>
       {isAsking && (
         <Sheet title={t('devotions.examination.clearTitle')} onClose={() => setAsking(false)}>
           <AppText>{t('devotions.examination.clearWarning')}</AppText>

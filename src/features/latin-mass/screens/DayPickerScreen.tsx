@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Header } from '../../../components/ui/Header';
 import { pageStyles } from '../../../components/ui/Page';
+import { SafeArea } from '../../../components/ui/SafeArea';
 import { TextButton } from '../../../components/ui/TextButton';
 import { useNow } from '../../../hooks/useNow';
 import { partsOf, type CivilDate } from '../../../liturgy/dates';
@@ -26,10 +26,10 @@ export function DayPickerScreen({ navigation, route }: ScreenProps<'day-picker'>
         title={t('dayPicker.title')}
         action={<TextButton label={t('dayPicker.today')} onPress={() => open(today)} />}
       />
-      <SafeAreaView edges={['bottom', 'left', 'right']} style={pageStyles.fill}>
+      <SafeArea edges={['bottom', 'left', 'right']} style={pageStyles.fill}>
         <MonthBar month={month} onChange={setMonth} />
         <MonthList key={firstDayOf(month)} month={month} chosen={route.params.date} onChoose={open} />
-      </SafeAreaView>
+      </SafeArea>
     </View>
   );
 }
