@@ -59,11 +59,11 @@ export function topItem() {
   return props.data.findLast((_, index) => layoutOf(props.data, index).y <= y);
 }
 
-/** Drags that text until the first block that matches is at the top. */
-export function dragTo(matches) {
+/** Drags that text until the first block that matches is at the top, or some pixels below it. */
+export function dragTo(matches, below = 0) {
   const list = lists.at(-1);
   const row = layoutOf(list.props.data, list.props.data.findIndex(matches));
   if (!row) throw new Error('No block of the open text matches');
   list.props.onScrollBeginDrag();
-  scroll(list, row.y);
+  scroll(list, row.y - below);
 }

@@ -40,6 +40,13 @@ export async function moveApp(state) {
   await act(async () => listeners.forEach(([, listener]) => listener(state)));
 }
 
+/** Pockets the phone with the app as it is, and takes it out at a later local time. */
+export async function comeBackAt(clock, time) {
+  await moveApp('background');
+  clock.set(time);
+  await moveApp('active');
+}
+
 /** Presses the control that a screen reader would call `name`. */
 export async function tap(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
@@ -49,10 +56,10 @@ export async function tap(name, role = 'button') {
 /** Waits for the reader to show its text. */
 export const textOpens = () => screen.findByTestId('text');
 
-/** Scrolls the open text to the first block that shows these words. */
-export async function scrollTo(words) {
+/** Scrolls the open text to the first block that shows these words, or to some pixels above it. */
+export async function scrollTo(words, above = 0) {
   await textOpens();
-  await act(async () => dragTo(({ columns }) => columns.some(({ text }) => plainWords(text).includes(words))));
+  await act(async () => dragTo(({ columns }) => columns.some(({ text }) => plainWords(text).includes(words)), above));
 }
 
 export const topBlock = () => topItem().block;

@@ -5,10 +5,17 @@ function rowOf(key) {
   return { id: 'row', style, ...inEachLanguage((language) => `${key} (${language})`) };
 }
 
-const database = {
-  getAllAsync: async (sql, keys) =>
-    sql.includes('FROM passages') ? keys.map((key) => ({ key, rows: JSON.stringify([rowOf(key)]) })) : [],
-};
+/** Content that has these passages and this `format1_rows` table, and echoes any other passage. */
+export function contentOf(passages, format1Rows = {}) {
+  const found = (key, rows) => (rows ? [{ key, rows: JSON.stringify(rows) }] : []);
+  const database = {
+    getAllAsync: async (sql, keys) =>
+      keys.flatMap((key) =>
+        found(key, sql.includes('format1_rows') ? format1Rows[key] : (passages[key] ?? [rowOf(key)])),
+      ),
+  };
+  return { read: (query) => query(database) };
+}
 
 /** Content for tests that have no database: every passage is one row that reads "its/key (en)". */
-export const echoContent = { read: (query) => query(database) };
+export const echoContent = contentOf({});

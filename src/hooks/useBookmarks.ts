@@ -12,11 +12,11 @@ import {
   type Marked,
 } from '../services/storage/bookmarks';
 
-const queryKey = ['bookmarks'];
+export const BOOKMARKS_KEY = ['bookmarks'];
 
 export function useBookmarks(): UseQueryResult<(Bookmark | DamagedBookmark)[]> {
   const { bookmarks } = useServices();
-  return useQuery({ queryKey, queryFn: bookmarks.list, structuralSharing: false });
+  return useQuery({ queryKey: BOOKMARKS_KEY, queryFn: bookmarks.list, structuralSharing: false });
 }
 
 interface BookmarkActions {
@@ -36,7 +36,7 @@ export function useBookmarkActions(): BookmarkActions {
   function settle(edit: Promise<void>): void {
     void edit
       .catch(() => showNotice(t('storage.bookmarksNotChanged')))
-      .then(() => queryClient.invalidateQueries({ queryKey }));
+      .then(() => queryClient.invalidateQueries({ queryKey: BOOKMARKS_KEY }));
   }
 
   async function undo(): Promise<void> {

@@ -15,7 +15,7 @@ export interface Excerpt {
 
 function openingOf(block: Block | undefined, language: TextLanguage): string {
   const words = plainWords(block?.[language] ?? block?.en ?? block?.la ?? '');
-  return truncate(words, { length: LONGEST, separator: /[,;:.]? /, omission: '…' });
+  return truncate(words, { length: LONGEST, separator: ' ', omission: '…' }).replace(/[,;:.]…$/, '…');
 }
 
 export function excerptAt(blocks: readonly Block[], blockId: string): Excerpt {

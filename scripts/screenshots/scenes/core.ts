@@ -23,6 +23,12 @@ const jumpTo = (part: RegExp) => async (page: Page, menus: Menus) => {
 export const coreScenes: Scenes = {
   home: {},
   'home-christmas-eve': { options: { now: '2027-12-24T22:00' } },
+  'home-chosen-day': inMass(async (page, menus) => {
+    await tap(page, menus.dayPicker.title);
+    await tap(page, /\b19\b/);
+    await textOpens(page);
+    await tap(page, menus.common.back);
+  }),
   'latin-mass': { reach: openMass },
   'latin-mass-introit': inMass(jumpTo(/^Introit/)),
   'latin-mass-gospel': inMass(jumpTo(/^(Gospel|Evangel)/), '2027-12-25T10:00'),
@@ -49,7 +55,24 @@ export const coreScenes: Scenes = {
     },
   },
   'bookmarks-empty': { reach: (page, menus) => tap(page, menus.tabs.bookmarks, 'tab') },
-  bookmarks: { stored: sampleBookmarks(4), reach: (page, menus) => tap(page, menus.tabs.bookmarks, 'tab') },
+  bookmarks: {
+    stored: { ...sampleBookmarks(1), 'hodie:2:bookmark:damaged': {} },
+    options: { now: '2027-04-02T15:00' },
+    async reach(page, menus) {
+      const ways = [
+        [menus.sections.marian, new RegExp(`^${menus.devotions.marian.litany}`)],
+        [menus.sections.stations, menus.devotions.pager.next],
+        [new RegExp(`^${menus.home.hour}`), menus.reader.contents, /126/],
+      ];
+      for (const way of ways) {
+        for (const control of way) await tap(page, control);
+        await tap(page, menus.reader.bookmark);
+        while (!(await page.getByRole('tablist').isVisible())) await tap(page, menus.common.back);
+      }
+      await tap(page, menus.tabs.bookmarks, 'tab');
+      await page.getByRole('alert').waitFor({ state: 'hidden' });
+    },
+  },
   settings: { reach: (page, menus) => tap(page, menus.tabs.settings, 'tab') },
   sources: {
     async reach(page, menus) {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { kill, launch, moveApp, scrollTo, tap, textOpens, topBlock, topWords } from '../../../test/app';
-import { echoContent } from '../../../test/echoContent';
+import { contentOf, echoContent } from '../../../test/echoContent';
 import { failNextWrite, store } from '../../../test/storage';
 import { DiskFullError } from '../../services/content/database';
 
@@ -76,6 +76,21 @@ describe('the place', () => {
     expect(topBlock().part).toBe('entrance');
   });
 
+  it.each([
+    ['the Order of Mass', ['Mass', /^Order of Mass/], 'ordinary-form/peace', 'greeting'],
+    ['Vespers', ['Hours', /^Vespers/], 'magnificat', 'opening'],
+    ['the Fatima prayers', ['Marian', /^Fatima/], 'sacrifice', 'pardon'],
+  ])('is the top of %s weeks later', async (_, way, words, firstPart) => {
+    await launch();
+    for (const control of way) await tap(control);
+    await scrollTo(words);
+    await kill();
+    await launch({ at: '2027-04-18T09:30' });
+    for (const control of way) await tap(control);
+    await textOpens();
+    expect(topBlock().part).toBe(firstPart);
+  });
+
   it('is reported when it cannot be saved', async () => {
     await openMass();
     await textOpens();
@@ -84,6 +99,13 @@ describe('the place', () => {
     await moveApp('inactive');
     expect(await screen.findByText(/Your place could not be saved/)).toBeOnTheScreen();
   });
+});
+
+it('opens a text that has no rows, and its Contents, and marks nothing in it', async () => {
+  await launch({ content: contentOf({ 'marian/litany': [] }) });
+  for (const control of ['Marian', /^Litany/, 'Bookmark', 'Contents']) await tap(control);
+  expect(screen.getByRole('heading', { name: 'Contents' })).toBeOnTheScreen();
+  expect(screen.queryByText('Bookmark saved')).toBeNull();
 });
 
 it('reads a posture as "Posture: Kneel"', async () => {

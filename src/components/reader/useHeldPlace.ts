@@ -123,8 +123,11 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
   const holdThroughChange = useEffectEvent(() => {
     // The top stays the top, though another Mass may begin with a note of its own.
     const isAtTop = place.current?.blockId === earlier.current[0]?.id && place.current?.offset === 0;
-    const carried = findPlace(isAtTop ? undefined : place.current, blocksOf(shown), earlier.current);
-    if (carried && carried.blockId !== place.current?.blockId) move(carried);
+    const stands = isAtTop
+      ? indexOf(place.current, shown) === 0
+      : [place.current, beingRead.current].every((each) => indexOf(each, shown) >= 0);
+    const carried = !stands && findPlace(isAtTop ? undefined : beingRead.current, blocksOf(shown), earlier.current);
+    if (carried) move(carried);
     earlier.current = blocks;
     hold();
   });

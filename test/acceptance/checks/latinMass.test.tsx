@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { launch, scrollTo, swipeBookmarkAway, tap, textOpens, topBlock, topWords } from '../../app';
 import FORMAT_1 from '../../fixtures/storage-format-1.json';
+import FORMAT_2 from '../../fixtures/storage-format-2.json';
 import { store } from '../../storage';
 import { realContent } from '../realContent';
 
@@ -94,6 +95,24 @@ it('opens a bookmark of storage format 1 at its block in today’s content', asy
   await tap(/^Evangelho/);
   await textOpens();
   expect(topWords()).toBe('Evangelho');
+});
+
+it('opens a bookmark of storage format 2 at its block in today’s content', async () => {
+  await store(FORMAT_2);
+  await launch({ content: realContent });
+  await tap('Marcadores', 'tab');
+  await tap(/^Orações depois da Missa, Ave, Maria…, .*Missa do Galo/);
+  await textOpens();
+  expect(topBlock().id).toBe('leonine-prayers-heading/heading');
+});
+
+it('stays in the Epistle when another Mass is chosen there', async () => {
+  await openMass('2027-11-05T07:00');
+  await scrollTo('Fratres');
+  await tap(/^Which Mass/);
+  await tap(/Daily Mass for the Dead/, 'radio');
+  await screen.findAllByLabelText(/Réquiem ætérnam/);
+  expect(topBlock().part).toBe('epistle');
 });
 
 describe('Content Sources', () => {

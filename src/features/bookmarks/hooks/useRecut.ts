@@ -1,6 +1,7 @@
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../../../contexts/ServicesContext';
+import { BOOKMARKS_KEY } from '../../../hooks/useBookmarks';
 import type { Bookmark } from '../../../services/storage/bookmarks';
 
 interface Recut {
@@ -14,7 +15,14 @@ interface Recut {
 export function useRecut(stored: Bookmark): Recut {
   const { bookmarks } = useServices();
   const queryClient = useQueryClient();
-  const query = queryOptions({ queryKey: ['recut', stored], queryFn: () => bookmarks.recut(stored) });
+  const query = queryOptions({
+    queryKey: ['recut', stored],
+    async queryFn() {
+      const bookmark = await bookmarks.recut(stored);
+      if (bookmark !== stored) void queryClient.invalidateQueries({ queryKey: BOOKMARKS_KEY });
+      return bookmark;
+    },
+  });
   const { data = stored } = useQuery({ ...query, enabled: stored.format1Label !== undefined });
   return { bookmark: data, whenRecut: () => queryClient.fetchQuery(query).catch(() => stored) };
 }

@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { sampleBookmarks } from '../../../../scripts/browser/sampleBookmarks';
 import { kill, launch, scrollTo, tap, textOpens, topBlock } from '../../../../test/app';
+import { contentOf } from '../../../../test/echoContent';
+import { wait } from '../../../../test/paywall';
 import { failNextRead, failNextWrite, store } from '../../../../test/storage';
 
 const EMPTY = 'No bookmarks yet. Tap the ribbon in any prayer.';
@@ -11,12 +13,20 @@ async function bookmarkSanctus() {
   await tap('Bookmark');
 }
 
+async function openList(options) {
+  await launch(options);
+  await tap('Bookmarks', 'tab');
+}
+
+async function deleteRow(name) {
+  const row = await screen.findByRole('button', { name });
+  await act(async () => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }));
+}
+
 async function deleteByScreenReader() {
   await store(sampleBookmarks(1));
-  await launch();
-  await tap('Bookmarks', 'tab');
-  const row = await screen.findByRole('button', { name: /^Gospel.*Easter Sunday/ });
-  await act(async () => fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }));
+  await openList();
+  await deleteRow(/Easter Sunday/);
 }
 
 it('opens a bookmark on its own date, Mass and block', async () => {
@@ -87,4 +97,100 @@ it('does not call the list empty when it could not be read', async () => {
   expect(await screen.findByText(/could not be read/)).toBeOnTheScreen();
   await tap('Try again');
   expect(await screen.findByRole('button', { name: /^Gospel.*Easter Sunday/ })).toBeOnTheScreen();
+});
+
+it('opens the Prayers after Low Mass once Sung Mass has been chosen', async () => {
+  await launch();
+  await tap('Latin Mass');
+  await scrollTo('mass/leonine-prayers (');
+  await tap('Bookmark');
+  await tap(/^Low or Sung/);
+  await tap(/^Sung Mass/, 'radio');
+  await kill();
+  await openList();
+  await tap(/Easter Sunday · 28 March 2027 · Low Mass$/);
+  await textOpens();
+  expect(topBlock().en).toBe('mass/leonine-prayers (en)');
+});
+
+it('marks the part whose heading stands just below the top', async () => {
+  await launch();
+  await tap('Latin Mass');
+  await scrollTo('mass/gospel-heading', 5);
+  await tap('Bookmark');
+  await kill();
+  await openList();
+  expect(await screen.findByRole('button', { name: /^mass\/gospel-heading/ })).toBeOnTheScreen();
+});
+
+it('names a bookmark in the language that is chosen later', async () => {
+  await launch();
+  await tap('Latin Mass');
+  await bookmarkSanctus();
+  await tap('Language: English');
+  await tap('Português', 'radio');
+  await tap('Voltar');
+  await tap('Marcadores', 'tab');
+  const name = /^mass\/sanctus-heading \(pt\), .* \(pt\), Domingo de Páscoa · 28 de março/;
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('tells two places under one title apart by their opening words', async () => {
+  const titles = ['Tower of David', 'Morning star'];
+  const content = contentOf({ 'marian/litany': titles.map((en) => ({ id: en, style: 'priest', en })) });
+  await launch({ content });
+  await tap('Marian');
+  await tap(/^Litany/);
+  for (const title of titles) {
+    await scrollTo(title);
+    await tap('Bookmark');
+  }
+  await kill();
+  await openList();
+  for (const title of titles) expect(await screen.findByLabelText(`Litany of Loreto, ${title}`)).toBeOnTheScreen();
+});
+
+it('lists 500 bookmarks without reading a text', async () => {
+  await store(sampleBookmarks(500));
+  const content = { read: jest.fn() };
+  await openList({ content });
+  await screen.findAllByRole('button', { name: /^Gospel/ });
+  expect(content.read).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['undoes two quick deletions together', 1000, 2],
+  ['does not undo a deletion whose notice has gone', 20_000, 1],
+])('%s', async (_, pause, restored) => {
+  await store(sampleBookmarks(2));
+  await openList();
+  await deleteRow(/28 March/);
+  await wait(pause);
+  await deleteRow(/29 March/);
+  await screen.findByText(EMPTY);
+  await tap('Undo');
+  expect(await screen.findAllByRole('button', { name: /^Gospel/ })).toHaveLength(restored);
+});
+
+describe.each([
+  ['is damaged', { place: null }],
+  ['has an impossible date', { textId: 'latin-mass?calendar=universal&date=2027-02-30&form=low&mass=day' }],
+  ['names no known text', { textId: 'novena?day=1' }],
+])('a bookmark that %s', (_, fault) => {
+  beforeEach(async () => {
+    const [[key, sound]] = Object.entries(sampleBookmarks(1));
+    await store({ [key]: { ...sound, ...fault } });
+    await openList();
+  });
+
+  it('says that it cannot be read', async () => {
+    expect(await screen.findByText(/^This bookmark cannot be read/)).toBeOnTheScreen();
+  });
+
+  it('can be deleted for good', async () => {
+    await tap('Delete');
+    await kill();
+    await openList();
+    expect(await screen.findByText(EMPTY)).toBeOnTheScreen();
+  });
 });

@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { launch, moveApp, scrollTo, tap, topBlock } from '../../../../test/app';
+import { comeBackAt, kill, launch, scrollTo, tap, textOpens, topBlock } from '../../../../test/app';
 
 async function openHours(at) {
   const { clock } = await launch({ at });
   await tap('Hours');
-  return async (later) => {
-    await moveApp('background');
-    clock.set(later);
-    await moveApp('active');
-  };
+  return (later) => comeBackAt(clock, later);
 }
 
 it('moves the highlight when the next hour begins', async () => {
@@ -55,4 +51,61 @@ it('returns to a bookmarked psalm', async () => {
   await tap(/^(?!Delete).*Psalm 111/);
   await screen.findByTestId('text');
   expect(topBlock().part).toBe('psalm-111');
+});
+
+it('turns "This hour" to the morning’s when it was left open at Compline', async () => {
+  const { clock } = await launch({ at: '2027-07-06T21:30' });
+  await tap(/^This hour, Compline/);
+  await comeBackAt(clock, '2027-07-07T07:30');
+  expect(await screen.findByRole('heading', { name: 'Prime' })).toBeOnTheScreen();
+});
+
+it('keeps an hour that was picked by name, and turns it to today', async () => {
+  const returnAt = await openHours('2028-02-02T07:30');
+  await tap(/^Lauds/);
+  await returnAt('2028-02-03T07:30');
+  expect(await screen.findByRole('heading', { name: 'Lauds' })).toBeOnTheScreen();
+  expect(screen.getByText('Little Office · Through the year')).toBeOnTheScreen();
+});
+
+it('finds last night’s Compline again after a restart past midnight', async () => {
+  await openHours('2028-02-02T23:55');
+  await tap(/^Now, Compline/);
+  await scrollTo('nunc-dimittis');
+  await kill();
+  await openHours('2028-02-03T00:05');
+  await tap(/^Compline/);
+  await textOpens();
+  expect(screen.getByText('Little Office · Christmas to Candlemas')).toBeOnTheScreen();
+  expect(topBlock().part).toBe('nunc-dimittis');
+});
+
+describe.each([
+  ['Tuesday’s psalm at Matins', /^Matins/, 'hours/psalm/45'],
+  ['the Marian antiphon of Compline', /^Compline/, 'marian/salve-regina'],
+])('a bookmark in %s, on a Friday in Advent', (_, hour, passage) => {
+  beforeEach(async () => {
+    await openHours('2027-07-06T10:00');
+    await tap(hour);
+    await scrollTo(`${passage} (`);
+    await tap('Bookmark');
+    await kill();
+    await launch({ at: '2027-12-10T10:00' });
+    await tap('Bookmarks', 'tab');
+    await tap(/6 July 2027/);
+    await textOpens();
+  });
+
+  it('opens the words that were marked', () => {
+    expect(topBlock().en).toBe(`${passage} (en)`);
+  });
+
+  it('does not take the place of today’s hour', async () => {
+    await scrollTo('collect');
+    await tap('Back');
+    await tap('Home', 'tab');
+    await tap('Hours');
+    await tap(hour);
+    expect(await screen.findByText('Little Office · Advent')).toBeOnTheScreen();
+  });
 });

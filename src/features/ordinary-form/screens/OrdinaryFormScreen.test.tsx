@@ -4,8 +4,8 @@ import { kill, launch, scrollTo, tap, textOpens, topBlock } from '../../../../te
 
 const PICKER = /^Choose the prayer/;
 
-async function open(text) {
-  await launch();
+async function open(text, at) {
+  await launch({ at });
   await tap('Mass');
   await tap(text);
   await textOpens();
@@ -71,6 +71,21 @@ describe('a bookmark in a prayer that is no longer the chosen one', () => {
   it('leaves the saved choice as it is', async () => {
     await kill();
     await open(/^Order of Mass/);
+    expect(screen.getByTestId('block:third/row')).toBeOnTheScreen();
+  });
+
+  it('keeps the place to which it is scrolled', async () => {
+    await scrollTo('ordinary-form/peace');
+    await scrollTo('prayer/roman-canon');
+    await kill();
+    await open(/^Order of Mass/);
+    expect(topBlock().part).toBe('roman-canon');
+  });
+
+  it('gives way to the saved choice after the sitting', async () => {
+    await scrollTo('ordinary-form/peace');
+    await kill();
+    await open(/^Order of Mass/, '2027-04-04T09:30');
     expect(screen.getByTestId('block:third/row')).toBeOnTheScreen();
   });
 

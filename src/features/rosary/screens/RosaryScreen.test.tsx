@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launch, tap, textOpens, topBlock } from '../../../../test/app';
+import { comeBackAt, kill, launch, scrollTo, tap, textOpens, topBlock } from '../../../../test/app';
 
 it('opens today’s set from Home, at its opening prayers', async () => {
   await launch({ at: '2027-01-08T09:00' });
@@ -26,4 +26,30 @@ it('goes through the five mysteries of the chosen set to the closing prayers', a
       expect.stringContaining(name),
     ),
   );
+});
+
+async function openRosary(at) {
+  const { clock } = await launch({ at });
+  await tap(/^Today’s Rosary/);
+  await textOpens();
+  return clock;
+}
+
+it('counts the sitting from the last scroll, and not from the last turn', async () => {
+  const clock = await openRosary('2027-01-08T09:00');
+  await tap('Next page');
+  clock.set('2027-01-08T11:50');
+  await scrollTo('rosary/decade');
+  await kill();
+  await openRosary('2027-01-08T12:30');
+  expect(screen.getByText('Mystery 1 of 5')).toBeOnTheScreen();
+  expect(topBlock().part).toBe('decade');
+});
+
+it('begins the next day’s mysteries when it was left open', async () => {
+  const clock = await openRosary('2027-01-08T21:00');
+  await tap('Next page');
+  await comeBackAt(clock, '2027-01-09T21:00');
+  expect(await screen.findByRole('heading', { name: 'Joyful Mysteries' })).toBeOnTheScreen();
+  expect(screen.getByText('Opening prayers')).toBeOnTheScreen();
 });

@@ -63,7 +63,7 @@ it('opens a bookmark at its place within the station', async () => {
   await tap('Bookmark');
   await tap('Back');
   await tap('Bookmarks', 'tab');
-  await tap(/^Way of the Cross/);
+  await tap(/2 of 14$/);
   await textOpens();
   expect(topBlock().en).toBe('stations/cross/stabat-mater (en)');
 });
@@ -77,4 +77,21 @@ it.each([
   await launch({ at });
   await tap('Stations');
   expect(await screen.findByText(position)).toBeOnTheScreen();
+});
+
+it('goes on at the fourteenth station', async () => {
+  for (let turns = 0; turns < 13; turns += 1) await tap('Next page');
+  await tap('Back');
+  await tap('Stations');
+  expect(await screen.findByText('14 of 14')).toBeOnTheScreen();
+});
+
+it('begins anew at the top of the first page, though that was left at its foot', async () => {
+  await scrollTo('stabat-mater');
+  await tap('Next page');
+  await kill();
+  await launch({ at: '2027-04-02T15:00' });
+  await tap('Stations');
+  await textOpens();
+  expect(topBlock().part).toBe('opening');
 });

@@ -29,8 +29,9 @@ export async function migrate(kind: string, keys: readonly string[], conversion?
   const entries = conversion ? await conversion.convert(old) : old;
   const stored = new Set(keys);
   const missing = entries.map(([name, json]): Entry => [keyOf(kind, name), json]).filter(([key]) => !stored.has(key));
+  const traces = keys.filter(isTraceOfConfession);
   try {
-    for (const key of keys.filter(isTraceOfConfession)) await AsyncStorage.removeItem(key);
+    if (traces.length > 0) await AsyncStorage.multiRemove(traces);
     if (missing.length > 0) await AsyncStorage.multiSet(missing);
     await AsyncStorage.multiRemove(oldKeys);
   } catch {
