@@ -30,6 +30,7 @@ function reportWork(news: string): void {
 async function main(args: string[]): Promise<void> {
   if (args.includes('--help')) return console.log(USAGE);
   const request = readRequest(args);
+  for (const warning of request.warnings) console.error(warning);
   await buildContent(reportWork);
   await pipeline(printedMasses(request), process.stdout);
 }

@@ -15,6 +15,25 @@ describe('the arguments of `npm run mass`', () => {
     expect(readRequest(untidy)).toEqual(readRequest(tidy));
   });
 
+  it('passes on the calendar', () => {
+    expect(readRequest(['2027-10-12', '--calendar', 'br']).ordos[0].formulary).toBe('our-lady-aparecida');
+  });
+
+  it('passes on a choice within the Mass', () => {
+    const [ordo] = readRequest(['2027-12-29', '--mass', 'funeral', '--deceased', 'woman']).ordos;
+    expect(ordo.prayers).toBe('funeral-of-a-woman');
+  });
+
+  it('reads an id that is typed with spaces and accents', () => {
+    expect(readRequest(['2027-03-05', '--mass', 'Teresa of Ávila']).ordos[0].formulary).toBe('teresa-of-avila');
+  });
+
+  it('warns when a Mass is printed as on another date', () => {
+    expect(readRequest(['2027-03-05', '--mass', 'easter']).warnings).toEqual([
+      'Easter Sunday keeps to its own day, so it is printed as on 2027-03-28.',
+    ]);
+  });
+
   it.each(['1962-01-01', '2028-02-29', '2200-12-31'])('accepts %s', (date) => {
     expect(readRequest([date]).ordos[0].date).toBe(date);
   });
@@ -27,7 +46,12 @@ describe('the arguments of `npm run mass`', () => {
     ['2201-01-01', 'from 1962 to 2200'],
     ['2027-03-28 --form high', 'low, sung'],
     ['2027-03-28 --language fr', 'en, es, pt'],
-    ['2027-12-25 2027-12-26 --mass midnight', 'On 2027-12-26'],
+    ['2027-03-28 --calendar fr', 'universal, us, br, mx'],
+    ['2027-02-20 2027-02-21 --mass shorter-form', 'On 2027-02-21'],
+    ['2027-11-05 --mass funerl', 'The nearest ids are: funeral,'],
+    ['2027-11-05 --mass aparecida', 'The nearest ids are: our-lady-aparecida,'],
+    ['2027-11-05 --deceased woman', 'leaves no choice of --deceased'],
+    ['2027-05-27 --preface advent', 'usual, blessed-sacrament'],
     ['2027-03-28 --sung', 'Unknown option'],
     ['--json', 'Usage'],
   ])('refuses %s', (typed, complaint) => {

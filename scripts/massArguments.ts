@@ -1,20 +1,39 @@
+import { distance } from 'fastest-levenshtein';
+import kebabCase from 'lodash/kebabCase';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import { parseArgs } from 'node:util';
 
 import { ContentError } from '../content/errors';
+import { CALENDARS, type CalendarId } from '../src/liturgy/calendar/calendars';
 import { addDays, FIRST_YEAR, LAST_YEAR, partsOf, type CivilDate } from '../src/liturgy/dates';
 import { LANGUAGES, type Language } from '../src/liturgy/languages';
-import { massesOn, ordoOf } from '../src/liturgy/ordo';
-import { MASS_FORMS, type MassOrdo } from '../src/liturgy/ordo/types';
+import { canOpenMass, massesOn, ordoOf } from '../src/liturgy/ordo';
+import { namedMasses } from '../src/liturgy/ordo/catalogue';
+import { MASS_FORMS, OPTION_VALUES, type MassOptions, type MassOrdo } from '../src/liturgy/ordo/types';
 
-export const USAGE = `Usage: npm run mass -- DATE... [--form low|sung] [--mass ID] [--language en|es|pt] [--json]
+export const USAGE = `Usage: npm run mass -- DATE... [options]
+  --mass ID          any Mass, whether or not the day allows it (default: day)
+  --form             ${MASS_FORMS.join('|')}
+  --calendar         ${CALENDARS.join('|')}
+  --language         ${LANGUAGES.join('|')}
+  --json             one line for each date
+Where the Mass leaves the choice:
+${Object.entries(OPTION_VALUES)
+  .map(([name, values]) => `  --${name.padEnd(17)}${values.join('|')}`)
+  .join('\n')}
+
   npm run mass -- 2027-03-28 --form sung
-  npm run mass -- 2027-12-25 --mass midnight --language pt`;
+  npm run mass -- 2027-10-12 --calendar br --language pt
+  npm run mass -- 2027-12-29 --mass funeral --deceased woman`;
 
 /** A fault in what was typed. It is printed without a stack. */
 class UsageError extends ContentError {}
 
 export interface MassRequest {
   ordos: MassOrdo[];
+  /** What is printed otherwise than it was asked. */
+  warnings: string[];
   language: Language;
   json: boolean;
 }
@@ -22,6 +41,11 @@ export interface MassRequest {
 const OPTIONS = {
   form: { type: 'string', default: 'low' },
   mass: { type: 'string', default: 'day' },
+  calendar: { type: 'string', default: 'universal' },
+  deceased: { type: 'string' },
+  procession: { type: 'string' },
+  sequence: { type: 'string' },
+  preface: { type: 'string' },
   language: { type: 'string', default: 'en' },
   json: { type: 'boolean', default: false },
 } as const;
@@ -51,14 +75,44 @@ function oneOf<Choice extends string>(typed: string, choices: readonly Choice[],
   return choice;
 }
 
+const SUGGESTIONS = 5;
+
+function readMassId(typed: string, date: CivilDate, calendar: CalendarId): string {
+  const wanted = kebabCase(typed);
+  if (canOpenMass(date, wanted, calendar)) return wanted;
+
+  const ids = uniq([...massesOn(date, calendar), ...namedMasses(calendar)].map(({ id }) => id));
+  const isPartOfEither = (id: string): boolean => id.includes(wanted) || wanted.includes(id);
+  const nearest = sortBy(ids, [(id) => !isPartOfEither(id), (id) => distance(id, wanted)]).slice(0, SUGGESTIONS);
+  throw new UsageError(`On ${date}, --mass cannot be "${typed}". The nearest ids are: ${nearest.join(', ')}.`);
+}
+
+/** The app ignores an answer that fits no choice of the Mass. Typed here, it is a mistake. */
+function readAnswers(typed: Record<string, string | undefined>, { date, choice, options }: MassOrdo): MassOptions {
+  const answers = Object.entries(typed).map(([name, answer = '']) => {
+    const values = options.find((option) => option.name === name)?.values.map(({ value }) => value);
+    if (!values) throw new UsageError(`On ${date}, the Mass "${choice.id}" leaves no choice of --${name}.`);
+    return [name, oneOf(answer, values, `On ${date}, --${name}`)] as const;
+  });
+  return Object.fromEntries(answers);
+}
+
 /** Checks every argument, so that a bad one is refused before any Mass is printed. */
 export function readRequest(args: readonly string[]): MassRequest {
   const { values, positionals } = readOptions(args.map((typed) => typed.trim().toLowerCase()));
   if (positionals.length === 0) throw new UsageError(USAGE);
-  const form = oneOf(values.form, MASS_FORMS, '--form');
-  const ordos = positionals.map(readDate).map((date) => {
-    const offered = massesOn(date).map(({ id }) => id);
-    return ordoOf(date, oneOf(values.mass, offered, `On ${date}, --mass`), form);
+  const { form: typedForm, calendar: typedCalendar, mass, language, json, ...typedAnswers } = values;
+  const form = oneOf(typedForm, MASS_FORMS, '--form');
+  const calendar = oneOf(typedCalendar, CALENDARS, '--calendar');
+
+  const dates = positionals.map(readDate);
+  const ordos = dates.map((date) => {
+    const id = readMassId(mass, date, calendar);
+    const answers = readAnswers(typedAnswers, ordoOf(date, id, form, { calendar }));
+    return ordoOf(date, id, form, { calendar, ...answers });
   });
-  return { ordos, language: oneOf(values.language, LANGUAGES, '--language'), json: values.json };
+  const warnings = ordos
+    .filter(({ date }, index) => date !== dates[index])
+    .map(({ date, title }) => `${title.en} keeps to its own day, so it is printed as on ${date}.`);
+  return { ordos, warnings, language: oneOf(language, LANGUAGES, '--language'), json };
 }

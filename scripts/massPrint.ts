@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 
 import type { Language, TextLanguage } from '../src/liturgy/languages';
+import { massesOn } from '../src/liturgy/ordo';
 import type { MassOrdo } from '../src/liturgy/ordo/types';
 import type { Block, Mark } from '../src/liturgy/text';
 
@@ -35,12 +36,15 @@ function textOfBlock(block: Block, language: Language): string {
   }
 }
 
+const massesOfItsDay = ({ date, calendar }: MassOrdo): string[] => massesOn(date, calendar).map(({ id }) => id);
+
 /** For a proofreader: each row of Latin above its translation. */
 export function massAsText(ordo: MassOrdo, blocks: readonly Block[], language: Language): string {
   const lines = compact([
     `# ${ordo.title[language]}`,
     [ordo.date, ordo.choice.label[language], ordo.form, `class ${ordo.rank}`, ordo.colour].join(' · '),
     ...ordo.commemorations.map(({ name }) => `+ ${name[language]}`),
+    `Masses of this day: ${massesOfItsDay(ordo).join(', ')}`,
     ...blocks.map((block) => textOfBlock(block, language)),
   ]);
   return `${lines.join('\n')}\n\n`;
@@ -50,12 +54,16 @@ export function massAsText(ordo: MassOrdo, blocks: readonly Block[], language: L
 export function massAsJson(ordo: MassOrdo, blocks: readonly Block[], language: Language): string {
   const mass = {
     date: ordo.date,
+    calendar: ordo.calendar,
     mass: ordo.choice.id,
     form: ordo.form,
     title: ordo.title[language],
+    kind: ordo.kind,
     class: ordo.rank,
     colour: ordo.colour,
     commemorations: ordo.commemorations.map(({ name }) => name[language]),
+    masses: massesOfItsDay(ordo),
+    options: Object.fromEntries(ordo.options.map(({ name, chosen }) => [name, chosen])),
     blocks,
   };
   return `${JSON.stringify(mass)}\n`;

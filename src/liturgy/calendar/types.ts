@@ -22,9 +22,12 @@ export type Season =
   | 'pentecost'
   | 'after-pentecost';
 
-/** What a day keeps: the season, or a feast and whose it is. Evangelists count as apostles, and angels as saints. */
+/**
+ * What a day keeps: the season, or a feast and whose it is. Evangelists count as apostles, and angels as saints.
+ * Only a votive Mass is for a `need`.
+ */
 export type Kind =
-  'sunday' | 'feria' | 'octave' | 'vigil' | 'litanies' | 'dead' | 'lord' | 'mary' | 'apostle' | 'saint';
+  'sunday' | 'feria' | 'octave' | 'vigil' | 'litanies' | 'dead' | 'lord' | 'mary' | 'apostle' | 'saint' | 'need';
 
 export interface Celebration<Id extends string = CelebrationId> {
   /** Reads as words, such as `annunciation`. */

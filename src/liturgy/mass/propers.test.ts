@@ -2,7 +2,7 @@ import { ordoOf } from '../ordo';
 import { properSteps } from './propers';
 
 const name = { la: 'S. Gaii', en: 'St Gaius', es: 'San Gayo', pt: 'São Gaio' };
-const plain = { ...ordoOf('2027-07-11', 'day', 'low'), formulary: 'day', commemorations: [] };
+const plain = { ...ordoOf('2027-07-11', 'day', 'low'), formulary: 'day', prayers: 'day', commemorations: [] };
 
 const stepsOf = (part, changes) => properSteps({ ...plain, ...changes }, part);
 const outline = (part, changes) =>

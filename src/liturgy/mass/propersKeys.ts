@@ -6,11 +6,18 @@ import type { MassPart } from './parts';
 export const TIDES = ['paschal', 'lenten'] as const;
 export type Tide = (typeof TIDES)[number];
 
+function losesAlleluias({ kind, chants, formulary }: MassOrdo, piece: string): boolean {
+  const isVotive = kind === 'votive' || kind === 'nuptial';
+  const isLenten = chants === 'gradual-tract' || (isVotive && chants === 'gradual');
+  if (piece === 'offertory' || piece === 'communion') return isLenten; // nn. 478, 504
+  // A votive Introit has none outside Paschaltide, but for that of Corpus Christi (n. 429).
+  return piece.startsWith('introit') && isVotive && (isLenten || formulary !== 'corpus-christi');
+}
+
 export function properKey(ordo: MassOrdo, formulary: string, piece: string): string {
   const key = `proper/${formulary}/${piece}`;
   if (ordo.paschal) return `${key}/paschal`;
-  const mayHaveAlleluia = piece === 'offertory' || piece === 'communion';
-  return mayHaveAlleluia && ordo.chants === 'gradual-tract' ? `${key}/lenten` : key;
+  return losesAlleluias(ordo, piece) ? `${key}/lenten` : key;
 }
 
 /** A piece of the day's own formulary. */

@@ -34,7 +34,7 @@ function underOneConclusion(prayers: readonly Prayer[], part: PrayerPart, ordo: 
 
 /** The day's prayer with its own conclusion, then all the commemorations under a second one. */
 export function prayerSteps(ordo: MassOrdo, part: PrayerPart, piece: string = part): Step[] {
-  const own = [{ id: part, formulary: ordo.formulary, piece }, ...addedPrayers(ordo.joined, part)];
+  const own = [{ id: part, formulary: ordo.prayers, piece }, ...addedPrayers(ordo.joined, part)];
   const commemorated = ordo.commemorations.flatMap((added) => addedPrayers(added, part));
   const first = underOneConclusion(own, part, ordo);
   const second = underOneConclusion(commemorated, part, ordo);

@@ -1,10 +1,12 @@
 import { dayOf } from '../calendar';
 import type { CalendarId } from '../calendar/calendars';
 import type { CivilDate } from '../dates';
-import { formularyOf, type Mass } from './mass';
-import { massesOf } from './masses';
+import { featuresOf } from './formularies';
+import { formularyOf, prayersOf, type Mass } from './mass';
+import { allowedMasses, massNamed } from './masses';
 import { noteOf } from './note';
 import { isOfLentenFeria, isOfPassiontide, isPaschal, isPenitential, isRequiem } from './occasion';
+import { withOptions } from './options';
 import {
   communicantesOf,
   dismissalOf,
@@ -22,34 +24,41 @@ import type { MassChoice, MassForm, MassOptions, MassOrdo } from './types';
 
 export { nightMassAt } from './nightMass';
 
-/** The Masses that may be said on a date, in the order shown. One of them is always `day`, the default. */
+/** The Masses that the rubrics allow on a date without special leave. One of them is always `day`, the default. */
 export function massesOn(date: CivilDate, calendar?: CalendarId): MassChoice[] {
-  return massesOf(dayOf(date, calendar)).map(({ choice }) => choice);
+  return allowedMasses(dayOf(date, calendar)).map(({ choice }) => choice);
 }
 
-function chosenMass(date: CivilDate, choiceId: string, calendar?: CalendarId): Mass {
-  const masses = massesOf(dayOf(date, calendar));
-  const mass = masses.find(({ choice }) => choice.id === choiceId);
-  if (mass) return mass;
-  const offered = masses.map(({ choice }) => choice.id).join(', ');
-  throw new RangeError(`The Mass "${choiceId}" is not said on ${date}. On offer: ${offered}`);
+/** Whether `ordoOf` has such a Mass. Only a form of the day's Mass, such as `shorter-form`, depends on the date. */
+export function canOpenMass(date: CivilDate, id: string, calendar?: CalendarId): boolean {
+  return massNamed(dayOf(date, calendar), id) !== undefined;
 }
 
-export function ordoOf(date: CivilDate, choiceId: string, form: MassForm, options: MassOptions = {}): MassOrdo {
-  const mass = chosenMass(date, choiceId, options.calendar);
+/** Any Mass fitted to any date, whether or not `massesOn` lists it. */
+export function ordoOf(date: CivilDate, id: string, form: MassForm, options: MassOptions = {}): MassOrdo {
+  const mass = massNamed(dayOf(date, options.calendar), id);
+  if (!mass) throw new RangeError(`There is no Mass "${id}" on ${date}`);
+  return ordoOfMass(mass, form, options);
+}
+
+export function ordoOfMass(usual: Mass, form: MassForm, answers: MassOptions = {}): MassOrdo {
+  const { mass, options } = withOptions(usual, answers);
   return {
-    date,
+    calendar: mass.day.calendar,
+    date: mass.day.date,
     choice: mass.choice,
     form,
     title: mass.of.name,
     kind: mass.kind,
     rank: mass.rank,
     colour: mass.of.colour,
-    firstColour: mass.rite && mass.of.firstColour,
+    firstColour: mass.rite === featuresOf(mass.of).rite ? mass.of.firstColour : undefined,
     note: noteOf(mass),
     rite: mass.rite,
+    options,
 
     formulary: formularyOf(mass.of),
+    prayers: prayersOf(mass),
     joined: joinedPrayersOf(mass),
     commemorations: commemorationsOf(mass, form),
     lessons: lessonsOf(mass),

@@ -1,7 +1,7 @@
 import { easterOf } from '../calendar/movable';
 import { addDays, civilDate, partsOf, type CivilDate } from '../dates';
 import type { Wording } from '../languages';
-import { LABELS } from './dayMasses';
+import { LABELS } from './masses/ofTheDay';
 
 export interface NightMass {
   date: CivilDate;

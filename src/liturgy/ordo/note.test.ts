@@ -19,6 +19,14 @@ it.each([
   ['a plain Sunday', '2027-10-03', 'day'],
   ['a feast on its own day', '2027-08-16', 'day'],
   ['a Mass that the user chose', '2027-11-05', 'requiem'],
+  ['a moved feast at a funeral', '2027-04-05', 'funeral'],
 ])('says nothing of %s', (_, date, choice) => {
   expect(ordoOf(date, choice, 'low').note).toBeUndefined();
+});
+
+it.each([
+  ['nuptial', 'Today this Mass is said only by special leave'],
+  ['day-with-wedding', 'Nuptial Mass: today only its prayers are said, within the Mass of the day'],
+])('says what a Sunday does to %s', (id, note) => {
+  expect(ordoOf('2027-06-13', id, 'low').note.en).toBe(note);
 });

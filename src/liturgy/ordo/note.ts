@@ -4,6 +4,8 @@ import type { Celebration } from '../calendar/types';
 import { partsOf, type CivilDate } from '../dates';
 import { inEachLanguage, type Wording } from '../languages';
 import type { Mass } from './mass';
+import { SIBLINGS } from './masses/ofTheDay';
+import type { AddedPrayers } from './types';
 
 const MONTHS = {
   la: 'ianuarii februarii martii aprilis maii iunii iulii augusti septembris octobris novembris decembris',
@@ -79,11 +81,29 @@ const replaced = (whose: Wording): Wording => ({
   pt: `A festa substitui a Missa ${whose.pt}`,
 });
 
-/** Why this Mass is said, where the date would suggest another. A Mass that the user chose needs no reason. */
-export function noteOf({ day, of, rank }: Mass): Wording | undefined {
+const BY_LEAVE: Wording = {
+  la: 'Hæc Missa hodie nonnisi ex speciali concessione dicitur',
+  en: 'Today this Mass is said only by special leave',
+  es: 'Hoy esta Misa solo se dice con permiso especial',
+  pt: 'Hoje esta Missa só se reza com licença especial',
+};
+
+const impeded = ({ name }: AddedPrayers): Wording => ({
+  la: `${name.la}: hodie orationes tantum Missæ diei adduntur`,
+  en: `${name.en}: today only its prayers are said, within the Mass of the day`,
+  es: `${name.es}: hoy solo se dicen sus oraciones, en la Misa del día`,
+  pt: `${name.pt}: hoje rezam-se só as suas orações, na Missa do dia`,
+});
+
+/** Why this Mass is said, where the date would suggest another. One that the user chose needs a word only if barred. */
+export function noteOf({ day, choice, of, rank, reason, joined }: Mass): Wording | undefined {
+  if (reason === 'leave') return BY_LEAVE;
+  const isOfTheDay = choice.id === 'day' || of === day.celebration || SIBLINGS.some(({ id }) => id === choice.id);
+  if (!isOfTheDay) return undefined;
+
+  if (joined) return impeded(joined);
   if (day.movedFrom) return movedHere(day.celebration, dayAndMonth(day.movedFrom));
   if (day.movedAway) return movedAway(day.movedAway.feast, dayAndMonth(day.movedAway.to));
-  if (of !== day.celebration) return undefined;
 
   if (of.repeats) {
     const ofFeast = OF_FEAST[of.repeats.id];

@@ -7,10 +7,12 @@ export const isOnSunday = ({ day }: Mass): boolean => day.weekday === SUNDAY;
 
 export const isRequiem = ({ kind }: Mass): boolean => kind === 'requiem';
 
+export const isVotive = ({ kind }: Mass): boolean => kind === 'votive' || kind === 'nuptial';
+
 /** Holy Saturday is a day of Passiontide, but its Mass is the first of Easter (n. 76). */
 export const seasonOf = ({ day, rite }: Mass): Season => (rite === 'easter-vigil' ? 'easter' : day.season);
 
-const isIn = (mass: Mass, ...seasons: Season[]): boolean => seasons.includes(seasonOf(mass));
+export const isIn = (mass: Mass, ...seasons: Season[]): boolean => seasons.includes(seasonOf(mass));
 
 /** The Mass of a Sunday, feria, vigil or octave, as against a feast's or a votive Mass. */
 const isOfTheSeason = ({ kind, of }: Mass): boolean => kind === 'day' && !isFeast(of);

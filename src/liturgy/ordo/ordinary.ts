@@ -1,18 +1,41 @@
 import { isFeast } from '../calendar/celebration';
+import { SATURDAY } from '../calendar/weekdays';
 import { featuresOf } from './formularies';
 import type { Mass } from './mass';
-import { isOfTriduum, isOnSunday, isPaschal, isRequiem, octaveOf, seasonOf } from './occasion';
+import {
+  isIn,
+  isOfTriduum,
+  isOnSunday,
+  isPaschal,
+  isRequiem,
+  isVotive,
+  isWithoutAlleluia,
+  octaveOf,
+  seasonOf,
+} from './occasion';
 import type { Communicantes, MassForm, MassOrdo } from './types';
 
-/** Before a Sung Mass on Sunday. The Missal leaves it out only before the blessing of palms. */
+/** Before the parish's Sung Mass on Sunday, which a funeral or wedding is not. The blessing of palms replaces it. */
 export function sprinklingOf(mass: Mass, form: MassForm): MassOrdo['sprinkling'] {
-  if (form === 'low' || !isOnSunday(mass) || mass.rite === 'palms') return undefined;
+  if (form === 'low' || !isOnSunday(mass)) return undefined;
+  if (isRequiem(mass) || mass.rite === 'wedding' || mass.rite === 'palms') return undefined;
   return isPaschal(mass) ? 'vidi-aquam' : 'asperges';
 }
 
-/** It follows the Te Deum (nn. 237-238, 431-432), which comes to every Mass in white or red, and the green Sundays. */
-export function hasGloria({ of: { colour, kind } }: Mass): boolean {
-  return colour === 'white' || colour === 'red' || (colour === 'green' && kind === 'sunday');
+/** The days whose Matins end with it (nn. 237-238). */
+function hasTeDeum(mass: Mass): boolean {
+  if (isFeast(mass.of)) return true;
+  if (mass.of.kind === 'sunday') return !isIn(mass, 'advent') && !isWithoutAlleluia(mass);
+  return isIn(mass, 'christmas', 'epiphany') || isPaschal(mass);
+}
+
+/** nn. 431-432. */
+export function hasGloria(mass: Mass): boolean {
+  const { day, rank, of, rite } = mass;
+  if (isRequiem(mass)) return false;
+  if (!isVotive(mass)) return hasTeDeum(mass) || rite === 'holy-thursday';
+  if (rank < 4) return of.colour !== 'violet';
+  return featuresOf(of).ofAngels ?? (of.kind === 'mary' && day.weekday === SATURDAY);
 }
 
 /** nn. 475-476. */
@@ -20,6 +43,7 @@ export function hasCreed(mass: Mass): boolean {
   const { rank, of } = mass;
   if (isRequiem(mass)) return false;
   if (isOnSunday(mass) || octaveOf(mass)) return true;
+  if (isVotive(mass)) return rank === 1;
   if (rank === 1) return isFeast(of);
   if (rank === 2) return of.kind === 'lord' || of.kind === 'mary' || of.kind === 'apostle';
   return of.id === 'barnabas';
@@ -44,14 +68,15 @@ export function hancIgiturOf(mass: Mass): MassOrdo['hancIgitur'] {
 /** n. 507. */
 export function dismissalOf(mass: Mass): MassOrdo['dismissal'] {
   if (isRequiem(mass)) return 'requiescant';
-  if (mass.rite === 'holy-thursday') return 'benedicamus';
-  return isOfEaster(mass) ? 'ite-alleluia' : 'ite';
+  if (mass.rite === 'holy-thursday' || mass.rite === 'procession') return 'benedicamus';
+  return isOfEaster(mass) && !isVotive(mass) ? 'ite-alleluia' : 'ite';
 }
 
 /** nn. 509-510. */
 export function lastGospelOf(mass: Mass): MassOrdo['lastGospel'] {
   const { of, rite } = mass;
-  if (of.id === 'palm-sunday') return rite ? 'none' : 'proper';
+  if (rite === 'palms' || rite === 'procession' || rite === 'funeral') return 'none';
+  if (of.id === 'palm-sunday') return 'proper';
   // The third Mass of Christmas has just had it as its Gospel.
   return of.id === 'christmas' || isOfTriduum(mass) ? 'none' : 'john';
 }

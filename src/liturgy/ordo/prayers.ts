@@ -1,5 +1,5 @@
 import { isPrivileged } from '../calendar/commemorations';
-import { sundayFrom } from '../calendar/movable';
+import { missionSundayOf } from '../calendar/movable';
 import { partsOf } from '../dates';
 import type { FormularyId } from './formularies';
 import { formularyOf, type Mass } from './mass';
@@ -35,11 +35,11 @@ const OTHER_APOSTLE: Partial<Record<FormularyId, AddedPrayers>> = {
   'commemoration-of-paul': PETER,
 };
 
-/** The prayers said under one conclusion with the Mass's own, at Sung Mass too (nn. 444, 446). */
-export function joinedPrayersOf({ day, of }: Mass): AddedPrayers | undefined {
-  // Mission Sunday is the last but one of October (n. 453).
-  const missionSunday = sundayFrom(partsOf(day.date).year, 10, 18);
-  return day.date === missionSunday ? MISSIONS : OTHER_APOSTLE[of.id];
+/** The prayers said under one conclusion with the Mass's own, at Sung Mass too. It has one such at most (nn. 444-446). */
+export function joinedPrayersOf({ day, kind, of, joined }: Mass): AddedPrayers | undefined {
+  const isMissionSunday = day.date === missionSundayOf(partsOf(day.date).year); // n. 453
+  const takesMissions = isMissionSunday && kind !== 'requiem' && of.id !== MISSIONS.formulary;
+  return joined ?? OTHER_APOSTLE[of.id] ?? (takesMissions ? MISSIONS : undefined);
 }
 
 export function commemorationsOf({ of, commemorations }: Mass, form: MassForm): AddedPrayers[] {

@@ -1,8 +1,10 @@
+import compact from 'lodash/compact';
+
 import type { Kind, Season } from '../calendar/types';
 import { featuresOf } from './formularies';
 import type { Mass } from './mass';
-import { isOnSunday, octaveOf, seasonOf } from './occasion';
-import type { Preface } from './types';
+import { isOnSunday, isVotive, octaveOf, seasonOf } from './occasion';
+import type { OptionalPreface, Preface } from './types';
 
 const OF_KIND: Partial<Record<Kind, Preface>> = {
   mary: 'mary-feast', // n. 495
@@ -20,8 +22,17 @@ const OF_SEASON: Partial<Record<Season, Preface>> = {
   pentecost: 'holy-spirit', // n. 493
 };
 
-function ownPreface({ of }: Mass): Preface | undefined {
-  return featuresOf(of).preface ?? OF_KIND[of.kind];
+/** A votive Mass has no feast to name, and says "in Veneratióne". */
+const IN_VENERATION: Partial<Record<Preface, Preface>> = {
+  'mary-feast': 'mary-veneration',
+  'joseph-feast': 'joseph-veneration',
+  'joseph-solemnity': 'joseph-veneration',
+};
+
+function ownPreface(mass: Mass): Preface | undefined {
+  const own = featuresOf(mass.of).preface ?? OF_KIND[mass.of.kind];
+  // On a Sunday it is the feast's external solemnity.
+  return own && isVotive(mass) && !isOnSunday(mass) ? (IN_VENERATION[own] ?? own) : own;
 }
 
 function seasonalPreface(mass: Mass): Preface | undefined {
@@ -32,7 +43,13 @@ function seasonalPreface(mass: Mass): Preface | undefined {
 
 /** The Mass's own, else the season's, else the common one (n. 482). A commemoration brings none (n. 483). */
 export function prefaceOf(mass: Mass): Preface {
-  // The octave of Christmas overrides even St John's own (n. 484b).
-  if (octaveOf(mass) === 'christmas') return 'nativity';
+  if (mass.preface) return mass.preface;
+  // The octave of Christmas overrides those of Our Lady and the saints, even St John's own (n. 484b).
+  if (octaveOf(mass) === 'christmas' && ['mary', 'apostle', 'saint'].includes(mass.of.kind)) return 'nativity';
   return ownPreface(mass) ?? seasonalPreface(mass) ?? 'common';
+}
+
+/** Those that the priest may take instead. Advent's is by local grant, for Masses with none of their own. */
+export function optionalPrefacesOf(mass: Mass): OptionalPreface[] {
+  return compact([featuresOf(mass.of).optionalPreface, seasonOf(mass) === 'advent' && !ownPreface(mass) && 'advent']);
 }

@@ -2,6 +2,7 @@ import type { CalendarId } from '../calendar/calendars';
 import type { Colour, Rank } from '../calendar/types';
 import type { CivilDate } from '../dates';
 import type { Wording } from '../languages';
+import type { MassPart } from '../mass/parts';
 import type { FormularyId } from './formularies';
 
 export const MASS_FORMS = ['low', 'sung'] as const;
@@ -10,14 +11,36 @@ export type MassForm = (typeof MASS_FORMS)[number];
 /** `day` is any Mass of a celebration on its own date, whether or not that one is kept (nn. 301-302). */
 export type MassKind = 'day' | 'votive' | 'requiem' | 'nuptial';
 
+const OPTIONAL_PREFACES = ['advent', 'blessed-sacrament', 'all-saints', 'dedication'] as const;
+export type OptionalPreface = (typeof OPTIONAL_PREFACES)[number];
+
+/** What can be chosen within a Mass. */
+export const OPTION_VALUES = {
+  deceased: ['man', 'woman'],
+  procession: ['held', 'none'],
+  sequence: ['said', 'omitted'],
+  preface: ['usual', ...OPTIONAL_PREFACES],
+} as const;
+export type OptionName = keyof typeof OPTION_VALUES;
+export type OptionValue<Name extends OptionName = OptionName> = (typeof OPTION_VALUES)[Name][number];
+
 /** What a Mass depends on, besides its date, id and form. */
-export interface MassOptions {
-  calendar?: CalendarId;
+export type MassOptions = { calendar?: CalendarId } & { [Name in OptionName]?: OptionValue<Name> };
+
+/** A choice that one Mass leaves open. */
+export interface MassOption {
+  name: OptionName;
+  title: Wording;
+  /** The usual one comes first. */
+  values: readonly { value: OptionValue; label: Wording }[];
+  chosen: OptionValue;
+  /** The part before which it is met. Without one, it is made before the Mass begins. */
+  before?: MassPart;
 }
 
 /** One of the Masses that may be said on a date. */
 export interface MassChoice {
-  /** `day` (the default), `midnight`, `dawn`, `second`, `third`, `without-procession`, `requiem` or a saint's id. */
+  /** `day` is the default. docs/calendar.md lists the others. Bookmarks store it, so it must not change. */
   id: string;
   label: Wording;
 }
@@ -34,13 +57,16 @@ export type Preface =
   | 'easter-season'
   | 'ascension'
   | 'holy-spirit'
+  | 'holy-spirit-votive'
   | 'sacred-heart'
   | 'christ-the-king'
   | `mary-${MarianWord}`
   | 'joseph-feast'
   | 'joseph-solemnity'
+  | 'joseph-veneration'
   | 'apostles'
-  | 'dead';
+  | 'dead'
+  | OptionalPreface;
 
 /** How the Preface of Our Lady names the day: "Et te in Annuntiatióne". */
 export type MarianWord =
@@ -61,7 +87,17 @@ export type Communicantes =
 /** What is sung between the Epistle and the Gospel. */
 export type Chants = 'gradual-alleluia' | 'gradual' | 'gradual-tract' | 'tract' | 'alleluia-tract' | 'paschal-alleluia';
 
-export type Rite = 'candles' | 'ashes' | 'palms' | 'holy-thursday' | 'good-friday' | 'easter-vigil';
+export type Rite =
+  | 'candles'
+  | 'ashes'
+  | 'palms'
+  | 'holy-thursday'
+  | 'good-friday'
+  | 'easter-vigil'
+  | 'rogation'
+  | 'procession'
+  | 'funeral'
+  | 'wedding';
 
 /** A further Collect, Secret and Postcommunion. */
 export interface AddedPrayers {
@@ -78,6 +114,8 @@ export interface AddedPrayers {
  * What is peculiar to a `rite`, such as the Canon of Holy Thursday, is left to that rite.
  */
 export interface MassOrdo {
+  calendar: CalendarId;
+  /** The date and Mass asked for, unless that Mass cannot leave its own day: then they are those of the nearest. */
   date: CivilDate;
   choice: MassChoice;
   form: MassForm;
@@ -91,9 +129,12 @@ export interface MassOrdo {
   /** One plain line that says why this Mass is said, where it may surprise. */
   note?: Wording;
   rite?: Rite;
+  options: readonly MassOption[];
 
-  /** Whose Propers are said. content/propers/formularies.yaml lists them. */
+  /** Whose Propers are said. */
   formulary: FormularyId;
+  /** Whose Collect, Secret and Postcommunion are said: usually the same. */
+  prayers: FormularyId;
   /** Said under one conclusion with the day's own prayers, and not counted as a commemoration. */
   joined?: AddedPrayers;
   commemorations: readonly AddedPrayers[];

@@ -10,8 +10,14 @@ const NAME = {
   pt: 'Nossa Senhora no sábado',
 };
 
-export type OurLadyId =
-  `our-lady-${'in-advent' | 'after-christmas' | 'after-candlemas' | 'in-paschaltide' | 'after-trinity'}`;
+export const OUR_LADY_IDS = [
+  'our-lady-in-advent',
+  'our-lady-after-christmas',
+  'our-lady-after-candlemas',
+  'our-lady-in-paschaltide',
+  'our-lady-after-trinity',
+] as const;
+export type OurLadyId = (typeof OUR_LADY_IDS)[number];
 
 /** Her Mass changes with the time of year (n. 309a). Advent has no free Saturday, so its Mass is only ever votive. */
 export function ourLadyInSeason({ date, season }: Pick<SeasonalDay, 'date' | 'season'>): OurLadyId {

@@ -6,9 +6,7 @@ const BEFORE_MASS = [step('blessing'), step('giving'), step('procession'), step(
 
 /** 2 February: candles are blessed and carried before Mass, and lit again for the Gospel and the Canon. */
 export const candles: Weave = (mass, ordo) => {
-  // On a Sunday the Asperges comes first, and the priest stays in his cope for the blessing.
-  let service = mass.filter(({ id }) => !id.startsWith('vesting-'));
-  service = withBlessing(service, ordo, BEFORE_MASS);
+  let service = withBlessing(mass, ordo, BEFORE_MASS);
   service = changeStep(service, 'gospel-posture', (posture) => [step('at-the-gospel', 'gospel'), posture]);
   return changeStep(service, 'sanctus-posture', (posture) => [step('at-the-canon', 'sanctus'), posture]);
 };

@@ -33,7 +33,9 @@ export function stepsOfRite(rite: Rite): (name: string, part?: MassPart) => Step
 
 /** A blessing before Mass takes the place of all the prayers at the foot of the altar, and of those going up (n. 424). */
 export function withBlessing(mass: readonly Step[], { form }: MassOrdo, blessing: readonly Step[]): Step[] {
-  const service = changePart(withoutParts(mass, ['ascent']), 'foot-of-altar', () => blessing);
+  // On a Sunday the Asperges comes first, and the priest stays in his cope for the blessing.
+  const inCope = mass.filter(({ id }) => !id.startsWith('vesting-'));
+  const service = changePart(withoutParts(inCope, ['ascent']), 'foot-of-altar', () => blessing);
   // At Sung Mass the people kneel only for those prayers, so today they stay standing.
   return form === 'sung' ? changeStep(service, 'introit-posture', () => []) : service;
 }

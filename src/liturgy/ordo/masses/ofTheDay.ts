@@ -1,7 +1,8 @@
-import type { LiturgicalDay } from '../calendar/types';
-import { inEachLanguage } from '../languages';
-import { featuresOf, type FormularyId } from './formularies';
-import type { Mass } from './mass';
+import type { CelebrationId } from '../../calendar/ids';
+import type { LiturgicalDay } from '../../calendar/types';
+import { inEachLanguage, type Wording } from '../../languages';
+import { featuresOf, type FormularyId } from '../formularies';
+import type { Mass } from '../mass';
 
 export const LABELS = {
   day: { la: 'Missa diei', en: 'Mass of the day', es: 'Misa del día', pt: 'Missa do dia' },
@@ -13,20 +14,32 @@ export const LABELS = {
   third: { la: 'Missa tertia', en: 'Third Mass', es: 'Tercera Misa', pt: 'Terceira Missa' },
   procession: { la: 'Cum processione', en: 'With the procession', es: 'Con procesión', pt: 'Com procissão' },
   noProcession: { la: 'Sine processione', en: 'Without the procession', es: 'Sin procesión', pt: 'Sem procissão' },
+  shorterForm: { la: 'Forma brevior', en: 'The shorter form', es: 'Forma breve', pt: 'Forma breve' },
 };
 
-/** The other two Masses of Christmas, and of All Souls. */
-const SIBLINGS = {
-  midnight: 'christmas-midnight',
-  dawn: 'christmas-dawn',
-  second: 'all-souls-second',
-  third: 'all-souls-third',
-} satisfies Record<string, FormularyId>;
+interface Sibling {
+  id: keyof typeof LABELS;
+  of: CelebrationId;
+  formulary: FormularyId;
+}
 
-function sibling(mass: Mass, id: keyof typeof SIBLINGS): Mass {
-  const label = LABELS[id];
-  const name = inEachLanguage((language) => `${mass.of.name[language]}: ${label[language]}`);
-  return { ...mass, choice: { id, label }, of: { ...mass.of, id: SIBLINGS[id], name } };
+/** The other two Masses of Christmas, and of All Souls. */
+export const SIBLINGS: readonly Sibling[] = [
+  { id: 'midnight', of: 'christmas', formulary: 'christmas-midnight' },
+  { id: 'dawn', of: 'christmas', formulary: 'christmas-dawn' },
+  { id: 'second', of: 'all-souls', formulary: 'all-souls-second' },
+  { id: 'third', of: 'all-souls', formulary: 'all-souls-third' },
+];
+
+export const nameOfSibling = (feast: Wording, { id }: Sibling): Wording =>
+  inEachLanguage((language) => `${feast[language]}: ${LABELS[id][language]}`);
+
+function siblingsOf(mass: Mass): Mass[] {
+  return SIBLINGS.filter(({ of }) => of === mass.of.id).map((sibling) => ({
+    ...mass,
+    choice: { id: sibling.id, label: LABELS[sibling.id] },
+    of: { ...mass.of, id: sibling.formulary, name: nameOfSibling(mass.of.name, sibling) },
+  }));
 }
 
 export function massOfTheDay(day: LiturgicalDay): Mass {
@@ -41,10 +54,10 @@ export function dayMasses(day: LiturgicalDay): Mass[] {
   const mass = massOfTheDay(day);
   const { of } = mass;
 
-  if (of.id === 'christmas') return [sibling(mass, 'midnight'), sibling(mass, 'dawn'), mass];
+  if (of.id === 'christmas') return [...siblingsOf(mass), mass];
   if (mass.rite === 'easter-vigil') return [{ ...mass, of: { ...of, name: LABELS.easterVigil } }];
   if (of.id === 'all-souls') {
-    return [{ ...mass, choice: { id: 'day', label: LABELS.first } }, sibling(mass, 'second'), sibling(mass, 'third')];
+    return [{ ...mass, choice: { id: 'day', label: LABELS.first } }, ...siblingsOf(mass)];
   }
   // A church has one procession, and its other Masses begin at the foot of the altar as usual (n. 424).
   if (mass.rite === 'palms' || mass.rite === 'candles') {
@@ -52,6 +65,10 @@ export function dayMasses(day: LiturgicalDay): Mass[] {
       { ...mass, choice: { id: 'day', label: LABELS.procession } },
       { ...mass, choice: { id: 'without-procession', label: LABELS.noProcession }, rite: undefined },
     ];
+  }
+  // An Ember Saturday may keep only the first of its five lessons (n. 468).
+  if (featuresOf(of).lessons === 5) {
+    return [mass, { ...mass, choice: { id: 'shorter-form', label: LABELS.shorterForm }, lessons: 1 }];
   }
   return [mass];
 }
