@@ -1,5 +1,3 @@
-import attempt from 'lodash/attempt';
-import isError from 'lodash/isError';
 import * as v from 'valibot';
 
 import { MARIAN_ANTIPHONS } from './antiphons';
@@ -12,8 +10,8 @@ import { STATIONS } from './devotions/stations';
 import { CANONICAL_HOURS } from './hours';
 import { SUNDAY_HOURS } from './office/sundayOffice';
 import { EUCHARISTIC_PRAYERS } from './ordinary-form/eucharisticPrayers';
-import { ordoOf } from './ordo';
-import { MASS_FORMS, type MassOrdo } from './ordo/types';
+import { canOpenMass, ordoOf } from './ordo';
+import { MASS_FORMS, OPTION_VALUES, type MassOrdo } from './ordo/types';
 import { MYSTERY_SETS } from './rosary';
 
 const date = v.pipe(v.string(), v.check(isCalendarDate));
@@ -26,6 +24,10 @@ const TextRefSchema = v.variant('kind', [
     mass: v.string(),
     calendar: v.picklist(CALENDARS),
     form: v.picklist(MASS_FORMS),
+    deceased: v.optional(v.picklist(OPTION_VALUES.deceased)),
+    procession: v.optional(v.picklist(OPTION_VALUES.procession)),
+    sequence: v.optional(v.picklist(OPTION_VALUES.sequence)),
+    preface: v.optional(v.picklist(OPTION_VALUES.preface)),
   }),
   v.object({ kind: v.literal('order-of-mass'), prayer: v.picklist(EUCHARISTIC_PRAYERS) }),
   v.object({ kind: v.literal('benediction') }),
@@ -69,7 +71,7 @@ export function parseTextRef(id: string): TextRef | undefined {
 
 function fieldsAgree(text: TextRef): boolean {
   if (text.kind === 'mysteries') return pagesOfRosary(text.set).includes(text.page);
-  return text.kind !== 'latin-mass' || !isError(attempt(() => ordoOfText(text)));
+  return text.kind !== 'latin-mass' || canOpenMass(text.date, text.mass, text.calendar);
 }
 
 export function ordoOfText({ date, mass, form, ...options }: TextRef<'latin-mass'>): MassOrdo {
