@@ -31,7 +31,7 @@ it('turns to the Mass for the Dead on a free weekday', async () => {
 });
 
 it('offers no choice of Mass on a day that has one', async () => {
-  await openMass('2027-03-28T09:30');
+  await openMass('2027-03-25T09:30');
   expect(screen.queryByLabelText(/^Which Mass/)).toBeNull();
 });
 
