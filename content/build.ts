@@ -1,41 +1,49 @@
-import { existsSync, mkdirSync, statSync, writeFileSync } from 'node:fs';
+import compact from 'lodash/compact';
+import { existsSync, mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { filesIn, readText } from './files';
+import { filesIn, projectPath } from './files';
 import { fingerprint, hashOfContents } from './fingerprint';
-import { CONTENT, DATABASE, FETCHED_SOURCES, MANIFEST, MIRROR, PROJECT } from './paths';
+import { removeLeftovers } from './partial';
+import { CONTENT, DATABASE, FETCHED_SOURCES, INCOMPLETE_DATABASE, manifestOf, MIRROR, PROJECT } from './paths';
 import pins from './pins.json';
-import { locateSources } from './sources/locate';
+import { locateSources, type Sources } from './sources/locate';
+import { noticeOf } from './sources/notice';
 
-interface Manifest {
-  /** Names the phone's copy of the database, so that new content replaces it. */
-  hash: string;
-  /** The fingerprint of everything that the build read. */
-  inputs: string;
+/** The hash names the phone's copy of the database. `inputs` is the fingerprint of everything that the build read. */
+const manifestText = (database: string, inputs: string): string =>
+  JSON.stringify({ hash: hashOfContents(database), inputs });
+
+function isBuiltFrom(database: string, inputs: string): boolean {
+  const manifest = manifestOf(database);
+  return (
+    existsSync(database) && existsSync(manifest) && readFileSync(manifest, 'utf8') === manifestText(database, inputs)
+  );
 }
 
-function isBuiltFrom(inputs: string): boolean {
-  if (!existsSync(DATABASE) || !existsSync(MANIFEST)) return false;
-  const manifest = JSON.parse(readText(MANIFEST)) as Manifest;
-  return manifest.inputs === inputs && manifest.hash === hashOfContents(DATABASE);
-}
-
-export function sourcesFolder(report: (news: string) => void): string {
+export function findSources(report: (news: string) => void): Promise<Sources> {
   return locateSources(pins, { chosen: process.env.HODIE_SOURCES, mirror: MIRROR, cache: FETCHED_SOURCES }, report);
 }
 
-/** Brings assets/content.db up to date with the pinned sources, our corrections and our own texts. */
-export async function buildContent(report: (news: string) => void): Promise<void> {
-  const sources = sourcesFolder(report);
-  const folders = [...Object.keys(pins).map((name) => join(sources, name)), CONTENT, join(PROJECT, 'src/liturgy')];
-  const inputs = fingerprint([...folders.flatMap((folder) => filesIn(folder)), join(PROJECT, 'package-lock.json')]);
-  if (isBuiltFrom(inputs)) return report('The content is up to date.');
+/** Brings the database up to date with the book and with those upstreams that can be had. Returns its file. */
+export async function buildContent(report: (news: string) => void): Promise<string> {
+  const sources = await findSources(report);
+  const notice = noticeOf(sources);
+  const database = notice ? INCOMPLETE_DATABASE : DATABASE;
+  mkdirSync(dirname(database), { recursive: true });
+  removeLeftovers(dirname(database));
 
-  // Loaded only now, so that a build with nothing to do does not wait for the importers and their libraries.
-  const { compile } = await import('./compile');
-  mkdirSync(dirname(DATABASE), { recursive: true });
-  const passageCount = compile(sources, DATABASE);
-  const manifest: Manifest = { hash: hashOfContents(DATABASE), inputs };
-  writeFileSync(MANIFEST, JSON.stringify(manifest));
-  report(`Built assets/content.db: ${passageCount} passages, ${(statSync(DATABASE).size / 1e6).toFixed(1)} MB.`);
+  const folders = [...compact(Object.values(sources)).sort(), CONTENT];
+  const inputs = fingerprint([...folders.flatMap(filesIn), join(PROJECT, 'package-lock.json')]);
+  if (!isBuiltFrom(database, inputs)) {
+    // Loaded only now, so that a build with nothing to do does not wait for the importers and their libraries.
+    const { compile } = await import('./compile');
+    const passageCount = compile(sources, database);
+    writeFileSync(manifestOf(database), manifestText(database, inputs));
+    report(
+      `Built ${projectPath(database)}: ${passageCount} passages, ${(statSync(database).size / 1e6).toFixed(1)} MB.`,
+    );
+  }
+  if (notice) report(notice.en);
+  return database;
 }

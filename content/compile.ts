@@ -1,27 +1,47 @@
 import { join } from 'node:path';
 
+import { composePassages } from './compose/composePassages';
 import { loadCorrections } from './correct';
 import { loadCredits } from './credit';
 import { writeDatabase } from './database';
+import { ContentError } from './errors';
 import { finish } from './finish';
-import { importHours } from './hours';
-import { CONTENT } from './paths';
-import { importPropers } from './propers';
-import { composeTexts } from './compose/composeTexts';
+import { findFaults } from './finish/checks';
+import { findLostRows, loadFormat1Rows } from './format1Rows';
+import { composeHours } from './hours';
+import { BOOK, CONTENT } from './paths';
+import { composePropers } from './propers';
+import type { Sources } from './sources/locate';
+import { noticeOf } from './sources/notice';
+import { openTexts } from './texts';
 import { openUpstreams } from './upstreams';
 
-/** Reads every text, checks it, and writes the database. Returns the number of passages. */
-export function compile(sources: string, databaseFile: string): number {
+/** Fills the book in from the upstreams, checks it, and writes the database. Returns the number of passages. */
+export function compile(sources: Sources, databaseFile: string): number {
   const corrections = loadCorrections(join(CONTENT, 'corrections'));
-  const upstreams = openUpstreams(sources, corrections);
-  const imported = [
-    ...composeTexts(join(CONTENT, 'texts'), upstreams.read),
-    ...importPropers(upstreams),
-    ...importHours(upstreams),
+  const read = openUpstreams(sources, corrections);
+  const textOf = openTexts(join(BOOK, 'texts'), read);
+  const composed = [
+    ...composePassages(join(BOOK, 'passages'), textOf, read),
+    ...composePropers(BOOK, textOf),
+    ...composeHours(join(BOOK, 'offices'), textOf),
   ];
-  corrections.assertAllApplied();
+  const format1Rows = loadFormat1Rows();
 
-  const passages = finish(imported);
-  writeDatabase(databaseFile, passages, loadCredits(join(CONTENT, 'credits'), passages));
+  // Where an upstream is lacking, so are its words, and these checks would find a fault in every row.
+  const notice = noticeOf(sources);
+  if (!notice) {
+    corrections.assertAllApplied();
+    const faults = [...findFaults(composed), ...findLostRows(format1Rows, composed)];
+    if (faults.length > 0) throw new ContentError(faults.join('\n'));
+  }
+
+  const passages = finish(composed);
+  writeDatabase(databaseFile, {
+    passages,
+    format1Rows,
+    notice,
+    credits: loadCredits(join(CONTENT, 'credits'), passages),
+  });
   return passages.length;
 }

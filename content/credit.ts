@@ -1,9 +1,9 @@
-import { basename, join } from 'node:path';
+import { join, parse } from 'node:path';
 import * as v from 'valibot';
 
 import type { Credits, Source } from '../src/services/content/readCredits';
 import { ContentError } from './errors';
-import { filesIn, readYaml } from './files';
+import { readYaml, yamlFilesIn } from './files';
 import type { Passage } from './passage';
 import pins from './pins.json';
 
@@ -34,7 +34,7 @@ const TextFile = v.strictObject({
   sources: v.pipe(v.array(v.strictObject({ id: v.string(), gives: Translated })), v.nonEmpty()),
 });
 
-const idOf = (file: string): string => basename(file, '.yaml');
+const idOf = (file: string): string => parse(file).name;
 
 function readSource(file: string): Source {
   const { pin, ...source } = readYaml(file, SourceFile);
@@ -45,8 +45,8 @@ function readSource(file: string): Source {
 
 /** Reads what Settings shows as Content Sources, and refuses a passage that has no source. */
 export function loadCredits(folder: string, passages: readonly Passage[]): Credits {
-  const sources = filesIn(join(folder, 'sources'), '.yaml').map(readSource);
-  const texts = filesIn(join(folder, 'texts'), '.yaml')
+  const sources = yamlFilesIn(join(folder, 'sources')).map(readSource);
+  const texts = yamlFilesIn(join(folder, 'texts'))
     .map((file) => ({ id: idOf(file), ...readYaml(file, TextFile) }))
     .sort((a, b) => a.order - b.order);
 

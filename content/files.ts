@@ -1,20 +1,27 @@
-import get from 'lodash/get';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join, relative } from 'node:path';
 import * as v from 'valibot';
 import { parseDocument } from 'yaml';
 
-import { ContentError, within } from './errors';
+import { ContentError } from './errors';
 import { PROJECT } from './paths';
 
 export const projectPath = (file: string): string => relative(PROJECT, file);
 
 /** Every file below a folder, in a fixed order. */
-export function filesIn(folder: string, ending = ''): string[] {
+export function filesIn(folder: string): string[] {
   return readdirSync(folder, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile() && entry.name.endsWith(ending))
+    .filter((entry) => entry.isFile())
     .map((entry) => join(entry.parentPath, entry.name))
     .sort();
+}
+
+/** A file under any other name is refused, since whoever saved it there meant it to be read. */
+export function yamlFilesIn(folder: string): string[] {
+  const files = filesIn(folder).filter((file) => !basename(file).startsWith('.'));
+  const stray = files.find((file) => !/\.ya?ml$/i.test(file));
+  if (stray) throw new ContentError(`${projectPath(stray)} would not be read. End its name in .yaml, or move it.`);
+  return files;
 }
 
 /** Accents are composed, so that a word matches itself however an editor saved it. */
@@ -27,22 +34,11 @@ export function readText(file: string): string {
   }
 }
 
-export function readTextIfThere(file: string): string | undefined {
-  return existsSync(file) ? readText(file) : undefined;
-}
-
-/** The string at a path such as `sections[0].title`, if the file is there and has one. */
-export function readJsonText(file: string, path: string): string | undefined {
-  const found: unknown = get(JSON.parse(readTextIfThere(file) ?? '{}'), path);
-  return typeof found === 'string' ? found : undefined;
-}
-
+/** An empty file reads as null. */
 export function readYaml<Schema extends v.GenericSchema>(file: string, schema: Schema): v.InferOutput<Schema> {
   const yaml = parseDocument(readText(file));
-  return within(projectPath(file), () => {
-    if (yaml.errors[0]) throw new ContentError(yaml.errors[0].message);
-    const result = v.safeParse(schema, yaml.toJS({ maxAliasCount: -1 }));
-    if (!result.success) throw new ContentError(v.summarize(result.issues));
-    return result.output;
-  });
+  if (yaml.errors[0]) throw new ContentError(`${projectPath(file)}: ${yaml.errors[0].message}`);
+  const result = v.safeParse(schema, yaml.toJS({ maxAliasCount: -1 }));
+  if (!result.success) throw new ContentError(`${projectPath(file)}: ${v.summarize(result.issues)}`);
+  return result.output;
 }

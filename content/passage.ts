@@ -1,5 +1,4 @@
 import type { Row } from '../src/liturgy/text';
-import type { Upstreams } from './upstreams';
 
 /** The unit that the database stores and an outline asks for. */
 export interface Passage {
@@ -8,5 +7,5 @@ export interface Passage {
   rows: Row[];
 }
 
-/** Makes passages in code, where there are too many to list one by one in content/texts. */
-export type Importer = (upstreams: Upstreams) => Passage[];
+/** A citation is written once, in Latin. Finishing names its book in the other languages. */
+export const citationRows = (id: string, la: string | undefined): Row[] => (la ? [{ id, style: 'citation', la }] : []);

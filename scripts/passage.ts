@@ -1,7 +1,7 @@
 // Prints an upstream passage with its spoken lines numbered, or the built passages whose keys begin a certain way.
 import { join } from 'node:path';
 
-import { sourcesFolder } from '../content/build';
+import { findSources } from '../content/build';
 import { loadCorrections } from '../content/correct';
 import { ContentError, exitWithError } from '../content/errors';
 import { openDatabase } from '../content/openDatabase';
@@ -15,12 +15,12 @@ const USAGE = `Usage: npm run passage -- ADDRESS|KEY [${TEXT_LANGUAGES.join('|')
   npm run passage -- do:missa/Sancti/03-25:Oratio pt
   npm run passage -- proper/annunciation/`;
 
-function printUpstream(address: string, languages: readonly TextLanguage[]): void {
-  const { read } = openUpstreams(sourcesFolder(console.error), loadCorrections(join(CONTENT, 'corrections')));
+async function printUpstream(address: string, languages: readonly TextLanguage[]): Promise<void> {
+  const read = openUpstreams(await findSources(console.error), loadCorrections(join(CONTENT, 'corrections')));
   const faults: string[] = [];
   for (const language of languages) {
     try {
-      read(address, language).forEach(({ text }, index) => console.log(`${language} ${index + 1}  ${text}`));
+      read(address, language)?.forEach(({ text }, index) => console.log(`${language} ${index + 1}  ${text}`));
       console.log();
     } catch (error) {
       if (!(error instanceof ContentError)) throw error;

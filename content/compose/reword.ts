@@ -1,18 +1,25 @@
-import { TEXT_LANGUAGES } from '../../src/liturgy/languages';
-import type { Row } from '../../src/liturgy/text';
+import { inEachLanguage } from '../../src/liturgy/languages';
+import { isSpoken, type Row } from '../../src/liturgy/text';
 import { ContentError } from '../errors';
 import type { Entry } from './schema';
 
-/** Makes one form of a prayer from another, as "this night" from "this day". */
-export function reword(rows: readonly Row[], changes: Entry['reword'] = {}): Row[] {
-  let changed = [...rows];
-  for (const language of TEXT_LANGUAGES) {
-    for (const [words, others] of Object.entries(changes[language] ?? {})) {
-      if (!changed.some((row) => row[language]?.includes(words))) {
-        throw new ContentError(`${language} does not contain "${words}"`);
-      }
-      changed = changed.map((row) => ({ ...row, [language]: row[language]?.replaceAll(words, () => others) }));
-    }
+/** Puts other words in place of some, wherever they stand in the lines. They must stand in one at least. */
+export function reword(lines: readonly string[], changes: Record<string, string> = {}): string[] {
+  let changed = [...lines];
+  for (const [words, others] of Object.entries(changes)) {
+    if (!changed.some((line) => line.includes(words))) throw new ContentError(`it does not contain "${words}"`);
+    changed = changed.map((line) => line.replaceAll(words, () => others));
   }
   return changed;
+}
+
+/** Makes one form of a prayer from another, as "this night" from "this day". */
+export function rewordRows(rows: Row[], changes: Entry['reword']): Row[] {
+  if (!changes) return rows;
+  const columns = inEachLanguage((language) => {
+    const column = rows.map((row) => row[language] ?? '');
+    const isAtHand = rows.every((row) => row[language] || !isSpoken(row));
+    return rows.length > 0 && isAtHand ? reword(column, changes[language]) : column;
+  });
+  return rows.map((row, index) => ({ ...row, ...inEachLanguage((language) => columns[language][index] || undefined) }));
 }

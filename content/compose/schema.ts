@@ -3,7 +3,10 @@ import * as v from 'valibot';
 import { TEXT_LANGUAGES } from '../../src/liturgy/languages';
 import { MARKS, POSTURES, STYLES } from '../../src/liturgy/text';
 
-const Words = v.pipe(v.string(), v.trim(), v.nonEmpty());
+export const Words = v.pipe(v.string(), v.trim(), v.nonEmpty());
+export const Id = v.pipe(Words, v.regex(/^[a-z0-9-]+$/, 'An id has only small letters, digits and hyphens'));
+/** Words, and what takes their place. A fault wants a correction instead. */
+export const Rewording = v.record(v.string(), v.string());
 
 const LineNumbers = v.pipe(
   v.union([v.string(), v.number()]),
@@ -12,7 +15,7 @@ const LineNumbers = v.pipe(
 );
 
 /** Points at upstream words. Its parts act in the order in which they stand here. */
-const selection = {
+export const selection = {
   /** The address of the upstream passage. */
   from: v.optional(Words),
   /** Which of its spoken lines, counted from 1. Rubrics, headings and citations are not counted. */
@@ -37,28 +40,30 @@ const Piece = v.union([Words, SelectionEntry]);
 const Pieces = v.optional(v.union([v.array(Piece), Piece, v.null()]));
 
 /** Makes a row for each line that it selects. A language set to null has no such row. */
-const TextEntry = v.strictObject({
-  /** The id of the first row; those after it are numbered `id-2`, `id-3`. */
-  id: v.pipe(Words, v.regex(/^[a-z0-9-]+$/, 'An id has only small letters, digits and hyphens')),
+export const PassageEntry = v.strictObject({
+  /** The id of the first row; those after it are `id:<the text's own id for it>`, or are numbered `id-2`, `id-3`. */
+  id: Id,
   /** Without it, a response is the people's and any other line the priest's. */
   style: v.optional(v.picklist(STYLES)),
-  /** Without it, each row has its upstream line's mark. */
+  /** Without it, each row has the mark of its text or of its upstream line. */
   mark: v.optional(v.picklist([...MARKS, 'none'])),
   silent: v.optional(v.boolean()),
   only: v.optional(v.picklist(TEXT_LANGUAGES)),
   /** A posture, in place of words. */
   posture: v.optional(v.picklist(POSTURES)),
-  /** The key of another passage in content/texts, in place of words. */
+  /** The id of a text in content/book/texts, in place of words, and of the one row of it that is wanted. */
+  text: v.optional(Id),
+  row: v.optional(Id),
+  consecration: v.optional(v.boolean()),
+  /** The key of another passage, in place of words. */
   use: v.optional(Words),
-  /** For each language, words of the finished rows and what takes their place. A fault wants a correction instead. */
-  reword: v.optional(v.record(v.picklist(TEXT_LANGUAGES), v.record(Words, Words))),
+  reword: v.optional(v.record(v.picklist(TEXT_LANGUAGES), Rewording)),
   ...selection,
+  /** Of the upstream words that it selects. The build says what it should be. */
+  checksum: v.optional(Words),
   la: Pieces,
   en: Pieces,
   es: Pieces,
   pt: Pieces,
 });
-export type Entry = v.InferOutput<typeof TextEntry>;
-
-/** A file in content/texts: the entries of each passage, by its key. */
-export const TextFile = v.record(v.string(), v.pipe(v.array(TextEntry), v.nonEmpty()));
+export type Entry = v.InferOutput<typeof PassageEntry>;

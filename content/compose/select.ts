@@ -1,6 +1,7 @@
 import type { TextLanguage } from '../../src/liturgy/languages';
 import { ContentError, within } from '../errors';
-import { withoutAsides, type ReadLines, type SpokenLine } from '../upstreams/line';
+import { spell } from '../finish/spell';
+import { withoutAsides, type ReadUpstream, type SpokenLine } from '../upstreams/line';
 import type { Entry, Selection } from './schema';
 
 function byNumber(lines: readonly SpokenLine[], numbers: string): SpokenLine[] {
@@ -33,24 +34,27 @@ function splitAtEach(lines: SpokenLine[], [words, ...others]: readonly string[])
   return [...head, ...splitAtEach(rest, others)];
 }
 
+/** The upstream words that a selection points at, in our spelling, or nothing if that upstream could not be had. */
 export function select(
   selection: Selection & Pick<Entry, 'style'>,
   language: TextLanguage,
-  read: ReadLines,
-): SpokenLine[] {
+  read: ReadUpstream,
+): SpokenLine[] | undefined {
   const { from, lines: numbers, dropAsides, starts, before, join, splitAt = [] } = selection;
   if (!from)
     throw new ContentError(`${language} has no words and no "from". Write "${language}: null" if it has none.`);
   const lineEnd = selection.style === 'hymn' ? '\n' : ' ';
-  let lines = read(from, language);
+  const passage = read(from, language);
+  if (!passage) return undefined;
 
   return within(`${from} (${language})`, () => {
+    let lines = passage;
     if (numbers) lines = byNumber(lines, numbers);
     if (dropAsides) lines = lines.map((line) => ({ ...line, text: withoutAsides(line.text) }));
     if (starts) lines = cutAt(lines, starts)[1];
     if (before) lines = cutAt(lines, before, 1)[0];
     if (lines.length === 0) throw new ContentError('it has no spoken lines');
     if (join) lines = [{ ...lines[0], text: lines.map(({ text }) => text).join(lineEnd) }];
-    return splitAtEach(lines, splitAt);
+    return splitAtEach(lines, splitAt).map((line) => ({ ...line, text: spell(line.text, language) }));
   });
 }

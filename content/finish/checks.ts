@@ -1,4 +1,5 @@
 import countBy from 'lodash/countBy';
+import uniqBy from 'lodash/uniqBy';
 
 import { LANGUAGES, TEXT_LANGUAGES, type TextLanguage } from '../../src/liturgy/languages';
 import { isSpoken, type Row } from '../../src/liturgy/text';
@@ -21,6 +22,9 @@ const MARKUP = [
   /\((sed|deinde|rubrica|tempore) (rubric|dic|tempore|pasch|post|\d)/,
 ];
 
+/** Doubled marks, and control characters but for a line end. */
+export const MISPRINT = /[¡¿]{2}|[,;:]{2}|[!?]{2}|(?<!\.)\.\.(?!\.)|[^\P{Cc}\n]/u;
+
 /** Good Friday's prayer for the Jews as it stood before 1959, and before 2008. */
 const WITHDRAWN = [
   /\b(p[eé]rfid|faithless|unbelieving)\S* (iud|jud|jew)/i,
@@ -41,6 +45,8 @@ const faultOfText = remember(
   (text: string, language: TextLanguage): string | undefined => {
     const markup = MARKUP.map((pattern) => pattern.exec(text)?.[0]).find(Boolean);
     if (markup) return `has source markup ("${markup}")`;
+    const misprint = MISPRINT.exec(text)?.[0];
+    if (misprint) return `has a misprint (${JSON.stringify(misprint)})`;
     if (WITHDRAWN.some((pattern) => pattern.test(text))) return 'has the withdrawn Good Friday wording';
     const seen = languageOf(text) ?? language;
     return seen === language ? undefined : `reads as ${NAMES[seen]}`;
@@ -51,7 +57,7 @@ const faultOfText = remember(
 function* faultsOfRow(row: Row, key: string): Generator<string> {
   if (row.style === 'posture') return;
   if (row.style === 'citation') {
-    const advice = 'Write it as "Book chapter:verses", with a book from content/spelling/books.yaml.';
+    const advice = 'Write it as "Book chapter:verses", with a book from content/book/bible-books.yaml.';
     if (!readCitation(row.la ?? '')) yield `the citation "${row.la ?? ''}" cannot be read. ${advice}`;
     return;
   }
@@ -73,7 +79,8 @@ function* faultsOfRow(row: Row, key: string): Generator<string> {
 export function findFaults(passages: readonly Passage[]): string[] {
   return [
     ...repeated(passages.map(({ key }) => key)).map((key) => `${key}: two passages have this key`),
-    ...passages.flatMap(({ key, rows }) => [
+    // Many Masses share a passage, whose faults are told once.
+    ...uniqBy(passages, ({ rows }) => JSON.stringify(rows)).flatMap(({ key, rows }) => [
       ...(rows.length === 0 ? [`${key}: it has no rows`] : []),
       ...repeated(rows.map(({ id }) => id)).map((id) => `${key}, row ${id}: two rows have this id`),
       ...rows.flatMap((row) => [...faultsOfRow(row, key)].map((fault) => `${key}, row ${row.id}: ${fault}`)),

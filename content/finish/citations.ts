@@ -1,24 +1,11 @@
-import * as v from 'valibot';
-
 import { inEachLanguage, type Wording } from '../../src/liturgy/languages';
-import { readList } from './lists';
-import { fold } from './words';
+import { bookNamed } from '../bibleBooks';
 
 interface Chapter {
   number: string;
   /** Such as `18`, `5-6` or `1-2:2`. A whole chapter has none. */
   verses: string[];
 }
-
-const Book = v.strictObject({ ...inEachLanguage(() => v.string()), also: v.optional(v.array(v.string()), []) });
-
-const keyOf = (name: string): string => fold(name).replace(/[\s.]/g, '');
-
-const BOOKS = new Map(
-  readList('books', v.array(Book)).flatMap(({ also, ...names }) =>
-    [names.la, names.en, ...also].map((name) => [keyOf(name), names] as const),
-  ),
-);
 
 const BEFORE_ANOTHER_BOOK = /[;,.]\s*(?=(?:[1-4]\.?\s*)?\p{Lu})(?<=\p{L}.*\d.*)/u;
 const BOOK_AND_NUMBERS = /^((?:[1-4]\.?\s*)?\p{L}[\p{L} ]*)[.,:\s]*(\d.*)$/u;
@@ -61,7 +48,7 @@ function writeChapter({ number, verses }: Chapter): string {
 
 function readReference(text: string): Wording | undefined {
   const [, name = '', numbers = ''] = BOOK_AND_NUMBERS.exec(text.trim()) ?? [];
-  const book = BOOKS.get(keyOf(name));
+  const book = bookNamed(name);
   const place = readChapters(numbers)?.map(writeChapter).join('; ');
   return book && place ? inEachLanguage((language) => `${book[language]} ${place}`) : undefined;
 }

@@ -1,52 +1,86 @@
+import castArray from 'lodash/castArray';
+import * as v from 'valibot';
+
 import type { Row } from '../../src/liturgy/text';
-import { rowsOfEntry } from '../compose/rowsOfEntry';
+import { Id } from '../compose/schema';
 import { ContentError, within } from '../errors';
-import type { Importer } from '../passage';
-import type { Section } from '../propers/formulary';
-import type { Upstreams } from '../upstreams';
-import { antiphon, endingInAlleluias, invitatory } from './antiphons';
-import { Offices } from './offices';
-import { hymn, reading, refrain, responsory, versicle } from './pieces';
-import { psalm } from './psalms';
-import { requestedKeys } from './requests';
+import type { Passage } from '../passage';
+import { conclusionRows, prayerRows } from '../propers/prayers';
+import { scriptureRows } from '../propers/readings';
+import { fromEachEntry, readShelf } from '../shelf';
+import type { TextOf, TextRow } from '../texts';
+import { alleluias, withAlleluias, withoutAlleluias } from '../texts/alleluia';
+import { placeRows } from '../texts/rows';
+import { antiphonRows, invitatoryRows } from './antiphons';
 
-/**
- * Makes the passage of a key such as `hours/psalm/109` or `hours/advent-1/lauds/antiphon-2`.
- * An antiphon's key may end in `/with-alleluia` or `/without-alleluia`.
- */
-function passageMaker({ divinumOfficium, read }: Upstreams): (key: string) => Row[] {
-  const offices = new Offices(divinumOfficium);
-  const makers: Record<string, (section: Section, number: number) => Row[]> = {
-    invitatory: (section) =>
-      invitatory(section, offices.read('Psalterium/Invitatorium'), offices.read('Psalterium/Common/Prayers:Gloria')),
-    antiphon,
-    'canticle-antiphon': antiphon,
-    'haec-dies': antiphon,
-    chapter: reading,
-    lesson: reading,
-    hymn,
-    versicle,
-    responsory,
-    refrain,
-    collect: ({ address }) => rowsOfEntry({ id: 'prayer', from: address }, read),
-  };
+/** A text and the alleluias that close it. An antiphon may be alleluias alone. */
+const LineFields = v.strictObject({ text: v.optional(Id), alleluias: v.optional(v.number()) });
+type Line = v.InferOutput<typeof LineFields>;
+const LineEntry = v.union([
+  LineFields,
+  v.pipe(
+    Id,
+    v.transform((text): Line => ({ text })),
+  ),
+]);
 
-  return (key) => {
-    const [, office = '', hour = '', piece = '', variant] = key.split('/');
-    if (office === 'psalm') return psalm(offices, hour);
+/** An entry of content/book/offices: the line or lines of each piece, such as `lauds/antiphon-2`. */
+const OfficeEntry = v.record(v.string(), v.union([v.array(LineEntry), LineEntry]));
 
-    const [kind = '', number = 1] = piece.split(/-(?=\d)/);
-    const make = makers[kind];
-    if (!make) throw new ContentError(`nothing in content/hours makes a piece called "${kind}"`);
-    const rows = make(offices.find(office, hour, piece.replace('refrain', 'responsory')), Number(number));
-    return variant ? rows.map((row) => endingInAlleluias(row, variant === 'with-alleluia' ? 1 : 0)) : rows;
-  };
+/** The pieces that are said in turns: the id of each line, and whose it is. */
+const DIALOGUES: Record<string, Pick<Row, 'id' | 'mark'>[]> = {
+  versicle: [
+    { id: 'versicle', mark: 'versicle' },
+    { id: 'response', mark: 'response' },
+  ],
+  responsory: [
+    { id: 'respond', mark: 'response' },
+    { id: 'verse', mark: 'versicle' },
+    { id: 'repeated', mark: 'response' },
+  ],
+  refrain: [{ id: 'refrain', mark: 'response' }],
+};
+
+/** The rows of a piece, by the ending of their key. Only an antiphon has more than one form. */
+function formsOf(kind: string, lines: readonly Line[], textOf: TextOf): Record<string, Row[]> {
+  const said = ({ text, alleluias: count = 0 }: Line = {}): TextRow[] =>
+    text || count === 0 ? withAlleluias(textOf(text ?? '').rows, count) : [{ id: 'alleluia', ...alleluias(count) }];
+  const text = lines[0]?.text ?? '';
+
+  const turns = DIALOGUES[kind];
+  if (turns) return { '': turns.flatMap(({ id, mark }, index) => placeRows(id, said(lines[index]), { mark })) };
+  switch (kind) {
+    case 'antiphon':
+    case 'canticle-antiphon':
+    case 'haec-dies':
+      return {
+        '': antiphonRows('antiphon', said(lines[0])),
+        ...(text && {
+          '/with-alleluia': antiphonRows('antiphon', withAlleluias(withoutAlleluias(textOf(text).rows), 1)),
+          '/without-alleluia': antiphonRows('antiphon', withoutAlleluias(textOf(text).rows)),
+        }),
+      };
+    case 'invitatory':
+      return { '': invitatoryRows(textOf(text).rows, textOf) };
+    case 'chapter':
+    case 'lesson':
+      return { '': scriptureRows(textOf(text)) };
+    case 'hymn':
+      return { '': placeRows('stanza-1', said(lines[0]), { style: 'hymn' }) };
+    case 'collect':
+      return { '': [...prayerRows({ text }, {}, textOf), ...conclusionRows({ text }, false, textOf)] };
+    default:
+      throw new ContentError('an hour has no piece of this name');
+  }
 }
 
-/** Makes just the psalms and pieces that some hour says. A shorter key names a formula in content/texts/hours. */
-export const importHours: Importer = (upstreams) => {
-  const rowsOf = passageMaker(upstreams);
-  return requestedKeys()
-    .filter((key) => /^hours\/.+\//.test(key))
-    .map((key) => ({ key, rows: within(key, () => rowsOf(key)) }));
-};
+/** Makes every piece of every office in the book, as `hours/<office>/<hour>/<piece>`. */
+export function composeHours(folder: string, textOf: TextOf): Passage[] {
+  return fromEachEntry(readShelf(folder, OfficeEntry), (office, id) =>
+    Object.entries(office).flatMap(([piece, lines]) => {
+      const kind = piece.replace(/^.*\/|-\d+$/g, '');
+      const forms = within(piece, () => formsOf(kind, castArray(lines), textOf));
+      return Object.entries(forms).map(([ending, rows]) => ({ key: `hours/${id}/${piece}${ending}`, rows }));
+    }),
+  ).flat();
+}

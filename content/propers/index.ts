@@ -1,22 +1,72 @@
-import { TIDES } from '../../src/liturgy/mass/propersKeys';
+import { join } from 'node:path';
+
+import { TIDES, type Tide } from '../../src/liturgy/mass/propersKeys';
+import type { Row } from '../../src/liturgy/text';
 import { ContentError, within } from '../errors';
-import type { Importer } from '../passage';
-import { Formulary, loadFormularies } from './formulary';
-import { PIECES } from './pieces';
-import { requestedKeys } from './requests';
+import type { Passage } from '../passage';
+import { fromEachEntry, readShelf } from '../shelf';
+import type { TextOf } from '../texts';
+import { placeRows } from '../texts/rows';
+import { asSentence } from '../texts/sentences';
+import { alleluiaRows, antiphonRows, psalmodyRows } from './chants';
+import { conclusionRows, prayerRows } from './prayers';
+import { readingRows } from './readings';
+import { ChantEntry, FormularyEntry, type Piece, type Saint, type Verse } from './schema';
 
-/** Makes each piece of each formulary in just the forms in which some day says it. */
-export const importPropers: Importer = ({ divinumOfficium }) => {
-  const formularies = loadFormularies();
-  return requestedKeys().flatMap((key) => {
-    const [, id = '', piece, suffix] = key.split('/');
-    const entry = formularies[id];
-    // A key with no piece names a heading or response in content/texts/propers.
-    if (piece === undefined || entry?.rite) return [];
+const ANTIPHONS = ['introit', 'offertory', 'communion'];
 
-    const make = PIECES[piece];
-    if (!entry || !make) throw new ContentError(`Nothing in content/propers/formularies.yaml makes "${key}"`);
-    const tide = TIDES.find((each) => each === suffix);
-    return { key, rows: within(key, () => make(new Formulary(divinumOfficium, entry, tide))) };
-  });
-};
+/** Makes every piece of every formulary in the book, for each tide, as `proper/<formulary>/<piece>[/<tide>]`. */
+export function composePropers(book: string, textOf: TextOf): Passage[] {
+  const chants = readShelf(join(book, 'chants'), ChantEntry);
+
+  function versesOf({ text: id }: Piece): Verse[] {
+    const verses = chants.get(id)?.entry;
+    if (!verses) throw new ContentError(`there is no chant "${id}"`);
+    return verses;
+  }
+
+  /** A piece gives a passage of its own name. An Introit and a prayer each give a second. */
+  function rowsByName(name: string, piece: Piece, saint: Saint, tide: Tide | undefined): Record<string, Row[]> {
+    switch (name.replace(/-\d/, '')) {
+      case 'introit': {
+        const rows = antiphonRows(versesOf(piece), tide, 2, textOf);
+        return { introit: rows, 'introit-repeated': rows.filter(({ id }) => id.startsWith('antiphon')) };
+      }
+      case 'offertory':
+      case 'communion':
+        return { [name]: antiphonRows(versesOf(piece), tide, 1, textOf) };
+      case 'gradual':
+      case 'tract':
+      case 'alleluia':
+      case 'paschal-alleluia':
+      case 'lesson-chant':
+        return { [name]: (piece.text.startsWith('alleluia-') ? alleluiaRows : psalmodyRows)(versesOf(piece), textOf) };
+      case 'sequence':
+        return { [name]: placeRows('stanza-1', asSentence(textOf(piece.text).rows), { style: 'hymn' }) };
+      case 'lesson':
+      case 'epistle':
+      case 'gospel':
+        return { [name]: readingRows(piece.text, textOf) };
+      case 'collect':
+      case 'lesson-prayer':
+      case 'secret':
+      case 'postcommunion':
+      case 'prayer-over-people':
+        return {
+          [name]: prayerRows(piece, saint, textOf),
+          [`${name}-conclusion`]: conclusionRows(piece, name === 'secret', textOf),
+        };
+      default:
+        throw new ContentError('a Mass has no piece of this name');
+    }
+  }
+
+  return fromEachEntry(readShelf(join(book, 'masses'), FormularyEntry), (formulary, id) =>
+    [undefined, ...TIDES].flatMap((tide) =>
+      Object.entries({ ...formulary.pieces, ...(tide === 'paschal' && formulary.paschal) })
+        .filter(([name]) => tide !== 'lenten' || ANTIPHONS.includes(name))
+        .flatMap(([name, piece]) => Object.entries(within(name, () => rowsByName(name, piece, formulary, tide))))
+        .map(([name, rows]) => ({ key: `proper/${id}/${name}${tide ? `/${tide}` : ''}`, rows })),
+    ),
+  ).flat();
+}

@@ -1,48 +1,42 @@
-import takeWhile from 'lodash/takeWhile';
-
-import type { TextLanguage } from '../../src/liturgy/languages';
 import type { Row } from '../../src/liturgy/text';
 import { ContentError } from '../errors';
-import type { Formulary } from './formulary';
-import { linesOf, pair, speechOf, withFullStop } from './lines';
+import type { TextOf } from '../texts';
+import { placeRows } from '../texts/rows';
+import { changeLast, changeWords, withFullStop } from '../texts/sentences';
+import type { Piece, Saint } from './schema';
 
-/** Where the words begin that end a Secret aloud. */
-const PER_OMNIA: Record<TextLanguage, RegExp> = {
-  la: /,? per ómnia .*/,
-  en: /,? world without .*/,
-  es: /,? por (todos )?los siglos .*/,
-  pt: /,? por todos os .*/,
-};
+// Several saints share one blank: "N. et N."
+const BLANK = /(?<!\p{L})N\.(?:,? et N\.)?/gu;
 
-/** The lines before the conclusion. A second prayer may follow it, which the ordo asks for by its own name. */
-const bodyOf = (text: string): string[] => speechOf(takeWhile(linesOf(text), ({ kind }) => kind !== 'slot'));
-
-/** One word in parentheses is for votive Masses. A colon at the end leads into a conclusion such as "Qui vivis". */
-function asSaid(lines: readonly string[]): string[] {
-  const words = lines.join(' ').replace(/ \(\p{L}+\)/gu, '');
-  if (words === '') return [];
-  return [words.endsWith(':') ? words : withFullStop(words)];
-}
-
-export function prayer(formulary: Formulary, name: string): Row[] {
-  // The Prayer over the People is filed with its two biddings.
-  const divide = (text: string): string[] => asSaid(bodyOf(text).slice(name === 'Super populum' ? -1 : 0));
-  return pair(formulary.read([name]), divide).map((wording) => ({ id: 'prayer', style: 'priest', ...wording }));
-}
-
-/** Every language takes the conclusion that the Latin names. That of a Secret stops before "Per ómnia". */
-export function conclusion(formulary: Formulary, name: string): Row[] {
-  const { address, text } = formulary.read([name]);
-  const named = linesOf(text.la).find(({ kind }) => kind === 'slot')?.text;
-  if (!named) throw new ContentError(`${address} (la) names no conclusion`);
-
-  const divide = (stock: string, language: TextLanguage): string[] => {
-    const [words = '', amen = ''] = speechOf(linesOf(stock));
-    return name === 'Secreta' ? [words.replace(PER_OMNIA[language], ':')] : [words, withFullStop(amen)];
-  };
-  return pair(formulary.readStock(named.replace('eumdem', 'eundem')), divide).map((wording, index) =>
-    index === 0
-      ? { id: 'conclusion', style: 'priest', ...wording }
-      : { id: 'amen', style: 'people', mark: 'response', ...wording },
+/** A prayer without its conclusion. A colon at its end leads into one such as "Qui vivis". */
+export function prayerRows({ text, name }: Piece, saint: Saint, textOf: TextOf): Row[] {
+  const names = { la: name, ...saint.name };
+  const named = textOf(text).rows.map((row) =>
+    changeWords(saint.feminine ? { ...row, ...row.feminine } : row, (words, language) =>
+      words.replace(BLANK, () => {
+        const filled = names[language];
+        if (!filled) throw new ContentError(`"${text}" needs the saint's name in "${language}"`);
+        return filled;
+      }),
+    ),
   );
+  return placeRows(
+    'prayer',
+    changeLast(named, (words) => (words.endsWith(':') ? words : withFullStop(words))),
+    {},
+  );
+}
+
+/** That of a Secret stops before its last row, "Per ómnia", which is said aloud. */
+export function conclusionRows({ text }: Piece, isSecret: boolean, textOf: TextOf): Row[] {
+  const { conclusion } = textOf(text);
+  if (!conclusion) throw new ContentError(`"${text}" names no conclusion`);
+  const { rows } = textOf(conclusion);
+  if (isSecret)
+    return placeRows(
+      'conclusion',
+      changeLast(rows.slice(0, -1), (words) => words.replace(/[,:]?$/, ':')),
+      {},
+    );
+  return [...placeRows('conclusion', rows, {}), ...placeRows('amen', textOf('amen').rows, { mark: 'response' })];
 }

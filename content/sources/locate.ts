@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
-import { SourcesUnreachable } from '../errors';
 import { fetchPin, isFetched, type Pin } from './fetch';
 
 interface Places {
@@ -11,23 +10,38 @@ interface Places {
   cache: string;
 }
 
-/** Returns a folder that holds each pinned upstream under its name: the chosen one, the mirror, or a fetch. */
-export function locateSources(pins: Record<string, Pin>, places: Places, report: (news: string) => void): string {
+/** The folder of each upstream that could be had, by its name in pins.json. */
+export type Sources = Partial<Record<string, string>>;
+
+/** Looks in the chosen folder or the mirror, or else fetches them all side by side. It reports why any is lacking. */
+export async function locateSources(
+  pins: Record<string, Pin>,
+  places: Places,
+  report: (news: string) => void,
+): Promise<Sources> {
   const supplied = places.chosen?.trim() || (existsSync(places.mirror) ? places.mirror : undefined);
-  if (supplied) {
-    const missing = Object.keys(pins).filter((name) => !existsSync(join(supplied, name)));
-    if (missing.length === 0) return resolve(supplied);
-    throw new SourcesUnreachable(
-      `${supplied} has no folder named ${missing.join(', ')}. Set HODIE_SOURCES to a folder that holds a checkout ` +
-        'of each repository in content/pins.json, or unset it to have them fetched with git.',
-    );
+
+  async function folderOf(name: string, pin: Pin): Promise<string> {
+    if (supplied) {
+      if (!existsSync(join(supplied, name))) throw new Error(`${supplied} has no folder of that name`);
+      return resolve(supplied, name);
+    }
+    const folder = join(places.cache, name);
+    if (isFetched(pin, folder)) return folder;
+    report(`Fetching ${pin.repository}`);
+    await fetchPin(pin, folder);
+    report(`Fetched ${name}`);
+    return folder;
   }
 
-  for (const [name, pin] of Object.entries(pins)) {
-    const folder = join(places.cache, name);
-    if (isFetched(pin, folder)) continue;
-    report(`Fetching ${pin.repository}`);
-    fetchPin(pin, folder);
-  }
-  return places.cache;
+  const sources: Sources = {};
+  await Promise.all(
+    Object.entries(pins).map(([name, pin]) =>
+      folderOf(name, pin).then(
+        (folder) => (sources[name] = folder),
+        (error: Error) => report(`Could not get ${name}: ${error.message}`),
+      ),
+    ),
+  );
+  return sources;
 }

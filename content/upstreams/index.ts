@@ -1,37 +1,48 @@
-import memoize from 'lodash/memoize';
-import { join } from 'node:path';
+import mapValues from 'lodash/mapValues';
 
 import type { Corrections } from '../correct';
 import { ContentError } from '../errors';
-import { DivinumOfficium } from './divinum-officium';
+import { remember } from '../finish/remember';
+import pins from '../pins.json';
+import { openCheckout, type ReadFile } from '../sources/checkout';
+import type { Sources } from '../sources/locate';
+import { bibles, spanishGospels } from './bibles';
+import { divinumOfficium } from './divinum-officium';
 import { ember } from './ember';
-import type { ReadLines } from './line';
+import type { ReadLines, ReadUpstream } from './line';
 import { missaleRomanumPages } from './missale-romanum/pages';
 import { missaleRomanumSlots } from './missale-romanum/slots';
 import { plainReader } from './plain';
 import { prosary } from './prosary';
 
-export interface Upstreams {
-  divinumOfficium: DivinumOfficium;
-  /** Reads from whichever upstream the address begins with. */
-  read: ReadLines;
+interface Upstream {
+  pin: keyof typeof pins;
+  open(readFile: ReadFile, corrections: Corrections): ReadLines;
 }
 
-export function openUpstreams(folder: string, corrections: Corrections): Upstreams {
-  const divinumOfficium = new DivinumOfficium(join(folder, 'divinum-officium'), corrections);
-  const readers: Record<string, ReadLines> = {
-    do: (address, language) => divinumOfficium.lines(address, language).filter(({ kind }) => kind === 'speech'),
-    em: plainReader(ember(join(folder, 'ember')), corrections),
-    mr: plainReader(missaleRomanumPages(join(folder, 'missale-romanum')), corrections),
-    of: missaleRomanumSlots(join(folder, 'missale-romanum'), corrections),
-    pr: plainReader(prosary(join(folder, 'prosary')), corrections),
-  };
+/** By the prefix of their addresses. */
+const UPSTREAMS: Record<string, Upstream> = {
+  bible: { pin: 'biblia-traduzida', open: (files, corrections) => plainReader(bibles(files), corrections) },
+  do: { pin: 'divinum-officium', open: divinumOfficium },
+  em: { pin: 'ember', open: (files, corrections) => plainReader(ember(files), corrections) },
+  gospel: { pin: 'euangelia', open: (files, corrections) => plainReader(spanishGospels(files), corrections) },
+  mr: { pin: 'missale-romanum', open: (files, corrections) => plainReader(missaleRomanumPages(files), corrections) },
+  of: { pin: 'missale-romanum', open: missaleRomanumSlots },
+  pr: { pin: 'prosary', open: (files, corrections) => plainReader(prosary(files), corrections) },
+};
 
-  const read: ReadLines = (address, language) => {
-    const reader = readers[address.slice(0, address.indexOf(':'))];
-    if (!reader) throw new ContentError(`"${address}" must begin with one of: ${Object.keys(readers).join(', ')}`);
-    return reader(address, language);
+export function openUpstreams(sources: Sources, corrections: Corrections): ReadUpstream {
+  const readers = mapValues(UPSTREAMS, ({ pin, open }) => {
+    const folder = sources[pin];
+    return folder ? open(openCheckout(folder, pins[pin]), corrections) : undefined;
+  });
+
+  const read: ReadUpstream = (address, language) => {
+    const [prefix = ''] = address.split(':');
+    if (!(prefix in readers))
+      throw new ContentError(`"${address}" must begin with one of: ${Object.keys(readers).join(', ')}`);
+    return readers[prefix]?.(address, language);
   };
   // A rite takes its lines from one long passage, a few at a time.
-  return { divinumOfficium, read: memoize(read, (address, language) => `${language} ${address}`) };
+  return remember(read, (address, language) => `${language} ${address}`);
 }

@@ -11,6 +11,9 @@ export interface SpokenLine {
 /** Reads the spoken lines at an address such as `do:missa/Ordo/Prayers:Gloria`. Rubrics and headings are left out. */
 export type ReadLines = (address: string, language: TextLanguage) => SpokenLine[];
 
+/** Reads from whichever upstream the address begins with. It gives nothing if that upstream could not be had. */
+export type ReadUpstream = (address: string, language: TextLanguage) => SpokenLine[] | undefined;
+
 export function tidy(text: string): string {
   return text
     .replace(/\s\s+|[^\S ]/g, ' ')

@@ -17,18 +17,11 @@ function toSpokenLine(line: string): SpokenLine {
 
 /** Reads addresses of the form `upstream:file:part`, with our corrections made. */
 export function plainReader(readPlainText: ReadPlainText, corrections: Corrections): ReadLines {
-  function corrected(address: string, language: TextLanguage): string {
+  return (address, language) => {
     const [, file = '', ...part] = address.split(':');
     const found = readPlainText(file, part.join(':'), language);
-    const text = corrections.apply({
-      address,
-      language,
-      text: found?.split('\n').map(tidy).join('\n'),
-      isGap: () => !found,
-      read: (other) => corrected(other, language),
-    });
-    if (!text) throw new ContentError(`There is no ${address} (${language})`);
-    return text;
-  }
-  return (address, language) => corrected(address, language).split('\n').filter(Boolean).map(toSpokenLine);
+    if (!found) throw new ContentError(`There is no ${address} (${language})`);
+    const text = corrections.apply(found.split('\n').map(tidy).join('\n'), address, language);
+    return text.split('\n').filter(Boolean).map(toSpokenLine);
+  };
 }

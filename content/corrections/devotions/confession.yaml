@@ -33,9 +33,3 @@
   find: æque detestor
   replace: eaque detestor
   reason: A misprint for “and I detest them”.
-
-- in: do:horas/Psalterium/Psalmorum/Psalm102
-  language: es
-  find: Moisés y
-  replace: Moisés * y
-  reason: The verse has no asterisk.

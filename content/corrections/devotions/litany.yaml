@@ -31,13 +31,13 @@
 - in: 'mr:devocionario.html:#rosario_port'
   language: pt
   find: Mãe puríssima,
-  replace: "Mãe puríssima, rogai por nós\nMãe castíssima,"
+  replace: "Mãe puríssima, rogai por nós.\nMãe castíssima,"
   reason: Mater castissima is missing.
 
 - in: 'mr:devocionario.html:#rosario_port'
   language: pt
   find: Vaso honorífico,
-  replace: "Vaso espiritual, rogai por nós\nVaso honorífico,"
+  replace: "Vaso espiritual, rogai por nós.\nVaso honorífico,"
   reason: Vas spirituale is missing.
 
 - in: 'mr:devocionario.html:#rosario_port'
@@ -90,8 +90,8 @@
 
 - in: 'mr:devocionario.html:#rosario_port'
   language: pt
-  find: "rogai por nós\n"
-  replace: "rogai por nós.\n"
+  find: "por nós\n"
+  replace: "por nós.\n"
   reason: The responses have no stop.
 
 - in: 'mr:devocionario.html:#rosario_port'

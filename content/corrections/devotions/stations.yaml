@@ -16,30 +16,6 @@
   replace: Whelmed
   reason: A stray quotation mark.
 
-- in: do:missa/Sancti/09-15:Sequentia
-  language: es
-  find: Hijo (Jesús)
-  replace: Hijo
-  reason: A gloss stands in the verse.
-
-- in: do:missa/Sancti/09-15:Sequentia
-  language: es
-  find: Oh qué triste
-  replace: ¡Oh, qué triste
-  reason: The exclamation has no marks.
-
-- in: do:missa/Sancti/09-15:Sequentia
-  language: es
-  find: del Unigénito
-  replace: del Unigénito!
-  reason: The exclamation has no marks.
-
-- in: do:missa/Sancti/09-15:Sequentia
-  language: pt
-  find: sentido as penas
-  replace: sentindo as penas
-  reason: A misprint.
-
 - in: pr:stationsOfTheCross:prayers.stationsOpeningPrayer
   language: es
   find: Perdóname, Señor, y permíteme
@@ -57,9 +33,3 @@
   find: consumado pelas
   replace: consumido pelas
   reason: He is consumed by pain, not completed.
-
-- in: do:missa/Sancti/09-15:Sequentia
-  language: es
-  find: Haz que sienta
-  replace: haz que sienta
-  reason: A capital stands in mid-sentence.

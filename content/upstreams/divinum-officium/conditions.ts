@@ -1,60 +1,26 @@
-/** When a text is said, in the upstream's own Latin words. A section's text can depend on any of these. */
-export interface Occasion {
-  /** Such as `Adventus`, `Quadragesimæ` or `post Octavam Paschæ`. */
-  season: string;
-  /** The hour's name; the Mass if absent. */
-  hour?: string;
-  /** Which of the day's Masses, from 1. The first is also the longer form, and the second the shorter. */
-  mass?: number;
-  /** 1 (Sunday) to 7. */
-  weekday?: number;
-  /** A day with rules of its own, such as `in Cœna Domini`. */
-  day?: string;
-  common?: string;
-  votive?: string;
-}
-
-export const AFTER_PENTECOST: Occasion = { season: 'post Pentecosten' };
-
 // The files serve every edition since 1570. This is the name of ours: upstream, "1962" means the Dominican rite.
 const EDITION = 'Rubrics 1960 - 1960';
 
-const SUBJECTS: Record<string, (occasion: Occasion) => string | number | undefined> = {
-  rubrica: () => EDITION,
-  rubricis: () => EDITION,
-  communi: () => EDITION,
-  tempore: ({ season }) => season,
-  ad: ({ hour }) => hour ?? 'missam',
-  missa: ({ mass }) => mass ?? 1,
-  feria: ({ weekday }) => weekday,
-  die: ({ day }) => day,
-  commune: ({ common }) => common,
-  votiva: ({ votive }) => votive,
-};
-
-const PASCHALTIDE = /Paschæ|Ascensionis|Octava Pentecostes/i;
-
-const NAMED_PREDICATES: Record<string, RegExp> = {
-  'summorum pontificum': /196/,
-  paschali: PASCHALTIDE,
-  'post septuagesimam': /Septuagesimæ|Quadragesimæ|Passionis/i,
-  prima: /^1$/,
-  longior: /^1$/,
-  secunda: /^2$/,
-  brevior: /^2$/,
-  tertia: /^3$/,
+/** What a condition can ask about. The book fits a text to its season itself, so each is read as on a plain day. */
+const SUBJECTS: Record<string, string> = {
+  rubrica: EDITION,
+  rubricis: EDITION,
+  communi: `${EDITION} Summorum Pontificum`,
+  tempore: 'post Pentecosten',
+  ad: 'missam',
+  missa: 'prima longior',
+  feria: '',
+  die: '',
+  commune: '',
+  votiva: '',
 };
 
 export const isSubject = (word: string): boolean => word.toLowerCase() in SUBJECTS;
-export const isPaschal = ({ season }: Occasion): boolean => PASCHALTIDE.test(season);
 
-function termHolds(term: string, occasion: Occasion): boolean {
+function termHolds(term: string): boolean {
   const [first = '', ...rest] = term.split(/\s+/);
-  const subject = SUBJECTS[first.toLowerCase()];
-  const value = subject ? subject(occasion) : occasion.season;
-  const predicate = subject ? rest.join(' ') : term;
-  const pattern = NAMED_PREDICATES[predicate.toLowerCase()] ?? new RegExp(predicate, 'i');
-  return value !== undefined && pattern.test(String(value));
+  if (!isSubject(first)) return termHolds(`tempore ${term}`);
+  return new RegExp(rest.join(' '), 'i').test(SUBJECTS[first.toLowerCase()] ?? '');
 }
 
 const termsOf = (text: string): string[] =>
@@ -64,10 +30,9 @@ const termsOf = (text: string): string[] =>
     .filter(Boolean);
 
 /** `aut` is or, `et` is and, and every term after `nisi` must be false. An empty condition holds. */
-export function holds(condition: string, occasion: Occasion): boolean {
+export function holds(condition: string): boolean {
   return condition.split(/\baut\b/).some((alternative) => {
     const [required = '', ...excluded] = alternative.split(/\bnisi\b/);
-    const isTrue = (term: string): boolean => termHolds(term, occasion);
-    return termsOf(required).every(isTrue) && !excluded.flatMap(termsOf).some(isTrue);
+    return termsOf(required).every(termHolds) && !excluded.flatMap(termsOf).some(termHolds);
   });
 }

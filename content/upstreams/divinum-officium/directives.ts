@@ -1,4 +1,4 @@
-import { holds, isSubject, type Occasion } from './conditions';
+import { holds, isSubject } from './conditions';
 
 /** How far a directive reaches: `all` is back to the fence, or on to the next directive that is as strong. */
 type Reach = 'nothing' | 'line' | 'paragraph' | 'all';
@@ -70,8 +70,8 @@ function closeScopesEndedBy(line: string, scopes: Scope[]): void {
   while (ends(scopes.at(-1))) scopes.pop();
 }
 
-/** Keeps the lines of a section that are said on this occasion. */
-export function applyDirectives(lines: readonly string[], occasion: Occasion): string[] {
+/** Keeps the lines of a section that are said under the 1960 rubrics. */
+export function applyDirectives(lines: readonly string[]): string[] {
   const kept: string[] = [];
   // By strength: how many of the kept lines a directive may not delete.
   const fences = [0, 0, 0, 0];
@@ -80,7 +80,7 @@ export function applyDirectives(lines: readonly string[], occasion: Occasion): s
   function obey({ strength, condition, deletes, governs }: Directive): void {
     const stronger = scopes.filter((scope) => scope.strength > strength);
     if (stronger.some((scope) => !scope.isTrue)) return;
-    const isTrue = holds(condition, occasion);
+    const isTrue = holds(condition);
     if (isTrue) deleteBack(kept, deletes, fences[strength] ?? 0);
     if (isTrue || governs === 'nothing') fences.fill(kept.length, 0, strength + 1);
     scopes = governs === 'nothing' ? stronger : [...stronger, { strength, isTrue, reach: governs }];

@@ -1,4 +1,4 @@
-import { holds, type Occasion } from './conditions';
+import { holds } from './conditions';
 import { applyDirectives } from './directives';
 
 interface Section {
@@ -28,11 +28,11 @@ export function parseSourceFile(text: string): SourceFile {
  * The last section of that name whose condition holds. An empty one counts as absent.
  * Another edition's section is named with its condition, as in `Prelude (rubrica 1570)`.
  */
-export function sectionOf(file: SourceFile, name: string, occasion: Occasion): string | undefined {
+export function sectionOf(file: SourceFile, name: string): string | undefined {
   const section = file.sections.findLast((each) =>
-    each.name === name ? holds(each.condition, occasion) : `${each.name} (${each.condition})` === name,
+    each.name === name ? holds(each.condition) : `${each.name} (${each.condition})` === name,
   );
-  return (section && applyDirectives(section.lines, occasion).join('\n').trimEnd()) || undefined;
+  return (section && applyDirectives(section.lines).join('\n').trimEnd()) || undefined;
 }
 
 /** A file with no sections is read whole, or by the number of a block between blank lines, counted from 1. */
@@ -42,8 +42,8 @@ export function blockOf(file: SourceFile, number: number | undefined): string | 
 }
 
 /** The file from which this one inherits every section that it lacks. */
-export function parentOf(file: SourceFile, occasion: Occasion): string | undefined {
-  return applyDirectives(file.preamble, occasion)
+export function parentOf(file: SourceFile): string | undefined {
+  return applyDirectives(file.preamble)
     .findLast((line) => line.startsWith('@'))
     ?.slice(1);
 }

@@ -1,15 +1,15 @@
 import memoize from 'lodash/memoize';
-import { join } from 'node:path';
 
+import type { ReadFile } from '../../sources/checkout';
 import type { ReadPlainText } from '../plain';
-import { readHtml } from './html';
+import { parseHtml } from './html';
 
 /**
  * Reads the upstream's whole pages, one language to an address: `mr:devocionario.html:#rosario_port`, where the part is
  * a CSS selector. Headings and rubrics are left out, but for the red "V." and "R.".
  */
-export function missaleRomanumPages(folder: string): ReadPlainText {
-  const page = memoize((file: string) => readHtml(join(folder, 'misal_v2', file)));
+export function missaleRomanumPages(readFile: ReadFile): ReadPlainText {
+  const page = memoize((file: string) => parseHtml(readFile(`misal_v2/${file}`)));
 
   return (file, selector) => {
     const $ = page(file);

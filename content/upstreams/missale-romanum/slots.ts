@@ -1,12 +1,12 @@
 import memoize from 'lodash/memoize';
 import range from 'lodash/range';
-import { join } from 'node:path';
 
 import type { TextLanguage } from '../../../src/liturgy/languages';
 import type { Corrections } from '../../correct';
+import type { ReadFile } from '../../sources/checkout';
 import type { ReadLines } from '../line';
 import { plainReader } from '../plain';
-import { readHtml } from './html';
+import { parseHtml } from './html';
 import { speechOf } from './speech';
 
 const EDITIONS: Record<TextLanguage, string> = { la: 'latin', en: 'engl', es: 'cast', pt: 'port' };
@@ -19,8 +19,8 @@ interface Slot {
 }
 
 /** A slot is `hijo_N` in a language's file, and `padre_N` in the skeleton. */
-function readSlots(path: string): Slot[] {
-  const $ = readHtml(path);
+function slotsOf(page: string | undefined): Slot[] {
+  const $ = parseHtml(page);
   return $('.hijo, .padre')
     .toArray()
     .map((slot) => ({ classes: $(slot).attr('class')?.split(/\s+/) ?? [], html: $(slot).html() ?? '' }));
@@ -35,12 +35,12 @@ function numbersIn(part: string): number[] {
  * Reads the modern Missal, whose files hold the same numbered slots in every language: `of:ordinario:58`,
  * `of:prefacios:115`, `of:plegaria_euc_2:9-12`. The slots of a range run on as one line until another voice speaks.
  */
-export function missaleRomanumSlots(folder: string, corrections: Corrections): ReadLines {
-  const slotsAt = memoize(readSlots);
+export function missaleRomanumSlots(readFile: ReadFile, corrections: Corrections): ReadLines {
+  const slotsAt = memoize((path: string) => slotsOf(readFile(path)));
 
   function find(file: string, edition: string, name: string): Slot | undefined {
     const book = file.startsWith('plegaria') ? 'plegarias_euc' : file;
-    const path = join(folder, 'misal_v2', `m_${edition}`, book, `m_${edition}_${file}.html`);
+    const path = `misal_v2/m_${edition}/${book}/m_${edition}_${file}.html`;
     return slotsAt(path).find(({ classes }) => classes.includes(name));
   }
 

@@ -5,16 +5,6 @@
   reason: The wrong book, chapter or verse.
   find: 128:7
   replace: 123:7
-- in: do:missa/Sancti/03-19:GradualeP
-  language: la
-  reason: The wrong book, chapter or verse.
-  find: Ps 45:9
-  replace: Eccli 45:9
-- in: do:missa/Sancti/05-08:Communio
-  language: la
-  reason: The wrong book, chapter or verse.
-  find: 5:58
-  replace: 3:58
 - in: do:missa/Sancti/06-04:Introitus
   language: la
   reason: The wrong book, chapter or verse.
@@ -25,11 +15,6 @@
   reason: The wrong book, chapter or verse.
   find: 15-10
   replace: 15-19
-- in: do:missa/Sancti/07-30:Graduale
-  language: la
-  reason: The wrong book, chapter or verse.
-  find: Ps 3:1
-  replace: Sap 3:1
 - in: do:missa/Sancti/10-03:Graduale
   language: la
   reason: The wrong book, chapter or verse.

@@ -5,21 +5,11 @@
   reason: A misprint.
   find: de ducet
   replace: dedúcet
-- in: do:missa/Sancti/01-15:Graduale
-  language: la
-  reason: A misprint.
-  find: Annuntiándum
-  replace: Ad annuntiándum
 - in: do:missa/Sancti/01-25:Graduale
   language: la
   reason: A misprint.
   find: est ei mihi
   replace: est et mihi
-- in: do:missa/Sancti/02-05:Tractus
-  language: la
-  reason: A misprint.
-  find: fiébant
-  replace: flebant
 - in: do:missa/Sancti/02-12:Tractus
   language: la
   reason: A misprint.
@@ -65,16 +55,6 @@
   reason: A misprint.
   find: in dic mala
   replace: in die mala
-- in: do:missa/Sancti/07-30:Graduale
-  language: la
-  reason: A misprint.
-  find: Déxtera tua.
-  replace: Déxtera tua,
-- in: do:missa/Sancti/09-21:Communio
-  language: la
-  reason: A misprint.
-  find: deI córem
-  replace: decórem
 - in: do:missa/Sancti/12-08:Graduale
   language: la
   reason: A misprint.
@@ -120,11 +100,6 @@
   reason: Misprint.
   find: iniquitátem proptérea
   replace: 'iniquitátem: proptérea'
-- in: do:missa/Sancti/06-02:Communio
-  language: la
-  reason: Misprint in the punctuation.
-  find: malítiæ visi
-  replace: 'malítiæ: visi'
 - in: do:missa/Sancti/06-29:Introitus
   language: la
   reason: Misprint in the punctuation.

@@ -160,8 +160,3 @@
   reason: A misprint.
   find: tuæ.
   replace: tuæ,
-- in: do:missa/Sancti/01-28:Secreta
-  language: la
-  reason: Misprint in the punctuation.
-  find: Sanctórum quibus
-  replace: 'Sanctórum: quibus'

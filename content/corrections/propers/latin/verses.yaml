@@ -1,50 +1,15 @@
 # Chants whose verses are divided or labelled otherwise than they are sung.
 
-- in: do:missa/Commune/C2-1:Tractus
-  language: la
-  reason: The Tract has no label.
-  find: '!Ps 111'
-  replace: "!Tractus\n!Ps 111"
-- in: do:missa/Commune/C2:Tractus
-  language: la
-  reason: The Tract has no label.
-  find: '!Ps 20'
-  replace: "!Tractus\n!Ps 20"
 - in: do:missa/Commune/C3:Tractus
   language: la
   reason: The Tract has no label.
   find: '!Ps 125'
   replace: "!Tractus\n!Ps 125"
-- in: do:missa/Commune/C3a-1:Tractus
-  language: la
-  reason: The Tract has no label.
-  find: '!Ps 125'
-  replace: "!Tractus\n!Ps 125"
-- in: do:missa/Commune/C4:Tractus
-  language: la
-  reason: The Tract has no label.
-  find: '!Ps 111'
-  replace: "!Tractus\n!Ps 111"
 - in: do:missa/Commune/C4a:Tractus
   language: la
   reason: The Tract has no label.
   find: '!Ps 111'
   replace: "!Tractus\n!Ps 111"
-- in: do:missa/Commune/C5:Tractus
-  language: la
-  reason: The Tract has no label.
-  find: '!Ps 111'
-  replace: "!Tractus\n!Ps 111"
-- in: do:missa/Commune/C5b:Tractus
-  language: la
-  reason: The Tract has no label.
-  find: '!Ps 111'
-  replace: "!Tractus\n!Ps 111"
-- in: do:missa/Sancti/02-01:Tractus
-  language: la
-  reason: The Tract has no label.
-  find: '!Ps 20'
-  replace: "!Tractus\n!Ps 20"
 - in: do:missa/Sancti/02-02:Tractus
   language: la
   reason: The Tract has no label.
@@ -55,38 +20,11 @@
   reason: The Tract has no label.
   find: '!Ps 125'
   replace: "!Tractus\n!Ps 125"
-- in: do:missa/Sancti/04-14:GradualeP
-  language: la
-  reason: The two Paschal verses are filed after the Gradual.
-  modelTranslation: |
-    Alleluia
-    !1 Cor 3:19-20
-    @:Graduale:6-8
-- in: do:missa/Sancti/06-02:Introitus
-  language: la
-  reason: The citation's line is faulty.
-  find: " Benedícam Dóminum\n"
-  replace: "\nBenedícam Dóminum "
-- in: do:missa/Tempora/093-6:Graduale
-  language: la
-  reason: The Tract has no label.
-  find: '!Ps 116'
-  replace: "!Tractus\n!Ps 116"
 - in: do:missa/Tempora/Adv3-6:Graduale
   language: la
   reason: The Tract has no label.
   find: '!Ps:79'
   replace: "!Tractus\n!Ps 79"
-- in: do:missa/Tempora/Pasc6-6r:Graduale
-  language: la
-  reason: The Tract has no label.
-  find: '!Ps 116'
-  replace: "!Tractus\n!Ps 116"
-- in: do:missa/Tempora/Pasc7-6:Graduale
-  language: la
-  reason: The Tract has no label.
-  find: '!Ps 116'
-  replace: "!Tractus\n!Ps 116"
 - in: do:missa/Tempora/Pent02-5:Graduale
   language: la
   reason: The alleluias that end the Gradual stand after the next citation.

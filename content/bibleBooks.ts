@@ -1,0 +1,24 @@
+import { join } from 'node:path';
+import * as v from 'valibot';
+
+import { inEachLanguage } from '../src/liturgy/languages';
+import { readYaml } from './files';
+import { fold } from './finish/words';
+import { BOOK } from './paths';
+
+const BookEntry = v.strictObject({
+  ...inEachLanguage(() => v.string()),
+  also: v.optional(v.array(v.string()), []),
+  folder: v.optional(v.string()),
+});
+type BibleBook = v.InferOutput<typeof BookEntry>;
+
+const keyOf = (name: string): string => fold(name).replace(/[\s.]/g, '');
+
+const BOOKS = new Map(
+  readYaml(join(BOOK, 'bible-books.yaml'), v.array(BookEntry)).flatMap((book) =>
+    [book.la, book.en, ...book.also].map((name) => [keyOf(name), book] as const),
+  ),
+);
+
+export const bookNamed = (name: string): BibleBook | undefined => BOOKS.get(keyOf(name));

@@ -1,0 +1,295 @@
+bibiana:
+  name: { en: TODO, es: TODO, pt: TODO }
+  pieces:
+    introit: introit-me-exspectaverunt-peccatores
+    collect: deus-omnium-largitor
+    epistle: eccli-51-13-17
+    gradual: gradual-adiuvabit-eam-deus
+    alleluia: alleluia-haec-est-virgo
+    paschal-alleluia: alleluia-haec-est-virgo-o-quam
+    tract: tract-veni-sponsa-christi
+    gospel: matth-13-44-52
+    offertory: offertory-diffusa-est-gratia
+    secret: { text: hostias-tibi-domine-dicatas, name: Bibiánæ }
+    communion: communion-feci-iudicium-et-iustitiam
+    postcommunion: { text: divini-muneris-largitate-vivamus, name: Bibiána }
+
+francis-xavier:
+  name: { en: TODO, es: TODO, pt: TODO }
+  pieces:
+    introit: introit-loquebar-de-testimoniis-laudate-dominum
+    collect: deus-qui-indiarum
+    epistle: rom-10-10-18
+    gradual: gradual-os-iusti-meditabitur
+    alleluia: alleluia-beatus-vir-qui-timet
+    paschal-alleluia: alleluia-beatus-vir-qui-timet-iustus-germinabit
+    tract: tract-beatus-vir-qui-timet
+    gospel: marc-16-15-18
+    offertory: offertory-veritas-mea-et-misericordia
+    secret: praesta-nobis-quaesumus-purificet
+    communion: communion-beatus-servus-quem
+    postcommunion: { text: quaesumus-omnipotens-deus-percepimus, name: Francísco }
+
+peter-chrysologus:
+  name: { en: TODO, es: TODO, pt: TODO }
+  pieces:
+    introit: introit-in-medio-ecclesiae
+    collect: deus-qui-beatum-chrysologum
+    epistle: 2-tim-4-1-8
+    gradual: gradual-ecce-sacerdos-magnus
+    alleluia: alleluia-tu-es-sacerdos
+    paschal-alleluia: alleluia-amavit-eum-dominus-iustus-germinabit
+    tract: tract-beatus-vir-qui-timet
+    gospel: matth-5-13-19
+    offertory: offertory-iustus-ut-palma
+    secret: { text: sancti-pontificis-tui-atque, name: Petri Chrysólogi }
+    communion: communion-domine-quinque-talenta
+    postcommunion: { text: ut-nobis-domine-egregius, name: Petrus Chrysólogus }
+
+barbara:
+  name: { en: TODO, es: TODO, pt: TODO }
+  pieces:
+    introit: introit-loquebar-de-testimoniis
+    collect: { text: deus-qui-inter-fragili, name: Bárbaræ }
+    epistle: eccli-51-1-8
+    gradual: gradual-dilexisti-iustitiam-et-odisti-iniquitatem
+    alleluia: alleluia-adducentur-regi-virgines
+    paschal-alleluia: alleluia-adducentur-regi-virgines-specie-tua
+    tract: tract-veni-sponsa-christi
+    gospel: matth-25-1-13
+    offertory: offertory-afferentur-regi-virgines
+    secret: { text: suscipe-domine-munera-liberari, name: Bárbaræ }
+    communion: communion-confundantur-superbi-quia
+    postcommunion: { text: auxilientur-nobis-domine-sumpta, name: Bárbara }
+
+sabbas:
+  name: { en: TODO, es: TODO, pt: TODO }
+  pieces:
+    introit: introit-os-iusti-meditabitur-loquetur
+    collect: { text: intercessio-nos-quaesumus-valemus, name: Sabbæ }
+    epistle: eccli-45-1-6
+    gradual: gradual-domine-praevenisti-eum-in-benedictionibus
+    alleluia: alleluia-iustus-ut-palma-cedrus
+    paschal-alleluia: alleluia-iustus-ut-palma-cedrus-iustus-germinabit
+    tract: tract-beatus-vir-qui-timet
+    gospel: matth-19-27-29
+    offertory: offertory-desiderium-animae-eius-fraudasti
+    secret: { text: sacris-altaribus-domine-superpositas, name: Sabbas }
+    communion: communion-fidelis-servus-et-prudens
+    postcommunion: { text: protegat-nos-domine-intercedendo, name: Sabbas }
+
+nicholas:
+  pieces:
+    introit: introit-statuit-ei-dominus
+    collect: deus-qui-beatum-nicolaum
+    epistle: hebr-13-7-17
+    gradual: gradual-inveni-david-servum
+    alleluia: alleluia-iustus-ut-palma-cedrus
+    paschal-alleluia: alleluia-tu-es-sacerdos-hic-est
+    tract: tract-beatus-vir-qui-timet
+    gospel: matth-25-14-23
+    offertory: offertory-veritas-mea-et-misericordia
+    secret: sanctifica-quaesumus-domine-nicolai
+    communion: communion-semel-iuravi-in-sancto
+    postcommunion: sacrificia-quae-sumpsimus-conservent
+
+ambrose:
+  name: { en: TODO, es: TODO, pt: TODO }
+  pieces:
+    introit: introit-in-medio-ecclesiae
+    collect: { text: deus-qui-populo-intercessorem, name: Ambrósium }
+    epistle: 2-tim-4-1-8
+    gradual: gradual-ecce-sacerdos-magnus
+    alleluia: alleluia-tu-es-sacerdos
+    paschal-alleluia: alleluia-amavit-eum-dominus-iustus-germinabit
+    tract: tract-beatus-vir-qui-timet
+    gospel: matth-5-13-19
+    offertory: offertory-veritas-mea-et-misericordia
+    secret: omnipotens-sempiterne-deus-ambrosii
+    communion: communion-semel-iuravi-in-sancto
+    postcommunion: sacramenta-salutis-nostrae
+
+immaculate-conception:
+  pieces:
+    introit: introit-gaudens-gaudebo-in-domino
+    collect: deus-qui-per-immaculatam-praevisa
+    epistle: prov-8-22-35
+    gradual: gradual-benedicta-es-tu-virgo
+    alleluia: alleluia-tota-pulchra-es-maria
+    paschal-alleluia: alleluia-tu-gloria-ierusalem
+    tract: tract-fundamenta-eius-in-montibus
+    gospel: luc-1-26-28
+    offertory: offertory-ave-maria-gratia-plena
+    secret: salutarem-hostiam-quam
+    communion: communion-gloriosa-dicta-sunt-potens
+    postcommunion: sacramenta-quae-sumpsimus-reparent
+
+melchiades:
+  name: { en: TODO, es: TODO, pt: TODO }
+  pieces:
+    introit: introit-si-diligis-me-simon
+    collect: { text: gregem-tuum-pastor-martyrem, name: Melchíadem }
+    epistle: 1-petr-5-1-4
+    gradual: gradual-exaltent-eum-in-ecclesia
+    alleluia: alleluia-tu-es-petrus
+    paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
+    tract: tract-exaltent-eum-in-ecclesia
+    gospel: matth-16-13-19
+    offertory: offertory-ecce-dedi-verba
+    secret: oblatis-muneribus-quaesumus
+    communion: communion-tu-es-petrus
+    postcommunion: refectione-sancta-enutritam
+
+damasus:
+  name: { en: TODO, es: TODO, pt: TODO }
+  pieces:
+    introit: introit-si-diligis-me-simon
+    collect: { text: gregem-tuum-pastor-pastorem, name: Dámasum }
+    epistle: 1-petr-5-1-4
+    gradual: gradual-exaltent-eum-in-ecclesia
+    alleluia: alleluia-tu-es-petrus
+    paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
+    tract: tract-exaltent-eum-in-ecclesia
+    gospel: matth-16-13-19
+    offertory: offertory-ecce-dedi-verba
+    secret: oblatis-muneribus-quaesumus
+    communion: communion-tu-es-petrus
+    postcommunion: refectione-sancta-enutritam
+
+lucy:
+  name: { en: TODO, es: TODO, pt: TODO }
+  pieces:
+    introit: introit-dilexisti-iustitiam-et-odisti
+    collect: { text: exaudi-nos-deus-affectu, name: Lúciæ Vírginis et Mártyris tuæ }
+    epistle: 2-cor-10-17-18
+    gradual: gradual-dilexisti-iustitiam-et-odisti-iniquitatem
+    alleluia: alleluia-diffusa-est-gratia-labiis
+    paschal-alleluia: alleluia-adducentur-regi-virgines-specie-tua
+    tract: tract-veni-sponsa-christi
+    gospel: matth-13-44-52
+    offertory: offertory-afferentur-regi-virgines
+    secret: accepta-tibi-sit-domine
+    communion: communion-principes-persecuti-sunt-formidavit
+    postcommunion: satiasti-domine-familiam
+
+eusebius-of-vercelli:
+  name: { en: TODO, es: TODO, pt: TODO }
+  pieces:
+    introit: introit-sacerdotes-dei-benedicite
+    collect: { text: deus-qui-nos-beati-gaudeamus, name: Eusébii }
+    epistle: 2-cor-1-3-7
+    gradual: gradual-gloria-et-honore-coronasti
+    alleluia: alleluia-hic-est-sacerdos
+    paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
+    tract: tract-beatus-vir-qui-timet
+    gospel: matth-16-24-27
+    offertory: offertory-inveni-david-servum
+    secret: { text: munera-tibi-domine-dicata, name: Eusébio }
+    communion: communion-posuisti-domine-in-capite
+    postcommunion: { text: haec-nos-communio-purget, name: Eusébio }
+  paschal:
+    introit: introit-protexisti-me-deus
+    epistle: sap-5-1-5
+    gospel: ioann-15-1-7
+    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
+    communion: communion-laetabitur-iustus-in-domino
+
+thomas:
+  pieces:
+    introit: introit-mihi-autem-nimis
+    collect: da-nobis-quaesumus-sublevemur
+    epistle: ephes-2-19-22
+    gradual: gradual-nimis-honorati-sunt
+    alleluia: alleluia-gaudete-iusti-in-domino-rectos
+    paschal-alleluia: alleluia-gaudete-iusti-in-domino-rectos-confitebuntur-caeli
+    tract: tract-desiderium-animae-eius
+    gospel: ioann-20-24-29
+    offertory: offertory-in-omnem-terram
+    secret: debitum-tibi-domine-honoranda
+    communion: communion-mitte-manum-tuam-plain
+    postcommunion: adesto-nobis-misericors
+  paschal:
+    communion: communion-mitte-manum-tuam
+
+stephen:
+  pieces:
+    introit: introit-sederunt-principes-et-adversum
+    collect: da-nobis-quaesumus-persecutoribus
+    epistle: act-6-8-10
+    gradual: gradual-sederunt-principes-et-adversum-iniqui
+    alleluia: alleluia-video-caelos-apertos
+    paschal-alleluia: alleluia-video-caelos-apertos-posuisti-domine
+    tract: tract-desiderium-animae-eius
+    gospel: matth-23-34-39
+    offertory: offertory-elegerunt-apostoli-stephanum
+    secret: suscipe-domine-munera-effecit
+    communion: communion-video-caelos-apertos-statuas
+    postcommunion: auxilientur-nobis-domine-confirment
+
+john:
+  pieces:
+    introit: introit-in-medio-ecclesiae
+    collect: ecclesiam-tuam-domine-illuminata
+    epistle: eccli-15-1-6
+    gradual: gradual-exiit-sermo-inter
+    alleluia: alleluia-hic-est-discipulus
+    paschal-alleluia: alleluia-hic-est-discipulus-iustus-ut
+    tract: tract-beatus-vir-qui-timet
+    gospel: ioann-21-19-24
+    offertory: offertory-iustus-ut-palma
+    secret: suscipe-domine-munera-confidimus
+    communion: communion-exiit-sermo-inter-manere
+    postcommunion: refecti-cibo-potuque
+
+holy-innocents:
+  pieces:
+    introit: introit-ex-ore-infantium
+    collect: deus-cuius-hodierna
+    epistle: apoc-14-1-5
+    gradual: gradual-anima-nostra-sicut
+    alleluia: alleluia-laudate-pueri-dominum
+    paschal-alleluia: alleluia-laudate-pueri-dominum-sancti-tui
+    tract: tract-effuderunt-sanguinem-sanctorum
+    gospel: matth-2-13-18
+    offertory: offertory-anima-nostra-sicut-erepta
+    secret: sanctorum-tuorum-domine-obtineat
+    communion: communion-vox-in-rama
+    postcommunion: votiva-domine-dona
+
+thomas-becket:
+  name: { en: TODO, es: TODO, pt: TODO }
+  pieces:
+    introit: introit-sacerdotes-dei-benedicite
+    collect: deus-pro-cuius-occubuit
+    epistle: 2-cor-1-3-7
+    gradual: gradual-gloria-et-honore-coronasti
+    alleluia: alleluia-hic-est-sacerdos
+    paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
+    tract: tract-beatus-vir-qui-timet
+    gospel: matth-16-24-27
+    offertory: offertory-inveni-david-servum
+    secret: { text: munera-tibi-domine-dicata, name: Thoma }
+    communion: communion-posuisti-domine-in-capite
+    postcommunion: { text: haec-nos-communio-purget, name: Thoma }
+  paschal:
+    introit: introit-protexisti-me-deus
+    epistle: sap-5-1-5
+    gospel: ioann-15-1-7
+    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
+    communion: communion-laetabitur-iustus-in-domino
+
+sylvester:
+  name: { en: TODO, es: TODO, pt: TODO }
+  pieces:
+    introit: introit-si-diligis-me-simon
+    collect: { text: gregem-tuum-pastor-pastorem, name: Silvéstrum }
+    epistle: 1-petr-5-1-4
+    gradual: gradual-exaltent-eum-in-ecclesia
+    alleluia: alleluia-tu-es-petrus
+    paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
+    tract: tract-exaltent-eum-in-ecclesia
+    gospel: matth-16-13-19
+    offertory: offertory-ecce-dedi-verba
+    secret: oblatis-muneribus-quaesumus
+    communion: communion-tu-es-petrus
+    postcommunion: refectione-sancta-enutritam

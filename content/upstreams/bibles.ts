@@ -1,0 +1,65 @@
+import { load } from 'cheerio';
+import memoize from 'lodash/memoize';
+
+import type { TextLanguage } from '../../src/liturgy/languages';
+import { bookNamed } from '../bibleBooks';
+import { ContentError } from '../errors';
+import { spell } from '../finish/spell';
+import type { ReadFile } from '../sources/checkout';
+import type { ReadPlainText } from './plain';
+
+// The Bibles are respelled before they are corrected, so that a correction quotes the words as the app prints them.
+
+const EDITIONS: Partial<Record<TextLanguage, string>> = { la: 'vulgata', en: 'douay-rheims', pt: 'figueiredo' };
+const GOSPELS = ['matthew', 'mark', 'luke', 'john'];
+
+interface Chapter {
+  versiculos?: { n?: number; texto: string }[];
+}
+
+function chapterNamed(name: string): { folder?: string; gospel?: string; number: number } {
+  const [, written = '', number] = /^(.+) (\d+)$/.exec(name) ?? [];
+  const book = bookNamed(written);
+  if (!book) throw new ContentError(`"${name}" is not a book and chapter, like Rom 13`);
+  return {
+    folder: book.folder,
+    gospel: GOSPELS.find((each) => each === book.en.toLowerCase()),
+    number: Number(number),
+  };
+}
+
+/** Where a language's Bible has a verse such as `Rom 13:11`. In Spanish there are only the Gospels. */
+export function addressOfVerse(verse: string, language: TextLanguage): string | undefined {
+  if (EDITIONS[language]) return `bible:${verse}`;
+  return chapterNamed(verse.replace(/:.*/, '')).gospel && `gospel:${verse}`;
+}
+
+function withoutNotes(html: string): string {
+  const $ = load(html, null, false);
+  $('sup').remove();
+  $('br').replaceWith(' ');
+  return $.text().replace(/\s+/g, ' ');
+}
+
+/** The Vulgate, the Douay-Rheims and Figueiredo: `bible:Rom 13:11`. */
+export function bibles(readFile: ReadFile): ReadPlainText {
+  const chapterAt = memoize((path: string) => JSON.parse(readFile(path) ?? '{}') as Chapter);
+  return (chapter, verse, language) => {
+    const { folder, number } = chapterNamed(chapter);
+    const { versiculos = [] } = chapterAt(`edicoes/${EDITIONS[language]}/${folder}/${number}.json`);
+    const found = versiculos.find(({ n }) => n === Number(verse));
+    return found && spell(withoutNotes(found.texto), language);
+  };
+}
+
+/** Torres Amat: `gospel:Luc 21:25`. A book's verses are in one list, and their numbers in another. */
+export function spanishGospels(readFile: ReadFile): ReadPlainText {
+  const listAt = memoize((path: string) => JSON.parse(readFile(`public/data/${path}`) ?? '[]') as unknown[]);
+  return (chapter, verse) => {
+    const { gospel, number } = chapterNamed(chapter);
+    const numbers = listAt(`${gospel}/verses.json`) as [number, number][];
+    const verses = listAt(`${gospel}/torres-amat.json`) as string[];
+    const found = verses[numbers.findIndex((each) => each[0] === number && each[1] === Number(verse))];
+    return found && spell(found, 'es');
+  };
+}
