@@ -10,9 +10,9 @@ import { readBlocks } from '../src/services/content/readBlocks';
 import { readRequest, USAGE, type MassRequest } from './massArguments';
 import { massAsJson, massAsText } from './massPrint';
 
-async function* printedMasses({ ordos, language, json }: MassRequest): AsyncGenerator<string> {
+async function* printedMasses({ ordos, language, json }: MassRequest, file: string): AsyncGenerator<string> {
   const print = json ? massAsJson : massAsText;
-  const database = openDatabase();
+  const database = openDatabase(file);
   try {
     for (const ordo of ordos) {
       const blocks = await readBlocks(database, outlineOfMass(ordo));
@@ -23,16 +23,12 @@ async function* printedMasses({ ordos, language, json }: MassRequest): AsyncGene
   }
 }
 
-function reportWork(news: string): void {
-  if (!news.includes('up to date')) console.error(news);
-}
-
 async function main(args: string[]): Promise<void> {
   if (args.includes('--help')) return console.log(USAGE);
   const request = readRequest(args);
   for (const warning of request.warnings) console.error(warning);
-  await buildContent(reportWork);
-  await pipeline(printedMasses(request), process.stdout);
+  const file = await buildContent(console.error);
+  await pipeline(printedMasses(request, file), process.stdout);
 }
 
 main(process.argv.slice(2)).catch((error: NodeJS.ErrnoException) => {
