@@ -3,127 +3,127 @@ amen:
   checksum: dolejzop
   rows:
     amen:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Amen.
+      es: Amén.
+      pt: Amém.
 
 gloria-tibi-domine:
   from: do:missa/Ordo/Prayers:Gloria tibi
   checksum: guitplgq
   rows:
     gloria-tibi:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Glory be to Thee, O Lord.
+      es: Gloria a Ti, Señor.
+      pt: Glória a Vós, Senhor.
 
 gloria-patri:
   from: do:missa/Ordo/Prayers:Gloria
-  checksum: wwkmvfpi
+  checksum: eogxcing
   rows:
     gloria-patri:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/glory-be/manifest.json:flow.sections[0].inline', lines: 1 }
+      es: { from: pr:rosary:prayers.invitatoryBodyLent, lines: 3 }
+      pt: { from: 'em:practices/glory-be/manifest.json:flow.sections[0].inline', lines: 1 }
     sicut-erat:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/glory-be/manifest.json:flow.sections[0].inline', lines: 2-4 }
+      es: { from: pr:rosary:prayers.invitatoryBodyLent, lines: 4-5 }
+      pt: { from: 'em:practices/glory-be/manifest.json:flow.sections[0].inline', lines: 2-3 }
 
 dominus-vobiscum:
   from: do:missa/Ordo/Prayers:Dominus vobiscum
   checksum: uftbacjd
   rows:
     dominus-vobiscum:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: The Lord be with you.
+      es: El Señor esté con vosotros.
+      pt: O Senhor esteja convosco.
 
 et-cum-spiritu:
   from: do:missa/Ordo/Prayers:Dominus vobiscum
   checksum: nocmvcmx
   rows:
     et-cum:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: And with thy spirit.
+      es: Y con tu espíritu.
+      pt: E com o teu espírito.
 
 oremus:
   from: do:missa/Ordo/Prayers:Oremus
   checksum: iqzopkie
   rows:
     oremus:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Let us pray.
+      es: Oremos.
+      pt: Oremos.
 
 per-omnia-saecula:
   from: do:missa/Ordo/Ordo:44
   checksum: gjmvnrnf
   rows:
     per-omnia:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: World without end.
+      es: Por todos los siglos de los siglos.
+      pt: Por todos os séculos dos séculos.
 
 flectamus-genua:
   from: do:missa/Ordo/Prayers:Flectamus
   checksum: fkwvevmh
   rows:
     flectamus-genua:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Let us kneel.
+      es: Doblemos las rodillas.
+      pt: Dobremos os joelhos.
 
 levate:
   from: do:missa/Ordo/Prayers:Flectamus
   checksum: isznuvdi
   rows:
     levate:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Arise.
+      es: Levantaos.
+      pt: Levantai-vos.
 
 deo-gratias:
   from: do:missa/Ordo/Prayers:Deo gratias
   checksum: xzpnbcoj
   rows:
     deo-gratias:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Thanks be to God.
+      es: Demos gracias a Dios.
+      pt: Graças a Deus.
 
 laus-tibi-christe:
   from: do:missa/Ordo/Prayers:Laus tibi
   checksum: viskqosf
   rows:
     laus-tibi:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Praise be to Thee, O Christ.
+      es: Alabanza a Ti, oh Cristo.
+      pt: Louvor a Vós, ó Cristo.
 
 per-evangelica-dicta:
   from: do:missa/Ordo/Prayers:Laus tibi
   checksum: robgwokx
   rows:
     per-evangelica:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: By the words of the Gospel may our sins be blotted out.
+      es: Por las palabras del Evangelio sean borrados nuestros pecados.
+      pt: Pelas palavras do Evangelho sejam apagados os nossos pecados.
 
 humiliate-capita-vestra:
   from: do:missa/Tempora/Quad1-1:Super populum
   checksum: oyjqneaa
   rows:
     humiliate-capita:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Bow down your heads to God.
+      es: Inclinad vuestras cabezas ante Dios.
+      pt: Inclinai as vossas cabeças diante de Deus.
 
 sequentia-sancti-evangelii:
   from: do:missa/Tempora/Quad6-0r:Prelude
   checksum: oiilkagc
   rows:
     sequentia-sancti:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: The continuation ✠ of the holy Gospel according to Matthew.
+      es: Continuación ✠ del santo Evangelio según san Mateo.
+      pt: Continuação ✠ do santo Evangelho segundo São Mateus.

@@ -4,9 +4,9 @@ fratres:
   rows:
     fratres:
       ends: fratres
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'Brethren:'
+      es: 'Hermanos:'
+      pt: 'Irmãos:'
 
 dixit-iesus-discipulis-suis:
   from: do:missa/Tempora/Adv1-0:Evangelium
@@ -14,9 +14,9 @@ dixit-iesus-discipulis-suis:
   rows:
     in-illo:
       ends: suis
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Jesus said to His disciples:'
+      es: 'En aquel tiempo: Dijo Jesús a sus discípulos:'
+      pt: 'Naquele tempo: Disse Jesus aos seus discípulos:'
 
 dixit-isaias-propheta:
   from: do:missa/Tempora/Adv3-3:LectioL1
@@ -24,9 +24,9 @@ dixit-isaias-propheta:
   rows:
     in-diebus:
       ends: propheta
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'In those days: The Prophet Isaias said:'
+      es: 'En aquellos días: Dijo el profeta Isaías:'
+      pt: 'Naqueles dias: Disse o profeta Isaías:'
 
 in-diebus-illis:
   from: do:missa/Tempora/Adv3-3:Lectio
@@ -34,9 +34,9 @@ in-diebus-illis:
   rows:
     in-diebus:
       ends: illis
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'In those days:'
+      es: 'En aquellos días:'
+      pt: 'Naqueles dias:'
 
 in-illo-tempore:
   from: do:missa/Tempora/Adv3-3:Evangelium
@@ -44,9 +44,9 @@ in-illo-tempore:
   rows:
     in-illo:
       ends: tempore
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time:'
+      es: 'En aquel tiempo:'
+      pt: 'Naquele tempo:'
 
 haec-dicit-dominus-deus:
   from: do:missa/Tempora/Adv3-5:Lectio
@@ -54,9 +54,9 @@ haec-dicit-dominus-deus:
   rows:
     haec-dicit:
       ends: deus
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'Thus saith the Lord God:'
+      es: 'Esto dice el Señor Dios:'
+      pt: 'Assim diz o Senhor Deus:'
 
 haec-dicit-dominus:
   from: do:missa/Tempora/Adv3-6:LectioL2
@@ -64,27 +64,27 @@ haec-dicit-dominus:
   rows:
     haec-dicit:
       ends: dominus
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'Thus saith the Lord:'
+      es: 'Esto dice el Señor:'
+      pt: 'Assim diz o Senhor:'
 
 ait-dominus-omnipotens:
   from: do:missa/Tempora/Adv3-6:LectioL2
   checksum: uoubzmnn
   rows:
     ait-dominus:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: saith the Lord almighty.
+      es: dice el Señor todopoderoso.
+      pt: diz o Senhor onipotente.
 
 in-christo-iesu-domino-nostro:
   from: do:missa/Tempora/Epi1-0a:Lectio
   checksum: ihkszhum
   rows:
     in-christo-iesu:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: in Christ Jesus our Lord.
+      es: en Cristo Jesús, nuestro Señor.
+      pt: em Cristo Jesus, nosso Senhor.
 
 dixit-iesus-turbis-parabolam-hanc:
   from: do:missa/Tempora/Epi5-0:Evangelium
@@ -92,9 +92,9 @@ dixit-iesus-turbis-parabolam-hanc:
   rows:
     in-illo:
       ends: hanc
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Jesus spoke this parable to the multitudes:'
+      es: 'En aquel tiempo: Dijo Jesús a la multitud esta parábola:'
+      pt: 'Naquele tempo: Disse Jesus às multidões esta parábola:'
 
 dixit-iesus-discipulis-suis-parabolam-hanc:
   from: do:missa/Tempora/Quadp1-0:Evangelium
@@ -102,18 +102,18 @@ dixit-iesus-discipulis-suis-parabolam-hanc:
   rows:
     in-illo:
       ends: hanc
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Jesus spoke this parable to His disciples:'
+      es: 'En aquel tiempo: Dijo Jesús a sus discípulos esta parábola:'
+      pt: 'Naquele tempo: Disse Jesus aos seus discípulos esta parábola:'
 
 dicit-dominus-omnipotens:
   from: do:missa/Tempora/Quadp3-3:Lectio
   checksum: ytuvopit
   rows:
     dicit-dominus-omnipotens:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: saith the Lord almighty.
+      es: dice el Señor todopoderoso.
+      pt: diz o Senhor onipotente.
 
 locutus-est-isaias-propheta-dicens:
   from: do:missa/Tempora/Quad1-2:Lectio
@@ -121,9 +121,9 @@ locutus-est-isaias-propheta-dicens:
   rows:
     in-diebus:
       ends: dicens
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'In those days: The Prophet Isaias spoke, saying:'
+      es: 'En aquellos días: Habló el profeta Isaías, diciendo:'
+      pt: 'Naqueles dias: Falou o profeta Isaías, dizendo:'
 
 locutus-est-moyses-ad-populum-dicens:
   from: do:missa/Tempora/Quad1-6:LectioL1
@@ -131,9 +131,9 @@ locutus-est-moyses-ad-populum-dicens:
   rows:
     in-diebus:
       ends: dicens
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'In those days: Moses spoke to the people, saying:'
+      es: 'En aquellos días: Habló Moisés al pueblo, diciendo:'
+      pt: 'Naqueles dias: Falou Moisés ao povo, dizendo:'
 
 dixit-moyses-filiis-israel:
   from: do:missa/Tempora/Quad1-6:LectioL2
@@ -141,9 +141,9 @@ dixit-moyses-filiis-israel:
   rows:
     in-diebus:
       ends: israel
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'In those days: Moses said to the children of Israel:'
+      es: 'En aquellos días: Dijo Moisés a los hijos de Israel:'
+      pt: 'Naqueles dias: Disse Moisés aos filhos de Israel:'
 
 oravit-daniel-dominum-dicens:
   from: do:missa/Tempora/Quad2-1:Lectio
@@ -151,9 +151,9 @@ oravit-daniel-dominum-dicens:
   rows:
     in-diebus:
       ends: dicens
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'In those days: Daniel prayed to the Lord, saying:'
+      es: 'En aquellos días: Oró Daniel al Señor, diciendo:'
+      pt: 'Naqueles dias: Daniel orou ao Senhor, dizendo:'
 
 dixit-iesus-turbis-iudaeorum:
   from: do:missa/Tempora/Quad2-1:Evangelium
@@ -161,9 +161,9 @@ dixit-iesus-turbis-iudaeorum:
   rows:
     in-illo:
       ends: iudaeorum
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Jesus said to the multitudes of the Jews:'
+      es: 'En aquel tiempo: Dijo Jesús a la multitud de los judíos:'
+      pt: 'Naquele tempo: Disse Jesus às multidões dos judeus:'
 
 oravit-mardochaeus-ad-dominum-dicens:
   from: do:missa/Tempora/Quad2-3:Lectio
@@ -171,9 +171,9 @@ oravit-mardochaeus-ad-dominum-dicens:
   rows:
     in-diebus:
       ends: dicens
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'In those days: Mardochai prayed to the Lord, saying:'
+      es: 'En aquellos días: Oró Mardoqueo al Señor, diciendo:'
+      pt: 'Naqueles dias: Mardoqueu orou ao Senhor, dizendo:'
 
 dixit-iesus-pharisaeis:
   from: do:missa/Tempora/Quad2-4:Evangelium
@@ -181,9 +181,9 @@ dixit-iesus-pharisaeis:
   rows:
     in-illo:
       ends: pharisaeis
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Jesus said to the Pharisees:'
+      es: 'En aquel tiempo: Dijo Jesús a los fariseos:'
+      pt: 'Naquele tempo: Disse Jesus aos fariseus:'
 
 dixit-iesus-turbis-iudaeorum-et-principibus-sacerdotum-parabolam-hanc:
   from: do:missa/Tempora/Quad2-5:Evangelium
@@ -191,9 +191,9 @@ dixit-iesus-turbis-iudaeorum-et-principibus-sacerdotum-parabolam-hanc:
   rows:
     in-illo:
       ends: hanc
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Jesus spoke this parable to the multitudes of the Jews and to the chief priests:'
+      es: 'En aquel tiempo: Dijo Jesús a la multitud de los judíos y a los príncipes de los sacerdotes esta parábola:'
+      pt: 'Naquele tempo: Disse Jesus às multidões dos judeus e aos príncipes dos sacerdotes esta parábola:'
 
 dixit-iesus-pharisaeis-et-scribis-parabolam-istam:
   from: do:missa/Tempora/Quad2-6:Evangelium
@@ -201,9 +201,9 @@ dixit-iesus-pharisaeis-et-scribis-parabolam-istam:
   rows:
     in-illo:
       ends: istam
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Jesus spoke this parable to the Pharisees and scribes:'
+      es: 'En aquel tiempo: Dijo Jesús a los fariseos y a los escribas esta parábola:'
+      pt: 'Naquele tempo: Disse Jesus aos fariseus e aos escribas esta parábola:'
 
 factum-est-verbum-domini-ad-me-dicens:
   from: do:missa/Tempora/Quad3-4:Lectio
@@ -211,9 +211,9 @@ factum-est-verbum-domini-ad-me-dicens:
   rows:
     in-diebus:
       ends: dicens
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'In those days: The word of the Lord came to me, saying:'
+      es: 'En aquellos días: Vino a mí la palabra del Señor, diciendo:'
+      pt: 'Naqueles dias: Veio a mim a palavra do Senhor, dizendo:'
 
 dicebat-iesus-turbis-iudaeorum:
   from: do:missa/Tempora/Quad5-0:Evangelium
@@ -221,9 +221,9 @@ dicebat-iesus-turbis-iudaeorum:
   rows:
     in-illo:
       ends: iudaeorum
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Jesus said to the multitudes of the Jews:'
+      es: 'En aquel tiempo: Decía Jesús a la multitud de los judíos:'
+      pt: 'Naquele tempo: Dizia Jesus às multidões dos judeus:'
 
 oravit-azarias-dominum-dicens:
   from: do:missa/Tempora/Quad5-4:Lectio
@@ -231,9 +231,9 @@ oravit-azarias-dominum-dicens:
   rows:
     in-diebus:
       ends: dicens
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'In those days: Azarias prayed to the Lord, saying:'
+      es: 'En aquellos días: Oró Azarías al Señor, diciendo:'
+      pt: 'Naqueles dias: Azarias orou ao Senhor, dizendo:'
 
 dixit-ieremias:
   from: do:missa/Tempora/Quad5-5Feria:Lectio
@@ -241,9 +241,9 @@ dixit-ieremias:
   rows:
     in-diebus:
       ends: ieremias
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'In those days: Jeremias said:'
+      es: 'En aquellos días: Dijo Jeremías:'
+      pt: 'Naqueles dias: Disse Jeremias:'
 
 dixit-isaias:
   from: do:missa/Tempora/Quad6-1:Lectio
@@ -251,9 +251,9 @@ dixit-isaias:
   rows:
     in-diebus:
       ends: isaias
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'In those days: Isaias said:'
+      es: 'En aquellos días: Dijo Isaías:'
+      pt: 'Naqueles dias: Disse Isaías:'
 
 carissimi:
   from: do:missa/Tempora/Pasc0-5:Lectio
@@ -261,9 +261,9 @@ carissimi:
   rows:
     carissimi:
       ends: carissimi
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'Dearly beloved:'
+      es: 'Amadísimos:'
+      pt: 'Caríssimos:'
 
 dixit-iesus-nicodemo:
   from: do:missa/Tempora/Pasc7-1:Evangelium
@@ -271,9 +271,9 @@ dixit-iesus-nicodemo:
   rows:
     in-illo:
       ends: nicodemo
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Jesus said to Nicodemus:'
+      es: 'En aquel tiempo: Dijo Jesús a Nicodemo:'
+      pt: 'Naquele tempo: Disse Jesus a Nicodemos:'
 
 dixit-dominus-ad-moysen:
   from: do:missa/Tempora/Pasc7-6:LectioL4
@@ -281,9 +281,9 @@ dixit-dominus-ad-moysen:
   rows:
     in-diebus:
       ends: moysen
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'In those days: The Lord said to Moses:'
+      es: 'En aquellos días: Dijo el Señor a Moisés:'
+      pt: 'Naqueles dias: Disse o Senhor a Moisés:'
 
 dixit-iesus-pharisaeis-parabolam-hanc:
   from: do:missa/Tempora/Pent02-0:Evangelium
@@ -291,9 +291,9 @@ dixit-iesus-pharisaeis-parabolam-hanc:
   rows:
     in-illo:
       ends: hanc
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Jesus spoke this parable to the Pharisees:'
+      es: 'En aquel tiempo: Dijo Jesús a los fariseos esta parábola:'
+      pt: 'Naquele tempo: Disse Jesus aos fariseus esta parábola:'
 
 loquebatur-iesus-principibus-sacerdotum-et-pharisaeis-in-parabolis-dicens:
   from: do:missa/Tempora/Pent19-0:Evangelium
@@ -301,9 +301,9 @@ loquebatur-iesus-principibus-sacerdotum-et-pharisaeis-in-parabolis-dicens:
   rows:
     in-illo:
       ends: dicens
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Jesus spoke to the chief priests and the Pharisees in parables, saying:'
+      es: 'En aquel tiempo: Hablaba Jesús en parábolas a los príncipes de los sacerdotes y a los fariseos, diciendo:'
+      pt: 'Naquele tempo: Falava Jesus em parábolas aos príncipes dos sacerdotes e aos fariseus, dizendo:'
 
 carissime:
   from: do:missa/Commune/C4a:Lectio
@@ -311,9 +311,9 @@ carissime:
   rows:
     carissime:
       ends: carissime
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'Dearly beloved:'
+      es: 'Amadísimo:'
+      pt: 'Caríssimo:'
 
 dixit-petrus-ad-iesum:
   from: do:missa/Commune/C5b:Evangelium
@@ -321,9 +321,9 @@ dixit-petrus-ad-iesum:
   rows:
     in-illo:
       ends: iesum
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Peter said to Jesus:'
+      es: 'En aquel tiempo: Dijo Pedro a Jesús:'
+      pt: 'Naquele tempo: Disse Pedro a Jesus:'
 
 dixit-iesus-turbis:
   from: do:missa/Commune/C2:Evangelium
@@ -331,9 +331,9 @@ dixit-iesus-turbis:
   rows:
     in-illo:
       ends: turbis
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Jesus said to the multitudes:'
+      es: 'En aquel tiempo: Dijo Jesús a la multitud:'
+      pt: 'Naquele tempo: Disse Jesus às multidões:'
 
 dixit-pilatus-ad-iesum:
   from: do:missa/Sancti/10-DU:Evangelium
@@ -341,9 +341,9 @@ dixit-pilatus-ad-iesum:
   rows:
     in-illo:
       ends: iesum
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Pilate said to Jesus:'
+      es: 'En aquel tiempo: Dijo Pilato a Jesús:'
+      pt: 'Naquele tempo: Disse Pilatos a Jesus:'
 
 dicebat-iesus-scribis-et-pharisaeis:
   from: do:missa/Sancti/10-25:Evangelium
@@ -351,9 +351,9 @@ dicebat-iesus-scribis-et-pharisaeis:
   rows:
     in-illo:
       ends: pharisaeis
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Jesus said to the scribes and Pharisees:'
+      es: 'En aquel tiempo: Decía Jesús a los escribas y a los fariseos:'
+      pt: 'Naquele tempo: Dizia Jesus aos escribas e aos fariseus:'
 
 dixit-angelus-raphael-ad-tobiam:
   from: do:missa/Sancti/10-24:Lectio
@@ -361,9 +361,9 @@ dixit-angelus-raphael-ad-tobiam:
   rows:
     in-diebus:
       ends: tobiam
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'In those days: The Angel Raphael said to Tobias:'
+      es: 'En aquellos días: Dijo el ángel Rafael a Tobías:'
+      pt: 'Naqueles dias: Disse o anjo Rafael a Tobias:'
 
 dixit-iesus-petro:
   from: do:missa/Sancti/12-27:Evangelium
@@ -371,6 +371,6 @@ dixit-iesus-petro:
   rows:
     in-illo:
       ends: petro
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'At that time: Jesus said to Peter:'
+      es: 'En aquel tiempo: Dijo Jesús a Pedro:'
+      pt: 'Naquele tempo: Disse Jesus a Pedro:'
