@@ -100,3 +100,21 @@ qui-cum-eodem:
       en: world without end.
       es: por todos los siglos de los siglos.
       pt: por todos os séculos dos séculos.
+
+per-eundem-eiusdem:
+  from: do:missa/Ordo/Prayers:Per eundem
+  reword: { unitáte: unitáte eiúsdem }
+  checksum: ruyynkec
+  rows:
+    per-eundem:
+      en: Through the same Jesus Christ, Thy Son, our Lord,
+      es: Por el mismo Jesucristo, tu Hijo, nuestro Señor,
+      pt: Pelo mesmo Jesus Cristo, vosso Filho, nosso Senhor,
+    qui-tecum:
+      en: who liveth and reigneth with Thee in the unity of the same Holy Ghost, God,
+      es: que contigo vive y reina en la unidad del mismo Espíritu Santo, y es Dios,
+      pt: que convosco vive e reina na unidade do mesmo Espírito Santo, e é Deus,
+    per-omnia:
+      en: world without end.
+      es: por todos los siglos de los siglos.
+      pt: por todos os séculos dos séculos.

@@ -775,7 +775,7 @@ da-quaesumus-ecclesiae:
 sacrificia-domine-tuis:
   from: do:missa/Tempora/Pasc7-5:Secreta
   checksum: ioghojlo
-  conclusion: per-dominum-eiusdem
+  conclusion: per-eundem-eiusdem
   rows:
     sacrificia-domine:
       en: TODO

@@ -715,7 +715,7 @@ spiritum-nobis-domine-ioanna:
 omnipotens-sempiterne-deus-immaculati:
   from: do:missa/Sancti/08-22:Oratio
   checksum: bwvhkpum
-  conclusion: per-dominum
+  conclusion: per-dominum-eiusdem
   rows:
     omnipotens-sempiterne:
       en: TODO
