@@ -211,6 +211,7 @@ epiphany-6:
     postcommunion: caelestibus-domine-pasti
 
 anastasia:
+  feminine: true
   pieces:
     collect: da-quaesumus-omnipotens-anastasiae
     secret: accipe-quaesumus-domine-anastasiae

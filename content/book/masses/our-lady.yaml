@@ -1,4 +1,5 @@
 our-lady-after-christmas:
+  feminine: true
   pieces:
     introit: introit-vultum-tuum-deprecabuntur
     collect: deus-qui-salutis
@@ -12,6 +13,7 @@ our-lady-after-christmas:
     postcommunion: haec-nos-communio-genetrice
 
 our-lady-after-candlemas:
+  feminine: true
   pieces:
     introit: introit-salve-sancta-parens
     collect: concede-nos-famulos
@@ -26,6 +28,7 @@ our-lady-after-candlemas:
     postcommunion: sumptis-domine-salutis
 
 our-lady-in-paschaltide:
+  feminine: true
   pieces:
     introit: introit-salve-sancta-parens
     collect: concede-nos-famulos
@@ -40,6 +43,7 @@ our-lady-in-paschaltide:
     postcommunion: sumptis-domine-salutis
 
 our-lady-after-trinity:
+  feminine: true
   pieces:
     introit: introit-salve-sancta-parens
     collect: concede-nos-famulos

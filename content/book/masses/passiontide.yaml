@@ -161,6 +161,7 @@ holy-thursday:
     postcommunion: refecti-vitalibus-alimentis
 
 seven-sorrows-in-passiontide:
+  feminine: true
   pieces:
     collect: deus-in-cuius
     secret: offerimus-tibi-preces

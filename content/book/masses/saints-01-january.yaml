@@ -1,5 +1,5 @@
 telesphorus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Telesphorus, es: Telesforo, pt: Telésforo }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Telésphorum }
@@ -15,7 +15,7 @@ telesphorus:
     postcommunion: refectione-sancta-enutritam
 
 hyginus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Hyginus, es: Higinio, pt: Higino }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Hygínum }
@@ -44,7 +44,7 @@ baptism-of-the-lord:
     postcommunion: caelesti-lumine-quaesumus
 
 hilary:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Hilary, es: Hilario, pt: Hilário }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: { text: deus-qui-populo-intercessorem, name: Hilárium }
@@ -81,7 +81,7 @@ felix-of-nola:
     communion: communion-laetabitur-iustus-in-domino
 
 paul-the-hermit:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Paul, es: Pablo, pt: Paulo }
   pieces:
     introit: introit-iustus-ut-palma-plantatus
     collect: { text: deus-qui-nos-beati-actiones, name: Pauli }
@@ -99,7 +99,7 @@ paul-the-hermit:
     communion: communion-laetabitur-iustus-in-domino
 
 maurus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Maurus, es: Mauro, pt: Mauro }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
     collect: { text: intercessio-nos-quaesumus-valemus, name: Mauri }
@@ -130,7 +130,7 @@ marcellus:
     postcommunion: refectione-sancta-enutritam
 
 antony-the-abbot:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Antony, es: Antonio, pt: Antão }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
     collect: { text: intercessio-nos-quaesumus-valemus, name: Antónii }
@@ -146,6 +146,7 @@ antony-the-abbot:
     postcommunion: { text: protegat-nos-domine-intercedendo, name: Antónius }
 
 prisca:
+  feminine: true
   pieces:
     introit: introit-me-exspectaverunt-peccatores
     collect: da-quaesumus-omnipotens-priscae
@@ -213,6 +214,7 @@ fabian-and-sebastian:
     introit: introit-sancti-tui-domine-benedicent
 
 agnes:
+  feminine: true
   pieces:
     introit: introit-me-exspectaverunt-peccatores
     collect: omnipotens-sempiterne-deus-agnetis
@@ -264,7 +266,8 @@ raymond-of-penafort:
     postcommunion: refecti-cibo-potuque
 
 emerentiana:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Emerentiana, es: Emerenciana, pt: Emerenciana }
+  feminine: true
   pieces:
     introit: introit-me-exspectaverunt-peccatores
     collect: { text: indulgentiam-nobis-quaesumus-castitatis, name: Emerentiána }
@@ -280,7 +283,7 @@ emerentiana:
     postcommunion: { text: divini-muneris-largitate-vivamus, name: Emerentiána }
 
 timothy:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Timothy, es: Timoteo, pt: Timóteo }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: { text: infirmitatem-nostram-respice-gravat, name: Timóthei }
@@ -293,7 +296,7 @@ timothy:
     offertory: offertory-veritas-mea-et-misericordia
     secret: { text: hostias-tibi-domine-assume, name: Timóthei }
     communion: communion-semel-iuravi-in-sancto
-    postcommunion: { text: refecti-participatione-muneris-exsequimur, name: Timotheo }
+    postcommunion: { text: refecti-participatione-muneris-exsequimur, name: Timótheo }
   paschal:
     introit: introit-protexisti-me-deus
     gospel: ioann-15-1-7
@@ -316,7 +319,7 @@ conversion-of-paul:
     postcommunion: sanctificati-domine-salutari-gubernari
 
 polycarp:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Polycarp, es: Policarpo, pt: Policarpo }
   pieces:
     introit: introit-sacerdotes-dei-benedicite
     collect: { text: deus-qui-nos-beati-gaudeamus, name: Polycárpi }
@@ -332,7 +335,7 @@ polycarp:
     postcommunion: { text: refecti-participatione-muneris-exsequimur, name: Polycárpo }
 
 john-chrysostom:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: John Chrysostom, es: Juan Crisóstomo, pt: João Crisóstomo }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: ecclesiam-tuam-quaesumus
@@ -363,6 +366,7 @@ peter-nolasco:
     postcommunion: refecti-cibo-potuque
 
 agnes-second-feast:
+  feminine: true
   pieces:
     introit: introit-vultum-tuum-deprecabuntur
     collect: deus-qui-nos-annua-agnetis
@@ -378,7 +382,7 @@ agnes-second-feast:
     postcommunion: sumpsimus-domine-celebritatis
 
 francis-de-sales:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Francis, es: Francisco, pt: Francisco }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: deus-qui-ad-animarum-perfusi
@@ -394,7 +398,8 @@ francis-de-sales:
     postcommunion: { text: ut-nobis-domine-egregius, name: Francíscus }
 
 martina:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Martina, es: Martina, pt: Martinha }
+  feminine: true
   pieces:
     introit: introit-loquebar-de-testimoniis
     collect: { text: deus-qui-inter-fragili, name: Martínæ }

@@ -11,7 +11,7 @@ paul-with-peter:
     postcommunion: sanctificati-domine-salutari-gubernari
 
 ignatius-of-antioch:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Ignatius, es: Ignacio, pt: Inácio }
   pieces:
     introit: introit-mihi-autem-absit
     collect: { text: infirmitatem-nostram-respice-gravat, name: Ignátii }
@@ -27,6 +27,7 @@ ignatius-of-antioch:
     postcommunion: { text: refecti-participatione-muneris-exsequimur, name: Ignátio }
 
 purification:
+  feminine: true
   pieces:
     introit: introit-suscepimus-deus-misericordiam
     collect: omnipotens-sempiterne-deus-praesentatus
@@ -42,7 +43,7 @@ purification:
     postcommunion: quaesumus-domine-deus-reparationis
 
 blaise:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Blaise, es: Blas, pt: Brás }
   pieces:
     introit: introit-sacerdotes-dei-benedicite
     collect: { text: deus-qui-nos-beati-gaudeamus, name: Blásii }
@@ -64,7 +65,7 @@ blaise:
     communion: communion-laetabitur-iustus-in-domino
 
 andrew-corsini:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Andrew, es: Andrés, pt: André }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: deus-qui-in-ecclesia
@@ -80,7 +81,8 @@ andrew-corsini:
     postcommunion: { text: praesta-quaesumus-omnipotens-exhibentes, name: Andréa }
 
 agatha:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Agatha, es: Águeda, pt: Águeda }
+  feminine: true
   pieces:
     introit: introit-gaudeamus-omnes-in-domino
     collect: { text: deus-qui-inter-fragili, name: Ágathæ }
@@ -96,7 +98,7 @@ agatha:
     postcommunion: { text: auxilientur-nobis-domine-sumpta, name: Ágatha }
 
 titus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Titus, es: Tito, pt: Tito }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: deus-qui-beatum-titum
@@ -112,7 +114,8 @@ titus:
     postcommunion: { text: praesta-quaesumus-omnipotens-exhibentes, name: Tito }
 
 dorothy:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Dorothy, es: Dorotea, pt: Doroteia }
+  feminine: true
   pieces:
     introit: introit-me-exspectaverunt-peccatores
     collect: { text: indulgentiam-nobis-quaesumus-castitatis, name: Doróthea }
@@ -128,7 +131,7 @@ dorothy:
     postcommunion: { text: divini-muneris-largitate-vivamus, name: Doróthea }
 
 romuald:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Romuald, es: Romualdo, pt: Romualdo }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
     collect: { text: intercessio-nos-quaesumus-valemus, name: Romuáldi }
@@ -174,7 +177,8 @@ cyril-of-alexandria:
     postcommunion: divinis-domine-refecti
 
 apollonia:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Apollonia, es: Apolonia, pt: Apolônia }
+  feminine: true
   pieces:
     introit: introit-loquebar-de-testimoniis
     collect: { text: deus-qui-inter-fragili, name: Apollóniæ }
@@ -190,6 +194,7 @@ apollonia:
     postcommunion: { text: auxilientur-nobis-domine-sumpta, name: Apollónia }
 
 scholastica:
+  feminine: true
   pieces:
     introit: introit-dilexisti-iustitiam-et-odisti
     collect: deus-qui-animam
@@ -205,6 +210,7 @@ scholastica:
     postcommunion: satiasti-domine-familiam
 
 our-lady-of-lourdes:
+  feminine: true
   pieces:
     introit: introit-vidi-civitatem-sanctam
     collect: deus-qui-per-immaculatam
@@ -256,7 +262,7 @@ valentine:
     communion: communion-laetabitur-iustus-in-domino
 
 faustinus-and-jovita:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Faustinus and Jovita, es: Faustino y Jovita, pt: Faustino e Jovita }
   pieces:
     introit: introit-salus-autem-iustorum
     collect: { text: deus-qui-nos-annua-accendamur, name: Faustíni et Iovítæ }
@@ -278,7 +284,7 @@ faustinus-and-jovita:
     communion: communion-gaudete-iusti-in-domino
 
 simeon:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Simeon, es: Simeón, pt: Simeão }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: { text: infirmitatem-nostram-respice-gravat, name: Simeónis }
@@ -315,7 +321,7 @@ chair-of-peter:
     postcommunion: laetificet-nos-domine
 
 peter-damian:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Peter, es: Pedro, pt: Pedro }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: concede-nos-quaesumus

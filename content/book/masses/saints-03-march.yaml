@@ -14,7 +14,7 @@ casimir:
     postcommunion: refecti-cibo-potuque
 
 lucius:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Lucius, es: Lucio, pt: Lúcio }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Lúcium }
@@ -30,7 +30,8 @@ lucius:
     postcommunion: refectione-sancta-enutritam
 
 perpetua-and-felicity:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Perpetua and Felicity, es: Perpetua y Felicidad, pt: Perpétua e Felicidade }
+  feminine: true
   pieces:
     introit: introit-me-exspectaverunt-peccatores
     collect: { text: da-nobis-quaesumus-frequentemus, name: Perpétuæ et Felicitátis }
@@ -46,7 +47,7 @@ perpetua-and-felicity:
     postcommunion: mysticis-domine-repleti
 
 thomas-aquinas:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Thomas, es: Tomás, pt: Tomás }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: deus-qui-ecclesiam-conspicere
@@ -77,6 +78,7 @@ john-of-god:
     postcommunion: refecti-cibo-potuque
 
 frances-of-rome:
+  feminine: true
   pieces:
     introit: introit-cognovi-domine-quia
     collect: deus-qui-beatam-famulam
@@ -122,7 +124,7 @@ gregory-the-great:
     postcommunion: deus-qui-beatum-coaequasti
 
 patrick:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Patrick, es: Patricio, pt: Patrício }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: deus-qui-ad-praedicandum
@@ -167,7 +169,7 @@ joseph:
     postcommunion: adesto-nobis-quaesumus
 
 benedict:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Benedict, es: Benito, pt: Bento }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
     collect: { text: intercessio-nos-quaesumus-valemus, name: Benedícti }
@@ -198,6 +200,7 @@ gabriel:
     postcommunion: corporis-tui-et-sanguinis
 
 annunciation:
+  feminine: true
   pieces:
     introit: introit-vultum-tuum-deprecabuntur
     collect: deus-qui-de-beatae

@@ -20,7 +20,7 @@ francis-of-paola:
     postcommunion: sumpta-domine-sacramenta
 
 isidore:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Isidore, es: Isidoro, pt: Isidoro }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: { text: deus-qui-populo-intercessorem, name: Isidórum }
@@ -51,7 +51,7 @@ vincent-ferrer:
     postcommunion: refecti-cibo-potuque
 
 leo-the-great:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Leo, es: León, pt: Leão }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-pastorem, name: Leónem }
@@ -121,7 +121,7 @@ tiburtius-and-companions:
     communion: communion-gaudete-iusti-in-domino
 
 anicetus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Anicetus, es: Aniceto, pt: Aniceto }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Anicétum }
@@ -137,7 +137,7 @@ anicetus:
     postcommunion: refectione-sancta-enutritam
 
 anselm:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Anselm, es: Anselmo, pt: Anselmo }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: { text: deus-qui-populo-intercessorem, name: Ansélmum }
@@ -153,7 +153,7 @@ anselm:
     postcommunion: { text: ut-nobis-domine-egregius, name: Ansélmus }
 
 soter-and-caius:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Soter and Caius, es: Sotero y Cayo, pt: Sotero e Caio }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-summos, name: Sotérem et Caium }
@@ -225,7 +225,7 @@ mark:
     communion: communion-laetabitur-iustus-in-domino
 
 cletus-and-marcellinus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Cletus and Marcellinus, es: Cleto y Marcelino, pt: Cleto e Marcelino }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-summos, name: Cletum et Marcellínum }
@@ -241,7 +241,7 @@ cletus-and-marcellinus:
     postcommunion: refectione-sancta-enutritam
 
 peter-canisius:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Peter, es: Pedro, pt: Pedro }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: deus-qui-ad-tuendam
@@ -292,6 +292,7 @@ peter-of-verona:
     communion: communion-laetabitur-iustus-in-domino
 
 catherine-of-siena:
+  feminine: true
   pieces:
     introit: introit-dilexisti-iustitiam-et-odisti
     collect: da-quaesumus-omnipotens-tantae

@@ -12,7 +12,7 @@ joseph-the-worker:
     postcommunion: haec-sancta-quae
 
 athanasius:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Athanasius, es: Atanasio, pt: Atanásio }
   pieces:
     introit: introit-in-medio-ecclesiae-alleluia
     collect: { text: exaudi-quaesumus-domine-famulari, name: Athanásii }
@@ -49,6 +49,7 @@ alexander-and-companions:
     communion: communion-gaudete-iusti-in-domino
 
 monica:
+  feminine: true
   pieces:
     introit: introit-cognovi-domine-quia
     collect: deus-maerentium-consolator
@@ -79,7 +80,7 @@ pius-v:
     postcommunion: refectione-sancta-enutritam
 
 stanislaus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Stanislaus, es: Estanislao, pt: Estanislau }
   pieces:
     introit: introit-sacerdotes-dei-benedicite
     collect: deus-pro-cuius
@@ -101,7 +102,7 @@ stanislaus:
     communion: communion-laetabitur-iustus-in-domino
 
 gregory-nazianzen:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Gregory, es: Gregorio, pt: Gregório }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: { text: deus-qui-populo-intercessorem, name: Gregórium }
@@ -117,7 +118,7 @@ gregory-nazianzen:
     postcommunion: { text: ut-nobis-domine-egregius, name: Gregórius }
 
 antoninus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Antoninus, es: Antonino, pt: Antonino }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: sancti-antonini-domine
@@ -198,7 +199,7 @@ robert-bellarmine:
     postcommunion: sacramenta-quae-sumpsimus-ardorem
 
 boniface-of-tarsus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Boniface, es: Bonifacio, pt: Bonifácio }
   pieces:
     introit: introit-in-virtute-tua-domine
     collect: da-quaesumus-omnipotens-bonifatii
@@ -235,7 +236,7 @@ john-baptist-de-la-salle:
     postcommunion: refecti-cibo-potuque
 
 ubald:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Ubald, es: Ubaldo, pt: Ubaldo }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: auxilium-tuum-nobis
@@ -302,7 +303,8 @@ peter-celestine:
     postcommunion: refectione-sancta-enutritam
 
 pudentiana:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Pudentiana, es: Pudenciana, pt: Pudenciana }
+  feminine: true
   pieces:
     introit: introit-dilexisti-iustitiam-et-odisti
     collect: { text: exaudi-nos-deus-erudiamur, name: Pudentiánæ }
@@ -348,7 +350,7 @@ gregory-vii:
     postcommunion: refectione-sancta-enutritam
 
 urban:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Urban, es: Urbano, pt: Urbano }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Urbánum }
@@ -379,7 +381,7 @@ philip-neri:
     postcommunion: caelestibus-domine-pasti-appetamus
 
 eleutherius:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Eleutherius, es: Eleuterio, pt: Eleutério }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Eleuthérium }
@@ -395,7 +397,7 @@ eleutherius:
     postcommunion: refectione-sancta-enutritam
 
 bede:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Bede, es: Beda, pt: Beda }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: deus-qui-ecclesiam-illustrari
@@ -411,7 +413,7 @@ bede:
     postcommunion: { text: ut-nobis-domine-confessor, name: Beda }
 
 john-i:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: John, es: Juan, pt: João }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Ioánnem }
@@ -442,6 +444,7 @@ augustine-of-canterbury:
     postcommunion: hostia-salutari-refecti
 
 mary-magdalene-de-pazzi:
+  feminine: true
   pieces:
     introit: introit-dilexisti-iustitiam-et-odisti
     collect: deus-virginitatis-amator
@@ -457,7 +460,7 @@ mary-magdalene-de-pazzi:
     postcommunion: satiasti-domine-familiam
 
 felix-i:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Felix, es: Félix, pt: Félix }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Felícem }
@@ -473,6 +476,7 @@ felix-i:
     postcommunion: refectione-sancta-enutritam
 
 queenship-of-mary:
+  feminine: true
   pieces:
     introit: introit-gaudeamus-omnes-in-domino-reginae
     collect: concede-nobis-quaesumus-praesidio
@@ -488,7 +492,8 @@ queenship-of-mary:
     postcommunion: celebratis-solemniis-domine
 
 petronilla:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Petronilla, es: Petronila, pt: Petronila }
+  feminine: true
   pieces:
     introit: introit-vultum-tuum-deprecabuntur
     collect: { text: exaudi-nos-deus-erudiamur, name: Petroníllæ }

@@ -1,4 +1,5 @@
 angela-merici:
+  feminine: true
   pieces:
     introit: introit-dilexisti-iustitiam-et-odisti
     collect: deus-qui-novum
@@ -63,7 +64,7 @@ boniface:
     postcommunion: sanctificati-domine-salutari-bonifatii
 
 norbert:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Norbert, es: Norberto, pt: Norberto }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: deus-qui-beatum-norbertum
@@ -98,6 +99,7 @@ primus-and-felician:
     communion: communion-gaudete-iusti-in-domino
 
 margaret-of-scotland:
+  feminine: true
   pieces:
     introit: introit-cognovi-domine-quia
     collect: deus-qui-beatam-margaritam
@@ -178,7 +180,7 @@ anthony-of-padua:
     postcommunion: divinis-domine-muneribus
 
 basil:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Basil, es: Basilio, pt: Basílio }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: { text: exaudi-quaesumus-domine-famulari, name: Basilíi }
@@ -209,7 +211,7 @@ vitus-and-companions:
     postcommunion: repleti-domine-benedictione
 
 gregory-barbarigo:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Gregory, es: Gregorio, pt: Gregório }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: deus-qui-beatum-pastorali
@@ -225,7 +227,7 @@ gregory-barbarigo:
     postcommunion: { text: praesta-quaesumus-omnipotens-exhibentes, name: Gregório }
 
 ephrem:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Ephrem, es: Efrén, pt: Efrém }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: deus-qui-ecclesiam-erroris
@@ -258,6 +260,7 @@ mark-and-marcellian:
     introit: introit-sancti-tui-domine-benedicent
 
 juliana-falconieri:
+  feminine: true
   pieces:
     introit: introit-dilexisti-iustitiam-et-odisti
     collect: deus-qui-beatam-iulianam
@@ -273,7 +276,7 @@ juliana-falconieri:
     postcommunion: satiasti-domine-familiam
 
 gervase-and-protase:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Gervase and Protase, es: Gervasio y Protasio, pt: Gervásio e Protásio }
   pieces:
     introit: introit-loquetur-dominus-pacem
     collect: { text: deus-qui-nos-annua-accendamur, name: Gervásii et Protásii }
@@ -289,7 +292,7 @@ gervase-and-protase:
     postcommunion: { text: haec-nos-communio-crimine, name: Gervásio et Protásio }
 
 silverius:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Silverius, es: Silverio, pt: Silvério }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Silvérium }
@@ -361,7 +364,7 @@ john-the-baptist:
     postcommunion: sumat-ecclesia-tua-deus
 
 william:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: William, es: Guillermo, pt: Guilherme }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
     collect: deus-qui-infirmitati

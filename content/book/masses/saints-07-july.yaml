@@ -14,6 +14,7 @@ precious-blood:
     postcommunion: ad-sacram-domine
 
 visitation:
+  feminine: true
   pieces:
     introit: introit-salve-sancta-parens
     collect: famulis-tuis-quaesumus
@@ -95,6 +96,7 @@ cyril-and-methodius:
     postcommunion: quaesumus-omnipotens-deus-praebere
 
 elizabeth-of-portugal:
+  feminine: true
   pieces:
     introit: introit-cognovi-domine-quia
     collect: clementissime-deus-qui-beatam
@@ -125,7 +127,7 @@ seven-brothers:
     postcommunion: quaesumus-omnipotens-deus-pignus
 
 pius-i:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Pius, es: Pío, pt: Pio }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Pium }
@@ -141,7 +143,7 @@ pius-i:
     postcommunion: refectione-sancta-enutritam
 
 john-gualbert:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: John, es: Juan, pt: João }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
     collect: { text: intercessio-nos-quaesumus-valemus, name: Ioánnis }
@@ -178,7 +180,7 @@ nabor-and-felix:
     communion: communion-gaudete-iusti-in-domino
 
 bonaventure:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Bonaventure, es: Buenaventura, pt: Boaventura }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: { text: deus-qui-populo-intercessorem, name: Bonaventúram }
@@ -209,6 +211,7 @@ henry:
     postcommunion: refecti-cibo-potuque
 
 our-lady-of-mount-carmel:
+  feminine: true
   pieces:
     introit: introit-gaudeamus-omnes-in-domino-collaudant
     collect: deus-qui-beatissimae
@@ -224,7 +227,7 @@ our-lady-of-mount-carmel:
     postcommunion: adiuvet-nos-quaesumus
 
 alexius:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Alexius, es: Alejo, pt: Aleixo }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
     collect: { text: deus-qui-nos-beati-actiones, name: Aléxii }
@@ -255,7 +258,7 @@ camillus:
     postcommunion: per-haec-caelestia
 
 symphorosa-and-sons:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Symphorosa and her sons, es: Sinforosa y sus hijos, pt: Sinforosa e seus filhos }
   pieces:
     introit: introit-clamaverunt-iusti-et-dominus
     collect: { text: deus-qui-nos-concedis-colere, name: Symphorósæ et filiórum eius }
@@ -273,7 +276,7 @@ symphorosa-and-sons:
     offertory: offertory-laetamini-in-domino
 
 vincent-de-paul:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Vincent, es: Vicente, pt: Vicente }
   pieces:
     introit: introit-iustus-ut-palma-plantatus
     collect: deus-qui-ad-evangelizandum
@@ -304,7 +307,8 @@ jerome-emiliani:
     postcommunion: angelorum-pane-refecti
 
 margaret-of-antioch:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Margaret, es: Margarita, pt: Margarida }
+  feminine: true
   pieces:
     introit: introit-me-exspectaverunt-peccatores
     collect: { text: indulgentiam-nobis-quaesumus-castitatis, name: Margaríta }
@@ -320,7 +324,7 @@ margaret-of-antioch:
     postcommunion: { text: divini-muneris-largitate-vivamus, name: Margaríta }
 
 lawrence-of-brindisi:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Lawrence, es: Lorenzo, pt: Lourenço }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: deus-qui-ad-ardua
@@ -336,7 +340,8 @@ lawrence-of-brindisi:
     postcommunion: { text: ut-nobis-domine-confessor, name: Lauréntius }
 
 praxedes:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Praxedes, es: Práxedes, pt: Praxedes }
+  feminine: true
   pieces:
     introit: introit-loquebar-de-testimoniis
     collect: { text: exaudi-nos-deus-erudiamur, name: Praxédis }
@@ -352,6 +357,7 @@ praxedes:
     postcommunion: satiasti-domine-familiam
 
 mary-magdalene:
+  feminine: true
   pieces:
     introit: introit-me-exspectaverunt-peccatores
     collect: beatae-mariae-magdalenae
@@ -382,7 +388,7 @@ apollinaris:
     postcommunion: tua-sancta-sumentes
 
 liborius:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Liborius, es: Liborio, pt: Libório }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: { text: da-quaesumus-omnipotens-augeat, name: Libórii }
@@ -398,7 +404,8 @@ liborius:
     postcommunion: { text: praesta-quaesumus-omnipotens-exhibentes, name: Libório }
 
 christina:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Christina, es: Cristina, pt: Cristina }
+  feminine: true
   pieces:
     introit: introit-me-exspectaverunt-peccatores
     collect: { text: indulgentiam-nobis-quaesumus-castitatis, name: Christína }
@@ -427,7 +434,7 @@ james:
     postcommunion: beati-apostoli-tui-iacobi
 
 christopher:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Christopher, es: Cristóbal, pt: Cristóvão }
   pieces:
     introit: introit-in-virtute-tua-domine
     collect: { text: praesta-quaesumus-omnipotens-roboremur, name: Christóphori }
@@ -449,6 +456,7 @@ christopher:
     communion: communion-laetabitur-iustus-in-domino
 
 anne:
+  feminine: true
   pieces:
     introit: introit-gaudeamus-omnes-in-domino-annae
     collect: deus-qui-beatae
@@ -464,7 +472,7 @@ anne:
     postcommunion: caelestibus-sacramentis-vegetati
 
 pantaleon:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Pantaleon, es: Pantaleón, pt: Pantaleão }
   pieces:
     introit: introit-laetabitur-iustus-in-domino
     collect: { text: praesta-quaesumus-omnipotens-pravis, name: Pantaleóne }
@@ -504,7 +512,8 @@ nazarius-and-companions:
     gospel: ioann-15-5-11
 
 martha:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Martha, es: Marta, pt: Marta }
+  feminine: true
   pieces:
     introit: introit-dilexisti-iustitiam-et-odisti
     collect: { text: exaudi-nos-deus-erudiamur, name: Marthæ }

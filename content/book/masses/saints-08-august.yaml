@@ -29,7 +29,7 @@ alphonsus-liguori:
     postcommunion: deus-qui-beatum-dispensatorem
 
 stephen-i:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Stephen, es: Esteban, pt: Estêvão }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Stéphanum }
@@ -60,6 +60,7 @@ dominic:
     postcommunion: concede-quaesumus-omnipotens-pondere
 
 our-lady-of-the-snows:
+  feminine: true
   pieces:
     introit: introit-salve-sancta-parens
     collect: concede-nos-famulos
@@ -88,7 +89,10 @@ transfiguration:
     postcommunion: praesta-quaesumus-omnipotens-transfigurationis
 
 sixtus-and-companions:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name:
+    en: Sixtus, Felicissimus and Agapitus
+    es: Sixto, Felicísimo y Agapito
+    pt: Sisto, Felicíssimo e Agapito
   pieces:
     introit: introit-sapientiam-sanctorum-narrent
     collect: { text: deus-qui-nos-concedis-colere, name: 'Xysti, Felicíssimi et Agapíti' }
@@ -155,7 +159,7 @@ john-vianney:
     postcommunion: refecti-cibo-potuque
 
 cyriacus-and-companions:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: 'Cyriacus, Largus and Smaragdus', es: 'Ciriaco, Largo y Esmaragdo', pt: 'Ciríaco, Largo e Esmaragdo' }
   pieces:
     introit: introit-timete-dominum-omnes
     collect: { text: deus-qui-nos-annua-accendamur, name: 'Cyríaci, Largi et Smarágdi' }
@@ -183,7 +187,7 @@ vigil-of-lawrence:
     postcommunion: da-quaesumus-domine-aspectu
 
 romanus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Romanus, es: Román, pt: Romão }
   pieces:
     introit: introit-laetabitur-iustus-in-domino
     collect: { text: praesta-quaesumus-omnipotens-pravis, name: Románo }
@@ -240,7 +244,8 @@ tiburtius-and-susanna:
     communion: communion-gaudete-iusti-in-domino
 
 clare:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Clare, es: Clara, pt: Clara }
+  feminine: true
   pieces:
     introit: introit-dilexisti-iustitiam-et-odisti
     collect: { text: exaudi-nos-deus-erudiamur, name: Claræ }
@@ -277,6 +282,7 @@ hippolytus-and-cassian:
     communion: communion-gaudete-iusti-in-domino
 
 vigil-of-assumption:
+  feminine: true
   pieces:
     introit: introit-vultum-tuum-deprecabuntur
     collect: deus-qui-virginalem
@@ -289,7 +295,7 @@ vigil-of-assumption:
     postcommunion: concede-misericors-deus-praevenimus
 
 eusebius-of-rome:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Eusebius, es: Eusebio, pt: Eusébio }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
     collect: { text: deus-qui-nos-beati-actiones, name: Eusébii }
@@ -305,6 +311,7 @@ eusebius-of-rome:
     postcommunion: refecti-cibo-potuque
 
 assumption:
+  feminine: true
   pieces:
     introit: introit-signum-magnum-apparuit
     collect: omnipotens-sempiterne-deus-superna
@@ -335,7 +342,7 @@ joachim:
     postcommunion: quaesumus-omnipotens-deus-ioachim
 
 hyacinth:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Hyacinth, es: Jacinto, pt: Jacinto }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
     collect: { text: deus-qui-nos-beati-actiones, name: Hyacínthi }
@@ -386,7 +393,7 @@ john-eudes:
     postcommunion: refecti-cibo-potuque
 
 bernard:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Bernard, es: Bernardo, pt: Bernardo }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: { text: deus-qui-populo-intercessorem, name: Bernárdum }
@@ -402,6 +409,7 @@ bernard:
     postcommunion: { text: ut-nobis-domine-confessor, name: Bernárdus }
 
 jane-frances-de-chantal:
+  feminine: true
   pieces:
     introit: introit-cognovi-domine-quia
     collect: omnipotens-et-misericors-ioannam
@@ -417,6 +425,7 @@ jane-frances-de-chantal:
     postcommunion: spiritum-nobis-domine-ioanna
 
 immaculate-heart:
+  feminine: true
   pieces:
     introit: introit-adeamus-cum-fiducia
     collect: omnipotens-sempiterne-deus-immaculati
@@ -453,7 +462,7 @@ timothy-and-companions:
     communion: communion-gaudete-iusti-in-domino
 
 philip-benizi:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Philip, es: Felipe, pt: Filipe }
   pieces:
     introit: introit-iustus-ut-palma-plantatus
     collect: deus-qui-per-beatum-inquirere
@@ -497,7 +506,7 @@ louis:
     postcommunion: deus-qui-beatum-mirificasti
 
 zephyrinus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Zephyrinus, es: Ceferino, pt: Zeferino }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Zephyrínum }
@@ -528,7 +537,7 @@ joseph-calasanz:
     postcommunion: sanctificati-domine-salutari-iosepho
 
 augustine:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Augustine, es: Agustín, pt: Agostinho }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: adesto-supplicationibus-nostris-augustino
@@ -580,7 +589,8 @@ beheading-of-john-the-baptist:
     postcommunion: conferat-nobis-domine
 
 sabina:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Sabina, es: Sabina, pt: Sabina }
+  feminine: true
   pieces:
     introit: introit-me-exspectaverunt-peccatores
     collect: { text: deus-qui-inter-cetera, name: Sabínæ }
@@ -596,6 +606,7 @@ sabina:
     postcommunion: { text: divini-muneris-largitate-participatione, name: Sabína }
 
 rose-of-lima:
+  feminine: true
   pieces:
     introit: introit-dilexisti-iustitiam-et-odisti
     collect: bonorum-omnium-largitor

@@ -1,5 +1,5 @@
 giles:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Giles, es: Gil, pt: Egídio }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
     collect: { text: intercessio-nos-quaesumus-valemus, name: Ægídii }
@@ -66,7 +66,7 @@ pius-x:
     postcommunion: mensae-caelestis-virtute
 
 lawrence-justinian:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Lawrence, es: Lorenzo, pt: Lourenço }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: { text: da-quaesumus-omnipotens-augeat, name: Lauréntii }
@@ -82,6 +82,7 @@ lawrence-justinian:
     postcommunion: { text: praesta-quaesumus-omnipotens-exhibentes, name: Lauréntio }
 
 birth-of-mary:
+  feminine: true
   pieces:
     introit: introit-salve-sancta-parens
     collect: famulis-tuis-quaesumus-impertire
@@ -97,7 +98,7 @@ birth-of-mary:
     postcommunion: sumpsimus-domine-celebritatis
 
 adrian:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Adrian, es: Adrián, pt: Adriano }
   pieces:
     introit: introit-in-virtute-tua-domine
     collect: { text: praesta-quaesumus-omnipotens-roboremur, name: Hadriáni }
@@ -140,7 +141,7 @@ gorgonius:
     communion: communion-laetabitur-iustus-in-domino
 
 nicholas-of-tolentino:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Nicholas, es: Nicolás, pt: Nicolau }
   pieces:
     introit: introit-iustus-ut-palma-plantatus
     collect: { text: adesto-domine-supplicationibus-placuit, name: Nicolái }
@@ -177,6 +178,7 @@ protus-and-hyacinth:
     communion: communion-gaudete-iusti-in-domino
 
 holy-name-of-mary:
+  feminine: true
   pieces:
     introit: introit-vultum-tuum-deprecabuntur
     collect: concede-quaesumus-omnipotens-laetantur
@@ -206,6 +208,7 @@ holy-cross:
     postcommunion: adesto-nobis-domine-laetari
 
 seven-sorrows:
+  feminine: true
   pieces:
     introit: introit-stabant-iuxta-crucem
     collect: deus-in-cuius-dulcissimam
@@ -243,7 +246,7 @@ nicomedes:
     communion: communion-laetabitur-iustus-in-domino
 
 cornelius-and-cyprian:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Cornelius and Cyprian, es: Cornelio y Cipriano, pt: Cornélio e Cipriano }
   pieces:
     introit: introit-intret-in-conspectu
     collect: { text: beatorum-martyrum-pariterque, name: Cornélii et Cypriáni }
@@ -316,7 +319,7 @@ joseph-of-cupertino:
     postcommunion: refecti-cibo-potuque
 
 januarius-and-companions:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Januarius and his companions, es: Jenaro y sus compañeros, pt: Januário e seus companheiros }
   pieces:
     introit: introit-salus-autem-iustorum
     collect: { text: deus-qui-nos-annua-accendamur, name: Ianuárii et Sociórum eius }
@@ -337,7 +340,7 @@ januarius-and-companions:
     communion: communion-gaudete-iusti-in-domino
 
 eustace-and-companions:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Eustace and his companions, es: Eustaquio y sus compañeros, pt: Eustáquio e seus companheiros }
   pieces:
     introit: introit-sapientiam-sanctorum-narrent
     collect: { text: deus-qui-nos-concedis-colere, name: Eustáchii et Sociórum eius }
@@ -372,7 +375,7 @@ matthew:
     postcommunion: perceptis-domine-sacramentis-matthaeo
 
 thomas-of-villanova:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Thomas, es: Tomás, pt: Tomás }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: deus-qui-beatum-insignis
@@ -408,7 +411,7 @@ maurice-and-companions:
     communion: communion-gaudete-iusti-in-domino
 
 linus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Linus, es: Lino, pt: Lino }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Linum }
@@ -424,7 +427,8 @@ linus:
     postcommunion: refectione-sancta-enutritam
 
 thecla:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Thecla, es: Tecla, pt: Tecla }
+  feminine: true
   pieces:
     introit: introit-loquebar-de-testimoniis
     collect: da-quaesumus-omnipotens-theclae
@@ -440,6 +444,7 @@ thecla:
     postcommunion: { text: auxilientur-nobis-domine-sumpta, name: Thecla }
 
 our-lady-of-ransom:
+  feminine: true
   pieces:
     introit: introit-salve-sancta-parens
     collect: deus-qui-per-gloriosissimam
@@ -455,7 +460,7 @@ our-lady-of-ransom:
     postcommunion: sumptis-domine-salutis
 
 cyprian-and-justina:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Cyprian and Justina, es: Cipriano y Justina, pt: Cipriano e Justina }
   pieces:
     introit: introit-salus-autem-iustorum
     collect: beatorum-martyrum-cypriani

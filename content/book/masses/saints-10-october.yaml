@@ -14,7 +14,7 @@ christ-the-king:
     postcommunion: immortalitatis-alimoniam-consecuti-vexillis
 
 remigius:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Remigius, es: Remigio, pt: Remígio }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: { text: da-quaesumus-omnipotens-augeat, name: Remígii }
@@ -45,6 +45,7 @@ guardian-angels:
     postcommunion: sumpsimus-domine-divina
 
 therese-of-the-child-jesus:
+  feminine: true
   pieces:
     introit: introit-veni-de-libano
     collect: domine-qui-dixisti
@@ -75,7 +76,7 @@ francis-of-assisi:
     postcommunion: ecclesiam-tuam-quaesumus-amplificet
 
 placid-and-companions:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Placid and his companions, es: Plácido y sus compañeros, pt: Plácido e seus companheiros }
   pieces:
     introit: introit-salus-autem-iustorum
     collect: { text: deus-qui-nos-concedis-colere, name: Plácidi et Sociórum eius }
@@ -97,7 +98,7 @@ placid-and-companions:
     communion: communion-gaudete-iusti-in-domino
 
 bruno:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Bruno, es: Bruno, pt: Bruno }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
     collect: sancti-brunonis-confessoris
@@ -113,6 +114,7 @@ bruno:
     postcommunion: { text: quaesumus-omnipotens-deus-percepimus, name: Brunóne }
 
 our-lady-of-the-rosary:
+  feminine: true
   pieces:
     introit: introit-gaudeamus-omnes-in-domino-collaudant
     collect: deus-cuius-unigenitus-comparavit
@@ -128,7 +130,7 @@ our-lady-of-the-rosary:
     postcommunion: sacratissimae-genetricis-tuae
 
 mark-the-pope:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Mark, es: Marcos, pt: Marcos }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-pastorem, name: Marcum }
@@ -144,6 +146,7 @@ mark-the-pope:
     postcommunion: refectione-sancta-enutritam
 
 bridget:
+  feminine: true
   pieces:
     introit: introit-cognovi-domine-quia
     collect: domine-deus-noster-birgittae
@@ -229,6 +232,7 @@ francis-borgia:
     postcommunion: protegat-nos-domine-franciscus
 
 motherhood-of-mary:
+  feminine: true
   pieces:
     introit: introit-ecce-virgo-concipiet
     collect: deus-qui-de-beatae
@@ -274,6 +278,7 @@ callistus:
     postcommunion: quaesumus-omnipotens-deus-vivendi
 
 teresa-of-avila:
+  feminine: true
   pieces:
     introit: introit-dilexisti-iustitiam-et-odisti
     collect: exaudi-nos-deus-nutriamur
@@ -289,6 +294,7 @@ teresa-of-avila:
     postcommunion: satiasti-domine-familiam
 
 hedwig:
+  feminine: true
   pieces:
     introit: introit-cognovi-domine-quia
     collect: deus-qui-beatam-hedwigem
@@ -304,6 +310,7 @@ hedwig:
     postcommunion: satiasti-domine-familiam
 
 margaret-mary:
+  feminine: true
   pieces:
     introit: introit-sub-umbra-illius
     collect: domine-iesu-christe-iugem
@@ -332,7 +339,7 @@ luke:
     postcommunion: praesta-quaesumus-omnipotens-lucae
 
 peter-of-alcantara:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Peter, es: Pedro, pt: Pedro }
   pieces:
     introit: introit-iustus-ut-palma-plantatus
     collect: deus-qui-beatum-altissimae
@@ -363,7 +370,7 @@ john-cantius:
     postcommunion: pretiosi-corporis-et-sanguinis-effecti
 
 hilarion:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Hilarion, es: Hilarión, pt: Hilarião }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
     collect: { text: intercessio-nos-quaesumus-valemus, name: Hilariónis }
@@ -379,10 +386,11 @@ hilarion:
     postcommunion: { text: protegat-nos-domine-intercedendo, name: Hilárion }
 
 ursula-and-companions:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Ursula and her companions, es: Úrsula y sus compañeras, pt: Úrsula e suas companheiras }
+  feminine: true
   pieces:
     introit: introit-me-exspectaverunt-peccatores
-    collect: { text: da-nobis-quaesumus-incessabili, name: Úrsulæ et Sociárum }
+    collect: { text: da-nobis-quaesumus-incessabili, name: Úrsulæ et Sociárum eius }
     epistle: 1-cor-7-25-34
     gradual: gradual-adiuvabit-eam-deus
     alleluia: alleluia-haec-est-virgo
@@ -390,12 +398,12 @@ ursula-and-companions:
     tract: tract-veni-sponsa-christi
     gospel: matth-13-44-52
     offertory: offertory-diffusa-est-gratia
-    secret: { text: intende-quaesumus-domine-proposita, name: Úrsulæ et Sociárum }
+    secret: { text: intende-quaesumus-domine-proposita, name: Úrsulæ et Sociárum eius }
     communion: communion-feci-iudicium-et-iustitiam
-    postcommunion: { text: praesta-nobis-quaesumus-virginibus, name: Úrsula et Sociábus }
+    postcommunion: { text: praesta-nobis-quaesumus-virginibus, name: Úrsula et Sociábus eius }
 
 anthony-mary-claret:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Anthony Mary, es: Antonio María, pt: Antônio Maria }
   pieces:
     introit: introit-sacerdotes-tui-domine-induantur
     collect: deus-qui-beatum-antonium
@@ -445,7 +453,7 @@ chrysanthus-and-daria:
     communion: communion-gaudete-iusti-in-domino
 
 evaristus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Evaristus, es: Evaristo, pt: Evaristo }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Evarístum }

@@ -56,7 +56,7 @@ all-souls-third:
     postcommunion: praesta-quaesumus-omnipotens-expiatae
 
 charles-borromeo:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Charles, es: Carlos, pt: Carlos }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: ecclesiam-tuam-domine-caroli
@@ -72,7 +72,7 @@ charles-borromeo:
     postcommunion: { text: praesta-quaesumus-omnipotens-exhibentes, name: Cárolo }
 
 vitalis-and-agricola:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Vitalis and Agricola, es: Vidal y Agrícola, pt: Vital e Agrícola }
   pieces:
     introit: introit-sapientiam-sanctorum-narrent
     collect: praesta-quaesumus-omnipotens-vitalis
@@ -162,7 +162,7 @@ andrew-avellino:
     postcommunion: refecti-cibo-potuque
 
 tryphon-and-companions:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: 'Tryphon, Respicius and Nympha', es: 'Trifón, Respicio y Ninfa', pt: 'Trifão, Respício e Ninfa' }
   pieces:
     introit: introit-clamaverunt-iusti-et-dominus
     collect: fac-nos-quaesumus-tryphonis
@@ -193,7 +193,7 @@ martin-of-tours:
     postcommunion: praesta-quaesumus-domine-reddantur
 
 mennas:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Mennas, es: Menas, pt: Menas }
   pieces:
     introit: introit-laetabitur-iustus-in-domino
     collect: { text: praesta-quaesumus-omnipotens-roboremur, name: Mennæ }
@@ -215,7 +215,7 @@ mennas:
     communion: communion-laetabitur-iustus-in-domino
 
 martin-i:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Martin, es: Martín, pt: Martinho }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Martínum }
@@ -231,7 +231,7 @@ martin-i:
     postcommunion: refectione-sancta-enutritam
 
 didacus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Didacus, es: Diego, pt: Diogo }
   pieces:
     introit: introit-iustus-ut-palma-plantatus
     collect: omnipotens-sempiterne-deus-didaci
@@ -279,6 +279,7 @@ albert-the-great:
     postcommunion: per-haec-sancta
 
 gertrude:
+  feminine: true
   pieces:
     introit: introit-dilexisti-iustitiam-et-odisti
     collect: deus-qui-in-corde-gertrudis
@@ -294,7 +295,7 @@ gertrude:
     postcommunion: satiasti-domine-familiam
 
 gregory-the-wonderworker:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Gregory, es: Gregorio, pt: Gregório }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: { text: da-quaesumus-omnipotens-augeat, name: Gregórii }
@@ -325,6 +326,7 @@ basilicas-of-peter-and-paul:
     postcommunion: deus-qui-de-vivis
 
 elizabeth-of-hungary:
+  feminine: true
   pieces:
     introit: introit-cognovi-domine-quia
     collect: tuorum-corda-fidelium
@@ -340,7 +342,7 @@ elizabeth-of-hungary:
     postcommunion: satiasti-domine-familiam
 
 pontian:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Pontian, es: Ponciano, pt: Ponciano }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Pontiánum }
@@ -356,7 +358,7 @@ pontian:
     postcommunion: refectione-sancta-enutritam
 
 felix-of-valois:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Felix, es: Félix, pt: Félix }
   pieces:
     introit: introit-iustus-ut-palma-plantatus
     collect: deus-qui-beatum-eremo
@@ -372,6 +374,7 @@ felix-of-valois:
     postcommunion: { text: quaesumus-omnipotens-deus-percepimus, name: Felíce }
 
 presentation-of-mary:
+  feminine: true
   pieces:
     introit: introit-salve-sancta-parens
     collect: deus-qui-beatam-praesentari
@@ -387,6 +390,7 @@ presentation-of-mary:
     postcommunion: sumptis-domine-salutis
 
 cecilia:
+  feminine: true
   pieces:
     introit: introit-loquebar-de-testimoniis
     collect: deus-qui-nos-annua-caeciliae
@@ -402,7 +406,7 @@ cecilia:
     postcommunion: satiasti-domine-familiam
 
 clement:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Clement, es: Clemente, pt: Clemente }
   pieces:
     introit: introit-dicit-dominus-sermones
     collect: { text: gregem-tuum-pastor-martyrem, name: Cleméntem }
@@ -418,6 +422,7 @@ clement:
     postcommunion: refectione-sancta-enutritam
 
 felicity:
+  feminine: true
   pieces:
     introit: introit-me-exspectaverunt-peccatores
     collect: praesta-quaesumus-omnipotens-felicitatis
@@ -433,7 +438,7 @@ felicity:
     postcommunion: supplices-te-rogamus-multiplices
 
 john-of-the-cross:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: John, es: Juan, pt: João }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: deus-qui-sanctum-abnegationis
@@ -470,7 +475,8 @@ chrysogonus:
     communion: communion-laetabitur-iustus-in-domino
 
 catherine-of-alexandria:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Catherine, es: Catalina, pt: Catarina }
+  feminine: true
   pieces:
     introit: introit-loquebar-de-testimoniis
     collect: deus-qui-dedisti
@@ -501,7 +507,7 @@ sylvester-the-abbot:
     postcommunion: divina-dape-refectis
 
 peter-of-alexandria:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Peter, es: Pedro, pt: Pedro }
   pieces:
     introit: introit-statuit-ei-dominus
     collect: { text: infirmitatem-nostram-respice-gravat, name: Petri }

@@ -1,5 +1,6 @@
 bibiana:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Bibiana, es: Bibiana, pt: Bibiana }
+  feminine: true
   pieces:
     introit: introit-me-exspectaverunt-peccatores
     collect: deus-omnium-largitor
@@ -15,7 +16,7 @@ bibiana:
     postcommunion: { text: divini-muneris-largitate-vivamus, name: Bibiána }
 
 francis-xavier:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Francis, es: Francisco, pt: Francisco }
   pieces:
     introit: introit-loquebar-de-testimoniis-laudate-dominum
     collect: deus-qui-indiarum
@@ -31,7 +32,7 @@ francis-xavier:
     postcommunion: { text: quaesumus-omnipotens-deus-percepimus, name: Francísco }
 
 peter-chrysologus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Peter Chrysologus, es: Pedro Crisólogo, pt: Pedro Crisólogo }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: deus-qui-beatum-chrysologum
@@ -47,7 +48,8 @@ peter-chrysologus:
     postcommunion: { text: ut-nobis-domine-egregius, name: Petrus Chrysólogus }
 
 barbara:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Barbara, es: Bárbara, pt: Bárbara }
+  feminine: true
   pieces:
     introit: introit-loquebar-de-testimoniis
     collect: { text: deus-qui-inter-fragili, name: Bárbaræ }
@@ -63,7 +65,7 @@ barbara:
     postcommunion: { text: auxilientur-nobis-domine-sumpta, name: Bárbara }
 
 sabbas:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Sabbas, es: Sabas, pt: Sabas }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
     collect: { text: intercessio-nos-quaesumus-valemus, name: Sabbæ }
@@ -94,7 +96,7 @@ nicholas:
     postcommunion: sacrificia-quae-sumpsimus-conservent
 
 ambrose:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Ambrose, es: Ambrosio, pt: Ambrósio }
   pieces:
     introit: introit-in-medio-ecclesiae
     collect: { text: deus-qui-populo-intercessorem, name: Ambrósium }
@@ -110,6 +112,7 @@ ambrose:
     postcommunion: sacramenta-salutis-nostrae
 
 immaculate-conception:
+  feminine: true
   pieces:
     introit: introit-gaudens-gaudebo-in-domino
     collect: deus-qui-per-immaculatam-praevisa
@@ -125,7 +128,7 @@ immaculate-conception:
     postcommunion: sacramenta-quae-sumpsimus-reparent
 
 melchiades:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Melchiades, es: Melquíades, pt: Melquíades }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-martyrem, name: Melchíadem }
@@ -141,7 +144,7 @@ melchiades:
     postcommunion: refectione-sancta-enutritam
 
 damasus:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Damasus, es: Dámaso, pt: Dâmaso }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-pastorem, name: Dámasum }
@@ -157,10 +160,11 @@ damasus:
     postcommunion: refectione-sancta-enutritam
 
 lucy:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Lucy, es: Lucía, pt: Luzia }
+  feminine: true
   pieces:
     introit: introit-dilexisti-iustitiam-et-odisti
-    collect: { text: exaudi-nos-deus-affectu, name: Lúciæ Vírginis et Mártyris tuæ }
+    collect: { text: exaudi-nos-deus-martyris, name: Lúciæ }
     epistle: 2-cor-10-17-18
     gradual: gradual-dilexisti-iustitiam-et-odisti-iniquitatem
     alleluia: alleluia-diffusa-est-gratia-labiis
@@ -173,7 +177,7 @@ lucy:
     postcommunion: satiasti-domine-familiam
 
 eusebius-of-vercelli:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Eusebius, es: Eusebio, pt: Eusébio }
   pieces:
     introit: introit-sacerdotes-dei-benedicite
     collect: { text: deus-qui-nos-beati-gaudeamus, name: Eusébii }
@@ -257,7 +261,7 @@ holy-innocents:
     postcommunion: votiva-domine-dona
 
 thomas-becket:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Thomas, es: Tomás, pt: Tomás }
   pieces:
     introit: introit-sacerdotes-dei-benedicite
     collect: deus-pro-cuius-occubuit
@@ -279,7 +283,7 @@ thomas-becket:
     communion: communion-laetabitur-iustus-in-domino
 
 sylvester:
-  name: { en: TODO, es: TODO, pt: TODO }
+  name: { en: Sylvester, es: Silvestre, pt: Silvestre }
   pieces:
     introit: introit-si-diligis-me-simon
     collect: { text: gregem-tuum-pastor-pastorem, name: Silvéstrum }

@@ -1050,9 +1050,10 @@ annue-quaesumus-domine:
       es: TODO
       pt: TODO
 
-exaudi-nos-deus-affectu:
+exaudi-nos-deus-martyris:
   from: do:missa/Commune/C7a:Oratio
-  checksum: eovnfnxf
+  reword: { N.: N. Vírginis et Mártyris tuæ }
+  checksum: lxbzpvrt
   conclusion: per-dominum
   rows:
     exaudi-nos:
