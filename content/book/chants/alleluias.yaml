@@ -47,7 +47,7 @@ alleluia-beatus-quem-elegisti:
 
 alleluia-beatus-quem-elegisti-deus-docuisti:
   - { text: beatus-quem-elegisti, citation: Ps 64:5 }
-  - { text: deus-docuisti-me-a-iuventute, citation: Ps 70:18 }
+  - { text: deus-docuisti-me-a-iuventute, citation: Ps 70:17 }
 
 alleluia-beatus-quem-elegisti-short:
   - { text: beatus-quem-elegisti, citation: Ps 64:5 }
@@ -62,10 +62,9 @@ alleluia-beatus-vir-qui-suffert-short:
 alleluia-beatus-vir-qui-timet:
   - { text: beatus-vir-qui-timet, citation: Ps 111:1 }
 
-alleluia-beatus-vir-qui-timet-ibid:
+alleluia-beatus-vir-qui-timet-dispersit:
   - { text: beatus-vir-qui-timet, citation: Ps 111:1 }
-  - ibid
-  - dispersit-dedit-pauperibus
+  - { text: dispersit-dedit-pauperibus, citation: Ps 111:9 }
 
 alleluia-beatus-vir-qui-timet-iustus-germinabit:
   - { text: beatus-vir-qui-timet, citation: Ps 111:1 }
@@ -92,7 +91,7 @@ alleluia-benedictus-es-domine-patrum-plain:
   - { text: benedictus-es-domine-patrum, citation: Dan 3:52 }
 
 alleluia-candor-est-lucis:
-  - { text: candor-est-lucis, citation: Eccli 7:26 }
+  - { text: candor-est-lucis, citation: Sap 7:26 }
 
 alleluia-cantate-domino-canticum-mirabilia:
   - { text: cantate-domino-canticum-mirabilia, citation: Ps 97:1 }
@@ -113,7 +112,7 @@ alleluia-cognoverunt-discipuli-dominum:
 
 alleluia-confiteantur-domino-misericordiae:
   - { text: confiteantur-domino-misericordiae, citation: Ps 106:8 }
-  - { text: tu-es-petrus, citation: Matth 6:18 }
+  - { text: tu-es-petrus, citation: Matth 16:18 }
 
 alleluia-confiteantur-domino-misericordiae-sancte-paule:
   - { text: confiteantur-domino-misericordiae, citation: Ps 106:8 }
@@ -125,7 +124,7 @@ alleluia-confitebuntur-caeli-mirabilia:
 
 alleluia-confitebuntur-caeli-mirabilia-tanto-tempore:
   - { text: confitebuntur-caeli-mirabilia, citation: Ps 88:6 }
-  - { text: tanto-tempore-vobiscum, citation: Ps 14:9 }
+  - { text: tanto-tempore-vobiscum, citation: Ioann 14:9 }
 
 alleluia-confitemini-domino-et-invocate:
   - { text: confitemini-domino-et-invocate, citation: Ps 104:1 }
@@ -147,7 +146,7 @@ alleluia-custodi-innocentiam-et-vide:
   - { text: in-multitudine-presbyterorum, citation: Eccli 6:35 }
 
 alleluia-de-excelso-misit:
-  - { text: de-excelso-misit, citation: Thren 1:18 }
+  - { text: de-excelso-misit, citation: Thren 1:13 }
 
 alleluia-de-excelso-misit-concaluit-cor:
   - { text: de-excelso-misit, citation: Thren 1:13 }
@@ -164,7 +163,7 @@ alleluia-declinabo-super-eum-quasi:
   - { text: declinabo-super-eum-quasi, citation: Isai 66:12 }
 
 alleluia-dedisti-mihi-protectionem:
-  - dedisti-mihi-protectionem
+  - { text: dedisti-mihi-protectionem, citation: Ps 17:36 }
 
 alleluia-defecit-caro-mea-et-cor:
   - { text: defecit-caro-mea-et-cor, citation: Ps 72:26 }
@@ -212,7 +211,7 @@ alleluia-domine-exaudi-orationem-clamor:
   - { text: domine-exaudi-orationem-clamor, citation: Ps 101:2 }
 
 alleluia-domine-in-virtute:
-  - { text: domine-in-virtute, citation: Ps 20:1 }
+  - { text: domine-in-virtute, citation: Ps 20:2 }
 
 alleluia-domine-refugium-factus-progenie:
   - { text: domine-refugium-factus-progenie, citation: Ps 89:1 }
@@ -227,7 +226,7 @@ alleluia-dominus-regnavit-exsultet:
   - { text: dominus-regnavit-exsultet, citation: Ps 96:1 }
 
 alleluia-dominus-salvavit-manum:
-  - { text: dominus-salvavit-manum, citation: 'Ps 25:26, 28' }
+  - { text: dominus-salvavit-manum, citation: '1 Reg 25:26, 28' }
   - { text: benedictus-dominus-deus-proelium, citation: Ps 143:1 }
 
 alleluia-dulce-lignum-dulces:
@@ -248,7 +247,7 @@ alleluia-ego-dilecto-meo-et-ad:
   - { text: ego-dilecto-meo-et-ad, citation: Cant 7:10 }
 
 alleluia-ego-vos-elegi:
-  - { text: ego-vos-elegi, citation: Ioann 15-16 }
+  - { text: ego-vos-elegi, citation: Ioann 15:16 }
 
 alleluia-ego-vos-elegi-pretiosa-in:
   - { text: ego-vos-elegi, citation: Ioann 15:16 }
@@ -262,7 +261,7 @@ alleluia-eripe-me-de-inimicis-insurgentibus:
   - { text: eripe-me-de-inimicis-insurgentibus, citation: Ps 58:2 }
 
 alleluia-excita-domine-potentiam:
-  - excita-domine-potentiam
+  - { text: excita-domine-potentiam, citation: Ps 79:3 }
 
 alleluia-exsultate-deo-adiutori-iucundum:
   - { text: exsultate-deo-adiutori-iucundum, citation: Ps 80:2-3 }
@@ -285,7 +284,7 @@ alleluia-fulgebunt-iusti-et-tamquam-scintillae:
   - { text: confitebuntur-caeli-mirabilia, citation: Ps 88:6 }
 
 alleluia-fulgebunt-iusti-et-tamquam-scintillae-short:
-  - fulgebunt-iusti-et-tamquam-scintillae
+  - { text: fulgebunt-iusti-et-tamquam-scintillae, citation: Sap 3:7 }
 
 alleluia-gaudete-iusti-in-domino-rectos:
   - { text: gaudete-iusti-in-domino-rectos, citation: Ps 32:1 }
@@ -356,13 +355,13 @@ alleluia-ipse-est-directus:
   - { text: ipse-est-directus, citation: Eccli 49:3-4 }
 
 alleluia-iubilate-deo-omnis:
-  - { text: iubilate-deo-omnis, citation: Ps 99:1 }
+  - { text: iubilate-deo-omnis, citation: Ps 99:2 }
 
 alleluia-iubilate-deo-omnis-introite:
-  - { text: iubilate-deo-omnis-introite, citation: Ps 99:1 }
+  - { text: iubilate-deo-omnis-introite, citation: Ps 99:2 }
 
 alleluia-iubilate-deo-omnis-introite-scitote-quoniam:
-  - { text: iubilate-deo-omnis-introite, citation: Ps 99:1-2 }
+  - { text: iubilate-deo-omnis-introite, citation: Ps 99:2-3 }
   - scitote-quoniam-dominus
 
 alleluia-iuravit-dominus-et-non-paenitebit:
@@ -382,14 +381,14 @@ alleluia-iustus-germinabit-sicut:
   - { text: iustus-germinabit-sicut, citation: Osee 14:6 }
 
 alleluia-iustus-non-conturbabitur:
-  - iustus-non-conturbabitur
+  - { text: iustus-non-conturbabitur, citation: Ps 36:24 }
 
 alleluia-iustus-ut-palma-cedrus:
   - { text: iustus-ut-palma-cedrus, citation: Ps 91:13 }
 
 alleluia-iustus-ut-palma-cedrus-iustus-germinabit:
   - { text: iustus-ut-palma-cedrus, citation: Ps 91:13 }
-  - { text: iustus-germinabit-sicut, citation: Ps 14:6 }
+  - { text: iustus-germinabit-sicut, citation: Osee 14:6 }
 
 alleluia-laetamini-cum-ierusalem:
   - { text: laetamini-cum-ierusalem, citation: 'Isai 66:10, 14' }
@@ -419,7 +418,7 @@ alleluia-levita-laurentius-bonum:
   - levita-laurentius-bonum
 
 alleluia-loquebantur-variis-linguis:
-  - { text: loquebantur-variis-linguis, citation: Act 2:4 }
+  - { text: loquebantur-variis-linguis, citation: 'Act 2:4, 11' }
   - { text: veni-sancte-spiritus, kneel: true }
 
 alleluia-loquebar-de-testimoniis-confundebar:
@@ -430,7 +429,7 @@ alleluia-magnificat-anima-mea-dominum:
 
 alleluia-magnificat-anima-mea-dominum-beatam-me:
   - { text: magnificat-anima-mea-dominum, citation: Luc 1:46-47 }
-  - beatam-me-dicent-ancillam
+  - { text: beatam-me-dicent-ancillam, citation: Luc 1:48 }
 
 alleluia-magnus-dominus-et-laudabilis-monte:
   - { text: magnus-dominus-et-laudabilis-monte, citation: Ps 47:2 }
@@ -442,7 +441,7 @@ alleluia-manum-suam-aperuit:
   - { text: manum-suam-aperuit, citation: Prov 31:20 }
 
 alleluia-manum-suam-aperuit-beatus-vir:
-  - { text: manum-suam-aperuit, citation: Ps 31:20 }
+  - { text: manum-suam-aperuit, citation: Prov 31:20 }
   - { text: beatus-vir-qui-timet, citation: Ps 111:1 }
 
 alleluia-minuisti-eum-domine:
@@ -473,22 +472,22 @@ alleluia-oculus-dei-respexit-erexit:
 
 alleluia-oculus-dei-respexit-erexit-amavit-eum:
   - { text: oculus-dei-respexit-erexit, citation: Eccli 11:13 }
-  - { text: amavit-eum-dominus, citation: Ps 45:9 }
+  - { text: amavit-eum-dominus, citation: Eccli 45:9 }
 
 alleluia-omnes-gentes-plaudite:
   - { text: omnes-gentes-plaudite, citation: Ps 46:2 }
 
 alleluia-ostende-mihi-faciem:
-  - ostende-mihi-faciem
+  - { text: ostende-mihi-faciem, citation: Cant 2:14 }
 
 alleluia-ostende-nobis-domine:
   - { text: ostende-nobis-domine, citation: Ps 84:8 }
 
 alleluia-paras-mihi-mensam:
-  - { text: paras-mihi-mensam, citation: Ps 22:5-6 }
+  - { text: paras-mihi-mensam, citation: Ps 22:5 }
 
 alleluia-paras-mihi-mensam-domine-diligo:
-  - { text: paras-mihi-mensam, citation: Ps 22:5-6 }
+  - { text: paras-mihi-mensam, citation: Ps 22:5 }
   - { text: domine-diligo-habitaculum, citation: Ps 25:8 }
 
 alleluia-paratum-cor-meum:
@@ -539,11 +538,11 @@ alleluia-quasi-rosa-plantata-gustate-et:
   - { text: gustate-et-videte-estdominus, citation: Ps 33:9; 99:5 }
 
 alleluia-qui-ad-iustitiam:
-  - qui-ad-iustitiam
+  - { text: qui-ad-iustitiam, citation: Dan 12:3 }
 
 alleluia-qui-docti-fuerint:
-  - qui-docti-fuerint
-  - qui-ad-iustitiam
+  - { text: qui-docti-fuerint, citation: Dan 12:3 }
+  - { text: qui-ad-iustitiam, citation: Dan 12:3 }
 
 alleluia-qui-facit-angelos:
   - { text: qui-facit-angelos, citation: Ps 103:4 }
@@ -553,7 +552,7 @@ alleluia-qui-sequitur-me-non-ambulat:
   - { text: qui-sequitur-me-non-ambulat, citation: Ioann 8:12 }
 
 alleluia-qui-timent-dominum:
-  - { text: qui-timent-dominum, citation: Ps 113:11 }
+  - { text: qui-timent-dominum, citation: Ps 113:19 }
 
 alleluia-quinque-prudentes-virgines:
   - { text: quinque-prudentes-virgines, citation: 'Matth 25:4, 6' }
@@ -563,11 +562,11 @@ alleluia-quoniam-deus-magnus:
 
 alleluia-redemptionem-misit-dominus:
   - { text: redemptionem-misit-dominus, citation: Ps 110:9 }
-  - { text: oportebat-pati-christum, citation: Luc 24:46 }
+  - { text: oportebat-pati-christum, citation: 'Luc 24:46, 26' }
 
 alleluia-regnavit-dominus-super:
   - { text: regnavit-dominus-super, citation: Ps 46:9 }
-  - { text: non-vos-relinquam, citation: Ioann 14:18 }
+  - { text: non-vos-relinquam, citation: 'Ioann 14:18, 28' }
 
 alleluia-repleti-fructu-iustitiae:
   - { text: repleti-fructu-iustitiae, citation: Philipp 1:11 }
@@ -597,7 +596,7 @@ alleluia-sancti-tui-domine-benedicent:
   - { text: sancti-tui-domine-benedicent, citation: Ps 144:10-11 }
 
 alleluia-sapientia-huius-mundi:
-  - sapientia-huius-mundi
+  - { text: sapientia-huius-mundi, citation: 1 Cor 3:19-20 }
   - { text: verumtamen-existimo-omnia, citation: Philipp 3:8 }
 
 alleluia-sapientiam-ipsorum-narrent:
@@ -732,7 +731,7 @@ alleluia-vere-tu-es-rex-absconditus:
   - { text: vere-tu-es-rex-absconditus, citation: Isai 45:15 }
 
 alleluia-video-caelos-apertos:
-  - { text: video-caelos-apertos, citation: Act 7:56 }
+  - { text: video-caelos-apertos, citation: Act 7:55 }
 
 alleluia-video-caelos-apertos-posuisti-domine:
   - { text: video-caelos-apertos, citation: Act 7:55 }

@@ -116,7 +116,7 @@ communion-dilexisti-iustitiam-et-odisti:
   - { text: dilexisti-iustitiam-et-odisti, citation: Ps 44:8 }
 
 communion-dixit-iesus-matri:
-  - { text: dixit-iesus-matri, citation: Ioann 19:27 }
+  - { text: dixit-iesus-matri, citation: Ioann 19:26-27 }
 
 communion-domine-deus-meus:
   - { text: domine-deus-meus, citation: Ps 7:2 }
@@ -128,7 +128,7 @@ communion-domine-memorabor-iustitiae:
   - { text: domine-memorabor-iustitiae, citation: Ps 70:16-18 }
 
 communion-domine-quinque-talenta:
-  - { text: domine-quinque-talenta, citation: Matth 25:20; 20:21 }
+  - { text: domine-quinque-talenta, citation: Matth 25:20-21 }
 
 communion-domine-quis-habitabit:
   - { text: domine-quis-habitabit, citation: Ps 14:1-2 }
@@ -149,7 +149,7 @@ communion-dominus-virtutum-ipse:
   - { text: dominus-virtutum-ipse, citation: Ps 23:10 }
 
 communion-domus-mea-domus:
-  - { text: domus-mea-domus, citation: Matth 21:13 }
+  - { text: domus-mea-domus, citation: Matth 21:13; 7:8 }
 
 communion-ecce-dominus-veniet:
   - { text: ecce-dominus-veniet, citation: Zach 14:5-6 }
@@ -290,7 +290,7 @@ communion-lavabo-inter-innocentes:
   - { text: lavabo-inter-innocentes, citation: Ps 25:6-7 }
 
 communion-lutum-fecit-ex-sputo:
-  - { text: lutum-fecit-ex-sputo, citation: Ioann 9:11 }
+  - { text: lutum-fecit-ex-sputo, citation: 'Ioann 9:6, 11' }
 
 communion-lux-aeterna-luceat:
   - { text: lux-aeterna-luceat, citation: '4 Esdr 2:35, 34' }
@@ -384,7 +384,7 @@ communion-posuisti-domine-in-capite:
   - { text: posuisti-domine-in-capite, citation: Ps 20:4 }
 
 communion-potum-meum-cum-fletu:
-  - { text: potum-meum-cum-fletu, citation: Ps 101:13-14 }
+  - { text: potum-meum-cum-fletu, citation: Ps 101:10-14 }
 
 communion-primum-quaerite-regnum:
   - { text: primum-quaerite-regnum, citation: Matth 6:33 }
@@ -432,7 +432,7 @@ communion-quicumque-fecerit-voluntatem:
   - { text: quicumque-fecerit-voluntatem, citation: Matth 12:50 }
 
 communion-quinque-prudentes-virgines:
-  - { text: quinque-prudentes-virgines, citation: Matth 25:4-6 }
+  - { text: quinque-prudentes-virgines, citation: 'Matth 25:4, 6' }
 
 communion-quis-dabit-ex-sion:
   - { text: quis-dabit-ex-sion, citation: Ps 13:7 }

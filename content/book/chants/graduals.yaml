@@ -161,7 +161,7 @@ gradual-deus-exaudi-orationem:
   - deus-in-nomine-salvum
 
 gradual-deus-qui-praecinxit:
-  - deus-qui-praecinxit
+  - { text: deus-qui-praecinxit, citation: 'Ps 17:33, 35' }
   - qui-docet-manus
 
 gradual-deus-vitam-meam:
@@ -298,7 +298,7 @@ gradual-exsurge-domine-non-praevaleat:
 
 gradual-flores-apparuerunt-in-terra:
   - { text: flores-apparuerunt-in-terra, citation: Cant 2:12 }
-  - { text: surge-amica-mea-speciosa, citation: 'Cant 2:10, 14' }
+  - { text: surge-amica-mea-speciosa, citation: Cant 2:13-14 }
 
 gradual-fuit-homo-missus:
   - { text: fuit-homo-missus, citation: Ioann 1:6-7 }
@@ -325,7 +325,7 @@ gradual-haec-dies-quam-dextera-domini:
   - dextera-domini-fecit-exaltavit
 
 gradual-haec-dies-quam-dicant-nunc:
-  - { text: haec-dies-quam, citation: Ps 117:24; 106:2 }
+  - { text: haec-dies-quam, citation: Ps 117:24 }
   - { text: dicant-nunc-qui-redempti, citation: Ps 106:2 }
 
 gradual-haec-dies-quam-dicat-nunc:
@@ -478,7 +478,7 @@ gradual-quemadmodum-desiderat-cervus:
 
 gradual-qui-operatus-est-petro:
   - { text: qui-operatus-est-petro, citation: Gal 2:8-9 }
-  - gratia-dei-in-me-vacua
+  - { text: gratia-dei-in-me-vacua, citation: 1 Cor 15:10 }
 
 gradual-qui-sedes-domine:
   - { text: qui-sedes-domine, citation: 'Ps 79:2-3, 2' }
@@ -530,7 +530,7 @@ gradual-sciant-gentes-quoniam:
 
 gradual-sederunt-principes-et-adversum-iniqui:
   - { text: sederunt-principes-et-adversum-iniqui, citation: 'Ps 118:23, 86' }
-  - { text: adiuva-me-domine, citation: Ps 6:5 }
+  - { text: adiuva-me-domine, citation: Ps 108:26 }
 
 gradual-si-ambulem-in-medio:
   - { text: si-ambulem-in-medio, citation: Ps 22:4 }
@@ -569,7 +569,7 @@ gradual-testis-mihi-est-deus:
   - { text: ut-probetis-potiora, citation: Philipp 1:10 }
 
 gradual-tibi-domine-derelictus:
-  - { text: tibi-domine-derelictus, citation: 'Ps 9:14, 1-2' }
+  - { text: tibi-domine-derelictus, citation: 'Ps 9:35, 22-23' }
   - ut-quid-domine
 
 gradual-timebunt-gentes-nomen:
@@ -616,7 +616,7 @@ gradual-venite-filii-audite:
   - accedite-ad-eum-et-illuminamini
 
 gradual-viderunt-omnes-fines-iubilate:
-  - { text: viderunt-omnes-fines-iubilate, citation: 'Ps 97:3, 2' }
+  - { text: viderunt-omnes-fines-iubilate, citation: 'Ps 97:3-4, 2' }
   - notum-fecit-dominus
 
 gradual-vindica-domine-sanguinem:

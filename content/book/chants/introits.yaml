@@ -136,11 +136,11 @@ introit-dicit-dominus-sermones:
 
 introit-dignus-est-agnus:
   - { text: dignus-est-agnus, citation: Apoc 5:12; 1:6 }
-  - { text: deus-iudicium-tuum, citation: Ps 71:1 }
+  - { text: deus-iudicium-tuum, citation: Ps 71:2 }
 
 introit-dilectio-dei-honorabilis:
   - { text: dilectio-dei-honorabilis, citation: Eccli 1:14-15 }
-  - { text: quam-dilecta-tabernacula, citation: Ps 83:2 }
+  - { text: quam-dilecta-tabernacula, citation: Ps 83:2-3 }
 
 introit-dilexisti-iustitiam-et-odisti:
   - { text: dilexisti-iustitiam-et-odisti, citation: Ps 44:8 }
@@ -184,7 +184,7 @@ introit-dum-medium-silentium:
 
 introit-ecce-advenit-dominator:
   - { text: ecce-advenit-dominator, citation: Malach 3:1; 1 Par 29:12 }
-  - { text: deus-iudicium-tuum, citation: Ps 71:1 }
+  - { text: deus-iudicium-tuum, citation: Ps 71:2 }
 
 introit-ecce-deus-adiuvat:
   - { text: ecce-deus-adiuvat, citation: Ps 53:6-7 }
@@ -323,12 +323,12 @@ introit-illuxerunt-coruscationes-tuae:
   - { text: quam-dilecta-tabernacula, citation: Ps 83:2-3 }
 
 introit-in-deo-laudabo:
-  - { text: in-deo-laudabo, citation: Ps 55:5 }
+  - { text: in-deo-laudabo, citation: Ps 55:11 }
   - { text: miserere-mei-deus-conculcavit, citation: Ps 55:2 }
 
 introit-in-excelso-throno:
   - in-excelso-throno
-  - { text: iubilate-deo-omnis, citation: Ps 99:1 }
+  - { text: iubilate-deo-omnis, citation: Ps 99:2 }
 
 introit-in-medio-ecclesiae:
   - { text: in-medio-ecclesiae, citation: Eccli 15:5 }
@@ -547,7 +547,7 @@ introit-omnes-gentes-plaudite:
   - { text: quoniam-dominus-excelsus, citation: Ps 46:3 }
 
 introit-omnia-quae-fecisti:
-  - { text: omnia-quae-fecisti, citation: Dan 3:31 }
+  - { text: omnia-quae-fecisti, citation: 'Dan 3:31, 29, 35' }
   - { text: beati-immaculati-in-via-qui, citation: Ps 118:1 }
 
 introit-omnis-terra-adoret:
@@ -607,7 +607,7 @@ introit-requiem-aeternam-dona:
   - { text: te-decet-hymnus-reddetur, citation: Ps 64:2-3 }
 
 introit-respice-domine-in-testamentum-obliviscaris:
-  - { text: respice-domine-in-testamentum-obliviscaris, citation: 'Ps 73:20, 19, 23' }
+  - { text: respice-domine-in-testamentum-obliviscaris, citation: 'Ps 73:20, 19, 22-23' }
   - { text: ut-quid-deus, citation: Ps 73:1 }
 
 introit-respice-in-me-et-miserere:

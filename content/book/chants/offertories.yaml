@@ -32,7 +32,7 @@ offertory-ave-gratia-plena:
   - { text: ave-gratia-plena, citation: Luc 1:28 }
 
 offertory-ave-maria-gratia:
-  - { text: ave-maria-gratia, citation: Luc 1:28 }
+  - { text: ave-maria-gratia, citation: 'Luc 1:28, 42' }
 
 offertory-ave-maria-gratia-plena:
   - { text: ave-maria-gratia-plena, citation: Luc 1:28, alleluias: 1 }
@@ -71,7 +71,7 @@ offertory-benedictus-sit-deus:
   - { text: benedictus-sit-deus, citation: Tob 12:6 }
 
 offertory-benedixisti-domine-terram-remisisti:
-  - { text: benedixisti-domine-terram-remisisti, citation: Ps 84:2 }
+  - { text: benedixisti-domine-terram-remisisti, citation: Ps 84:2-3 }
 
 offertory-bonitas-domini-dei-nostri:
   - { text: bonitas-domini-dei-nostri, citation: Ps 89:17, alleluias: 1 }
@@ -122,7 +122,7 @@ offertory-desiderium-animae-eius-fraudasti:
   - { text: desiderium-animae-eius-fraudasti, citation: Ps 20:3-4 }
 
 offertory-desiderium-pauperum-exaudivit:
-  - { text: desiderium-pauperum-exaudivit, citation: Ps 9:17 }
+  - { text: desiderium-pauperum-exaudivit, citation: Ps 9:38 }
 
 offertory-deus-deus-meus-vigilo:
   - { text: deus-deus-meus-vigilo, citation: 'Ps 62:2, 5', alleluias: 1 }
@@ -180,7 +180,7 @@ offertory-ego-autem-cum-mihi-induebar:
   - { text: ego-autem-cum-mihi-induebar, citation: Ps 34:13 }
 
 offertory-elegerunt-apostoli-stephanum:
-  - { text: elegerunt-apostoli-stephanum, citation: Act 6:5; 7:59, alleluias: 1 }
+  - { text: elegerunt-apostoli-stephanum, citation: Act 6:5; 7:58, alleluias: 1 }
 
 offertory-emitte-spiritum-tuum:
   - { text: emitte-spiritum-tuum, citation: Ps 103:30-31, alleluias: 1 }
@@ -213,7 +213,7 @@ offertory-exsultabunt-sancti-in-gloria-exaltationes:
   - { text: exsultabunt-sancti-in-gloria-exaltationes, citation: Ps 149:5-6, alleluias: 1 }
 
 offertory-exsultavit-spiritus-meus:
-  - { text: exsultavit-spiritus-meus, citation: 'Luc 1:46, 49' }
+  - { text: exsultavit-spiritus-meus, citation: 'Luc 1:47, 49' }
 
 offertory-factus-est-dominus:
   - { text: factus-est-dominus, citation: Ps 17:3 }
@@ -291,7 +291,7 @@ offertory-invocavit-altissimum-potentem:
   - { text: invocavit-altissimum-potentem, citation: Eccli 46:6 }
 
 offertory-iubilate-deo-omnis-intrate:
-  - { text: iubilate-deo-omnis-intrate, citation: Ps 99:1-2 }
+  - { text: iubilate-deo-omnis-intrate, citation: Ps 99:2-3 }
 
 offertory-iubilate-deo-universa:
   - { text: iubilate-deo-universa, citation: 'Ps 65:1-2, 16', alleluias: 1 }
@@ -468,4 +468,4 @@ offertory-viam-mandatorum-tuorum:
   - { text: viam-mandatorum-tuorum, citation: Ps 118:32 }
 
 offertory-vir-erat-in-terra:
-  - { text: vir-erat-in-terra, citation: Iob 1:1 }
+  - { text: vir-erat-in-terra, citation: 'Iob 1:1, 12; 2:6-7' }

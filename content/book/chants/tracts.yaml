@@ -82,7 +82,7 @@ tract-confitemini-domino-quoniam:
   - memento-nostri-domine
 
 tract-contristatus-sum-in-exercitatione:
-  - { text: contristatus-sum-in-exercitatione, citation: Ps 54:3-4; 64:17 }
+  - { text: contristatus-sum-in-exercitatione, citation: 'Ps 54:3-4, 17' }
   - quoniam-declinaverunt-in-me-iniquitates
   - ego-autem-ad-deum
 
@@ -201,7 +201,7 @@ tract-ipse-invocabit-me-pater:
   - et-ponam-in-saeculum
 
 tract-iubilate-deo-omnis:
-  - { text: iubilate-deo-omnis, citation: Ps 99:1-2 }
+  - { text: iubilate-deo-omnis, citation: Ps 99:2-3 }
   - intrate-in-conspectu
   - ipse-fecit-nos-et-non
 
@@ -244,7 +244,7 @@ tract-nunc-dimittis-servum:
   - lumen-ad-revelationem
 
 tract-nunc-ergo-filii:
-  - { text: nunc-ergo-filii, citation: 'Prov 8:32, 35' }
+  - { text: nunc-ergo-filii, citation: Prov 8:32-35 }
   - audite-disciplinam-et-estote
   - beatus-homo-qui-audit-quotidie
   - qui-me-invenerit

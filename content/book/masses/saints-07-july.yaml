@@ -298,7 +298,7 @@ jerome-emiliani:
     epistle: isai-58-7-11
     gradual: gradual-deriventur-fontes-tui-foras
     alleluia: alleluia-dispersit-dedit-pauperibus
-    paschal-alleluia: alleluia-beatus-vir-qui-timet-ibid
+    paschal-alleluia: alleluia-beatus-vir-qui-timet-dispersit
     tract: tract-beatus-vir-qui-timet
     gospel: matth-19-13-21
     offertory: offertory-quando-orabas-cum-lacrimis

@@ -335,15 +335,6 @@ iucundus-homo-qui-miseretur:
       es: TODO
       pt: TODO
 
-ibid:
-  from: do:missa/Sancti/07-20:GradualeP
-  checksum: iovobdof
-  rows:
-    ibid:
-      en: TODO
-      es: TODO
-      pt: TODO
-
 quando-orabas-cum-lacrimis:
   from: do:missa/Sancti/07-20:Offertorium
   checksum: istspklp
