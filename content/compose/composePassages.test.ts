@@ -1,5 +1,5 @@
 import { scratchFolder } from '../../test/scratchFolder';
-import { composeTexts } from './composeTexts';
+import { composePassages } from './composePassages';
 
 const SONG = {
   la: [{ text: 'Unus (hic surgit) duo. Tres.' }, { text: 'Quattuor.', mark: 'response' }],
@@ -8,8 +8,26 @@ const SONG = {
   pt: [{ text: 'Um dois. Três.' }, { text: 'Quatro.' }],
 };
 
-const composeFile = (yaml) => composeTexts(scratchFolder({ 'song.yaml': yaml }), (_, language) => SONG[language]);
-const compose = (fields) => composeFile(`song: [{ id: verse, from: 'up:song', ${fields} }]`)[0].rows;
+const PSALM = {
+  rows: [
+    { id: 'unus', la: 'Unus.' },
+    { id: 'duo', la: 'Duo.' },
+  ],
+};
+
+const readSong = (_, language) => SONG[language];
+const composeFile = (yaml, read = readSong) => composePassages(scratchFolder({ 'song.yaml': yaml }), () => PSALM, read);
+const composeEntry = (fields, read) => composeFile(`song: [{ id: verse, from: 'up:song', ${fields} }]`, read)[0].rows;
+
+/** Does as an editor would: writes the checksum that the build asks for. */
+function checksumFor(fields) {
+  try {
+    composeEntry(fields);
+  } catch (error) {
+    return /checksum: \w+/.exec(error.message)?.[0] ?? 'checksum: none';
+  }
+}
+const compose = (fields) => composeEntry(`${checksumFor(fields)}, ${fields}`);
 const latinOf = (fields) => compose(`only: la, ${fields}`).map(({ la }) => la);
 
 it('pairs each Latin line with its translations', () => {
@@ -38,6 +56,29 @@ it.each([
 it('includes another passage under ids of its own', () => {
   const [, outer] = composeFile('inner: [{ id: all, posture: kneel }]\nouter: [{ id: first, use: inner }]');
   expect(outer.rows).toEqual([{ id: 'first-all', style: 'posture', posture: 'kneel' }]);
+});
+
+it('names the rows of a text after the entry', () => {
+  const [{ rows }] = composeFile('song: [{ id: verse, text: psalm }]');
+  expect(rows.map(({ id }) => id)).toEqual(['verse', 'verse:duo']);
+});
+
+it('takes one row of a text', () => {
+  expect(composeFile('song: [{ id: verse, text: psalm, row: duo }]')[0].rows).toMatchObject([
+    { id: 'verse', la: 'Duo.' },
+  ]);
+});
+
+it('stops on a wrong line number in one language', () => {
+  expect(() => composeEntry(`${checksumFor('lines: 2')}, lines: 2, es: { lines: 1 }`)).toThrow(
+    /song: verse: .*checksum/,
+  );
+});
+
+it('keeps our own words when the upstream could not be had', () => {
+  expect(composeEntry('lines: 2, pt: São quatro.', () => undefined)).toEqual([
+    { id: 'verse', style: 'priest', pt: 'São quatro.' },
+  ]);
 });
 
 it.each([

@@ -1,13 +1,17 @@
-import { reword } from './reword';
+import { rewordRows } from './reword';
 
 const ROWS = [{ id: 'easter', style: 'priest', la: 'in hac die', en: 'on this day' }];
 
-describe('reword', () => {
+describe('rewordRows', () => {
   it('changes the words of the language named, and no other', () => {
-    expect(reword(ROWS, { en: { day: 'night' } })).toEqual([{ ...ROWS[0], en: 'on this night' }]);
+    expect(rewordRows(ROWS, { en: { day: 'night' } })).toEqual([{ ...ROWS[0], en: 'on this night' }]);
+  });
+
+  it('passes over a language whose upstream could not be had', () => {
+    expect(rewordRows(ROWS, { pt: { dia: 'noite' } })).toEqual(ROWS);
   });
 
   it('refuses words that are not there', () => {
-    expect(() => reword(ROWS, { la: { diem: 'noctem' } })).toThrow('la does not contain "diem"');
+    expect(() => rewordRows(ROWS, { la: { diem: 'noctem' } })).toThrow('does not contain "diem"');
   });
 });

@@ -4,7 +4,6 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { scratchFolder } from '../../test/scratchFolder';
-import { SourcesUnreachable } from '../errors';
 import { locateSources } from './locate';
 
 const quietly = () => undefined;
@@ -25,55 +24,60 @@ function localUpstream() {
   return { folder, git, pin };
 }
 
-const fetchInto = (cache, pin) =>
-  locateSources({ book: pin }, { chosen: undefined, mirror: NO_MIRROR, cache }, quietly);
+async function fetchInto(cache, pin) {
+  await locateSources({ book: pin }, { chosen: undefined, mirror: NO_MIRROR, cache }, quietly);
+  return cache;
+}
 
 describe('with no sources at hand', () => {
-  it('fetches the pinned commit, not the latest', () => {
-    const sources = fetchInto(scratchFolder(), localUpstream().pin);
+  it('fetches the pinned commit, not the latest', async () => {
+    const sources = await fetchInto(scratchFolder(), localUpstream().pin);
     expect(readFileSync(join(sources, 'book/texts/ave.txt'), 'utf8')).toBe('Ave');
   });
 
-  it('fetches only the pinned paths', () => {
-    expect(existsSync(join(fetchInto(scratchFolder(), localUpstream().pin), 'book/other'))).toBe(false);
+  it('fetches only the pinned paths', async () => {
+    expect(existsSync(join(await fetchInto(scratchFolder(), localUpstream().pin), 'book/other'))).toBe(false);
   });
 
-  it('needs no upstream the second time', () => {
+  it('needs no upstream the second time', async () => {
     const { folder, pin } = localUpstream();
-    const cache = fetchInto(scratchFolder(), pin);
+    const cache = await fetchInto(scratchFolder(), pin);
     renameSync(join(folder, '.git'), join(folder, 'gone'));
-    expect(existsSync(join(fetchInto(cache, pin), 'book/texts/ave.txt'))).toBe(true);
+    expect(existsSync(join(await fetchInto(cache, pin), 'book/texts/ave.txt'))).toBe(true);
   });
 
-  it('replaces the files when the pin moves', () => {
+  it('replaces the files when the pin moves', async () => {
     const { git, pin } = localUpstream();
-    const cache = fetchInto(scratchFolder(), pin);
-    fetchInto(cache, { ...pin, commit: git('rev-parse', 'HEAD') });
+    const cache = await fetchInto(scratchFolder(), pin);
+    await fetchInto(cache, { ...pin, commit: git('rev-parse', 'HEAD') });
     expect(['ave', 'salve'].map((name) => existsSync(join(cache, `book/texts/${name}.txt`)))).toEqual([false, true]);
   });
 
-  it('starts afresh after a fetch that broke off between the commit and its files', () => {
+  it('starts afresh after a fetch that broke off between the commit and its files', async () => {
     const { folder, git, pin } = localUpstream();
     const blob = git('rev-parse', `${pin.commit}:texts/ave.txt`);
     const object = join(folder, '.git/objects', blob.slice(0, 2), blob.slice(2));
     const cache = scratchFolder();
 
     renameSync(object, `${object}.away`);
-    expect(() => fetchInto(cache, pin)).toThrow(SourcesUnreachable);
+    await fetchInto(cache, pin);
     expect(existsSync(join(cache, 'book'))).toBe(false);
 
     renameSync(`${object}.away`, object);
-    expect(readFileSync(join(fetchInto(cache, pin), 'book/texts/ave.txt'), 'utf8')).toBe('Ave');
+    expect(readFileSync(join(await fetchInto(cache, pin), 'book/texts/ave.txt'), 'utf8')).toBe('Ave');
   });
 
-  it('trusts nothing that a killed fetch left behind', () => {
+  it('trusts nothing that a killed fetch left behind', async () => {
     const cache = scratchFolder({ 'book.partial/.git/index.lock': '', 'book.partial/texts/ave.txt': 'A' });
-    expect(readFileSync(join(fetchInto(cache, localUpstream().pin), 'book/texts/ave.txt'), 'utf8')).toBe('Ave');
+    expect(readFileSync(join(await fetchInto(cache, localUpstream().pin), 'book/texts/ave.txt'), 'utf8')).toBe('Ave');
   });
 
-  it('says how to supply the sources when the upstream cannot be reached', () => {
-    const pin = { repository: pathToFileURL(NO_MIRROR).href, commit: 'a'.repeat(40), paths: ['/*'] };
-    expect(() => fetchInto(scratchFolder(), pin)).toThrow(/set HODIE_SOURCES/);
+  it('goes on without an upstream that cannot be reached, and says which', async () => {
+    const lost = { repository: pathToFileURL(NO_MIRROR).href, commit: 'a'.repeat(40), paths: ['/*'] };
+    const report = jest.fn();
+    const places = { chosen: undefined, mirror: NO_MIRROR, cache: scratchFolder() };
+    expect(Object.keys(await locateSources({ lost, book: localUpstream().pin }, places, report))).toEqual(['book']);
+    expect(report).toHaveBeenCalledWith(expect.stringContaining('Could not get lost'));
   });
 });
 
@@ -81,17 +85,17 @@ describe('with sources at hand', () => {
   const locate = (chosen, mirror) => locateSources({ book: {} }, { chosen, mirror, cache: NO_MIRROR }, quietly);
   const withBook = () => scratchFolder({ 'book/ave.txt': 'Ave' });
 
-  it('takes the chosen folder before the mirror', () => {
+  it('takes the chosen folder before the mirror', async () => {
     const chosen = withBook();
-    expect(locate(chosen, withBook())).toBe(chosen);
+    expect(await locate(chosen, withBook())).toEqual({ book: join(chosen, 'book') });
   });
 
-  it('takes the mirror before fetching', () => {
+  it('takes the mirror before fetching', async () => {
     const mirror = withBook();
-    expect(locate('', mirror)).toBe(mirror);
+    expect(await locate('', mirror)).toEqual({ book: join(mirror, 'book') });
   });
 
-  it('names the upstream that a chosen folder lacks', () => {
-    expect(() => locate(scratchFolder(), withBook())).toThrow(/no folder named book/);
+  it('looks nowhere else for an upstream that the chosen folder lacks', async () => {
+    expect(await locate(scratchFolder(), withBook())).toEqual({});
   });
 });

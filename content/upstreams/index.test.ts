@@ -1,42 +1,85 @@
+import mapValues from 'lodash/mapValues';
+
 import { scratchFolder } from '../../test/scratchFolder';
 import { createCorrections } from '../correct';
+import pins from '../pins.json';
 import { openUpstreams } from '.';
 
-const readerOf = (files) => openUpstreams(scratchFolder(files), createCorrections([])).read;
+function readerOf(files) {
+  const folder = scratchFolder(files);
+  return openUpstreams(
+    mapValues(pins, (_, name) => `${folder}/${name}`),
+    createCorrections([]),
+  );
+}
 
 it('reads an Ember prayer in the wanted language, with its marks', () => {
-  const read = readerOf({ 'ember/content/a.json': JSON.stringify({ texts: [{ 'pt-BR': 'V. Um.\n\nR. Dois.' }] }) });
-  expect(read('em:a.json:texts[0]', 'pt')).toEqual([
+  const read = readerOf({
+    'ember/content/practices/hail-mary/manifest.json': JSON.stringify({ texts: [{ 'pt-BR': 'V. Um.\n\nR. Dois.' }] }),
+  });
+  expect(read('em:practices/hail-mary/manifest.json:texts[0]', 'pt')).toEqual([
     { text: 'Um.', mark: 'versicle' },
     { text: 'Dois.', mark: 'response' },
   ]);
 });
 
 it('reads an Ember chapter without its heading', () => {
-  const read = readerOf({ 'ember/content/books/b/en-US/one.md': '# Title\r\n\r\nThe *first* line.\r\n' });
-  expect(read('em:books/b:one.md', 'en')).toEqual([{ text: 'The first line.' }]);
+  const read = readerOf({
+    'ember/content/books/montfort-true-devotion/en-US/consecration.md': '# Title\r\n\r\nThe *first* line.\r\n',
+  });
+  expect(read('em:books/montfort-true-devotion:consecration.md', 'en')).toEqual([{ text: 'The first line.' }]);
 });
 
 it('reads a Prosary prayer without its bold type', () => {
-  const read = readerOf({ 'prosary/Shared/content/r/content/es.json': JSON.stringify({ p: '**Uno.**' }) });
-  expect(read('pr:r:p', 'es')).toEqual([{ text: 'Uno.' }]);
+  const read = readerOf({ 'prosary/Shared/content/rosary/content/es.json': JSON.stringify({ p: '**Uno.**' }) });
+  expect(read('pr:rosary:p', 'es')).toEqual([{ text: 'Uno.' }]);
 });
 
 it('reads the lines of a web page without its rubrics', () => {
   const html = '<div id=a><p><span class=red>He says:</span><br>One\r\n two.<br>Three.</p></div><p>Elsewhere.</p>';
-  const read = readerOf({ 'missale-romanum/misal_v2/p.html': html });
-  expect(read('mr:p.html:#a', 'en')).toEqual([{ text: 'One two.' }, { text: 'Three.' }]);
+  const read = readerOf({ 'missale-romanum/misal_v2/devocionario.html': html });
+  expect(read('mr:devocionario.html:#a', 'en')).toEqual([{ text: 'One two.' }, { text: 'Three.' }]);
 });
 
 it('does not take a page’s scripts and styles for words', () => {
-  const read = readerOf({ 'missale-romanum/misal_v2/p.html': '<p>One.<script>show()</script><style>p {}</style></p>' });
-  expect(read('mr:p.html:p', 'en')).toEqual([{ text: 'One.' }]);
+  const read = readerOf({
+    'missale-romanum/misal_v2/devocionario.html': '<p>One.<script>show()</script><style>p {}</style></p>',
+  });
+  expect(read('mr:devocionario.html:p', 'en')).toEqual([{ text: 'One.' }]);
 });
 
 it('names the address and language of a text that is not there', () => {
-  expect(() => readerOf({})('pr:r:p', 'pt')).toThrow('There is no pr:r:p (pt)');
+  expect(() => readerOf({})('pr:rosary:p', 'pt')).toThrow('There is no pr:rosary:p (pt)');
 });
 
 it('refuses an address of no upstream', () => {
   expect(() => readerOf({})('xx:file', 'la')).toThrow(/must begin with one of/);
+});
+
+it('reads a verse of a Bible without its notes', () => {
+  const chapter = {
+    versiculos: [
+      { n: 1, texto: 'Um.' },
+      { n: 2, texto: 'Dois<sup>(1)</sup>,<br>três.' },
+    ],
+  };
+  const read = readerOf({ 'biblia-traduzida/edicoes/figueiredo/romanos/13.json': JSON.stringify(chapter) });
+  expect(read('bible:Rom 13:2', 'pt')).toEqual([{ text: 'Dois, três.' }]);
+});
+
+it('finds a verse of the Spanish Gospels by the list of their numbers', () => {
+  const read = readerOf({
+    'euangelia/public/data/mark/verses.json': '[[1, 1], [2, 1]]',
+    'euangelia/public/data/mark/torres-amat.json': '["Uno.", "Dos."]',
+  });
+  expect(read('gospel:Marc 2:1', 'es')).toEqual([{ text: 'Dos.' }]);
+});
+
+it('does not see a file that its pin leaves out', () => {
+  const read = readerOf({ 'missale-romanum/misal_v2/unpinned.html': '<p>One.</p>' });
+  expect(() => read('mr:unpinned.html:p', 'en')).toThrow('There is no');
+});
+
+it('gives nothing for an upstream that could not be had', () => {
+  expect(openUpstreams({}, createCorrections([]))('pr:rosary:p', 'es')).toBeUndefined();
 });

@@ -1,4 +1,4 @@
-import { AFTER_PENTECOST, holds } from './conditions';
+import { holds } from './conditions';
 import { applyDirectives } from './directives';
 
 it.each([
@@ -9,7 +9,7 @@ it.each([
   ['rubrica 1960 nisi tempore post Pentecosten', false],
   ['communi Summorum Pontificum', true],
 ])('after Pentecost, "%s" is %s', (condition, truth) => {
-  expect(holds(condition, AFTER_PENTECOST)).toBe(truth);
+  expect(holds(condition)).toBe(truth);
 });
 
 it.each([
@@ -25,5 +25,5 @@ it.each([
   ],
   ['takes other words in parentheses for text', '(Hic genuflectitur) a', '(Hic genuflectitur) a'],
 ])('%s', (_, lines, kept) => {
-  expect(applyDirectives(lines.split('|'), AFTER_PENTECOST).join('|')).toBe(kept);
+  expect(applyDirectives(lines.split('|')).join('|')).toBe(kept);
 });
