@@ -20,7 +20,8 @@ afterEach(() => {
 
 function assetSaying(la) {
   const file = join(scratchFolder(), 'asset.db');
-  writeDatabase(file, [{ key: 'prayer', rows: [{ id: 'row', style: 'priest', la }] }], { texts: [], sources: [] });
+  const passages = [{ key: 'prayer', rows: [{ id: 'row', style: 'priest', la }] }];
+  writeDatabase(file, { passages, format1Rows: [], credits: { texts: [], sources: [] } });
   return readFileSync(file);
 }
 
