@@ -86,3 +86,63 @@
   reason: A control character stands for a dash.
   find: ", \x97"
   replace: ' –'
+- in: do:horas/Psalterium/Psalmorum/Psalm210
+  language: en
+  reason: Some words are left out.
+  find: and glorious for ever
+  replace: and glorious, and exalted above all for ever
+- in: do:horas/Psalterium/Psalmorum/Psalm232
+  language: en
+  reason: A stop is missing or misplaced.
+  find: mighty, hath
+  replace: mighty hath
+- in: do:horas/Psalterium/Psalmorum/Psalm44
+  language: en
+  reason: The asterisk is misplaced.
+  find: ever; yea, *
+  replace: ever; * yea,
+- in: do:horas/Psalterium/Psalmorum/Psalm90
+  language: en
+  reason: A stop is missing or misplaced.
+  find: of the night.
+  replace: of the night,
+- in: do:horas/Psalterium/Psalmorum/Psalm103
+  language: en
+  reason: A stop is missing or misplaced.
+  find: O Lord?
+  replace: O Lord!
+- in: do:horas/Psalterium/Psalmorum/Psalm116
+  language: en
+  reason: A capital is missing or misplaced.
+  find: O Praise
+  replace: O praise
+- in: do:horas/Psalterium/Psalmorum/Psalm121
+  language: en
+  reason: A misprint.
+  find: their seats
+  replace: there seats
+- in: do:horas/Psalterium/Psalmorum/Psalm129
+  language: en
+  reason: A stop is missing or misplaced.
+  find: stand it.
+  replace: stand it?
+- in: do:horas/Psalterium/Psalmorum/Psalm138
+  language: en
+  reason: A misprint.
+  find: speech on
+  replace: speech in
+- in: do:horas/Psalterium/Psalmorum/Psalm147
+  language: en
+  reason: A stop is missing or misplaced.
+  find: thy gates *
+  replace: 'thy gates: *'
+- in: do:horas/Psalterium/Psalmorum/Psalm148
+  language: en
+  reason: A stop is missing or misplaced.
+  find: from the heavens *
+  replace: 'from the heavens: *'
+- in: do:horas/Psalterium/Psalmorum/Psalm148
+  language: en
+  reason: A capital is missing or misplaced.
+  find: For his name
+  replace: for his name

@@ -58,9 +58,6 @@ confession/after:
       - Proponho não mais pecar, mas vós conheceis a minha fraqueza. Afastai-me do que me faz cair, ajudai-me a reparar o mal que causei e fazei que eu perdoe os outros com a mesma prontidão com que me perdoastes. Amém.
   - { id: psalm, style: heading, la: Psalmus 102, en: Psalm 102, es: Salmo 102, pt: Salmo 102 }
   - { id: benedic, text: psalm-102 }
-  # The Spanish makes two verses of these three.
-  - { id: misericordia, text: misericordia-autem-domini }
-  - { id: dominus-in-caelo, text: dominus-in-caelo-dominationis }
   - { id: glory-be, use: prayers/glory-be, style: priest }
   - { id: memorare, style: heading, la: Memoráre, en: The Memorare, es: Acordaos, pt: Lembrai-vos }
   - id: memorare-prayer
