@@ -277,14 +277,11 @@ alleluia-franciscus-pauper-et-humilis-beatus-vir:
   - { text: beatus-vir-qui-timet, citation: Ps 111:1 }
 
 alleluia-fulgebunt-iusti-et-tamquam:
-  - { text: fulgebunt-iusti-et-tamquam, citation: Sap 3:7 }
+  - { text: fulgebunt-iusti-et-tamquam-scintillae, citation: Sap 3:7 }
 
 alleluia-fulgebunt-iusti-et-tamquam-scintillae:
   - { text: fulgebunt-iusti-et-tamquam-scintillae, citation: Sap 3:7 }
   - { text: confitebuntur-caeli-mirabilia, citation: Ps 88:6 }
-
-alleluia-fulgebunt-iusti-et-tamquam-scintillae-short:
-  - { text: fulgebunt-iusti-et-tamquam-scintillae, citation: Sap 3:7 }
 
 alleluia-gaudete-iusti-in-domino-rectos:
   - { text: gaudete-iusti-in-domino-rectos, citation: Ps 32:1 }
@@ -535,7 +532,7 @@ alleluia-quasi-rosa-plantata:
 
 alleluia-quasi-rosa-plantata-gustate-et:
   - { text: quasi-rosa-plantata, citation: Eccli 39:17-19 }
-  - { text: gustate-et-videte-estdominus, citation: Ps 33:9; 99:5 }
+  - { text: gustate-et-videte-misericordia, citation: Ps 33:9; 99:5 }
 
 alleluia-qui-ad-iustitiam:
   - { text: qui-ad-iustitiam, citation: Dan 12:3 }

@@ -390,9 +390,6 @@ communion-primum-quaerite-regnum:
   - { text: primum-quaerite-regnum, citation: Matth 6:33 }
 
 communion-principes-persecuti-sunt:
-  - { text: principes-persecuti-sunt, citation: Ps 118:161-162 }
-
-communion-principes-persecuti-sunt-formidavit:
   - { text: principes-persecuti-sunt-formidavit, citation: Ps 118:161-162 }
 
 communion-psallite-domino-qui-ascendit:

@@ -622,8 +622,3 @@ gradual-viderunt-omnes-fines-iubilate:
 gradual-vindica-domine-sanguinem:
   - { text: vindica-domine-sanguinem, citation: 'Ps 78:10, 2' }
   - posuerunt-mortalia-servorum
-
-gradual-vindica-domine-sanguinem-posuerunt-mortalia:
-  - { text: vindica-domine-sanguinem, citation: 'Ps 78:10, 2' }
-  - posuerunt-mortalia-servorum-escas
-  - terrae

@@ -143,8 +143,7 @@ tract-domine-non-secundum:
 tract-effuderunt-sanguinem-sanctorum:
   - { text: effuderunt-sanguinem-sanctorum, citation: 'Ps 78:3, 10' }
   - et-non-erat
-  - vindica-domine-sanguinem-2
-  - sanctorum-tuorum-qui-effusus
+  - vindica-domine-sanguinem-terram
 
 tract-ego-autem-cum-mihi:
   - { text: ego-autem-cum-mihi, citation: Ps 34:13 }
@@ -234,7 +233,6 @@ tract-misericors-et-miserator:
 tract-non-iudicavi-me-scire:
   - { text: non-iudicavi-me-scire, citation: '1 Cor 2:2, 7-8' }
   - loquimur-dei-sapientiam
-  - deus-ante-saecula
   - quam-nemo-principum
 
 tract-nunc-dimittis-servum:
@@ -246,7 +244,7 @@ tract-nunc-dimittis-servum:
 tract-nunc-ergo-filii:
   - { text: nunc-ergo-filii, citation: Prov 8:32-35 }
   - audite-disciplinam-et-estote
-  - beatus-homo-qui-audit-quotidie
+  - beatus-homo-qui-audit
   - qui-me-invenerit
 
 tract-persequar-inimicos-meos:
@@ -286,11 +284,6 @@ tract-qui-regis-israel:
 tract-qui-seminant-in-lacrimis:
   - { text: qui-seminant-in-lacrimis, citation: Ps 125:5-6 }
   - euntes-ibant-et-flebant
-  - venientes-autem-venient
-
-tract-qui-seminant-in-lacrimis-euntes-ibant:
-  - { text: qui-seminant-in-lacrimis, citation: Ps 125:5-6 }
-  - euntes-ibant-et-fiebant
   - venientes-autem-venient
 
 tract-qui-seminant-in-lacrimis-metent:

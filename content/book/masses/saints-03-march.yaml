@@ -43,7 +43,7 @@ perpetua-and-felicity:
     gospel: matth-13-44-52
     offertory: offertory-diffusa-est-gratia
     secret: { text: intende-quaesumus-domine, name: Perpétuæ et Felicitátis }
-    communion: communion-principes-persecuti-sunt-formidavit
+    communion: communion-principes-persecuti-sunt
     postcommunion: mysticis-domine-repleti
 
 thomas-aquinas:
@@ -101,7 +101,7 @@ forty-martyrs:
     gradual: gradual-ecce-quam-bonum
     alleluia: alleluia-corpora-sanctorum-in-pace
     paschal-alleluia: alleluia-sancti-tui-domine
-    tract: tract-qui-seminant-in-lacrimis-euntes-ibant
+    tract: tract-qui-seminant-in-lacrimis
     gospel: luc-6-17-23
     offertory: offertory-laetamini-in-domino-plain
     secret: preces-domine-tuorum

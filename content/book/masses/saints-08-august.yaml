@@ -627,7 +627,7 @@ felix-and-adauctus:
     collect: maiestatem-tuam-domine-defendas
     epistle: sap-10-17-20
     gradual: gradual-iustorum-animae-in-manu-tanget
-    alleluia: alleluia-fulgebunt-iusti-et-tamquam-scintillae-short
+    alleluia: alleluia-fulgebunt-iusti-et-tamquam
     paschal-alleluia: alleluia-sancti-tui-domine
     tract: tract-anima-nostra-sicut
     gospel: luc-10-16-20

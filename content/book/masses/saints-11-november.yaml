@@ -167,7 +167,7 @@ tryphon-and-companions:
     introit: introit-clamaverunt-iusti-et-dominus
     collect: fac-nos-quaesumus-tryphonis
     epistle: rom-8-18-23
-    gradual: gradual-vindica-domine-sanguinem-posuerunt-mortalia
+    gradual: gradual-vindica-domine-sanguinem
     alleluia: alleluia-pretiosa-in-conspectu
     paschal-alleluia: alleluia-sancti-tui-domine
     tract: tract-anima-nostra-sicut

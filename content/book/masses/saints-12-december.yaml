@@ -173,7 +173,7 @@ lucy:
     gospel: matth-13-44-52
     offertory: offertory-afferentur-regi-virgines
     secret: accepta-tibi-sit-domine
-    communion: communion-principes-persecuti-sunt-formidavit
+    communion: communion-principes-persecuti-sunt
     postcommunion: satiasti-domine-familiam
 
 eusebius-of-vercelli:

@@ -1378,15 +1378,6 @@ magna-est-gloria:
       es: TODO
       pt: TODO
 
-principes-persecuti-sunt:
-  from: do:missa/Commune/C7:Communio
-  checksum: dwwlanty
-  rows:
-    principes-persecuti:
-      en: TODO
-      es: TODO
-      pt: TODO
-
 terribilis-est-locus:
   from: do:missa/Commune/C8:Introitus
   checksum: rsaqldpq

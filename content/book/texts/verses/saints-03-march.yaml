@@ -1,12 +1,3 @@
-euntes-ibant-et-fiebant:
-  from: do:missa/Sancti/03-10:Graduale
-  checksum: lvxgqzpr
-  rows:
-    euntes-ibant:
-      en: TODO
-      es: TODO
-      pt: TODO
-
 quicumque-fecerit-voluntatem:
   from: do:missa/Sancti/03-10:Communio
   checksum: fgtbkjxf

@@ -46,18 +46,10 @@ non-iudicavi-me-scire:
 
 loquimur-dei-sapientiam:
   from: do:missa/Sancti/04-14:Tractus
-  checksum: cxyvxzep
+  checksum: jipvffhv
   rows:
     loquimur-dei:
-      en: TODO
-      es: TODO
-      pt: TODO
-
-deus-ante-saecula:
-  from: do:missa/Sancti/04-14:Tractus
-  checksum: bmhcyyqv
-  rows:
-    deus-ante:
+      ends: nostram
       en: TODO
       es: TODO
       pt: TODO

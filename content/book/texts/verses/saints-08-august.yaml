@@ -157,16 +157,6 @@ timete-dominum-omnes-inquirentes:
       es: TODO
       pt: TODO
 
-fulgebunt-iusti-et-tamquam:
-  from: do:missa/Sancti/08-08:Graduale
-  checksum: jqrbosrx
-  rows:
-    fulgebunt-iusti:
-      ends: aeternum
-      en: TODO
-      es: TODO
-      pt: TODO
-
 fulgebunt-iusti-et-tamquam-scintillae:
   from: do:missa/Sancti/08-08:GradualeP
   checksum: znbbfepj
@@ -376,15 +366,6 @@ audite-disciplinam-et-estote:
   checksum: jieabsvo
   rows:
     audite-disciplinam:
-      en: TODO
-      es: TODO
-      pt: TODO
-
-beatus-homo-qui-audit-quotidie:
-  from: do:missa/Sancti/08-22:Tractus
-  checksum: vyjayfqh
-  rows:
-    beatus-homo:
       en: TODO
       es: TODO
       pt: TODO

@@ -150,9 +150,9 @@ quasi-rosa-plantata:
       es: TODO
       pt: TODO
 
-gustate-et-videte-estdominus:
+gustate-et-videte-misericordia:
   from: do:missa/Sancti/10-03:GradualeP
-  checksum: nntpcqty
+  checksum: twisdwhw
   rows:
     gustate-et:
       ends: eius

@@ -45,24 +45,6 @@ beati-mundo-corde:
       es: TODO
       pt: TODO
 
-posuerunt-mortalia-servorum-escas:
-  from: do:missa/Sancti/11-10o:Graduale
-  checksum: hfasakxm
-  rows:
-    posuerunt-mortalia:
-      en: TODO
-      es: TODO
-      pt: TODO
-
-terrae:
-  from: do:missa/Sancti/11-10o:Graduale
-  checksum: mrfeprcx
-  rows:
-    terrae:
-      en: TODO
-      es: TODO
-      pt: TODO
-
 beatus-vir-sanctus:
   from: do:missa/Sancti/11-11:Graduale
   checksum: hjomabng

@@ -163,20 +163,12 @@ et-non-erat:
       es: TODO
       pt: TODO
 
-vindica-domine-sanguinem-2:
+vindica-domine-sanguinem-terram:
   from: do:missa/Sancti/12-28:Tractus
-  checksum: ikxxttfn
+  checksum: cupcwmwd
   rows:
     vindica-domine:
-      en: TODO
-      es: TODO
-      pt: TODO
-
-sanctorum-tuorum-qui-effusus:
-  from: do:missa/Sancti/12-28:Tractus
-  checksum: llnflpzr
-  rows:
-    sanctorum-tuorum:
+      ends: terram
       en: TODO
       es: TODO
       pt: TODO

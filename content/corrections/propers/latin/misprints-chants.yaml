@@ -55,6 +55,11 @@
   reason: A misprint.
   find: in dic mala
   replace: in die mala
+- in: do:missa/Sancti/10-03:GradualeP
+  language: la
+  reason: Misprint.
+  find: estDóminus
+  replace: est Dóminus
 - in: do:missa/Sancti/12-08:Graduale
   language: la
   reason: A misprint.
