@@ -1,5 +1,6 @@
 import { load } from 'cheerio';
 import memoize from 'lodash/memoize';
+import minBy from 'lodash/minBy';
 
 import type { TextLanguage } from '../../src/liturgy/languages';
 import { bookNamed } from '../bibleBooks';
@@ -41,14 +42,35 @@ function withoutNotes(html: string): string {
   return $.text().replace(/\s+/g, ' ');
 }
 
+const CAPITAL_AFTER_COLON = /(?<=[:;] )\p{Lu}/gu;
+const VERB_OF_SAYING = /\b(?:digo|dirá|diz|dizendo|dizer|disse|disser)(?:-\p{L}+)?: $/u;
+
+/**
+ * Figueiredo's printer set a capital after every colon. One is kept only where a speech begins: after a verb of saying,
+ * or at the colon nearest to one that the Vulgate's verse follows with a capital.
+ */
+export function withCapitalsForSpeechOnly(verse: string, vulgate: string): string {
+  const placesIn = (text: string): number[] => [...text.matchAll(CAPITAL_AFTER_COLON)].map(({ index }) => index);
+  const speeches = placesIn(vulgate).map((latin) =>
+    minBy(placesIn(verse), (place) => Math.abs(place / verse.length - latin / vulgate.length)),
+  );
+  return verse.replace(CAPITAL_AFTER_COLON, (capital, place: number) =>
+    speeches.includes(place) || VERB_OF_SAYING.test(verse.slice(0, place)) ? capital : capital.toLowerCase(),
+  );
+}
+
 /** The Vulgate, the Douay-Rheims and Figueiredo: `bible:Rom 13:11`. */
 export function bibles(readFile: ReadFile): ReadPlainText {
   const chapterAt = memoize((path: string) => JSON.parse(readFile(path) ?? '{}') as Chapter);
-  return (chapter, verse, language) => {
+  const read: ReadPlainText = (chapter, verse, language) => {
     const { folder, number } = chapterNamed(chapter);
     const { versiculos = [] } = chapterAt(`edicoes/${EDITIONS[language]}/${folder}/${number}.json`);
     const found = versiculos.find(({ n }) => n === Number(verse));
     return found && spell(withoutNotes(found.texto), language);
+  };
+  return (chapter, verse, language) => {
+    const text = read(chapter, verse, language);
+    return text && language === 'pt' ? withCapitalsForSpeechOnly(text, read(chapter, verse, 'la') ?? '') : text;
   };
 }
 

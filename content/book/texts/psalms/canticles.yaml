@@ -175,7 +175,7 @@ canticle-benedictus-es:
 canticle-magnificat:
   from: do:horas/Psalterium/Psalmorum/Psalm232
   keep: pauses
-  checksum: ftrgrxgm
+  checksum: txeasqpb
   rows:
     magnificat-anima:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm232, lines: 1 }

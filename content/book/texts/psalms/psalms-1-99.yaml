@@ -89,7 +89,7 @@ psalm-8:
 psalm-18:
   from: do:horas/Psalterium/Psalmorum/Psalm18
   keep: pauses
-  checksum: wtydyrtp
+  checksum: bjofbfku
   rows:
     caeli-enarrant:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm18, lines: 1 }
@@ -507,7 +507,7 @@ psalm-62:
 psalm-84:
   from: do:horas/Psalterium/Psalmorum/Psalm84
   keep: pauses
-  checksum: zawouvsi
+  checksum: puhvrbab
   rows:
     benedixisti-domine:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm84, lines: 1 }
