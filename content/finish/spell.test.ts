@@ -40,7 +40,7 @@ describe('English', () => {
 
 describe('Spanish', () => {
   it.each([
-    ['drops the accents that are no longer written', 'Fué á tí ó dió fé', 'Fue a ti o dio fe'],
+    ['drops the accents that are no longer written', 'Vió á tí ó dió fé', 'Vio a ti o dio fe'],
     ['gains those that now are', 'Jesus habia, oracion, teneis', 'Jesús había, oración, tenéis'],
     ['accents a verb and its pronoun as one word', 'respondióle, díjoles, alegráos', 'respondiole, díjoles, alegraos'],
     ['has the letters of today', 'Jesu-Christo, Joseph, muger, linage', 'Jesucristo, José, mujer, linaje'],
