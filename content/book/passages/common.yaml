@@ -10,6 +10,12 @@ common/oremus:
 common/amen:
   - { id: amen, text: amen, mark: response }
 
+# As a sentence of its own. The text is that of the Prefaces, where it runs on.
+common/per-christum:
+  - id: per-christum
+    text: per-christum-dominum
+    reword: { la: { per: Per }, en: { through: Through }, es: { por: Por }, pt: { por: Por } }
+
 common/per-omnia-saecula:
   - { id: per-omnia, text: per-omnia-saecula, mark: versicle }
   - { id: per-omnia-2, text: amen, mark: response }

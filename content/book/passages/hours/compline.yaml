@@ -11,7 +11,10 @@ hours/short-lesson:
 
 hours/confession:
   - { id: heading, style: heading, la: Conféssio, en: Confession, es: Confesión, pt: Confissão }
-  - { id: adiutorium, text: adiutorium-nostrum-in-nomine, mark: versicle }
+  - id: adiutorium
+    text: adiutorium-nostrum-in-nomine
+    mark: versicle
+    reword: { la: { nostrum: nostrum ✠ }, en: { help: help ✠ }, es: { auxilio: auxilio ✠ }, pt: { auxílio: auxílio ✠ } }
   - { id: adiutorium-2, text: qui-fecit-caelum, mark: response }
   - id: examination
     style: rubric

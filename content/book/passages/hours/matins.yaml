@@ -1,7 +1,7 @@
 # The fixed parts of Matins in the Little Office.
 
 hours/domine-labia:
-  - { id: domine-labia, text: domine-labia-mea-aperies, mark: versicle }
+  - { id: domine-labia, text: domine-labia-mea, mark: versicle }
 
 hours/invitatory-heading:
   - { id: heading, style: heading, la: Invitatórium, en: Invitatory, es: Invitatorio, pt: Invitatório }

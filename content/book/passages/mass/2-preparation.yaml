@@ -39,7 +39,10 @@ mass/iudica-me:
   - { id: antiphon-2, text: ad-deum-qui-laetificat, mark: response }
 
 mass/confiteor:
-  - { id: adiutorium, text: adiutorium-nostrum-in-nomine, mark: versicle }
+  - id: adiutorium
+    text: adiutorium-nostrum-in-nomine
+    mark: versicle
+    reword: { la: { nostrum: nostrum ✠ }, en: { help: help ✠ }, es: { auxilio: auxilio ✠ }, pt: { auxílio: auxílio ✠ } }
   - { id: adiutorium-2, text: qui-fecit-caelum, mark: response }
   - id: priest-rubric
     style: rubric

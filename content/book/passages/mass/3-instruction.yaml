@@ -61,8 +61,7 @@ mass/gloria-rubric:
     pt: O sacerdote entoa e o coro continua. Todos se sentam enquanto ele está sentado.
 
 mass/gloria:
-  - { id: gloria, text: gloria-in-excelsis }
-  - { id: gloria-2, text: laudamus-te-benedicimus }
+  - { id: gloria, text: gloria-in-excelsis-deo }
 
 mass/collect-heading:
   - { id: heading, style: heading, la: Orátio, en: Collect, es: Colecta, pt: Coleta }

@@ -27,7 +27,7 @@ rite/candles/blessing:
   - { id: third, use: common/amen }
   - { id: fourth-prayer, text: oremus }
   - { id: fourth-prayer-2, text: omnipotens-sempiterne-deus-famulum }
-  - { id: fourth-prayer-4, text: per-christum-dominum }
+  - { id: fourth, use: common/per-christum }
   - { id: fourth, use: common/amen }
   - { id: fifth-prayer, text: oremus }
   - { id: fifth-prayer-2, text: domine-iesu-christe-irradiatus }

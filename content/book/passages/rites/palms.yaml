@@ -20,7 +20,7 @@ rite/palms/blessing:
   - { id: greeting, use: common/dominus-vobiscum }
   - { id: prayer, use: common/oremus }
   - { id: prayer, text: bene-dic-quaesumus }
-  - { id: prayer-3, text: per-christum-dominum }
+  - { id: prayer, use: common/per-christum }
   - { id: prayer, use: common/amen }
   - id: sprinkling
     style: rubric

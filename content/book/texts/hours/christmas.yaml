@@ -581,18 +581,18 @@ adiutorium-nostrum-in-nomine:
   checksum: jhjrydky
   rows:
     adiutorium-nostrum:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Our help is in the name of the Lord.
+      es: Nuestro auxilio está en el nombre del Señor.
+      pt: O nosso auxílio está no nome do Senhor.
 
 qui-fecit-caelum:
   from: do:horas/Tempora/Nat2-0:Versum 2
   checksum: qflmohtx
   rows:
     qui-fecit:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Who made heaven and earth.
+      es: Que hizo el cielo y la tierra.
+      pt: Que fez o céu e a terra.
 
 omnis-qui-invocaverit:
   from: do:horas/Tempora/Nat2-0:Ant Vespera

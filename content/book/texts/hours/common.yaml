@@ -1,3 +1,17 @@
+domine-labia-mea:
+  from: do:horas/Psalterium/Common/Prayers:Domine labia
+  checksum: nktsoffc
+  rows:
+    domine-labia:
+      en: O Lord, Thou wilt open ✠ my lips.
+      es: Señor, Tú abrirás ✠ mis labios.
+      pt: Senhor, Vós abrireis ✠ os meus lábios.
+    et-os:
+      mark: response
+      en: And my mouth shall declare Thy praise.
+      es: Y mi boca anunciará tu alabanza.
+      pt: E a minha boca anunciará o vosso louvor.
+
 deus-in-adiutorium-adiuvandum:
   from: do:horas/Psalterium/Common/Prayers:Deus in adjutorium
   checksum: dmntzieo

@@ -298,22 +298,22 @@ magnum-hereditatis-mysterium:
       pt: TODO
 
 ora-pro-nobis-genetrix:
-  from: do:horas/Commune/C11:Versum 0
+  from: do:horas/Psalterium/Mariaant:Postpentecost
   checksum: ogwdikit
   rows:
     ora-pro:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Pray for us, O holy Mother of God.
+      es: Ruega por nosotros, santa Madre de Dios.
+      pt: Rogai por nós, santa Mãe de Deus.
 
 ut-digni-efficiamur:
   from: do:horas/Commune/C11:Versum 0
   checksum: auvyqblt
   rows:
     ut-digni:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: That we may be made worthy of the promises of Christ.
+      es: Para que seamos dignos de las promesas de Cristo.
+      pt: Para que sejamos dignos das promessas de Cristo.
 
 o-admirabile-commercium:
   from: do:horas/Sancti/01-01:Ant Vespera

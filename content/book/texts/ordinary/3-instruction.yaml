@@ -16,11 +16,23 @@ christe-eleison:
       es: TODO
       pt: TODO
 
-laudamus-te-benedicimus:
+gloria-in-excelsis-deo:
   from: do:missa/Ordo/Ordo:10
-  checksum: dcnfhhnm
+  checksum: kbaghfpy
   rows:
+    gloria-in:
+      en: TODO
+      es: TODO
+      pt: TODO
+    et-in:
+      en: TODO
+      es: TODO
+      pt: TODO
     laudamus-te:
+      en: TODO
+      es: TODO
+      pt: TODO
+    adoramus-te:
       en: TODO
       es: TODO
       pt: TODO
@@ -33,6 +45,10 @@ laudamus-te-benedicimus:
       es: TODO
       pt: TODO
     domine-fili:
+      en: TODO
+      es: TODO
+      pt: TODO
+    domine-deus-agnus:
       en: TODO
       es: TODO
       pt: TODO
@@ -49,10 +65,6 @@ laudamus-te-benedicimus:
       es: TODO
       pt: TODO
     quoniam-tu:
-      en: TODO
-      es: TODO
-      pt: TODO
-    tu-solus-altissimus:
       en: TODO
       es: TODO
       pt: TODO

@@ -76,9 +76,9 @@ per-christum-dominum:
   rows:
     per-christum:
       ends: nostrum
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: through Christ our Lord.
+      es: por Cristo, nuestro Señor.
+      pt: por Cristo, nosso Senhor.
 
 qui-cum-unigenito:
   from: do:missa/Ordo/Prefationes:Trinitate

@@ -222,13 +222,13 @@ quod-ore-sumpsimus:
   conclusion: per-dominum
   rows:
     quod-ore:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: What we have taken with our mouth, O Lord, may we receive with a pure mind;
+      es: Que recibamos, Señor, con alma pura lo que hemos tomado con la boca;
+      pt: Que acolhamos, Senhor, com alma pura o que recebemos com a boca;
     et-de:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: and from a gift in time may it become for us an everlasting remedy.
+      es: y que, de don temporal, se convierta para nosotros en remedio eterno.
+      pt: e que, de dom temporal, se torne para nós remédio eterno.
 
 esto-quaesumus-domine:
   from: do:missa/Tempora/Quad5-4:Super populum

@@ -700,9 +700,9 @@ confitemini-domino-quoniam:
   checksum: krnmzyui
   rows:
     confitemini-domino:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Give praise to the Lord, for He is good; for His mercy endureth for ever.
+      es: Alabad al Señor, porque es bueno; porque su misericordia dura para siempre.
+      pt: Louvai o Senhor, porque Ele é bom; porque a sua misericórdia dura para sempre.
 
 quis-loquetur-potentias:
   from: do:missa/Tempora/Quad2-0:Graduale

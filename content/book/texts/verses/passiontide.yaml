@@ -9,12 +9,16 @@ iudica-me-deus:
 
 emitte-lucem-tuam:
   from: do:missa/Tempora/Quad5-0:Introitus
-  checksum: yprpzhhc
+  checksum: kzfbxmau
   rows:
     emitte-lucem:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'Send forth Thy light and Thy truth:'
+      es: 'Envía tu luz y tu verdad:'
+      pt: 'Enviai a vossa luz e a vossa verdade:'
+    ipsa-me:
+      en: they have led me and brought me to Thy holy mountain, and into Thy tabernacles.
+      es: ellas me guiaron y me condujeron a tu monte santo y a tus tabernáculos.
+      pt: elas me guiaram e me conduziram ao vosso monte santo e aos vossos tabernáculos.
 
 eripe-me-domine:
   from: do:missa/Tempora/Quad5-0:Graduale
