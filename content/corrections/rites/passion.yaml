@@ -1,5 +1,15 @@
-# The Passion according to St John, on Good Friday.
+# The Passions of Holy Week.
 
+- in: do:missa/Tempora/Quad6-0r:Evangelium
+  language: la
+  reason: The Missal adapts the opening.
+  find: Tunc venit Jesus cum illis
+  replace: Venit Jesus cum discípulis suis
+- in: do:missa/Tempora/Quad6-2:Evangelium
+  language: la
+  reason: The Missal names those who come. No witness has this opening.
+  find: Et véniunt in prǽdium
+  replace: Jesus et discípuli ejus véniunt in prǽdium
 - in: do:missa/Tempora/Quad6-5r:Prelude
   language: la
   find: 'íterum Pilátus foras, et dixit'

@@ -81,3 +81,8 @@
   find: 'excíta'
   replace: 'éxcita'
   reason: Wrong or missing accent
+- in: do:missa/Tempora/Quad6-6r:Prelude
+  language: la
+  reason: As the printed missals have it.
+  find: super grámina
+  replace: super gramen

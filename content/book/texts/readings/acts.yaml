@@ -639,7 +639,7 @@ act-12-1-11:
 
 act-17-22-34:
   from: do:missa/Sancti/10-09t:Lectio
-  checksum: vnfrllpq
+  checksum: tmhtoylq
   title: actuum
   citation: Act 17:22-34
   opening: in-diebus-illis

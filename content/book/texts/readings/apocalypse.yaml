@@ -47,7 +47,7 @@ apoc-11-19:
 
 apoc-19-1-9:
   from: do:missa/Sancti/05-10o:Lectio
-  checksum: criauqic
+  checksum: yimkvrlp
   title: apocal
   citation: Apoc 19:1-9
   opening: in-diebus-illis
@@ -64,7 +64,7 @@ apoc-19-1-9:
     et-ceciderunt:
       verse: Apoc 19:4
       es: TODO
-    tit-vox:
+    et-vox:
       verse: Apoc 19:5
       es: TODO
     et-audivi:

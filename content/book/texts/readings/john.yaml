@@ -211,7 +211,7 @@ ioann-7-14-31:
 
 ioann-9-1-38:
   from: do:missa/Tempora/Quad4-3:Evangelium
-  checksum: ojqwkjjd
+  checksum: lvmpboyn
   title: sequentia-ioannem
   citation: Ioann 9:1-38
   opening: in-illo-tempore
@@ -366,7 +366,7 @@ ioann-7-32-39:
 
 ioann-7-1-13:
   from: do:missa/Tempora/Quad5-2:Evangelium
-  checksum: kumzsxge
+  checksum: dpdxfaxb
   title: sequentia-ioannem
   citation: Ioann 7:1-13
   opening: in-illo-tempore
@@ -376,7 +376,7 @@ ioann-7-1-13:
     dixerunt-autem: { verse: Ioann 7:3 }
     nemo-quippe: { verse: Ioann 7:4 }
     neque-enim: { verse: Ioann 7:5 }
-    dixit-ergo: { verse: Ioann 7:6 }
+    dicit-ergo: { verse: Ioann 7:6 }
     non-potest: { verse: Ioann 7:7 }
     vos-ascendite: { verse: Ioann 7:8 }
     haec-cum: { verse: Ioann 7:9 }
@@ -972,12 +972,12 @@ ioann-19-30-35:
 
 ioann-21-15-17:
   from: do:missa/Sancti/09-03:Evangelium
-  checksum: arehwgxk
+  checksum: gulmxlvw
   title: sequentia-ioannem
   citation: Ioann 21:15-17
   opening: in-illo-tempore
   rows:
-    dicit-iesus: { verse: Ioann 21:15 }
+    dixit-iesus: { verse: Ioann 21:15 }
     dicit-ei-iterum: { verse: Ioann 21:16 }
     dicit-ei-tertio: { verse: Ioann 21:17 }
 

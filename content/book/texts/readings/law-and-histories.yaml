@@ -445,7 +445,7 @@ gen-27-6-40:
 
 exod-20-12-24:
   from: do:missa/Tempora/Quad3-3:Lectio
-  checksum: vdpvznnd
+  checksum: vezlwezv
   title: exodi
   citation: Exod 20:12-24
   opening: haec-dicit-dominus-deus

@@ -158,7 +158,7 @@ marc-16-15-18:
 
 marc-6-17-29:
   from: do:missa/Sancti/08-29:Evangelium
-  checksum: kgueoglj
+  checksum: qgwvpxkz
   title: sequentia-marcum
   citation: Marc 6:17-29
   opening: in-illo-tempore

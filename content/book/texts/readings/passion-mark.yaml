@@ -1,10 +1,11 @@
 marc-14-32-72:
   from: do:missa/Tempora/Quad6-2:Evangelium
-  checksum: nfhpqrwz
+  checksum: stybchnn
   title: passio-marcum
   citation: Marc 14:32-72; 15:1-46
+  opening: in-illo-tempore
   rows:
-    et-veniunt: { verse: Marc 14:32, mark: narrator }
+    iesus-et-discipuli: { verse: Marc 14:32, mark: narrator }
     sedete-hic: { verse: Marc 14:32, mark: christ }
     et-assumit: { verse: Marc 14:33, mark: narrator }
     et-ait: { verse: Marc 14:34 }

@@ -1,10 +1,11 @@
 matth-26-36-75:
   from: do:missa/Tempora/Quad6-0r:Evangelium
-  checksum: udtjqwjy
+  checksum: fkabjzmq
   title: passio-matth
   citation: Matth 26:36-75; 27:1-60
+  opening: in-illo-tempore
   rows:
-    tunc-venit: { verse: Matth 26:36, mark: narrator }
+    venit-iesus: { verse: Matth 26:36, mark: narrator }
     sedete-hic: { verse: Matth 26:36, mark: christ }
     et-assumpto: { verse: Matth 26:37, mark: narrator }
     tunc-ait: { verse: Matth 26:38 }

@@ -397,7 +397,7 @@ deus-qui-in-omnibus:
 
 attende-caelum-et-loquar:
   from: do:missa/Tempora/Quad6-6r:Prelude
-  checksum: yegrfjjr
+  checksum: plkmvwpv
   rows:
     attende-caelum:
       en: TODO

@@ -70,6 +70,16 @@
   reason: A misprint.
   find: cognoscátis
   replace: cognoscétis
+- in: do:missa/Sancti/05-10o:Lectio
+  language: la
+  reason: A misprint.
+  find: Amen, Allelúja, tit vox
+  replace: 'Amen: Allelúja. Et vox'
+- in: do:missa/Sancti/05-10o:Lectio
+  language: la
+  reason: A misprint.
+  find: býssina
+  replace: býssino
 - in: do:missa/Sancti/06-04:Lectio
   language: la
   reason: A misprint.
@@ -90,6 +100,16 @@
   reason: A misprint.
   find: foramínibus petra
   replace: foramínibus petræ
+- in: do:missa/Sancti/08-29:Evangelium
+  language: la
+  reason: As the printed missals have it.
+  find: exiísset
+  replace: exísset
+- in: do:missa/Sancti/09-03:Evangelium
+  language: la
+  reason: As the printed missals have it.
+  find: dicit Jesus Simóni
+  replace: Dixit Jesus Simóni
 - in: do:missa/Sancti/09-17:Lectio
   language: la
   reason: A misprint.
@@ -105,6 +125,16 @@
   reason: A misprint.
   find: tradídere
   replace: tradídero
+- in: do:missa/Sancti/10-09t:Lectio
+  language: la
+  reason: A misprint.
+  find: Audiámus
+  replace: Audiémus
+- in: do:missa/Sancti/10-09t:Lectio
+  language: la
+  reason: A misprint.
+  find: hujus ignorántia
+  replace: hujus ignorántiæ
 - in: do:missa/Sancti/10-25:Evangelium
   language: la
   reason: A misprint.
@@ -215,6 +245,11 @@
   reason: A misprint.
   find: male díxerit
   replace: maledíxerit
+- in: do:missa/Tempora/Quad3-3:Lectio
+  language: la
+  reason: A misprint.
+  find: audiámus
+  replace: audiémus
 - in: do:missa/Tempora/Quad4-1:Lectio
   language: la
   reason: A misprint.
@@ -225,6 +260,16 @@
   reason: A misprint.
   find: Ne quæro
   replace: Ne quæso
+- in: do:missa/Tempora/Quad4-3:Evangelium
+  language: la
+  reason: As the printed missals have it.
+  find: ábii, et lavi
+  replace: ábii, lavi
+- in: do:missa/Tempora/Quad5-2:Evangelium
+  language: la
+  reason: As the printed missals have it.
+  find: Dixit ergo eis
+  replace: Dicit ergo eis
 - in: do:missa/Tempora/Quad5-5Feria:Lectio
   language: la
   reason: A misprint.
