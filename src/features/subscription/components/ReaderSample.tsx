@@ -30,5 +30,5 @@ export function ReaderSample() {
 
 const styles = StyleSheet.create({
   // The height keeps the rows' room while they are read, so that the plans do not move under the thumb.
-  page: { minHeight: 160, margin: 1, paddingVertical: SPACE.sm, borderRadius: RADIUS.xl - 1 },
+  page: { minHeight: 160, justifyContent: 'center', margin: 1, paddingVertical: SPACE.sm, borderRadius: RADIUS.xl - 1 },
 });
