@@ -59,14 +59,15 @@ export function withCapitalsForSpeechOnly(verse: string, vulgate: string): strin
   );
 }
 
-/** The Vulgate, the Douay-Rheims and Figueiredo: `bible:Rom 13:11`. */
+/** The Vulgate, the Douay-Rheims and Figueiredo: `bible:Rom 13:11`, or several verses as `bible:Sap 10:10-17`. */
 export function bibles(readFile: ReadFile): ReadPlainText {
   const chapterAt = memoize((path: string) => JSON.parse(readFile(path) ?? '{}') as Chapter);
-  const read: ReadPlainText = (chapter, verse, language) => {
+  const read: ReadPlainText = (chapter, verses, language) => {
     const { folder, number } = chapterNamed(chapter);
     const { versiculos = [] } = chapterAt(`edicoes/${EDITIONS[language]}/${folder}/${number}.json`);
-    const found = versiculos.find(({ n }) => n === Number(verse));
-    return found && spell(withoutNotes(found.texto), language);
+    const [first = NaN, last = first] = verses.split('-').map(Number);
+    const found = versiculos.filter(({ n = NaN }) => first <= n && n <= last).map(({ texto }) => texto);
+    return found.length > 0 ? spell(withoutNotes(found.join(' ')), language) : undefined;
   };
   return (chapter, verse, language) => {
     const text = read(chapter, verse, language);

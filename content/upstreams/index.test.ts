@@ -67,6 +67,12 @@ it('reads a verse of a Bible without its notes', () => {
   expect(read('bible:Rom 13:2', 'pt')).toEqual([{ text: 'Dois, três.' }]);
 });
 
+it('reads a run of verses as one line', () => {
+  const chapter = { versiculos: ['Um,', 'dois,', 'três.'].map((texto, index) => ({ n: index + 1, texto })) };
+  const read = readerOf({ 'biblia-traduzida/edicoes/figueiredo/romanos/13.json': JSON.stringify(chapter) });
+  expect(read('bible:Rom 13:2-3', 'pt')).toEqual([{ text: 'dois, três.' }]);
+});
+
 it('finds a verse of the Spanish Gospels by the list of their numbers', () => {
   const read = readerOf({
     'euangelia/public/data/mark/verses.json': '[[1, 1], [2, 1]]',

@@ -33,6 +33,9 @@ alleluia-ave-maria-gratia-plena:
   - { text: ave-maria-gratia-plena, citation: Luc 1:28 }
   - { text: virga-iesse-floruit, citation: Num 17:8 }
 
+alleluia-ave-maria-gratia-plena-short:
+  - { text: ave-maria-gratia-plena, citation: Luc 1:28 }
+
 alleluia-beata-es-virgo-sustinuisti:
   - beata-es-virgo-sustinuisti
   - nunc-cum-eo-regnas
@@ -105,6 +108,9 @@ alleluia-christo-confixus-sum-cruci:
 alleluia-christo-confixus-sum-cruci-posuisti-domine:
   - { text: christo-confixus-sum-cruci, citation: Gal 2:19-20 }
   - { text: posuisti-domine-super, citation: Ps 20:4 }
+
+alleluia-christus-passus-est:
+  - { text: christus-passus-est, citation: 1 Petr 2:21 }
 
 alleluia-cognoverunt-discipuli-dominum:
   - { text: cognoverunt-discipuli-dominum, citation: Luc 24:35 }
@@ -246,6 +252,9 @@ alleluia-ego-autem-cantabo-quia-factus:
 alleluia-ego-dilecto-meo-et-ad:
   - { text: ego-dilecto-meo-et-ad, citation: Cant 7:10 }
 
+alleluia-ego-sum-pastor:
+  - { text: ego-sum-pastor, citation: Ioann 10:14 }
+
 alleluia-ego-vos-elegi:
   - { text: ego-vos-elegi, citation: Ioann 15:16 }
 
@@ -268,6 +277,10 @@ alleluia-exsultate-deo-adiutori-iucundum:
 
 alleluia-felix-es-sacra-dignissima:
   - felix-es-sacra-dignissima
+
+alleluia-flores-apparuerunt:
+  - { text: flores-apparuerunt, citation: Cant 2:12 }
+  - vox-turturis-audita
 
 alleluia-franciscus-pauper-et-humilis:
   - franciscus-pauper-et-humilis
@@ -534,12 +547,12 @@ alleluia-quasi-rosa-plantata-gustate-et:
   - { text: quasi-rosa-plantata, citation: Eccli 39:17-19 }
   - { text: gustate-et-videte-misericordia, citation: Ps 33:9; 99:5 }
 
-alleluia-qui-ad-iustitiam:
-  - { text: qui-ad-iustitiam, citation: Dan 12:3 }
-
 alleluia-qui-docti-fuerint:
   - { text: qui-docti-fuerint, citation: Dan 12:3 }
   - { text: qui-ad-iustitiam, citation: Dan 12:3 }
+
+alleluia-qui-docti-fuerint-short:
+  - { text: qui-docti-fuerint, citation: Dan 12:3 }
 
 alleluia-qui-facit-angelos:
   - { text: qui-facit-angelos, citation: Ps 103:4 }
@@ -636,6 +649,10 @@ alleluia-spiritus-sanctus-docebit-dixero:
 alleluia-stabat-sancta-maria:
   - stabat-sancta-maria
 
+alleluia-stabat-sancta-maria-o-vos:
+  - stabat-sancta-maria
+  - { text: o-vos-omnes, citation: Thren 1:12 }
+
 alleluia-surrexit-christus-et-illuxit:
   - surrexit-christus-et-illuxit
   - { text: exivi-a-patre, citation: Ioann 16:28 }
@@ -726,6 +743,9 @@ alleluia-verbo-domini-caeli:
 
 alleluia-vere-tu-es-rex-absconditus:
   - { text: vere-tu-es-rex-absconditus, citation: Isai 45:15 }
+
+alleluia-verumtamen-existimo-omnia:
+  - { text: verumtamen-existimo-omnia, citation: Philipp 3:8 }
 
 alleluia-video-caelos-apertos:
   - { text: video-caelos-apertos, citation: Act 7:55 }

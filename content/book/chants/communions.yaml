@@ -46,8 +46,8 @@ communion-cantabo-domino-qui-bona:
 communion-cantate-domino-alleluia:
   - { text: cantate-domino-alleluia, citation: Ps 95:2, alleluias: 2 }
 
-communion-caro-enim-mea-vere:
-  - { text: caro-enim-mea-vere, citation: Ioann 6:56-57 }
+communion-caro-mea-vere-illo:
+  - { text: caro-mea-vere-illo, citation: Ioann 6:56-57 }
 
 communion-christus-resurgens-ex-mortuis:
   - { text: christus-resurgens-ex-mortuis, citation: Rom 6:9, alleluias: 2 }

@@ -34,8 +34,8 @@ gradual-anima-nostra-sicut:
   - { text: anima-nostra-sicut, citation: Ps 123:7-8 }
   - laqueus-contritus-est-et-nos
 
-gradual-annuntiavi-iustitiam-tuam-cohibui:
-  - { text: annuntiavi-iustitiam-tuam-cohibui, citation: Ps 39:10-11 }
+gradual-annuntiavi-iustitiam-in-coetu:
+  - { text: annuntiavi-iustitiam-in-coetu, citation: Ps 39:10-11 }
   - iustitiam-tuam-non-abscondi-narravi
 
 gradual-aquae-multae-non-potuerunt:
@@ -400,6 +400,10 @@ gradual-memor-fui-iudiciorum:
   - { text: memor-fui-iudiciorum, citation: Ps 118:52-53 }
   - { text: iustitiam-tuam-non-abscondi, citation: Ps 39:11 }
 
+gradual-mihi-autem-absit:
+  - { text: mihi-autem-absit, citation: Gal 6:14 }
+  - { text: non-iudicavi-me-scire, citation: 1 Cor 2:2 }
+
 gradual-miserere-mei-deus:
   - { text: miserere-mei-deus, citation: 'Ps 56:2, 4' }
   - misit-de-caelo
@@ -580,12 +584,9 @@ gradual-timete-dominum-omnes-deest:
   - { text: timete-dominum-omnes-deest, citation: Ps 33:10-11 }
   - inquirentes-autem-dominum
 
-gradual-timete-dominum-omnes-inquirentes:
-  - { text: timete-dominum-omnes-inquirentes, citation: Ps 33:10-11 }
-
 gradual-tollite-hostias-et-introite:
   - { text: tollite-hostias-et-introite, citation: Ps 95:8-9 }
-  - { text: revelavit-dominus-condensa, citation: Ps 28:9 }
+  - { text: revelabit-dominus-condensa, citation: Ps 28:9 }
 
 gradual-tollite-portas-principes:
   - { text: tollite-portas-principes, citation: 'Ps 23:7, 3-4' }

@@ -78,6 +78,10 @@ introit-confessio-et-pulchritudo:
   - { text: confessio-et-pulchritudo, citation: Ps 95:6 }
   - { text: cantate-domino-canticum-cantate, citation: Ps 95:1 }
 
+introit-cum-clamarem-ad-dominum:
+  - { text: cum-clamarem-ad-dominum, citation: 'Ps 54:17-20, 23' }
+  - { text: exaudi-deus-orationem, citation: Ps 54:2-3 }
+
 introit-cum-sanctificatus-fuero:
   - { text: cum-sanctificatus-fuero, citation: Ezech 36:23-26 }
   - { text: benedicam-dominum-in-omni, citation: Ps 33:2 }
@@ -258,8 +262,8 @@ introit-exsultate-deo-adiutori-sumite:
   - { text: exsultate-deo-adiutori-sumite, citation: Ps 80:2-5 }
   - { text: testimonium-in-ioseph, citation: Ps 80:6 }
 
-introit-exsultet-gaudio-pater:
-  - { text: exsultet-gaudio-pater, citation: Prov 23:24-25 }
+introit-exsultat-gaudio-pater:
+  - { text: exsultat-gaudio-pater, citation: Prov 23:24-25 }
   - { text: quam-dilecta-tabernacula, citation: Ps 83:2-3 }
 
 introit-exsurge-quare-obdormis:
@@ -305,6 +309,10 @@ introit-gaudeamus-omnes-in-domino-iosaphat:
 introit-gaudeamus-omnes-in-domino-reginae:
   - gaudeamus-omnes-in-domino-reginae
   - { text: effundit-cor-meum, citation: Ps 44:2 }
+
+introit-gaudeamus-omnes-in-domino-thomae:
+  - gaudeamus-omnes-in-domino-thomae
+  - { text: exsultate-iusti-in-domino, citation: Ps 32:1 }
 
 introit-gaudens-gaudebo-in-domino:
   - { text: gaudens-gaudebo-in-domino, citation: Isai 61:10 }
@@ -630,10 +638,6 @@ introit-sacerdotes-tui-domine:
   - { text: sacerdotes-tui-domine, citation: Ps 131:9-10 }
   - { text: memento-domine-david, citation: Ps 131:1 }
 
-introit-sacerdotes-tui-domine-induantur:
-  - { text: sacerdotes-tui-domine-induantur, citation: Ps 131:9-10 }
-  - { text: memento-domine-david, citation: Ps 131:1 }
-
 introit-salus-autem-iustorum:
   - { text: salus-autem-iustorum, citation: Ps 36:39 }
   - { text: noli-aemulari-in-malignantibus, citation: Ps 36:1 }
@@ -684,7 +688,7 @@ introit-sicut-oculi-servorum:
 
 introit-signum-magnum-apparuit:
   - { text: signum-magnum-apparuit, citation: Apoc 12:1 }
-  - { text: cantate-domino-canticum-novum, citation: Ps 97:1 }
+  - { text: cantate-domino-canticum, citation: Ps 97:1 }
 
 introit-sitientes-venite-ad-aquas:
   - { text: sitientes-venite-ad-aquas, citation: Isai 55:1 }

@@ -209,9 +209,6 @@ offertory-exsulta-satis-filia:
 offertory-exsultabunt-sancti-in-gloria:
   - { text: exsultabunt-sancti-in-gloria, citation: Ps 149:5-6, alleluias: 1 }
 
-offertory-exsultabunt-sancti-in-gloria-exaltationes:
-  - { text: exsultabunt-sancti-in-gloria-exaltationes, citation: Ps 149:5-6, alleluias: 1 }
-
 offertory-exsultavit-spiritus-meus:
   - { text: exsultavit-spiritus-meus, citation: 'Luc 1:47, 49' }
 
@@ -257,8 +254,8 @@ offertory-improperium-exspectavit-cor-meum-miseriam:
 offertory-in-conspectu-angelorum:
   - { text: in-conspectu-angelorum, citation: Ps 137:1-2 }
 
-offertory-in-die-solemnitatis:
-  - { text: in-die-solemnitatis, citation: Exod 13:5, alleluias: 1 }
+offertory-in-die-sollemnitatis:
+  - { text: in-die-sollemnitatis, citation: Exod 13:5, alleluias: 1 }
 
 offertory-in-me-gratia:
   - { text: in-me-gratia, citation: Eccli 24:25; Eccli 39:17 }
@@ -307,6 +304,9 @@ offertory-iustorum-animae-in-manu:
 
 offertory-iustus-ut-palma:
   - { text: iustus-ut-palma, citation: Ps 91:13 }
+
+offertory-iustus-ut-palma-cedrus:
+  - { text: iustus-ut-palma-cedrus, citation: Ps 91:13 }
 
 offertory-laetamini-in-domino:
   - { text: laetamini-in-domino, citation: Ps 31:11, alleluias: 2 }
@@ -406,6 +406,9 @@ offertory-recordare-mei-domine:
 
 offertory-recordare-virgo-mater:
   - { text: recordare-virgo-mater, citation: Ier 18:20 }
+
+offertory-recordare-virgo-mater-dei:
+  - { text: recordare-virgo-mater-dei, citation: Ier 18:20 }
 
 offertory-regali-ex-progenie:
   - regali-ex-progenie

@@ -9,17 +9,15 @@ tract-ad-te-levavi-habitas:
   - et-sicut-oculi
   - miserere-nobis-domine
 
-tract-anima-nostra-sicut:
-  - { text: anima-nostra-sicut, citation: Ps 123:7-8 }
-  - laqueus-contritus-est-et-nos
-  - { text: qui-seminant-in-lacrimis, citation: Ps 125:5-6 }
-  - euntes-ibant-et-flebant
-  - venientes-autem-venient
-
 tract-annuntiate-inter-gentes:
   - { text: annuntiate-inter-gentes, citation: Ps 95:3-5 }
   - quoniam-magnus-dominus
   - quoniam-omnes-dii-gentium
+
+tract-annuntiavi-iustitiam-tuam:
+  - { text: annuntiavi-iustitiam-tuam, citation: Ps 39:10-11 }
+  - iustitiam-tuam-non-abscondi
+  - non-abscondi-misericordiam
 
 tract-apud-dominum-gressus:
   - { text: apud-dominum-gressus, citation: 'Ps 36:23, 30-31' }
@@ -146,16 +144,9 @@ tract-effuderunt-sanguinem-sanctorum:
   - vindica-domine-sanguinem-terram
 
 tract-ego-autem-cum-mihi:
-  - { text: ego-autem-cum-mihi, citation: Ps 34:13 }
+  - { text: ego-autem-cum-mihi-induebar, citation: Ps 34:13 }
   - { text: parasti-in-conspectu, citation: Ps 22:5 }
   - { text: factus-sum-infirmis, citation: 1 Cor 9:22 }
-
-tract-exaltent-eum-in-ecclesia:
-  - { text: exaltent-eum-in-ecclesia, citation: 'Ps 106:32, 31' }
-  - confiteantur-domino-misericordiae
-  - { text: annuntiavi-iustitiam-tuam, citation: Ps 39:10-11 }
-  - iustitiam-tuam-non-abscondi
-  - non-abscondi-misericordiam
 
 tract-factus-es-spes:
   - { text: factus-es-spes, citation: Ps 60:4-6 }
@@ -204,13 +195,6 @@ tract-iubilate-deo-omnis:
   - intrate-in-conspectu
   - ipse-fecit-nos-et-non
 
-tract-iustus-cum-ceciderit:
-  - { text: iustus-cum-ceciderit, citation: Ps 36:24 }
-  - { text: tota-die-miseretur, citation: Ps 36:26 }
-  - { text: beatus-vir-qui-timet, citation: Ps 111:1-3 }
-  - potens-in-terra
-  - gloria-et-divitiae
-
 tract-laudate-dominum-omnes:
   - { text: laudate-dominum-omnes, citation: Ps 148:2 }
   - { text: benedicite-dominum-omnes-facitis, citation: Ps 102:21 }
@@ -218,12 +202,6 @@ tract-laudate-dominum-omnes:
 tract-laudate-dominum-omnes-collaudate:
   - { text: laudate-dominum-omnes-collaudate, citation: Ps 116:1-2 }
   - quoniam-confirmata-est-super
-
-tract-locus-iste-a-deo-factus:
-  - locus-iste-a-deo-factus
-  - deus-cui-astat
-  - { text: qui-confidunt-in-domino, citation: Ps 124:1-2 }
-  - montes-in-circuitu
 
 tract-misericors-et-miserator:
   - { text: misericors-et-miserator, citation: Ps 102:8-10 }
@@ -307,6 +285,10 @@ tract-saepe-expugnaverunt-me-a-iuventute:
   - dicat-nunc-israel
   - etenim-non-potuerunt
   - prolongaverunt-iniquitates-suas
+
+tract-stabat-sancta-maria:
+  - stabat-sancta-maria
+  - { text: o-vos-omnes, citation: Thren 1:12 }
 
 tract-tu-es-petrus:
   - { text: tu-es-petrus, citation: Matth 16:18-19 }

@@ -215,7 +215,7 @@ pentecost-9:
 
 pentecost-10:
   pieces:
-    introit: introit-dum-clamarem-ad-dominum
+    introit: introit-cum-clamarem-ad-dominum
     collect: deus-qui-omnipotentiam
     epistle: 1-cor-12-2-11
     gradual: gradual-custodi-me-domine

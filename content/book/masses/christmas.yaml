@@ -119,9 +119,9 @@ epiphany:
 
 holy-family:
   pieces:
-    introit: introit-exsultet-gaudio-pater
+    introit: introit-exsultat-gaudio-pater
     collect: domine-iesu-christe-instrui
-    epistle: col-3-12-17
+    epistle: col-3-12-17-ipsum
     gradual: gradual-unam-petii-a-domino
     alleluia: alleluia-vere-tu-es-rex-absconditus
     paschal-alleluia: alleluia-beatus-homo-qui-audit

@@ -63,7 +63,7 @@ easter-thursday:
     alleluia: alleluia-surrexit-christus-qui-creavit
     sequence: victimae-paschali-laudes
     gospel: ioann-20-11-18
-    offertory: offertory-in-die-solemnitatis
+    offertory: offertory-in-die-sollemnitatis
     secret: suscipe-quaesumus-domine-baptismate
     communion: communion-populus-acquisitionis-annuntiate
     postcommunion: exaudi-domine-preces-concilient

@@ -7,7 +7,7 @@ telesphorus:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -23,7 +23,7 @@ hyginus:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -61,17 +61,17 @@ hilary:
 
 felix-of-nola:
   pieces:
-    introit: introit-in-virtute-tua-domine
+    introit: introit-laetabitur-iustus-in-domino
     collect: concede-quaesumus-omnipotens-provocent
-    epistle: sap-10-10-14
-    gradual: gradual-beatus-vir-qui-timet
-    alleluia: alleluia-posuisti-domine-super
+    epistle: 2-tim-2-8-10
+    gradual: gradual-iustus-cum-ceciderit
+    alleluia: alleluia-qui-sequitur-me-non-ambulat
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
-    tract: tract-desiderium-animae-eius
-    gospel: matth-10-34-42
-    offertory: offertory-gloria-et-honore
+    tract: tract-beatus-vir-qui-timet
+    gospel: matth-10-26-32
+    offertory: offertory-posuisti-domine-in-capite-lapide
     secret: hostias-tibi-domine-felicis
-    communion: communion-qui-vult-venire
+    communion: communion-qui-mihi-ministrat
     postcommunion: quaesumus-domine-salutaribus-felicis
   paschal:
     introit: introit-protexisti-me-deus
@@ -122,7 +122,7 @@ marcellus:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -172,11 +172,12 @@ marius-and-companions:
     tract: tract-qui-seminant-in-lacrimis
     gospel: matth-24-3-13
     offertory: offertory-anima-nostra-sicut-erepta
-    secret: preces-domine-tuorum
+    secret: preces-domine-tuorum-grata
     communion: communion-dico-autem-vobis
     postcommunion: sanctorum-tuorum-domine
 
 canute:
+  name: { en: Canute, es: Canuto, pt: Canuto }
   pieces:
     introit: introit-in-virtute-tua-domine
     collect: deus-qui-ad-illustrandam
@@ -187,9 +188,9 @@ canute:
     tract: tract-desiderium-animae-eius
     gospel: matth-16-24-27
     offertory: offertory-gloria-et-honore
-    secret: muneribus-nostris-quaesumus
+    secret: accepta-sit-in-conspectu
     communion: communion-qui-vult-venire
-    postcommunion: da-quaesumus-domine-gratulamur
+    postcommunion: { text: refecti-participatione-muneris-cultum, name: Canúto }
   paschal:
     introit: introit-protexisti-me-deus
     epistle: sap-5-1-5
@@ -210,8 +211,6 @@ fabian-and-sebastian:
     secret: hostias-tibi-domine-fabiani
     communion: communion-multitudo-languentium-et-qui-vexabantur
     postcommunion: refecti-participatione-muneris-fabiano
-  paschal:
-    introit: introit-sancti-tui-domine-benedicent
 
 agnes:
   feminine: true

@@ -95,7 +95,7 @@ agatha:
     offertory: offertory-afferentur-regi-virgines-proximae
     secret: { text: suscipe-domine-munera-liberari, name: Ágathæ }
     communion: communion-qui-me-dignatus
-    postcommunion: { text: auxilientur-nobis-domine-sumpta, name: Ágatha }
+    postcommunion: { text: auxilientur-nobis-domine-agatha, name: Ágatha }
 
 titus:
   name: { en: Titus, es: Tito, pt: Tito }
@@ -217,7 +217,7 @@ our-lady-of-lourdes:
     epistle: apoc-11-19
     gradual: gradual-flores-apparuerunt-in-terra
     alleluia: alleluia-ostende-mihi-faciem
-    paschal-alleluia: alleluia-virga-iesse-floruit-ave-maria
+    paschal-alleluia: alleluia-flores-apparuerunt
     tract: tract-tu-gloria-ierusalem
     gospel: luc-1-26-31
     offertory: offertory-ave-gratia-plena

@@ -22,7 +22,7 @@ lucius:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -37,7 +37,7 @@ perpetua-and-felicity:
     collect: { text: da-nobis-quaesumus-frequentemus, name: Perpétuæ et Felicitátis }
     epistle: eccli-51-1-8
     gradual: gradual-dilexisti-iustitiam-et-odisti-iniquitatem
-    alleluia: alleluia-diffusa-est-gratia-labiis
+    alleluia: alleluia-specie-tua-et-pulchritudine-short
     paschal-alleluia: alleluia-specie-tua-et-pulchritudine
     tract: tract-veni-sponsa-christi
     gospel: matth-13-44-52
@@ -110,24 +110,24 @@ forty-martyrs:
 
 gregory-the-great:
   pieces:
-    introit: introit-in-medio-ecclesiae
+    introit: introit-si-diligis-me-simon
     collect: deus-qui-animae
-    epistle: 2-tim-4-1-8
-    gradual: gradual-os-iusti-meditabitur
-    alleluia: alleluia-amavit-eum-dominus
-    paschal-alleluia: alleluia-amavit-eum-dominus-iustus-germinabit
-    tract: tract-beatus-vir-qui-timet
-    gospel: matth-5-13-19
-    offertory: offertory-iustus-ut-palma
+    epistle: 1-petr-5-1-4
+    gradual: gradual-exaltent-eum-in-ecclesia
+    alleluia: alleluia-tu-es-petrus
+    paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
+    tract: tract-annuntiavi-iustitiam-tuam
+    gospel: matth-16-13-19
+    offertory: offertory-ecce-dedi-verba
     secret: annue-nobis-quaesumus
-    communion: communion-fidelis-servus-et-prudens
+    communion: communion-tu-es-petrus
     postcommunion: deus-qui-beatum-coaequasti
 
 patrick:
   name: { en: Patrick, es: Patricio, pt: Patrício }
   pieces:
     introit: introit-statuit-ei-dominus
-    collect: deus-qui-ad-praedicandum
+    collect: deus-qui-ad-praedicandam
     epistle: eccli-44-16-27
     gradual: gradual-ecce-sacerdos-magnus
     alleluia: alleluia-tu-es-sacerdos
@@ -206,7 +206,7 @@ annunciation:
     collect: deus-qui-de-beatae
     epistle: isai-7-10-15
     gradual: gradual-diffusa-est-gratia-labiis
-    alleluia: alleluia-post-partum-virgo
+    alleluia: alleluia-ave-maria-gratia-plena-short
     paschal-alleluia: alleluia-ave-maria-gratia-plena
     tract: tract-audi-filia-et-vide-adducentur-in
     gospel: luc-1-26-38
@@ -219,7 +219,7 @@ john-damascene:
   pieces:
     introit: introit-tenuisti-manum-dexteram-deduxisti
     collect: omnipotens-sempiterne-deus-imaginum
-    epistle: sap-10-10-14
+    epistle: sap-10-10-17
     gradual: gradual-deus-qui-praecinxit
     alleluia: alleluia-dedisti-mihi-protectionem
     paschal-alleluia: alleluia-dominus-salvavit-manum

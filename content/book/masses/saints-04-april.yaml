@@ -59,7 +59,7 @@ leo-the-great:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -92,7 +92,7 @@ justin:
     collect: deus-qui-per-stultitiam
     epistle: 1-cor-1-18-25
     gradual: gradual-sapientia-huius-mundi
-    alleluia: alleluia-sapientia-huius-mundi
+    alleluia: alleluia-verumtamen-existimo-omnia
     paschal-alleluia: alleluia-sapientia-huius-mundi
     tract: tract-non-iudicavi-me-scire
     gospel: luc-12-2-8
@@ -109,7 +109,7 @@ tiburtius-and-companions:
     gradual: gradual-anima-nostra-sicut
     alleluia: alleluia-iusti-epulentur-et-exsultent
     paschal-alleluia: alleluia-sancti-tui-domine
-    tract: tract-anima-nostra-sicut
+    tract: tract-qui-seminant-in-lacrimis
     gospel: ioann-15-1-7
     offertory: offertory-exsultabunt-sancti-in-gloria
     secret: haec-hostia-quaesumus-absolvat
@@ -129,7 +129,7 @@ anicetus:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -161,7 +161,7 @@ soter-and-caius:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -233,7 +233,7 @@ cletus-and-marcellinus:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -261,8 +261,8 @@ paul-of-the-cross:
     introit: introit-christo-confixus-sum-cruci-vivo
     collect: domine-iesu-christe-praedicandum
     epistle: 1-cor-1-17-25
-    gradual: gradual-iustus-ut-palma-multiplicabitur
-    alleluia: alleluia-pro-omnibus-mortuus
+    gradual: gradual-mihi-autem-absit
+    alleluia: alleluia-christus-passus-est
     paschal-alleluia: alleluia-pro-omnibus-mortuus
     tract: tract-christo-igitur-passo
     gospel: luc-10-1-9
@@ -279,7 +279,7 @@ peter-of-verona:
     gradual: gradual-iustus-cum-ceciderit
     alleluia: alleluia-qui-sequitur-me-non-ambulat
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
-    tract: tract-iustus-cum-ceciderit
+    tract: tract-beatus-vir-qui-timet
     gospel: matth-10-26-32
     offertory: offertory-posuisti-domine-in-capite-lapide
     secret: preces-quas-tibi

@@ -17,8 +17,8 @@ athanasius:
     introit: introit-in-medio-ecclesiae-alleluia
     collect: { text: exaudi-quaesumus-domine-famulari, name: Athanásii }
     epistle: 2-cor-4-5-14
-    gradual: gradual-os-iusti-meditabitur
-    alleluia: alleluia-tu-es-sacerdos-beatus-vir
+    gradual: gradual-ecce-sacerdos-magnus
+    alleluia: alleluia-beatus-vir-qui-suffert-short
     paschal-alleluia: alleluia-tu-es-sacerdos-beatus-vir
     tract: tract-beatus-vir-qui-timet
     gospel: matth-10-23-28
@@ -29,17 +29,17 @@ athanasius:
 
 alexander-and-companions:
   pieces:
-    introit: introit-intret-in-conspectu
+    introit: introit-sapientiam-sanctorum-narrent
     collect: praesta-quaesumus-omnipotens-eventii
-    epistle: sap-3-1-8
-    gradual: gradual-gloriosus-deus-in-sanctis
-    alleluia: alleluia-corpora-sanctorum-in-pace
+    epistle: sap-5-16-20
+    gradual: gradual-anima-nostra-sicut
+    alleluia: alleluia-iusti-epulentur-et-exsultent
     paschal-alleluia: alleluia-sancti-tui-domine
     tract: tract-qui-seminant-in-lacrimis
-    gospel: luc-21-9-19
-    offertory: offertory-mirabilis-deus-in-sanctis
+    gospel: luc-6-17-23
+    offertory: offertory-exsultabunt-sancti-in-gloria
     secret: super-has-hostias
-    communion: communion-et-si-coram
+    communion: communion-dico-autem-vobis
     postcommunion: refecti-participatione-muneris-eventio
   paschal:
     introit: introit-sancti-tui-domine-benedicent
@@ -72,7 +72,7 @@ pius-v:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -141,7 +141,7 @@ gordian-and-epimachus:
     gradual: gradual-anima-nostra-sicut
     alleluia: alleluia-iusti-epulentur-et-exsultent
     paschal-alleluia: alleluia-sancti-tui-domine
-    tract: tract-anima-nostra-sicut
+    tract: tract-qui-seminant-in-lacrimis
     gospel: luc-6-17-23
     offertory: offertory-exsultabunt-sancti-in-gloria
     secret: hostias-tibi-domine-gordiani
@@ -170,9 +170,9 @@ nereus-and-companions:
   pieces:
     introit: introit-ecce-oculi-domini
     collect: semper-nos-domine
-    epistle: sap-5-1-5
-    gradual: gradual-clamaverunt-iusti-et-dominus
-    alleluia: alleluia-haec-est-vera
+    epistle: 1-petr-4-13-19
+    gradual: gradual-gloriosus-deus-in-sanctis
+    alleluia: alleluia-haec-est-vera-short
     paschal-alleluia: alleluia-haec-est-vera
     tract: tract-qui-seminant-in-lacrimis
     gospel: ioann-4-46-53
@@ -181,6 +181,7 @@ nereus-and-companions:
     communion: communion-gaudete-iusti-in-domino
     postcommunion: quaesumus-domine-ut-beatorum
   paschal:
+    epistle: sap-5-1-5
     offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
 
 robert-bellarmine:
@@ -189,7 +190,7 @@ robert-bellarmine:
     collect: deus-qui-ad-errorum
     epistle: sap-7-7-14
     gradual: gradual-ecce-sacerdos-magnus
-    alleluia: alleluia-qui-ad-iustitiam
+    alleluia: alleluia-qui-docti-fuerint-short
     paschal-alleluia: alleluia-qui-docti-fuerint
     tract: tract-bonum-est-confiteri
     gospel: matth-5-13-19
@@ -226,7 +227,7 @@ john-baptist-de-la-salle:
     collect: deus-qui-ad-christianam
     epistle: eccli-31-8-11
     gradual: gradual-iustus-ut-palma-multiplicabitur
-    alleluia: alleluia-beatus-vir-qui-suffert
+    alleluia: alleluia-beatus-vir-qui-suffert-short
     paschal-alleluia: alleluia-beatus-vir-qui-suffert
     tract: tract-beatus-vir-qui-timet
     gospel: matth-18-1-5
@@ -275,7 +276,7 @@ venantius:
     alleluia: alleluia-posuisti-domine-super
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
     tract: tract-desiderium-animae-eius
-    gospel: matth-10-34-42
+    gospel: luc-14-26-33
     offertory: offertory-gloria-et-honore
     secret: hanc-oblationem-omnipotens
     communion: communion-qui-vult-venire
@@ -295,7 +296,7 @@ peter-celestine:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -342,7 +343,7 @@ gregory-vii:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -358,7 +359,7 @@ urban:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: { text: munera-quae-tibi, name: Urbáno }
@@ -389,7 +390,7 @@ eleutherius:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -421,7 +422,7 @@ john-i:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -468,7 +469,7 @@ felix-i:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -489,7 +490,7 @@ queenship-of-mary:
     offertory: offertory-regali-ex-progenie
     secret: accipe-quaesumus-domine-laetantis
     communion: communion-regina-mundi-dignissima
-    postcommunion: celebratis-solemniis-domine
+    postcommunion: celebratis-sollemniis-domine
 
 petronilla:
   name: { en: Petronilla, es: Petronila, pt: Petronila }

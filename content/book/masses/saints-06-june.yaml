@@ -30,6 +30,7 @@ marcellinus-and-companions:
     postcommunion: sacro-munere-satiati
   paschal:
     introit: introit-sancti-tui-domine-benedicent
+    gospel: ioann-15-5-11
     offertory: offertory-laetamini-in-domino
     communion: communion-gaudete-iusti-in-domino
 
@@ -43,10 +44,10 @@ francis-caracciolo:
     paschal-alleluia: alleluia-beatus-quem-elegisti
     tract: tract-beatus-vir-qui-timet
     gospel: luc-12-35-40
-    offertory: offertory-iustus-ut-palma
+    offertory: offertory-iustus-ut-palma-cedrus
     secret: da-nobis-clementissime
     communion: communion-quam-magna-multitudo
-    postcommunion: sacrosancta-sacrificii-quaesumus
+    postcommunion: sacrosancti-sacrificii-quaesumus
 
 boniface:
   pieces:
@@ -87,7 +88,7 @@ primus-and-felician:
     gradual: gradual-confitebuntur-caeli-mirabilia
     alleluia: alleluia-haec-est-vera-short
     paschal-alleluia: alleluia-haec-est-vera
-    tract: tract-anima-nostra-sicut
+    tract: tract-qui-seminant-in-lacrimis
     gospel: matth-11-25-30
     offertory: offertory-mirabilis-deus-in-sanctis
     secret: fiat-tibi-quaesumus
@@ -95,6 +96,7 @@ primus-and-felician:
     postcommunion: quaesumus-omnipotens-deus-feliciani
   paschal:
     introit: introit-sancti-tui-domine-benedicent
+    epistle: 1-petr-1-3-7
     offertory: offertory-laetamini-in-domino
     communion: communion-gaudete-iusti-in-domino
 
@@ -163,6 +165,8 @@ basilides-and-companions:
     postcommunion: semper-domine-sanctorum
   paschal:
     introit: introit-sancti-tui-domine-benedicent
+    offertory: offertory-laetamini-in-domino
+    communion: communion-gaudete-iusti-in-domino
 
 anthony-of-padua:
   pieces:
@@ -209,6 +213,10 @@ vitus-and-companions:
     secret: sicut-gloriam-divinae
     communion: communion-iustorum-animae-in-manu
     postcommunion: repleti-domine-benedictione
+  paschal:
+    introit: introit-sancti-tui-domine-benedicent
+    offertory: offertory-laetamini-in-domino
+    communion: communion-gaudete-iusti-in-domino
 
 gregory-barbarigo:
   name: { en: Gregory, es: Gregorio, pt: Gregório }
@@ -258,6 +266,8 @@ mark-and-marcellian:
     postcommunion: salutaris-tui-domine-marco
   paschal:
     introit: introit-sancti-tui-domine-benedicent
+    offertory: offertory-laetamini-in-domino
+    communion: communion-gaudete-iusti-in-domino
 
 juliana-falconieri:
   feminine: true
@@ -287,7 +297,7 @@ gervase-and-protase:
     tract: tract-qui-seminant-in-lacrimis
     gospel: luc-6-17-23
     offertory: offertory-laetamini-in-domino-plain
-    secret: { text: oblatis-quaesumus-domine-defende, name: Gervásio et Protásio }
+    secret: oblatis-quaesumus-domine-martyribus
     communion: communion-posuerunt-mortalia-servorum-brachii
     postcommunion: { text: haec-nos-communio-crimine, name: Gervásio et Protásio }
 
@@ -300,7 +310,7 @@ silverius:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus

@@ -33,20 +33,18 @@ processus-and-martinian:
   pieces:
     introit: introit-sapientiam-sanctorum-narrent
     collect: deus-qui-nos-sanctorum
-    epistle: sap-5-16-20
+    epistle: hebr-10-32-38
     gradual: gradual-anima-nostra-sicut
     alleluia: alleluia-iusti-epulentur-et-exsultent
     paschal-alleluia: alleluia-sancti-tui-domine
-    tract: tract-anima-nostra-sicut
-    gospel: luc-6-17-23
+    tract: tract-qui-seminant-in-lacrimis
+    gospel: matth-16-24-27
     offertory: offertory-exsultabunt-sancti-in-gloria
     secret: suscipe-domine-preces
     communion: communion-dico-autem-vobis
     postcommunion: corporis-sacri-et-pretiosi
   paschal:
     introit: introit-sancti-tui-domine-benedicent
-    epistle: 1-petr-1-3-7
-    gospel: ioann-15-5-11
     offertory: offertory-laetamini-in-domino
     communion: communion-gaudete-iusti-in-domino
 
@@ -135,7 +133,7 @@ pius-i:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -266,14 +264,12 @@ symphorosa-and-sons:
     gradual: gradual-ecce-quam-bonum
     alleluia: alleluia-haec-est-vera-short
     paschal-alleluia: alleluia-sancti-tui-domine
-    tract: tract-anima-nostra-sicut
+    tract: tract-qui-seminant-in-lacrimis
     gospel: luc-12-1-8
     offertory: offertory-laetamini-in-domino-plain
     secret: munera-tibi-domine-reddantur
     communion: communion-quicumque-fecerit-voluntatem
     postcommunion: { text: praesta-nobis-quaesumus-contingimus, name: Symphorósa et fíliis eius }
-  paschal:
-    offertory: offertory-laetamini-in-domino
 
 vincent-de-paul:
   name: { en: Vincent, es: Vicente, pt: Vicente }
@@ -378,7 +374,7 @@ apollinaris:
     collect: deus-fidelium-remunerator-apollinaris
     epistle: 1-petr-5-1-11
     gradual: gradual-inveni-david-servum
-    alleluia: alleluia-tu-es-sacerdos
+    alleluia: alleluia-iuravit-dominus-et-non-paenitebit
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
     tract: tract-beatus-vir-qui-timet
     gospel: luc-22-24-30
@@ -480,7 +476,7 @@ pantaleon:
     gradual: gradual-iustus-cum-ceciderit
     alleluia: alleluia-qui-sequitur-me-non-ambulat
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
-    tract: tract-iustus-cum-ceciderit
+    tract: tract-beatus-vir-qui-timet
     gospel: matth-10-26-32
     offertory: offertory-posuisti-domine-in-capite-lapide
     secret: accepta-sit-in-conspectu
@@ -510,6 +506,8 @@ nazarius-and-companions:
   paschal:
     introit: introit-sancti-tui-domine-benedicent
     gospel: ioann-15-5-11
+    offertory: offertory-laetamini-in-domino
+    communion: communion-gaudete-iusti-in-domino
 
 martha:
   name: { en: Martha, es: Marta, pt: Marta }
@@ -536,7 +534,7 @@ felix-and-companions:
     gradual: gradual-anima-nostra-sicut
     alleluia: alleluia-iusti-epulentur-et-exsultent
     paschal-alleluia: alleluia-sancti-tui-domine
-    tract: tract-anima-nostra-sicut
+    tract: tract-qui-seminant-in-lacrimis
     gospel: luc-6-17-23
     offertory: offertory-exsultabunt-sancti-in-gloria
     secret: hostias-tibi-domine-simplicii
@@ -563,8 +561,6 @@ abdon-and-sennen:
     secret: haec-hostia-quaesumus-absolvat
     communion: communion-posuerunt-mortalia-servorum-brachii
     postcommunion: per-huius-domine-abdon
-  paschal:
-    introit: introit-sancti-tui-domine-benedicent
 
 ignatius-of-loyola:
   pieces:

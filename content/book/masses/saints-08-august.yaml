@@ -2,13 +2,13 @@ maccabees:
   pieces:
     introit: introit-clamaverunt-iusti-et-dominus
     collect: fraterna-nos-domine
-    epistle: hebr-11-33-39-nostro
+    epistle: hebr-11-33-39
     gradual: gradual-ecce-quam-bonum
     alleluia: alleluia-haec-est-vera-short
     paschal-alleluia: alleluia-sancti-tui-domine
     tract: tract-qui-seminant-in-lacrimis
     gospel: luc-12-1-8
-    offertory: offertory-exsultabunt-sancti-in-gloria-exaltationes
+    offertory: offertory-exsultabunt-sancti-in-gloria
     secret: mysteria-tua-domine
     communion: communion-dico-autem-vobis
     postcommunion: praesta-quaesumus-omnipotens-proficiendo
@@ -37,7 +37,7 @@ stephen-i:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -100,7 +100,7 @@ sixtus-and-companions:
     gradual: gradual-anima-nostra-sicut
     alleluia: alleluia-iusti-epulentur-et-exsultent
     paschal-alleluia: alleluia-sancti-tui-domine
-    tract: tract-anima-nostra-sicut
+    tract: tract-qui-seminant-in-lacrimis
     gospel: luc-6-17-23
     offertory: offertory-exsultabunt-sancti-in-gloria
     secret: munera-tibi-domine-reddantur
@@ -114,6 +114,7 @@ sixtus-and-companions:
     communion: communion-gaudete-iusti-in-domino
 
 cajetan:
+  name: { en: Cajetan, es: Cayetano, pt: Caetano }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
     collect: deus-qui-beato-caietano
@@ -124,9 +125,9 @@ cajetan:
     tract: tract-beatus-vir-qui-timet
     gospel: matth-6-24-33
     offertory: offertory-veritas-mea-et-misericordia
-    secret: laudis-tibi-domine
+    secret: praesta-nobis-quaesumus-purificet
     communion: communion-beatus-servus-quem
-    postcommunion: refecti-cibo-potuque
+    postcommunion: { text: quaesumus-omnipotens-deus-percepimus, name: Caietáno }
 
 donatus:
   pieces:
@@ -162,9 +163,9 @@ cyriacus-and-companions:
   name: { en: 'Cyriacus, Largus and Smaragdus', es: 'Ciriaco, Largo y Esmaragdo', pt: 'Ciríaco, Largo e Esmaragdo' }
   pieces:
     introit: introit-timete-dominum-omnes
-    collect: { text: deus-qui-nos-annua-accendamur, name: 'Cyríaci, Largi et Smarágdi' }
+    collect: { text: deus-qui-nos-annua-passionis, name: 'Cyríaci, Largi et Smarágdi' }
     epistle: 1-thess-2-13-16
-    gradual: gradual-timete-dominum-omnes-inquirentes
+    gradual: gradual-timete-dominum-omnes-deest
     alleluia: alleluia-fulgebunt-iusti-et-tamquam
     paschal-alleluia: alleluia-fulgebunt-iusti-et-tamquam-scintillae
     tract: tract-qui-seminant-in-lacrimis
@@ -195,7 +196,7 @@ romanus:
     gradual: gradual-iustus-cum-ceciderit
     alleluia: alleluia-qui-sequitur-me-non-ambulat
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
-    tract: tract-iustus-cum-ceciderit
+    tract: tract-beatus-vir-qui-timet
     gospel: matth-10-26-32
     offertory: offertory-posuisti-domine-in-capite-lapide
     secret: muneribus-nostris-quaesumus
@@ -298,7 +299,7 @@ eusebius-of-rome:
   name: { en: Eusebius, es: Eusebio, pt: Eusébio }
   pieces:
     introit: introit-os-iusti-meditabitur-loquetur
-    collect: { text: deus-qui-nos-beati-actiones, name: Eusébii }
+    collect: { text: deus-qui-nos-beati-gradiamur, name: Eusébii }
     epistle: eccli-31-8-11
     gradual: gradual-iustus-ut-palma-multiplicabitur
     alleluia: alleluia-beatus-vir-qui-suffert-short
@@ -365,7 +366,7 @@ agapitus:
     gradual: gradual-iustus-cum-ceciderit
     alleluia: alleluia-qui-sequitur-me-non-ambulat
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
-    tract: tract-iustus-cum-ceciderit
+    tract: tract-beatus-vir-qui-timet
     gospel: ioann-12-24-26
     offertory: offertory-posuisti-domine-in-capite-lapide
     secret: suscipe-domine-munera-confidimus
@@ -442,17 +443,17 @@ immaculate-heart:
 
 timothy-and-companions:
   pieces:
-    introit: introit-intret-in-conspectu
+    introit: introit-salus-autem-iustorum
     collect: auxilium-tuum-nobis-hippolyto
-    epistle: sap-3-1-8
-    gradual: gradual-gloriosus-deus-in-sanctis
-    alleluia: alleluia-corpora-sanctorum-in-pace
+    epistle: hebr-10-32-38
+    gradual: gradual-clamaverunt-iusti-et-dominus
+    alleluia: alleluia-te-martyrum-candidatus
     paschal-alleluia: alleluia-sancti-tui-domine
     tract: tract-qui-seminant-in-lacrimis
-    gospel: luc-21-9-19
-    offertory: offertory-mirabilis-deus-in-sanctis
+    gospel: luc-12-1-8
+    offertory: offertory-iustorum-animae-in-manu
     secret: accepta-tibi-sit-domine
-    communion: communion-et-si-coram
+    communion: communion-quod-dico-vobis
     postcommunion: divini-muneris-largitate-hippolyto
   paschal:
     introit: introit-sancti-tui-domine-benedicent
@@ -514,7 +515,7 @@ zephyrinus:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -560,7 +561,7 @@ hermes:
     gradual: gradual-iustus-cum-ceciderit
     alleluia: alleluia-qui-sequitur-me-non-ambulat
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
-    tract: tract-iustus-cum-ceciderit
+    tract: tract-beatus-vir-qui-timet
     gospel: matth-10-26-32
     offertory: offertory-posuisti-domine-in-capite-lapide
     secret: sacrificium-tibi-domine
@@ -629,15 +630,12 @@ felix-and-adauctus:
     gradual: gradual-iustorum-animae-in-manu-tanget
     alleluia: alleluia-fulgebunt-iusti-et-tamquam
     paschal-alleluia: alleluia-sancti-tui-domine
-    tract: tract-anima-nostra-sicut
+    tract: tract-qui-seminant-in-lacrimis
     gospel: luc-10-16-20
     offertory: offertory-laetamini-in-domino-plain
     secret: hostias-domine-tuae
     communion: communion-quod-dico-vobis
     postcommunion: repleti-domine-muneribus-maneamus
-  paschal:
-    introit: introit-sancti-tui-domine-benedicent
-    offertory: offertory-laetamini-in-domino
 
 raymond-nonnatus:
   pieces:

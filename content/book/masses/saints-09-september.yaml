@@ -16,24 +16,18 @@ giles:
 
 twelve-brothers:
   pieces:
-    introit: introit-intret-in-conspectu
+    introit: introit-clamaverunt-iusti-et-dominus
     collect: fraterna-nos-domine
-    epistle: sap-3-1-8
-    gradual: gradual-gloriosus-deus-in-sanctis
-    alleluia: alleluia-corpora-sanctorum-in-pace
+    epistle: hebr-11-33-39
+    gradual: gradual-ecce-quam-bonum
+    alleluia: alleluia-haec-est-vera-short
     paschal-alleluia: alleluia-sancti-tui-domine
     tract: tract-qui-seminant-in-lacrimis
-    gospel: luc-21-9-19
-    offertory: offertory-mirabilis-deus-in-sanctis
+    gospel: luc-12-1-8
+    offertory: offertory-laetamini-in-domino-plain
     secret: mysteria-tua-domine-tractemus
-    communion: communion-et-si-coram
+    communion: communion-quicumque-fecerit-voluntatem
     postcommunion: praesta-quaesumus-omnipotens-proficiendo
-  paschal:
-    introit: introit-sancti-tui-domine-benedicent
-    epistle: 1-petr-1-3-7
-    gospel: ioann-15-5-11
-    offertory: offertory-laetamini-in-domino
-    communion: communion-gaudete-iusti-in-domino
 
 stephen-of-hungary:
   pieces:
@@ -55,14 +49,14 @@ pius-x:
     introit: introit-extuli-electum-de-populo
     collect: deus-qui-ad-tuendam-instauranda
     epistle: 1-thess-2-2-8
-    gradual: gradual-annuntiavi-iustitiam-tuam-cohibui
+    gradual: gradual-annuntiavi-iustitiam-in-coetu
     alleluia: alleluia-paras-mihi-mensam
     paschal-alleluia: alleluia-paras-mihi-mensam-domine-diligo
     tract: tract-sacerdotes-eius-induam-exsultantes
     gospel: ioann-21-15-17
     offertory: offertory-venite-filii-audite
     secret: oblationibus-nostris-quaesumus-fideli
-    communion: communion-caro-enim-mea-vere
+    communion: communion-caro-mea-vere-illo
     postcommunion: mensae-caelestis-virtute
 
 lawrence-justinian:
@@ -127,7 +121,7 @@ gorgonius:
     gradual: gradual-iustus-cum-ceciderit
     alleluia: alleluia-qui-sequitur-me-non-ambulat
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
-    tract: tract-iustus-cum-ceciderit
+    tract: tract-beatus-vir-qui-timet
     gospel: matth-10-26-32
     offertory: offertory-posuisti-domine-in-capite-lapide
     secret: grata-tibi-sit-domine
@@ -215,11 +209,11 @@ seven-sorrows:
     epistle: iudith-13-22-25
     gradual: gradual-dolorosa-et-lacrimabilis
     alleluia: alleluia-stabat-sancta-maria
-    paschal-alleluia: alleluia-virga-iesse-floruit-ave-maria
-    tract: tract-gaude-maria-virgo
+    paschal-alleluia: alleluia-stabat-sancta-maria-o-vos
+    tract: tract-stabat-sancta-maria
     sequence: stabat-mater-dolorosa
     gospel: ioann-19-25-27
-    offertory: offertory-recordare-virgo-mater
+    offertory: offertory-recordare-virgo-mater-dei
     secret: offerimus-tibi-preces
     communion: communion-felices-sensus-beatae
     postcommunion: sacrificia-quae-sumpsimus
@@ -276,7 +270,7 @@ euphemia-and-companions:
     alleluia: alleluia-corpora-sanctorum-in-pace
     paschal-alleluia: alleluia-sancti-tui-domine
     tract: tract-qui-seminant-in-lacrimis
-    gospel: luc-21-9-19
+    gospel: luc-6-17-23
     offertory: offertory-mirabilis-deus-in-sanctis
     secret: vota-populi-tui-quaesumus
     communion: communion-et-si-coram
@@ -284,7 +278,6 @@ euphemia-and-companions:
   paschal:
     introit: introit-sancti-tui-domine-benedicent
     epistle: 1-petr-1-3-7
-    gospel: ioann-15-5-11
     offertory: offertory-laetamini-in-domino
     communion: communion-gaudete-iusti-in-domino
 
@@ -348,7 +341,7 @@ eustace-and-companions:
     gradual: gradual-anima-nostra-sicut
     alleluia: alleluia-iusti-epulentur-et-exsultent
     paschal-alleluia: alleluia-sancti-tui-domine
-    tract: tract-anima-nostra-sicut
+    tract: tract-qui-seminant-in-lacrimis
     gospel: luc-6-17-23
     offertory: offertory-exsultabunt-sancti-in-gloria
     secret: munera-tibi-domine-reddantur
@@ -419,7 +412,7 @@ linus:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -489,16 +482,12 @@ cosmas-and-damian:
     gradual: gradual-clamaverunt-iusti-et-dominus
     alleluia: alleluia-haec-est-vera-short
     paschal-alleluia: alleluia-sancti-tui-domine
-    tract: tract-anima-nostra-sicut
+    tract: tract-qui-seminant-in-lacrimis
     gospel: luc-6-17-23
     offertory: offertory-gloriabuntur-in-te-omnes
     secret: sanctorum-tuorum-nobis
     communion: communion-posuerunt-mortalia-servorum-brachii
     postcommunion: protegat-quaesumus-domine
-  paschal:
-    introit: introit-sancti-tui-domine-benedicent
-    epistle: 1-petr-1-3-7
-    gospel: ioann-15-5-11
 
 wenceslaus:
   pieces:

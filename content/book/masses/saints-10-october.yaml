@@ -87,7 +87,7 @@ placid-and-companions:
     tract: tract-qui-seminant-in-lacrimis
     gospel: luc-12-1-8
     offertory: offertory-iustorum-animae-in-manu
-    secret: adesto-domine-supplicationibus-placuerunt
+    secret: munera-tibi-domine-reddantur
     communion: communion-quod-dico-vobis
     postcommunion: { text: praesta-nobis-quaesumus-contingimus, name: Plácido et Sóciis eius }
   paschal:
@@ -127,7 +127,7 @@ our-lady-of-the-rosary:
     offertory: offertory-in-me-gratia
     secret: fac-nos-quaesumus-aptari
     communion: communion-florete-flores-quasi
-    postcommunion: sacratissimae-genetricis-tuae
+    postcommunion: sanctissimae-genetricis-tuae-rosarium
 
 mark-the-pope:
   name: { en: Mark, es: Marcos, pt: Marcos }
@@ -138,7 +138,7 @@ mark-the-pope:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -169,7 +169,7 @@ sergius-and-companions:
     gradual: gradual-anima-nostra-sicut
     alleluia: alleluia-iusti-epulentur-et-exsultent
     paschal-alleluia: alleluia-sancti-tui-domine
-    tract: tract-anima-nostra-sicut
+    tract: tract-qui-seminant-in-lacrimis
     gospel: luc-6-17-23
     offertory: offertory-exsultabunt-sancti-in-gloria
     secret: maiestatem-tuam-nobis
@@ -205,7 +205,7 @@ denis-and-companions:
     gradual: gradual-anima-nostra-sicut
     alleluia: alleluia-iusti-epulentur-et-exsultent
     paschal-alleluia: alleluia-sancti-tui-domine
-    tract: tract-anima-nostra-sicut
+    tract: tract-qui-seminant-in-lacrimis
     gospel: luc-12-1-8
     offertory: offertory-exsultabunt-sancti-in-gloria
     secret: oblata-tibi-domine
@@ -243,7 +243,7 @@ motherhood-of-mary:
     tract: tract-gaude-maria-virgo
     gospel: luc-2-43-51
     offertory: offertory-cum-esset-desponsata
-    secret: tua-domine-propitiatione
+    secret: tua-domine-propitiatione-unigeniti
     communion: communion-beata-viscera-mariae
     postcommunion: haec-nos-communio-genetrice
 
@@ -270,7 +270,7 @@ callistus:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: mystica-nobis-domine
@@ -389,23 +389,23 @@ ursula-and-companions:
   name: { en: Ursula and her companions, es: Úrsula y sus compañeras, pt: Úrsula e suas companheiras }
   feminine: true
   pieces:
-    introit: introit-me-exspectaverunt-peccatores
+    introit: introit-loquebar-de-testimoniis
     collect: { text: da-nobis-quaesumus-incessabili, name: Úrsulæ et Sociárum eius }
-    epistle: 1-cor-7-25-34
-    gradual: gradual-adiuvabit-eam-deus
-    alleluia: alleluia-haec-est-virgo
-    paschal-alleluia: alleluia-haec-est-virgo-o-quam
+    epistle: eccli-51-1-8
+    gradual: gradual-dilexisti-iustitiam-et-odisti-iniquitatem
+    alleluia: alleluia-adducentur-regi-virgines
+    paschal-alleluia: alleluia-adducentur-regi-virgines-specie-tua
     tract: tract-veni-sponsa-christi
-    gospel: matth-13-44-52
-    offertory: offertory-diffusa-est-gratia
+    gospel: matth-25-1-13
+    offertory: offertory-afferentur-regi-virgines
     secret: { text: intende-quaesumus-domine-proposita, name: Úrsulæ et Sociárum eius }
-    communion: communion-feci-iudicium-et-iustitiam
+    communion: communion-confundantur-superbi-quia
     postcommunion: { text: praesta-nobis-quaesumus-virginibus, name: Úrsula et Sociábus eius }
 
 anthony-mary-claret:
   name: { en: Anthony Mary, es: Antonio María, pt: Antônio Maria }
   pieces:
-    introit: introit-sacerdotes-tui-domine-induantur
+    introit: introit-sacerdotes-tui-domine
     collect: deus-qui-beatum-antonium
     epistle: hebr-7-23-27
     gradual: gradual-sacerdotes-eius-induam
@@ -461,7 +461,7 @@ evaristus:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus

@@ -9,7 +9,7 @@ all-saints:
     tract: tract-qui-seminant-in-lacrimis
     gospel: matth-5-1-12
     offertory: offertory-iustorum-animae-in-manu
-    secret: munera-tibi-domine-reddantur
+    secret: munera-tibi-domine-cunctorum
     communion: communion-beati-mundo-corde
     postcommunion: da-quaesumus-domine-laetari
 
@@ -76,20 +76,18 @@ vitalis-and-agricola:
   pieces:
     introit: introit-sapientiam-sanctorum-narrent
     collect: praesta-quaesumus-omnipotens-vitalis
-    epistle: sap-5-16-20
+    epistle: hebr-10-32-38
     gradual: gradual-anima-nostra-sicut
     alleluia: alleluia-iusti-epulentur-et-exsultent
     paschal-alleluia: alleluia-sancti-tui-domine
-    tract: tract-anima-nostra-sicut
-    gospel: luc-6-17-23
+    tract: tract-qui-seminant-in-lacrimis
+    gospel: matth-16-24-27
     offertory: offertory-exsultabunt-sancti-in-gloria
     secret: { text: oblatis-quaesumus-domine-defende, name: Vitále et Agrícola }
     communion: communion-dico-autem-vobis
     postcommunion: { text: haec-nos-communio-crimine, name: Vitále et Agrícola }
   paschal:
     introit: introit-sancti-tui-domine-benedicent
-    epistle: 1-petr-1-3-7
-    gospel: ioann-15-5-11
     offertory: offertory-laetamini-in-domino
     communion: communion-gaudete-iusti-in-domino
 
@@ -109,6 +107,8 @@ four-crowned-martyrs:
     postcommunion: caelestibus-refecti-sacramentis-triumphis
   paschal:
     introit: introit-sancti-tui-domine-benedicent
+    offertory: offertory-laetamini-in-domino
+    communion: communion-gaudete-iusti-in-domino
 
 dedication-of-the-lateran:
   pieces:
@@ -118,7 +118,7 @@ dedication-of-the-lateran:
     gradual: gradual-locus-iste-a-deo-factus
     alleluia: alleluia-adorabo-ad-templum
     paschal-alleluia: alleluia-adorabo-ad-templum-bene-fundata
-    tract: tract-locus-iste-a-deo-factus
+    tract: tract-qui-confidunt-in-domino
     gospel: luc-19-1-10
     offertory: offertory-domine-deus-in-simplicitate
     secret: annue-quaesumus-domine
@@ -133,7 +133,7 @@ theodore:
     gradual: gradual-iustus-cum-ceciderit
     alleluia: alleluia-qui-sequitur-me-non-ambulat
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
-    tract: tract-iustus-cum-ceciderit
+    tract: tract-beatus-vir-qui-timet
     gospel: matth-10-26-32
     offertory: offertory-posuisti-domine-in-capite-lapide
     secret: suscipe-domine-fidelium-theodoro
@@ -170,7 +170,7 @@ tryphon-and-companions:
     gradual: gradual-vindica-domine-sanguinem
     alleluia: alleluia-pretiosa-in-conspectu
     paschal-alleluia: alleluia-sancti-tui-domine
-    tract: tract-anima-nostra-sicut
+    tract: tract-qui-seminant-in-lacrimis
     gospel: luc-12-1-8
     offertory: offertory-laetamini-in-domino-plain
     secret: munera-tibi-domine-reddantur
@@ -201,7 +201,7 @@ mennas:
     gradual: gradual-iustus-cum-ceciderit
     alleluia: alleluia-qui-sequitur-me-non-ambulat
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
-    tract: tract-iustus-cum-ceciderit
+    tract: tract-beatus-vir-qui-timet
     gospel: matth-10-26-32
     offertory: offertory-posuisti-domine-in-capite-lapide
     secret: muneribus-nostris-quaesumus
@@ -223,7 +223,7 @@ martin-i:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -318,7 +318,7 @@ basilicas-of-peter-and-paul:
     gradual: gradual-locus-iste-a-deo-factus
     alleluia: alleluia-adorabo-ad-templum
     paschal-alleluia: alleluia-adorabo-ad-templum-bene-fundata
-    tract: tract-locus-iste-a-deo-factus
+    tract: tract-qui-confidunt-in-domino
     gospel: luc-19-1-10
     offertory: offertory-domine-deus-in-simplicitate
     secret: annue-quaesumus-domine
@@ -350,7 +350,7 @@ pontian:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -414,7 +414,7 @@ clement:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -536,7 +536,7 @@ saturninus:
     gradual: gradual-iustus-cum-ceciderit
     alleluia: alleluia-qui-sequitur-me-non-ambulat
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
-    tract: tract-iustus-cum-ceciderit
+    tract: tract-beatus-vir-qui-timet
     gospel: matth-10-26-32
     offertory: offertory-posuisti-domine-in-capite-lapide
     secret: munera-domine-tibi

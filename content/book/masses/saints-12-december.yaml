@@ -21,9 +21,9 @@ francis-xavier:
     introit: introit-loquebar-de-testimoniis-laudate-dominum
     collect: deus-qui-indiarum
     epistle: rom-10-10-18
-    gradual: gradual-os-iusti-meditabitur
-    alleluia: alleluia-beatus-vir-qui-timet
-    paschal-alleluia: alleluia-beatus-vir-qui-timet-iustus-germinabit
+    gradual: gradual-iustus-ut-palma-multiplicabitur
+    alleluia: alleluia-beatus-vir-qui-suffert-short
+    paschal-alleluia: alleluia-beatus-vir-qui-suffert
     tract: tract-beatus-vir-qui-timet
     gospel: marc-16-15-18
     offertory: offertory-veritas-mea-et-misericordia
@@ -102,7 +102,7 @@ ambrose:
     collect: { text: deus-qui-populo-intercessorem, name: Ambrósium }
     epistle: 2-tim-4-1-8
     gradual: gradual-ecce-sacerdos-magnus
-    alleluia: alleluia-tu-es-sacerdos
+    alleluia: alleluia-iuravit-dominus-et-non-paenitebit
     paschal-alleluia: alleluia-amavit-eum-dominus-iustus-germinabit
     tract: tract-beatus-vir-qui-timet
     gospel: matth-5-13-19
@@ -136,7 +136,7 @@ melchiades:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -152,7 +152,7 @@ damasus:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus
@@ -243,7 +243,7 @@ john:
     offertory: offertory-iustus-ut-palma
     secret: suscipe-domine-munera-confidimus
     communion: communion-exiit-sermo-inter-manere
-    postcommunion: refecti-cibo-potuque
+    postcommunion: refecti-cibo-potuque-deprecamur
 
 holy-innocents:
   pieces:
@@ -263,24 +263,20 @@ holy-innocents:
 thomas-becket:
   name: { en: Thomas, es: Tomás, pt: Tomás }
   pieces:
-    introit: introit-sacerdotes-dei-benedicite
+    introit: introit-gaudeamus-omnes-in-domino-thomae
     collect: deus-pro-cuius-occubuit
-    epistle: 2-cor-1-3-7
-    gradual: gradual-gloria-et-honore-coronasti
-    alleluia: alleluia-hic-est-sacerdos
+    epistle: hebr-5-1-6
+    gradual: gradual-ecce-sacerdos-magnus
+    alleluia: alleluia-ego-sum-pastor
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
     tract: tract-beatus-vir-qui-timet
-    gospel: matth-16-24-27
-    offertory: offertory-inveni-david-servum
+    gospel: ioann-10-11-16
+    offertory: offertory-posuisti-domine-in-capite-lapide
     secret: { text: munera-tibi-domine-dicata, name: Thoma }
-    communion: communion-posuisti-domine-in-capite
+    communion: communion-ego-sum-pastor-cognoscunt-plain
     postcommunion: { text: haec-nos-communio-purget, name: Thoma }
   paschal:
-    introit: introit-protexisti-me-deus
-    epistle: sap-5-1-5
-    gospel: ioann-15-1-7
-    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
-    communion: communion-laetabitur-iustus-in-domino
+    communion: communion-ego-sum-pastor-cognoscunt
 
 sylvester:
   name: { en: Sylvester, es: Silvestre, pt: Silvestre }
@@ -291,7 +287,7 @@ sylvester:
     gradual: gradual-exaltent-eum-in-ecclesia
     alleluia: alleluia-tu-es-petrus
     paschal-alleluia: alleluia-tu-es-petrus-constitues-eos
-    tract: tract-exaltent-eum-in-ecclesia
+    tract: tract-annuntiavi-iustitiam-tuam
     gospel: matth-16-13-19
     offertory: offertory-ecce-dedi-verba
     secret: oblatis-muneribus-quaesumus

@@ -31,7 +31,6 @@ cœc-: cæc-
 cœl-: cæl-
 cœna-: cena-
 cœnæ: cenæ
-cenávit: cœnávit
 -úmdem: -úndem
 evæ: hevæ
 extin-: exstin-
@@ -56,6 +55,4 @@ quotid-: cotid-
 soláti-: soláci-
 solemn-: sollemn-
 solémn-: sollémn-
-sollémniis: solémniis
-sollemnitátis: solemnitátis
 -unquam: -umquam

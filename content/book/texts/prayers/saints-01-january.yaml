@@ -469,3 +469,18 @@ corporis-et-sanguinis:
       en: TODO
       es: TODO
       pt: TODO
+
+preces-domine-tuorum-grata:
+  from: do:missa/Sancti/01-19:Secreta
+  reword: { gratæ sint: grata sint }
+  checksum: xdddbywu
+  conclusion: per-dominum
+  rows:
+    preces-domine:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-et:
+      en: TODO
+      es: TODO
+      pt: TODO

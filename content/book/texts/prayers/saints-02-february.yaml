@@ -505,3 +505,18 @@ quas-tibi-domine:
       en: TODO
       es: TODO
       pt: TODO
+
+auxilientur-nobis-domine-agatha:
+  from: do:missa/Commune/C6:Postcommunio
+  reword: { fáciant protectióne gaudére: protectióne confírment }
+  checksum: hkcbexwr
+  conclusion: per-dominum
+  rows:
+    auxilientur-nobis:
+      en: TODO
+      es: TODO
+      pt: TODO
+    et-intercedente:
+      en: TODO
+      es: TODO
+      pt: TODO

@@ -136,9 +136,9 @@ deus-qui-beatum-coaequasti:
       es: TODO
       pt: TODO
 
-deus-qui-ad-praedicandum:
+deus-qui-ad-praedicandam:
   from: do:missa/Sancti/03-17:Oratio
-  checksum: qmlmfqmv
+  checksum: ajayzdmo
   conclusion: per-dominum
   rows:
     deus-qui:

@@ -608,13 +608,13 @@ accipe-quaesumus-domine-laetantis:
       es: TODO
       pt: TODO
 
-celebratis-solemniis-domine:
+celebratis-sollemniis-domine:
   from: do:missa/Sancti/05-31:Postcommunio
   dropAsides: true
-  checksum: ohuznyxa
+  checksum: xokaqfuc
   conclusion: per-dominum
   rows:
-    celebratis-solemniis:
+    celebratis-sollemniis:
       en: TODO
       es: TODO
       pt: TODO

@@ -94,12 +94,12 @@ da-nobis-clementissime:
       es: TODO
       pt: TODO
 
-sacrosancta-sacrificii-quaesumus:
+sacrosancti-sacrificii-quaesumus:
   from: do:missa/Sancti/06-04:Postcommunio
-  checksum: txpgnzsc
+  checksum: nvtppsrx
   conclusion: per-dominum
   rows:
-    sacrosancta-sacrificii:
+    sacrosancti-sacrificii:
       en: TODO
       es: TODO
       pt: TODO
@@ -902,6 +902,21 @@ deus-auctor-pacis-impugnationibus:
       es: TODO
       pt: TODO
     ut-qui:
+      en: TODO
+      es: TODO
+      pt: TODO
+
+oblatis-quaesumus-domine-martyribus:
+  from: do:missa/Commune/C3a-1:Secreta
+  reword: { tuis N. et N.: tuis }
+  checksum: djyoimrg
+  conclusion: per-dominum
+  rows:
+    oblatis-quaesumus:
+      en: TODO
+      es: TODO
+      pt: TODO
+    et-intercedentibus:
       en: TODO
       es: TODO
       pt: TODO

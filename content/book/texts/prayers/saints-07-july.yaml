@@ -68,7 +68,7 @@ famulis-tuis-quaesumus:
 
 unigeniti-tui-domine:
   from: do:missa/Sancti/07-02:Secreta
-  checksum: dsfikkpb
+  checksum: ipcxgyqz
   conclusion: qui-tecum
   rows:
     unigeniti-tui:

@@ -1181,3 +1181,35 @@ auxilientur-nobis-domine-confirment:
       en: TODO
       es: TODO
       pt: TODO
+
+deus-qui-nos-annua-passionis:
+  from: do:missa/Commune/C3a-1:Oratio
+  reword:
+    gaudémus méritis: natalícia cólimus
+    accendámur exémplis: virtútem quoque passiónis imitémur
+  checksum: vgebwdpt
+  conclusion: per-dominum
+  rows:
+    deus-qui:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-quorum:
+      en: TODO
+      es: TODO
+      pt: TODO
+
+deus-qui-nos-beati-gradiamur:
+  from: do:missa/Commune/C5:Oratio
+  reword: { étiam actiónes imitémur: per eius ad te exémpla gradiámur }
+  checksum: uhmdfrcg
+  conclusion: per-dominum
+  rows:
+    deus-qui:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-cuius:
+      en: TODO
+      es: TODO
+      pt: TODO

@@ -128,7 +128,7 @@ famulis-tuis-quaesumus-impertire:
 
 unigeniti-tui-domine-succurrat:
   from: do:missa/Sancti/09-08:Secreta
-  checksum: jbszsdal
+  checksum: ldotzlqc
   conclusion: qui-tecum
   rows:
     unigeniti-tui:

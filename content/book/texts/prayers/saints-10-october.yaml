@@ -198,12 +198,12 @@ fac-nos-quaesumus-aptari:
       es: TODO
       pt: TODO
 
-sacratissimae-genetricis-tuae:
+sanctissimae-genetricis-tuae-rosarium:
   from: do:missa/Sancti/10-07:Postcommunio
-  checksum: kllairks
+  checksum: xvqkufyk
   conclusion: qui-vivis
   rows:
-    sacratissimae-genetricis:
+    sanctissimae-genetricis:
       en: TODO
       es: TODO
       pt: TODO
@@ -784,6 +784,21 @@ perceptis-domine-sacramentis-simone:
       es: TODO
       pt: TODO
     quae-pro:
+      en: TODO
+      es: TODO
+      pt: TODO
+
+tua-domine-propitiatione-unigeniti:
+  from: do:missa/Commune/C11:Secreta
+  reword: { Vírginis: 'Vírginis, Unigéniti tui Matris,' }
+  checksum: gsukmvgf
+  conclusion: per-eundem
+  rows:
+    tua-domine:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ad-perpetuam:
       en: TODO
       es: TODO
       pt: TODO

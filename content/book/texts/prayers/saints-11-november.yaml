@@ -62,14 +62,14 @@ praesta-quaesumus-domine-purgatae:
 
 deus-veniae-largitor:
   from: do:missa/Sancti/11-02m3:Oratio
-  checksum: dlfulglk
+  checksum: cshkhbpn
   conclusion: per-dominum
   rows:
     deus-veniae:
       en: TODO
       es: TODO
       pt: TODO
-    ut-nostrae:
+    ut-animas:
       en: TODO
       es: TODO
       pt: TODO
@@ -80,7 +80,7 @@ deus-veniae-largitor:
 
 deus-cuius-misericordiae:
   from: do:missa/Sancti/11-02m3:Secreta
-  checksum: lsrdidjy
+  checksum: iymamdhf
   conclusion: per-dominum
   rows:
     deus-cuius:
@@ -98,7 +98,7 @@ deus-cuius-misericordiae:
 
 praesta-quaesumus-omnipotens-expiatae:
   from: do:missa/Sancti/11-02m3:Postcommunio
-  checksum: vdfqrmcg
+  checksum: bzsbjpiz
   conclusion: per-dominum
   rows:
     praesta-quaesumus:
@@ -728,7 +728,7 @@ sacrificium-nostrum-tibi-precatio:
 
 sumpsimus-domine-divina-prodesse:
   from: do:missa/Sancti/11-30:Postcommunio
-  checksum: agwckkls
+  checksum: qnkjhygp
   conclusion: per-dominum
   rows:
     sumpsimus-domine:
@@ -736,6 +736,21 @@ sumpsimus-domine-divina-prodesse:
       es: TODO
       pt: TODO
     quae-sicut:
+      en: TODO
+      es: TODO
+      pt: TODO
+
+munera-tibi-domine-cunctorum:
+  from: do:missa/Commune/C3a:Secreta
+  reword: { pro tuórum: pro cunctórum }
+  checksum: ksqullge
+  conclusion: per-dominum
+  rows:
+    munera-tibi:
+      en: TODO
+      es: TODO
+      pt: TODO
+    quae-et:
       en: TODO
       es: TODO
       pt: TODO

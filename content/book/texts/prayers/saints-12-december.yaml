@@ -305,3 +305,18 @@ deus-pro-cuius-occubuit:
       en: TODO
       es: TODO
       pt: TODO
+
+refecti-cibo-potuque-deprecamur:
+  from: do:missa/Commune/C5:Postcommunio
+  reword: { exorámus: deprecámur }
+  checksum: ncfkgsec
+  conclusion: per-dominum
+  rows:
+    refecti-cibo:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-in:
+      en: TODO
+      es: TODO
+      pt: TODO

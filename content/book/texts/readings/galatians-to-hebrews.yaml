@@ -1357,35 +1357,6 @@ gal-1-11-20:
       verse: 1 Tim 6:12
       es: TODO
 
-hebr-11-33-39-nostro:
-  from: do:missa/Sancti/08-01r:Lectio
-  checksum: rldonxgr
-  title: hebr
-  citation: Hebr 11:33-39
-  opening: fratres
-  rows:
-    sancti-per:
-      verse: Hebr 11:33
-      es: TODO
-    exstinxerunt-impetum:
-      verse: Hebr 11:34
-      es: TODO
-    acceperunt-mulieres:
-      verse: Hebr 11:35
-      es: TODO
-    alii-vero:
-      verse: Hebr 11:36
-      es: TODO
-    lapidati-sunt:
-      verse: Hebr 11:37
-      es: TODO
-    quibus-dignus:
-      verse: Hebr 11:38
-      es: TODO
-    et-hi:
-      verse: Hebr 11:39
-      es: TODO
-
 2-tim-2-1-7:
   from: do:missa/Sancti/08-02:Lectio
   checksum: qddnrgir
@@ -1820,4 +1791,31 @@ philipp-3-20-21:
       es: TODO
     qui-reformabit:
       verse: Philipp 3:21
+      es: TODO
+
+col-3-12-17-ipsum:
+  from: do:missa/Tempora/Epi1-0:Lectio
+  reword: { 'per Iesum Christum, Dóminum nostrum': per ipsum }
+  checksum: nluslacw
+  title: coloss
+  citation: Col 3:12-17
+  opening: fratres
+  rows:
+    induite-vos:
+      verse: Col 3:12
+      es: TODO
+    supportantes-invicem:
+      verse: Col 3:13
+      es: TODO
+    super-omnia:
+      verse: Col 3:14
+      es: TODO
+    et-pax:
+      verse: Col 3:15
+      es: TODO
+    verbum-christi:
+      verse: Col 3:16
+      es: TODO
+    omne-quodcumque:
+      verse: Col 3:17
       es: TODO

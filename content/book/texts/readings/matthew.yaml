@@ -1046,12 +1046,12 @@ matth-18-1-4:
 
 matth-24-42-47:
   from: do:missa/Sancti/10-23r:Evangelium
-  checksum: oxefherw
+  checksum: csfxzgvc
   title: sequentia-matth
   citation: Matth 24:42-47
   opening: dixit-iesus-discipulis-suis
   rows:
-    vigilate-ergo: { verse: Matth 24:42 }
+    vigilate-quia: { verse: Matth 24:42 }
     illud-autem: { verse: Matth 24:43 }
     ideo-et: { verse: Matth 24:44 }
     quis-putas: { verse: Matth 24:45 }

@@ -493,7 +493,7 @@ rom-11-33-36:
 
 1-cor-11-23-29:
   from: do:missa/Tempora/Pent01-4:Lectio
-  checksum: rxrhbgxr
+  checksum: vjpmrvvg
   title: corinth
   citation: 1 Cor 11:23-29
   opening: fratres

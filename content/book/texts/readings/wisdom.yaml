@@ -947,3 +947,36 @@ eccli-24-14:
     ab-initio:
       verse: Eccli 24:14
       es: TODO
+
+sap-10-10-17:
+  from: bible:Sap 10:10-17
+  reword: { deduxit per: deduxit Dóminus per }
+  checksum: jmnbavkm
+  title: sapient
+  citation: Sap 10:10-17
+  rows:
+    iustum-deduxit:
+      verse: Sap 10:10
+      es: TODO
+    in-fraude:
+      verse: Sap 10:11
+      es: TODO
+    custodivit-illum:
+      verse: Sap 10:12
+      es: TODO
+    haec-venditum:
+      verse: Sap 10:13
+      es: TODO
+    et-in:
+      verse: Sap 10:14
+      es: TODO
+    haec-populum:
+      verse: Sap 10:15
+      es: TODO
+    intravit-in:
+      verse: Sap 10:16
+      es: TODO
+    et-reddidit:
+      ends: suorum
+      verse: Sap 10:17
+      es: TODO

@@ -1123,3 +1123,17 @@ amen-dico-vobis-petitis:
       en: TODO
       es: TODO
       pt: TODO
+
+cum-clamarem-ad-dominum:
+  from: do:missa/Tempora/Quadp3-4:Introitus
+  reword: { Dum clamárem: Cum clamárem }
+  checksum: mhlqibjt
+  rows:
+    dum-clamarem:
+      en: TODO
+      es: TODO
+      pt: TODO
+    iacta-cogitatum:
+      en: TODO
+      es: TODO
+      pt: TODO

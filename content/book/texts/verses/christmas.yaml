@@ -184,11 +184,11 @@ omnes-gentes-quascumque:
       es: TODO
       pt: TODO
 
-exsultet-gaudio-pater:
+exsultat-gaudio-pater:
   from: do:missa/Tempora/Epi1-0:Introitus
-  checksum: ivjclcaq
+  checksum: ttbdghsq
   rows:
-    exsultet-gaudio:
+    exsultat-gaudio:
       en: TODO
       es: TODO
       pt: TODO

@@ -607,7 +607,7 @@ haec-est-virgo:
 
 o-quam-pulchra:
   from: do:missa/Commune/C6-1:GradualeP
-  checksum: rzgndvpq
+  checksum: ujwowqon
   rows:
     o-quam:
       ends: claritate

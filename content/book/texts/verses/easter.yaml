@@ -227,9 +227,9 @@ surrexit-christus-qui-creavit:
       es: TODO
       pt: TODO
 
-in-die-solemnitatis:
+in-die-sollemnitatis:
   from: do:missa/Tempora/Pasc0-4:Offertorium
-  checksum: qmiorarx
+  checksum: ndbaykyv
   rows:
     in-die:
       ends: mel
@@ -336,7 +336,7 @@ omnes-qui-in-christo:
 
 quasi-modo-geniti:
   from: do:missa/Tempora/Pasc1-0:Introitus
-  checksum: cgjjunbb
+  checksum: retdpaku
   rows:
     quasi-modo:
       ends: concupiscite

@@ -254,11 +254,11 @@ tollite-hostias-et-introite:
       es: TODO
       pt: TODO
 
-revelavit-dominus-condensa:
+revelabit-dominus-condensa:
   from: do:missa/Tempora/Quad5-4:Graduale
-  checksum: fzoznbmr
+  checksum: vobpirnc
   rows:
-    revelavit-dominus:
+    revelabit-dominus:
       en: TODO
       es: TODO
       pt: TODO
@@ -454,7 +454,7 @@ speravit-in-domino:
 
 ipsi-vero-consideraverunt:
   from: do:missa/Tempora/Quad6-0r:Graduale
-  checksum: sfxduurw
+  checksum: rduyqboa
   rows:
     ipsi-vero:
       en: TODO

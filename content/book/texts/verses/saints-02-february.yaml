@@ -442,7 +442,7 @@ non-privabit-bonis:
 
 o-domine-quia:
   from: do:missa/Sancti/02-27:Offertorium
-  checksum: etyvjnjw
+  checksum: zyihsaut
   rows:
     o-domine:
       en: TODO
@@ -454,6 +454,26 @@ ecce-sto-ad-ostium:
   checksum: iebtwvwq
   rows:
     ecce-sto:
+      en: TODO
+      es: TODO
+      pt: TODO
+
+flores-apparuerunt:
+  from: do:missa/Sancti/02-11:Graduale
+  checksum: lfraxhdh
+  rows:
+    flores-apparuerunt:
+      ends: nostra
+      en: TODO
+      es: TODO
+      pt: TODO
+
+vox-turturis-audita:
+  from: do:missa/Sancti/02-11:Graduale
+  checksum: dlpdtzen
+  rows:
+    vox-turturis:
+      ends: est
       en: TODO
       es: TODO
       pt: TODO

@@ -157,3 +157,13 @@ communicantes-christi-passionibus:
       en: TODO
       es: TODO
       pt: TODO
+
+christus-passus-est:
+  from: do:missa/Sancti/04-28:Graduale1
+  checksum: emtakvdk
+  rows:
+    christus-passus:
+      ends: eius
+      en: TODO
+      es: TODO
+      pt: TODO

@@ -1,13 +1,3 @@
-exsultabunt-sancti-in-gloria-exaltationes:
-  from: do:missa/Sancti/08-01r:Offertorium
-  checksum: wprsdqnn
-  rows:
-    exsultabunt-sancti:
-      ends: eorum
-      en: TODO
-      es: TODO
-      pt: TODO
-
 spiritus-domini-super:
   from: do:missa/Sancti/08-02:Introitus
   checksum: ajnfdbar
@@ -52,15 +42,6 @@ posui-vos-ut-eatis:
   rows:
     posui-vos:
       ends: maneat
-      en: TODO
-      es: TODO
-      pt: TODO
-
-ego-autem-cum-mihi:
-  from: do:missa/Sancti/08-02:Tractus
-  checksum: ooannuwx
-  rows:
-    ego-autem:
       en: TODO
       es: TODO
       pt: TODO
@@ -148,15 +129,6 @@ timete-dominum-omnes:
       es: TODO
       pt: TODO
 
-timete-dominum-omnes-inquirentes:
-  from: do:missa/Sancti/08-08:Graduale
-  checksum: bisiebpv
-  rows:
-    timete-dominum:
-      en: TODO
-      es: TODO
-      pt: TODO
-
 fulgebunt-iusti-et-tamquam-scintillae:
   from: do:missa/Sancti/08-08:GradualeP
   checksum: znbbfepj
@@ -235,15 +207,6 @@ signum-magnum-apparuit:
   checksum: ocsplxmq
   rows:
     signum-magnum:
-      en: TODO
-      es: TODO
-      pt: TODO
-
-cantate-domino-canticum-novum:
-  from: do:missa/Sancti/08-15:Introitus
-  checksum: tihoiwgo
-  rows:
-    cantate-domino:
       en: TODO
       es: TODO
       pt: TODO

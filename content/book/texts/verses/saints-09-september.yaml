@@ -16,9 +16,9 @@ gratias-domini-in-aeternum:
       es: TODO
       pt: TODO
 
-annuntiavi-iustitiam-tuam-cohibui:
+annuntiavi-iustitiam-in-coetu:
   from: do:missa/Sancti/09-03:Graduale
-  checksum: nnpppdqy
+  checksum: pvjcgqfn
   rows:
     annuntiavi-iustitiam:
       en: TODO
@@ -82,11 +82,11 @@ inimicos-eius-induam:
       es: TODO
       pt: TODO
 
-caro-enim-mea-vere:
+caro-mea-vere-illo:
   from: do:missa/Sancti/09-03:Communio
-  checksum: adgxavch
+  checksum: enfjwgbd
   rows:
-    caro-enim:
+    caro-mea:
       en: TODO
       es: TODO
       pt: TODO
@@ -220,6 +220,25 @@ sancte-michael-archangele:
   rows:
     sancte-michael:
       ends: iudicio
+      en: TODO
+      es: TODO
+      pt: TODO
+
+o-vos-omnes:
+  from: do:missa/Tempora/Quad5-5:Graduale
+  checksum: sqhhevbw
+  rows:
+    o-vos:
+      en: TODO
+      es: TODO
+      pt: TODO
+
+recordare-virgo-mater-dei:
+  from: do:missa/Sancti/07-16:Offertorium
+  reword: { 'Mater, in conspéctu Dei': 'Mater Dei, dum stéteris in conspéctu Dómini' }
+  checksum: pdryiqpj
+  rows:
+    recordare-virgo:
       en: TODO
       es: TODO
       pt: TODO

@@ -475,15 +475,6 @@ date-et-dabitur:
       es: TODO
       pt: TODO
 
-sacerdotes-tui-domine-induantur:
-  from: do:missa/Sancti/10-23r:Introitus
-  checksum: acvqhoru
-  rows:
-    sacerdotes-tui:
-      en: TODO
-      es: TODO
-      pt: TODO
-
 angelus-domini-raphael:
   from: do:missa/Sancti/10-24:Graduale
   checksum: paxlspha

@@ -181,3 +181,12 @@ vox-in-rama:
       en: TODO
       es: TODO
       pt: TODO
+
+gaudeamus-omnes-in-domino-thomae:
+  from: do:missa/Sancti/12-29:Introitus
+  checksum: mszyakgi
+  rows:
+    gaudeamus-omnes:
+      en: TODO
+      es: TODO
+      pt: TODO

@@ -1,5 +1,10 @@
 # Misprints in the antiphons and chants.
 
+- in: do:missa/Commune/C6-1:GradualeP
+  language: la
+  reason: A misprint.
+  find: pulchra et
+  replace: pulchra est
 - in: do:missa/Commune/C7a:Tractus
   language: la
   reason: A misprint.
@@ -15,6 +20,11 @@
   reason: A misprint.
   find: fiébant
   replace: flebant
+- in: do:missa/Sancti/02-27:Offertorium
+  language: la
+  reason: The wording of the sung books.
+  find: ego servus tuus,
+  replace: ego servus tuus, ego servus tuus,
 - in: do:missa/Sancti/05-26:Graduale
   language: la
   reason: A misprint.
@@ -60,9 +70,24 @@
   reason: A misprint.
   find: in dic mala
   replace: in die mala
+- in: do:missa/Sancti/08-02:Tractus
+  language: la
+  reason: A misprint.
+  find: convertátur
+  replace: convertétur
+- in: do:missa/Sancti/09-03:Communio
+  language: la
+  reason: The wording of the Bible.
+  find: Caro enim
+  replace: Caro
+- in: do:missa/Sancti/09-03:Graduale
+  language: la
+  reason: The wording of the Bible.
+  find: justítiam tuam in
+  replace: justítiam in
 - in: do:missa/Sancti/10-03:GradualeP
   language: la
-  reason: Misprint.
+  reason: A misprint.
   find: estDóminus
   replace: est Dóminus
 - in: do:missa/Sancti/12-08:Graduale
@@ -70,6 +95,16 @@
   reason: A misprint.
   find: es tu.
   replace: es tu,
+- in: do:missa/Tempora/Epi1-0:Introitus
+  language: la
+  reason: The wording of the sung books.
+  find: Exsúltet gáudio
+  replace: Exsúltat gáudio
+- in: do:missa/Tempora/Pasc1-0:Introitus
+  language: la
+  reason: The wording of the sung books.
+  find: rationábiles
+  replace: rationábile
 - in: do:missa/Tempora/Pent02-0:Introitus
   language: la
   reason: A misprint.
@@ -95,6 +130,16 @@
   reason: A misprint.
   find: de duxérunt
   replace: deduxérunt
+- in: do:missa/Tempora/Quad5-4:Graduale
+  language: la
+  reason: A misprint.
+  find: Revelávit
+  replace: Revelábit
+- in: do:missa/Tempora/Quad6-0r:Graduale
+  language: la
+  reason: The wording of older Missals.
+  find: conspexérunt
+  replace: inspexérunt
 - in: do:missa/Tempora/Quadp1-0:Graduale
   language: la
   reason: A misprint.

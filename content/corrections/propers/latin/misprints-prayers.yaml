@@ -10,11 +10,6 @@
   reason: A misprint.
   find: lætíficant
   replace: lætíficent
-- in: do:missa/Sancti/03-17:Oratio
-  language: la
-  reason: A misprint.
-  find: prædicándam
-  replace: prædicándum
 - in: do:missa/Sancti/03-28:Postcommunio
   language: la
   reason: A misprint.
@@ -40,6 +35,11 @@
   reason: A misprint.
   find: ilustrári
   replace: illustrári
+- in: do:missa/Sancti/06-04:Postcommunio
+  language: la
+  reason: A misprint.
+  find: Sacrosáncta
+  replace: Sacrosáncti
 - in: do:missa/Sancti/06-05:Secreta
   language: la
   reason: A misprint.
@@ -100,6 +100,11 @@
   reason: A misprint.
   find: cui Cor
   replace: qui Cor
+- in: do:missa/Sancti/10-07:Postcommunio
+  language: la
+  reason: A misprint.
+  find: Sacratíssimæ
+  replace: Sanctíssimæ
 - in: do:missa/Sancti/10-07cc:Postcommunio
   language: la
   reason: A misprint.
@@ -115,6 +120,11 @@
   reason: A misprint.
   find: natalícia pérfrui
   replace: natalício pérfrui
+- in: do:missa/Sancti/11-30:Postcommunio
+  language: la
+  reason: A misprint.
+  find: Andréæ Apóstoli
+  replace: Andréæ
 - in: do:missa/Tempora/Adv3-3:Secreta
   language: la
   reason: A misprint.

@@ -55,6 +55,11 @@
   reason: A misprint.
   find: postquam occídent
   replace: postquam occíderit
+- in: do:missa/Sancti/04-14:Evangelium
+  language: la
+  reason: A misprint.
+  find: Nihil est opértum
+  replace: Nihil opértum est
 - in: do:missa/Sancti/04-14:Lectio
   language: la
   reason: A misprint.
@@ -135,6 +140,11 @@
   reason: A misprint.
   find: hujus ignorántia
   replace: hujus ignorántiæ
+- in: do:missa/Sancti/10-23r:Evangelium
+  language: la
+  reason: The wording of the Bible.
+  find: Vigiláte ergo
+  replace: Vigiláte
 - in: do:missa/Sancti/10-25:Evangelium
   language: la
   reason: A misprint.

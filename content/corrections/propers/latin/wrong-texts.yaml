@@ -25,3 +25,18 @@
   reason: It is the longer form that belongs to Passiontide.
   find: 'gloriósis méritis et précibus ómnium Sanctórum Cruci fidéliter astántium intercedéntibus, '
   replace: ''
+- in: do:missa/Sancti/11-02m3:Oratio
+  language: la
+  reason: It is the prayer for brethren and benefactors.
+  find: nostræ congregatiónis fratres, propínquos et benefactóres, qui
+  replace: ánimas famulórum famularúmque tuárum, quæ
+- in: do:missa/Sancti/11-02m3:Postcommunio
+  language: la
+  reason: It is the prayer for brethren and benefactors.
+  find: fratrum, propinquórum et benefactórum nostrórum
+  replace: famulórum famularúmque tuárum
+- in: do:missa/Sancti/11-02m3:Secreta
+  language: la
+  reason: It is the prayer for brethren and benefactors.
+  find: fratrum, propinquórum et benefactórum nostrórum
+  replace: ómnium fidélium defunctórum
