@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { useServices } from '../contexts/ServicesContext';
 import { useSittings } from '../contexts/SittingsContext';
 import type { Place } from '../liturgy/place';
-import { isSameSitting, sittingNameOf } from '../liturgy/sitting';
+import { inViewOf, isSameSitting, sittingNameOf } from '../liturgy/sitting';
 import { formatTextRef, type TextFields, type TextKind, type TextRef } from '../liturgy/textRef';
 import type { TextParams } from '../routes';
 import { nowAt, type Now } from './useNow';
@@ -35,7 +35,7 @@ export interface Sitting<Kind extends TextKind = TextKind> {
  */
 export function useSitting<Kind extends TextKind, const Usual extends TextFields<Kind>>(
   { name: kind, params: asked }: { name: Kind; params?: NoInfer<TextParams<Kind>> },
-  usual: (now: Now) => Usual,
+  usual: (now: Now, asked?: NoInfer<TextParams<Kind>>) => Usual,
   afterwards?: (now: Now) => NoInfer<TextParams<Kind>> | undefined,
 ): Sitting<Kind> {
   const { clock } = useServices();
@@ -46,12 +46,13 @@ export function useSitting<Kind extends TextKind, const Usual extends TextFields
     const now = nowAt(clock());
     const { place, ...choices } = { ...params };
     const withChoices = (fields: object) => defaults({ kind }, choices, fields) as TextRef<Kind>;
-    const text = withChoices(usual(now));
+    const text = withChoices(usual(now, params));
     const name = sittingNameOf(text, now.today);
     const kept = place ? undefined : sittings.find(name);
-    const resumes = kept && formatTextRef(withChoices(kept.text)) === formatTextRef(kept.text);
+    const keptText = kept && inViewOf(text, kept.text);
+    const resumes = kept && keptText && formatTextRef(withChoices(keptText)) === formatTextRef(keptText);
     return resumes
-      ? { name, opening, text: withChoices(kept.text), start: kept.place, isGlance: false }
+      ? { name, opening, text: withChoices(keptText), start: kept.place, isGlance: false }
       : { name, opening, text, start: place, isGlance: Boolean(place) };
   }
 

@@ -28,3 +28,8 @@ export function sittingNameOf(text: TextRef, today: CivilDate): string {
       return `${text.kind}${ifNotToday}`;
   }
 }
+
+/** The whole Mass and its Propers are two views of one sitting. The one that is asked for opens, at the place kept. */
+export function inViewOf(asked: TextRef, kept: TextRef): TextRef {
+  return asked.kind === 'latin-mass' && kept.kind === 'latin-mass' ? { ...kept, only: asked.only } : kept;
+}

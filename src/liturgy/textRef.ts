@@ -24,6 +24,7 @@ const TextRefSchema = v.variant('kind', [
     mass: v.string(),
     calendar: v.picklist(CALENDARS),
     form: v.picklist(MASS_FORMS),
+    only: v.optional(v.literal('propers')),
     deceased: v.optional(v.picklist(OPTION_VALUES.deceased)),
     procession: v.optional(v.picklist(OPTION_VALUES.procession)),
     sequence: v.optional(v.picklist(OPTION_VALUES.sequence)),

@@ -62,7 +62,7 @@ describe('deep inside the Easter Vigil', () => {
   });
 
   it('holds the top block when Low Mass becomes Sung', async () => {
-    await choose(page, /^Low or Sung/, /^Sung Mass/);
+    await choose(page, /^Which Mass/, /^Sung Mass/);
     await expectSamePlace();
   });
 

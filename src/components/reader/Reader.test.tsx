@@ -32,7 +32,7 @@ describe('the top block', () => {
 
   it('stays when Low Mass becomes Sung', async () => {
     await openAtSanctus();
-    await tap(/^Low or Sung/);
+    await tap(/^Which Mass/);
     await tap(/^Sung Mass/, 'radio');
     await screen.findAllByText(/incense/);
     expect(topBlock().part).toBe('sanctus');
@@ -42,7 +42,7 @@ describe('the top block', () => {
     await store({ 'hodie:2:setting:massForm': 'sung' });
     await openMass();
     await scrollTo('mass/offering-incense');
-    await tap(/^Low or Sung/);
+    await tap(/^Which Mass/);
     await tap(/^Low Mass/, 'radio');
     await screen.findAllByText(/leonine/);
     await kill();

@@ -27,6 +27,7 @@ export function AppText({ variant = 'body', tone = 'ink', centred, inBar, style,
 const variants = StyleSheet.create({
   display: { fontFamily: FONTS.serifBold, fontSize: 32, lineHeight: 37 },
   title: { fontFamily: FONTS.serifBold, fontSize: 21, lineHeight: 25 },
+  longTitle: { fontFamily: FONTS.serifBold, fontSize: 17, lineHeight: 20 },
   name: { fontFamily: FONTS.serifBold, fontSize: 19, lineHeight: 23 },
   latin: { fontFamily: FONTS.serifItalic, fontSize: 18, lineHeight: 23 },
   quote: { fontFamily: FONTS.serifItalic, fontSize: 16, lineHeight: 20 },

@@ -17,6 +17,26 @@ export interface Choice<Value> {
   onChoose(value: Value): void;
 }
 
+/** A card of options, of which one is chosen. */
+export function Options<Value extends string>({ options, value, onChoose }: Omit<Choice<Value>, 'title'>) {
+  return (
+    <Card>
+      {options.map((option) => (
+        <ListRow
+          key={option.value}
+          role="radio"
+          aria-checked={option.value === value}
+          title={option.label}
+          detail={option.detail}
+          highlighted={option.value === value}
+          endIcon={option.value === value ? 'checkmark' : null}
+          onPress={() => onChoose(option.value)}
+        />
+      ))}
+    </Card>
+  );
+}
+
 interface ChooserProps<Value> extends Choice<Value> {
   /** Draws the control that opens the sheet, given the label of the chosen option. */
   children(open: () => void, chosen: string): ReactNode;
@@ -31,23 +51,14 @@ export function Chooser<Value extends string>({ title, options, value, onChoose,
       {children(() => setOpen(true), chosen?.label ?? title)}
       {isOpen && (
         <Sheet title={title} onClose={() => setOpen(false)}>
-          <Card>
-            {options.map((option) => (
-              <ListRow
-                key={option.value}
-                role="radio"
-                aria-checked={option === chosen}
-                title={option.label}
-                detail={option.detail}
-                highlighted={option === chosen}
-                endIcon={option === chosen ? 'checkmark' : null}
-                onPress={() => {
-                  setOpen(false);
-                  onChoose(option.value);
-                }}
-              />
-            ))}
-          </Card>
+          <Options
+            options={options}
+            value={value}
+            onChoose={(picked) => {
+              setOpen(false);
+              onChoose(picked);
+            }}
+          />
         </Sheet>
       )}
     </>

@@ -5,15 +5,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACE, TOUCH_TARGET } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
-import { AppText } from './AppText';
+import { HeaderTitles, type HeaderTitlesProps } from './HeaderTitles';
 import { IconButton } from './IconButton';
 import { SafeArea } from './SafeArea';
 
-export interface HeaderProps {
-  title: string;
-  subtitle?: string;
-  /** Stands before the subtitle. */
-  ornament?: ReactNode;
+export interface HeaderProps extends HeaderTitlesProps {
   /** A cross in place of the back arrow. */
   closes?: boolean;
   /** What the arrow or cross does, if not to go back. */
@@ -25,7 +21,7 @@ export interface HeaderProps {
 }
 
 /** The bar at the top of every screen in the stack. */
-export function Header({ title, subtitle, ornament, closes, onLeave, action, controls }: HeaderProps) {
+export function Header({ closes, onLeave, action, controls, ...titles }: HeaderProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
@@ -44,19 +40,7 @@ export function Header({ title, subtitle, ornament, closes, onLeave, action, con
             label={t(closes ? 'common.close' : 'common.back')}
             onPress={onLeave ?? navigation.goBack}
           />
-          <View style={styles.titles}>
-            <AppText role="heading" variant="title" centred inBar>
-              {title}
-            </AppText>
-            {subtitle ? (
-              <View style={styles.subtitle}>
-                {ornament}
-                <AppText variant="caption" tone="muted" centred inBar>
-                  {subtitle}
-                </AppText>
-              </View>
-            ) : null}
-          </View>
+          <HeaderTitles {...titles} />
           {controls && isLandscape && <View style={[styles.controls, styles.beside]}>{controls}</View>}
           <View style={styles.action}>{action}</View>
         </View>
@@ -70,8 +54,6 @@ const styles = StyleSheet.create({
   header: { borderBottomWidth: 1 },
   inside: { padding: SPACE.xs },
   line: { flexDirection: 'row', alignItems: 'center' },
-  titles: { flex: 1, alignItems: 'center', paddingVertical: SPACE.xs },
-  subtitle: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   action: { minWidth: TOUCH_TARGET },
   controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.sm },
   beside: { maxWidth: '55%' },

@@ -104,7 +104,7 @@ it('opens the Prayers after Low Mass once Sung Mass has been chosen', async () =
   await tap('Latin Mass');
   await scrollTo('mass/leonine-prayers (');
   await tap('Bookmark');
-  await tap(/^Low or Sung/);
+  await tap(/^Which Mass/);
   await tap(/^Sung Mass/, 'radio');
   await kill();
   await openList();

@@ -1,9 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Reader } from '../../../components/reader/Reader';
-import { ChoicePill } from '../../../components/ui/ChoicePill';
+import { Options } from '../../../components/ui/Chooser';
 import { ColourDot } from '../../../components/ui/ColourDot';
 import { IconButton } from '../../../components/ui/IconButton';
+import { Segments } from '../../../components/ui/Segments';
+import { Sheet } from '../../../components/ui/Sheet';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useDescribeDay } from '../../../hooks/useDescribeDay';
 import { useFormatDate } from '../../../hooks/useFormatDate';
@@ -12,6 +15,7 @@ import { useSitting } from '../../../hooks/useSitting';
 import { partsOf } from '../../../liturgy/dates';
 import { massesOn, nightMassAt } from '../../../liturgy/ordo';
 import { MASS_FORMS, type MassForm } from '../../../liturgy/ordo/types';
+import { usualFormOn } from '../../../liturgy/ordo/usualForm';
 import { ordoOfText } from '../../../liturgy/textRef';
 import type { ScreenProps, TextParams } from '../../../routes';
 
@@ -30,7 +34,12 @@ export function LatinMassScreen({ navigation, route }: ScreenProps<'latin-mass'>
 
   const sitting = useSitting(
     route,
-    ({ today }) => ({ date: today, mass: 'day', calendar: 'universal', form: massForm }),
+    ({ today }, asked) => ({
+      date: today,
+      mass: 'day',
+      calendar: 'universal',
+      form: usualFormOn(asked?.date ?? today, massForm),
+    }),
     massOfTheNight,
   );
   const { date, mass, calendar, form } = sitting.text;
@@ -38,49 +47,61 @@ export function LatinMassScreen({ navigation, route }: ScreenProps<'latin-mass'>
   const ordo = ordoOfText(sitting.text);
   const isThisYear = partsOf(date).year === thisYear;
 
+  const day = formatDate(date, isThisYear ? 'day' : 'dayAndYear');
+  const isMass = ordo.rite !== 'good-friday';
+  const subtitle = `${day} · ${isMass ? t(`latinMass.${form}`) : describeDay(ordo)}`;
+  const [isChoosing, setChoosing] = useState(false);
+
   function chooseForm(chosen: MassForm): void {
+    setChoosing(false);
     sitting.change({ form: chosen });
     choose('massForm', chosen);
   }
 
-  const controls = (
-    <>
-      <ChoicePill
-        title={t('latinMass.form')}
-        options={MASS_FORMS.map((value) => ({
-          value,
-          label: t(`latinMass.${value}`),
-          detail: t(`latinMass.${value}Detail`),
-        }))}
-        value={form}
-        onChoose={chooseForm}
-      />
-      {masses.length > 1 && (
-        <ChoicePill
-          title={t('latinMass.choice')}
-          options={masses.map(({ id, label }) => ({ value: id, label: label[language] }))}
-          value={mass}
-          onChoose={(id) => sitting.change({ mass: id })}
-        />
-      )}
-    </>
-  );
+  function chooseMass(id: string): void {
+    setChoosing(false);
+    sitting.change({ mass: id });
+  }
 
   return (
-    <Reader
-      sitting={sitting}
-      header={{
-        subtitle: `${formatDate(date, isThisYear ? 'day' : 'dayAndYear')} · ${describeDay(ordo)}`,
-        ornament: <ColourDot colour={ordo.colour} />,
-        controls: ordo.rite === 'good-friday' ? undefined : controls,
-        action: (
-          <IconButton
-            icon="calendar-outline"
-            label={t('dayPicker.title')}
-            onPress={() => navigation.navigate('day-picker', { date })}
+    <>
+      <Reader
+        sitting={sitting}
+        header={{
+          subtitle,
+          ornament: <ColourDot colour={ordo.colour} />,
+          subtitleAction: isMass
+            ? {
+                label: `${t('latinMass.choice')}: ${subtitle} · ${describeDay(ordo)}`,
+                onPress: () => setChoosing(true),
+              }
+            : undefined,
+          action: (
+            <IconButton
+              icon="calendar-outline"
+              label={t('dayPicker.title')}
+              onPress={() => navigation.navigate('day-picker', { date })}
+            />
+          ),
+        }}
+      />
+      {isChoosing && (
+        <Sheet title={t('latinMass.choice')} onClose={() => setChoosing(false)}>
+          <Segments
+            title={t('latinMass.form')}
+            options={MASS_FORMS.map((value) => ({ value, label: t(`latinMass.${value}`) }))}
+            value={form}
+            onChoose={chooseForm}
           />
-        ),
-      }}
-    />
+          {masses.length > 1 && (
+            <Options
+              options={masses.map(({ id, label }) => ({ value: id, label: label[language] }))}
+              value={mass}
+              onChoose={chooseMass}
+            />
+          )}
+        </Sheet>
+      )}
+    </>
   );
 }

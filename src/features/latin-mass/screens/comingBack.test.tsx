@@ -30,15 +30,15 @@ describe('a chosen Mass', () => {
   });
 
   it.each([
-    ['lasts through a restart, with its place', '2027-11-05T07:30', /^5 November · Black/, true],
-    ['gives way to the Mass of the day after the sitting', '2027-11-05T18:00', /^5 November · Green/, false],
+    ['lasts through a restart, with its place', '2027-11-05T07:30', /5 November · Low Mass · Black/, true],
+    ['gives way to the Mass of the day after the sitting', '2027-11-05T18:00', /5 November · Low Mass · Green/, false],
   ])('%s', async (_, later, subtitle, isAtCanon) => {
     await openMass('2027-11-05T07:00');
     await chooseRequiem();
     await scrollTo('mass/canon');
     await kill();
     await openMass(later);
-    expect(screen.getByText(subtitle)).toBeOnTheScreen();
+    expect(screen.getByLabelText(subtitle)).toBeOnTheScreen();
     expect(topBlock().part === 'canon').toBe(isAtCanon);
   });
 
@@ -47,7 +47,7 @@ describe('a chosen Mass', () => {
     await chooseRequiem();
     await tap('Back');
     await tap('Latin Mass');
-    expect(await screen.findByText(/^5 November · Black/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/5 November · Low Mass · Black/)).toBeOnTheScreen();
   });
 
   it('is today’s once midnight has brought its day', async () => {
