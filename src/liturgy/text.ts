@@ -32,8 +32,10 @@ interface StepBase {
   /** Names the place in the rite, and is unique within the text. Bookmarks store it, so it must not change. */
   id: string;
   part: string;
-  /** It changes with the day. */
+  /** It is one of the day's own texts. */
   proper?: boolean;
+  /** It stands on the tint, as a proper text does unless this says otherwise. */
+  tinted?: boolean;
   /** Marks every spoken row as said in silence. */
   silent?: boolean;
 }
@@ -45,6 +47,7 @@ export type Step = StepBase & ({ passage: string } | { rows: readonly Row[] });
 export interface Block extends Row {
   part: string;
   proper: boolean;
+  tinted?: boolean;
 }
 
 export function isSpoken({ style }: Pick<Row, 'style'>): boolean {

@@ -33,7 +33,7 @@ export function BlockRow({ shown, isFirst }: BlockRowProps) {
       style={[
         styles.row,
         (isFirst || block.style === 'heading') && styles.opening,
-        block.proper && { backgroundColor: palette.tint, borderColor: palette.gold },
+        block.tinted && { backgroundColor: palette.tint, borderColor: palette.gold },
       ]}
     >
       {block.posture && (

@@ -8,6 +8,7 @@ import { useSettings } from '../../contexts/SettingsContext';
 import { useBookmarkActions, useBookmarks } from '../../hooks/useBookmarks';
 import type { Sitting } from '../../hooks/useSitting';
 import { excerptAt } from '../../liturgy/excerpt';
+import { propersAmong } from '../../liturgy/mass/propersOnly';
 import type { Block } from '../../liturgy/text';
 import { formatTextRef } from '../../liturgy/textRef';
 import { isBookmarkAt } from '../../services/storage/bookmarks';
@@ -38,7 +39,11 @@ const typeOf = ({ block }: ShownBlock): string => block.style;
 export function OpenText({ sitting, blocks, renderAfter, footer }: OpenTextProps) {
   const { language, displayMode, fontStep } = useSettings();
   const { width, fontScale } = useWindowDimensions();
-  const shown = useMemo(() => present(blocks, language, displayMode), [blocks, language, displayMode]);
+  const isPropersOnly = sitting.text.kind === 'latin-mass' && sitting.text.only === 'propers';
+  const shown = useMemo(
+    () => present(isPropersOnly ? propersAmong(blocks) : blocks, language, displayMode),
+    [blocks, isPropersOnly, language, displayMode],
+  );
 
   const [listHeight, setListHeight] = useState(0);
   const [showsContents, setShowsContents] = useState(false);

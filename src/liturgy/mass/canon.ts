@@ -8,7 +8,7 @@ function preface(ordo: MassOrdo): Step[] {
     heading('preface'),
     postureAt('preface', ordo),
     words('preface-dialogue'),
-    words('preface', ordo.preface),
+    proper(words('preface', ordo.preface), ordo.preface !== 'common'),
   ]);
 }
 

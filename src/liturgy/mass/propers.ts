@@ -1,6 +1,6 @@
 import type { Chants, MassOrdo } from '../ordo/types';
 import type { Step } from '../text';
-import { formulaStep, ownStep } from './propersKeys';
+import { formulaStep, ownStep, properFormulaStep } from './propersKeys';
 import { lessonSteps } from './propersLessons';
 import { prayerSteps } from './propersPrayers';
 
@@ -20,7 +20,8 @@ function introit(ordo: MassOrdo): Step[] {
   return [
     ownStep(ordo, 'introit', 'introit'),
     ...(hasGloriaPatri ? [formulaStep('introit', 'introit-doxology', 'gloria-patri')] : []),
-    ownStep(ordo, 'introit', 'introit-repeated'),
+    // Among the Propers alone, the antiphon is given once.
+    { ...ownStep(ordo, 'introit', 'introit-repeated'), proper: false, tinted: true },
   ];
 }
 
@@ -32,7 +33,7 @@ function chants(ordo: MassOrdo): Step[] {
   ]);
   if (sung.at(-1) !== 'alleluia') return steps;
   // A Sequence comes before the last Alleluia (n. 470).
-  return [...steps, formulaStep(ordo.sequence ? 'sequence' : 'alleluia', 'last-alleluia', 'alleluia')];
+  return [...steps, properFormulaStep(ordo.sequence ? 'sequence' : 'alleluia', 'last-alleluia', 'alleluia')];
 }
 
 function gospel(ordo: MassOrdo): Step[] {
@@ -56,7 +57,7 @@ function prayerOverPeople(ordo: MassOrdo): Step[] {
 function lastGospel(ordo: MassOrdo): Step[] {
   if (ordo.lastGospel !== 'proper') return [];
   const part = 'last-gospel';
-  return [formulaStep(part, part, 'gospel-of-the-palms'), formulaStep(part, `${part}-response`, 'deo-gratias')];
+  return [properFormulaStep(part, part, 'gospel-of-the-palms'), formulaStep(part, `${part}-response`, 'deo-gratias')];
 }
 
 const PROPERS = {

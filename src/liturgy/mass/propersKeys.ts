@@ -25,7 +25,12 @@ export function ownStep(ordo: MassOrdo, part: MassPart, piece: string, id = piec
   return { id, part, proper: true, passage: properKey(ordo, ordo.formulary, piece) };
 }
 
-/** A heading, greeting or response from content/texts/propers, which is the same in every formulary. */
+/** A heading, greeting or response which is the same in every formulary. */
 export function formulaStep(part: MassPart, id: string, formula: string): Step {
-  return { id, part, proper: true, passage: `proper/${formula}` };
+  return { id, part, tinted: true, passage: `proper/${formula}` };
+}
+
+/** A formula without which the day's own text would be unfinished. */
+export function properFormulaStep(part: MassPart, id: string, formula: string): Step {
+  return { ...formulaStep(part, id, formula), proper: true };
 }

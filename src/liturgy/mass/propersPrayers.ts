@@ -1,7 +1,7 @@
 import { inEachLanguage, type Wording } from '../languages';
 import type { AddedPrayers, MassOrdo } from '../ordo/types';
 import type { Step } from '../text';
-import { formulaStep, properKey } from './propersKeys';
+import { formulaStep, properFormulaStep, properKey } from './propersKeys';
 
 type PrayerPart = 'collect' | 'secret' | 'postcommunion';
 
@@ -40,8 +40,8 @@ export function prayerSteps(ordo: MassOrdo, part: PrayerPart, piece: string = pa
   const second = underOneConclusion(commemorated, part, ordo);
 
   if (part === 'secret') {
-    const between = second.length > 0 ? [formulaStep(part, 'secret-silent-end', 'silent-end-of-secret')] : [];
-    return [...first, ...between, ...second, formulaStep(part, 'secret-aloud', 'end-of-secret')];
+    const between = second.length > 0 ? [properFormulaStep(part, 'secret-silent-end', 'silent-end-of-secret')] : [];
+    return [...first, ...between, ...second, properFormulaStep(part, 'secret-aloud', 'end-of-secret')];
   }
   const between = second.length > 0 ? [formulaStep(part, `${part}-second-oremus`, 'oremus')] : [];
   return [formulaStep(part, `${part}-oremus`, 'oremus'), ...first, ...between, ...second];

@@ -30,7 +30,7 @@ export function part(name: MassPart, pieces: readonly (Piece | false)[]): Step[]
   return compact(pieces).map((piece) => ({ ...piece, part: name }));
 }
 
-/** A part that changes with the day, heading and all. */
+/** A part that holds a Proper stands on the tint, with its heading, rubrics and greeting. */
 export function properPart(name: MassPart, pieces: readonly (Piece | false)[]): Step[] {
-  return part(name, pieces).map((step) => ({ ...step, proper: true }));
+  return part(name, pieces).map((step) => ({ ...step, tinted: true }));
 }

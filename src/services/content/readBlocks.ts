@@ -22,6 +22,7 @@ async function readPassages(database: ContentDatabase, keys: string[]): Promise<
 function place(row: Row, step: Step): Block {
   const block: Block = Object.assign({ part: step.part, proper: step.proper ?? false }, row);
   block.id = `${step.id}/${row.id}`;
+  if (step.tinted ?? step.proper) block.tinted = true;
   if (step.silent && isSpoken(row)) block.silent = true;
   return block;
 }

@@ -55,9 +55,9 @@ export interface BookmarkStore {
   recut(bookmark: Bookmark): Promise<Bookmark>;
 }
 
-/** A Mass is one text whether it is Low or Sung, and whichever Eucharistic Prayer is said in it. */
+/** A Mass is one text whether it is Low or Sung, whole or not, and whichever Eucharistic Prayer is said in it. */
 function withoutVariant(text: TextRef | undefined): object | undefined {
-  if (text?.kind === 'latin-mass') return { ...text, form: undefined };
+  if (text?.kind === 'latin-mass') return { ...text, form: undefined, only: undefined };
   return text?.kind === 'order-of-mass' ? { kind: text.kind } : text;
 }
 

@@ -7,7 +7,7 @@ const step = stepsOfRite('holy-thursday');
 const REWORDED = ['communicantes', 'hanc-igitur', 'hanc-igitur-petition', 'qui-pridie', 'agnus-dei'];
 
 /** Keeps the id, so that a bookmark made on another day finds its place. */
-const inTodaysWords = ({ id, part }: Step): Step[] => [{ ...step(id), id, part }];
+const inTodaysWords = ({ id, part }: Step): Step[] => [{ ...step(id), id, part, tinted: true }];
 
 /** The evening Mass of the Lord's Supper, with the washing of feet, the procession and the stripping of the altars. */
 export const holyThursday: Weave = (mass) => {

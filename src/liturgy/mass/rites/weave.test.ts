@@ -40,6 +40,7 @@ describe('stepsOfRite', () => {
       id: 'palms-gospel',
       part: 'palms-gospel',
       proper: true,
+      tinted: false,
       passage: 'rite/palms/gospel',
     });
   });

@@ -23,11 +23,14 @@ export function changeStep(mass: readonly Step[], id: string, change: (step: Ste
   return mass.flatMap((step) => (step.id === id ? change(step) : step));
 }
 
-/** Makes the steps of one rite. Each is the passage `rite/<rite>/<name>`, and a part of its own unless given one. */
+/**
+ * Makes the steps of one rite. Each is the passage `rite/<rite>/<name>`, and a part of its own unless given one. Only
+ * what stands within a part of the Mass is tinted: over a whole rite the tint would tell nothing.
+ */
 export function stepsOfRite(rite: Rite): (name: string, part?: MassPart) => Step {
   return (name, part) => {
     const id = `${rite}-${name}`;
-    return { id, part: part ?? id, proper: true, passage: `rite/${rite}/${name}` };
+    return { id, part: part ?? id, proper: true, tinted: part !== undefined, passage: `rite/${rite}/${name}` };
   };
 }
 

@@ -9,7 +9,7 @@ export const wedding: Weave = (mass) => {
   let service = withoutParts(mass, ['leonine-prayers']);
   service = changePart(service, 'entrance', (entrance) => [...entrance, ...MARRIAGE]);
   service = changeStep(service, 'pater-noster', ({ id }) => [
-    { ...step('pater-noster', 'pater-noster'), id, proper: false },
+    { ...step('pater-noster', 'pater-noster'), id, proper: false, tinted: false },
     step('blessing'),
     { ...step('libera-nos'), proper: false },
   ]);
