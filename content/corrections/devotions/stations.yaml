@@ -4,18 +4,6 @@
   replace: "dulcem Natum\nMoriéndo"
   reason: The line is broken a word too soon.
 
-- in: do:missa/Sancti/09-15:Sequentia
-  language: en
-  find: dear Mother’s pain untold.
-  replace: dear Mother to behold?
-  reason: The line has the ending of the next stanza.
-
-- in: do:missa/Sancti/09-15:Sequentia
-  language: en
-  find: ‘Whelmed
-  replace: Whelmed
-  reason: A stray quotation mark.
-
 - in: pr:stationsOfTheCross:prayers.stationsOpeningPrayer
   language: es
   find: Perdóname, Señor, y permíteme

@@ -1,10 +1,5 @@
 # Faults in the English of the Hours.
 
-- in: do:horas/Tempora/Pasc7-0:Hymnus Laudes
-  language: en
-  reason: The doxology takes two stanzas for the Latin's one.
-  find: "seven—\n_\n"
-  replace: "seven—\n"
 - in: do:horas/Sancti/11-01:Hymnus Laudes
   language: en
   reason: A capital is missing or misplaced.
@@ -30,31 +25,11 @@
   reason: A capital is missing or misplaced.
   find: thy peaceful
   replace: Thy peaceful
-- in: do:horas/Sancti/05-08:Hymnus Vespera
-  language: en
-  reason: A capital is missing or misplaced.
-  find: thee with the Angels
-  replace: Thee with the Angels
-- in: do:horas/Sancti/05-08:Hymnus Vespera
-  language: en
-  reason: A stop is missing or misplaced.
-  find: Jesu Life, spring
-  replace: Jesu, life-spring
-- in: do:horas/Sancti/05-08:Hymnus Vespera
-  language: en
-  reason: A misprint.
-  find: rebel power.
-  replace: rebel powers
 - in: do:horas/Sancti/07-01:Hymnus Vespera
   language: en
   reason: A capital is missing or misplaced.
   find: thy God who
   replace: Thy God who
-- in: do:horas/Sancti/05-01r:Hymnus Laudes
-  language: en
-  reason: The Latin says something else.
-  find: Strength and strife
-  replace: Violence and strife
 - in: do:horas/Psalterium/Psalmorum/Psalm84
   language: en
   reason: Some words are left out.
@@ -84,7 +59,7 @@
 - in: do:horas/Commune/C8:Hymnus Laudes
   language: en
   reason: A control character stands for a dash.
-  find: ", \x97"
+  find: ', '
   replace: ' –'
 - in: do:horas/Psalterium/Psalmorum/Psalm210
   language: en
@@ -146,3 +121,120 @@
   reason: A capital is missing or misplaced.
   find: For his name
   replace: for his name
+- in: do:horas/Sancti/11-01:Hymnus Vespera
+  language: en
+  reason: The asterisk is a rubrical sign.
+  find: '* To God'
+  replace: To God
+- in: do:horas/Commune/C11:Hymnus Matutinum
+  language: en
+  reason: The asterisk is a rubrical sign.
+  find: '* All'
+  replace: All
+- in: do:horas/Psalterium/Special/Major Special:Hymnus Pasch Laudes
+  language: en
+  reason: The asterisk is a rubrical sign.
+  find: '* To God'
+  replace: To God
+- in: do:horas/Psalterium/Special/Major Special:Hymnus Pasch Vespera
+  language: en
+  reason: The asterisk is a rubrical sign.
+  find: '* Hymns'
+  replace: Hymns
+- in: do:horas/Psalterium/Special/Major Special:Hymnus Day0 Vespera
+  language: en
+  reason: The asterisk is a rubrical sign.
+  find: '* O Father'
+  replace: O Father
+- in: do:horas/Psalterium/Special/Minor Special:Hymnus Completorium
+  language: en
+  reason: The asterisk is a rubrical sign.
+  find: '* O Father'
+  replace: O Father
+- in: do:horas/Commune/C8:Hymnus Laudes
+  language: en
+  reason: A stop is missing or misplaced.
+  find: of eternity,
+  replace: of eternity.
+- in: do:horas/Sancti/03-19:Hymnus Vespera
+  language: en
+  reason: The apostrophe is turned the wrong way.
+  find: "'mid"
+  replace: ’mid
+- in: do:horas/Sancti/08-06:Hymnus Laudes
+  language: en
+  reason: A capital is missing or misplaced.
+  find: thy presence
+  replace: Thy presence
+- in: do:missa/Tempora/Quad6-5r:Prelude
+  language: en
+  reason: A stop is missing or misplaced.
+  find: Wood the ruin,
+  replace: Wood, the ruin
+- in: do:horas/Psalterium/Mariaant:Advent
+  language: en
+  reason: A stop is missing or misplaced.
+  find: |
+    cry
+  replace: |
+    cry,
+- in: do:horas/Psalterium/Mariaant:Advent
+  language: en
+  reason: A stop is missing or misplaced.
+  find: nothing made.
+  replace: nothing made,
+- in: do:horas/Tempora/Epi1-0:Hymnus Laudes
+  language: en
+  reason: A capital is missing or misplaced.
+  find: Thy breast
+  replace: thy breast
+- in: do:horas/Tempora/Epi1-0:Hymnus Laudes
+  language: en
+  reason: A capital is missing or misplaced.
+  find: who parents
+  replace: Who parents
+- in: do:horas/Tempora/Epi1-0:Hymnus Laudes
+  language: en
+  reason: A capital is missing or misplaced.
+  find: and Paraclete
+  replace: And Paraclete
+- in: do:horas/Tempora/Epi1-0:Hymnus Vespera
+  language: en
+  reason: A capital is missing or misplaced.
+  find: who parents
+  replace: Who parents
+- in: do:horas/Tempora/Epi1-0:Hymnus Vespera
+  language: en
+  reason: A capital is missing or misplaced.
+  find: and Paraclete
+  replace: And Paraclete
+- in: do:horas/Tempora/Epi1-0:Hymnus Vespera
+  language: en
+  reason: A capital is missing or misplaced.
+  find: A Father
+  replace: A father
+- in: do:horas/Tempora/Nat2-0:Hymnus Laudes
+  language: en
+  reason: A misprint.
+  find: the sigh,
+  replace: the sighs
+- in: do:horas/Tempora/Nat2-0:Hymnus Laudes
+  language: en
+  reason: A stop is missing or misplaced.
+  find: spirit cries
+  replace: spirit cries,
+- in: do:horas/Psalterium/Special/Major Special:Hymnus Day0 Laudes hiemalis
+  language: en
+  reason: A stop is missing or misplaced.
+  find: ning ray
+  replace: ning ray,
+- in: do:horas/Tempora/Epi1-0:Hymnus Vespera
+  language: en
+  reason: A misprint.
+  find: nation’s
+  replace: nations’
+- in: do:horas/Tempora/Epi1-0:Hymnus Vespera
+  language: en
+  reason: A stop is missing or misplaced.
+  find: The sun returned
+  replace: The sun, returned

@@ -45,3 +45,60 @@
   reason: A stop is missing or misplaced.
   find: colles, sicut agni óvium.
   replace: colles, sicut agni óvium?
+- in: do:missa/Tempora/Quad6-5r:Prelude
+  language: la
+  reason: A stop is missing or misplaced.
+  find: |
+    gloriósi,
+  replace: |
+    gloriósi
+- in: do:horas/Sancti/11-01:Hymnus Laudes
+  language: la
+  reason: A stop is missing or misplaced.
+  find: cleméntiæ
+  replace: cleméntiæ,
+- in: do:horas/Sancti/10-DU:Hymnus Laudes
+  language: la
+  reason: A stop is missing or misplaced.
+  find: 'cládibus:'
+  replace: cládibus,
+- in: do:horas/Sancti/10-DU:Hymnus Laudes
+  language: la
+  reason: A stop is missing or misplaced.
+  find: súbdidit
+  replace: 'súbdidit:'
+- in: do:horas/Sancti/07-01:Hymnus Laudes
+  language: la
+  reason: A stop is missing or misplaced.
+  find: pígnora
+  replace: pígnora,
+- in: do:horas/Sancti/05-08:Hymnus Vespera
+  language: la
+  reason: A misprint.
+  find: míllium
+  replace: mílium
+- in: do:horas/Sancti/01-06:Hymnus Laudes
+  language: la
+  reason: A stop is missing or misplaced.
+  find: lúmine;
+  replace: lúmine,
+- in: do:horas/Tempora/Epi1-0:Hymnus Vespera
+  language: la
+  reason: A stop is missing or misplaced.
+  find: custos Vírginis
+  replace: custos Vírginis,
+- in: do:horas/Tempora/Pasc5-4:Hymnus Vespera
+  language: la
+  reason: A stop is missing or misplaced.
+  find: córdium
+  replace: córdium,
+- in: do:horas/Psalterium/Special/Major Special:Hymnus Pasch Vespera
+  language: la
+  reason: A stop is missing or misplaced.
+  find: Christus est
+  replace: Christus est,
+- in: do:missa/Tempora/Pent01-4:Sequentia
+  language: la
+  reason: A stop is missing or misplaced.
+  find: sumunt mali
+  replace: 'sumunt mali:'

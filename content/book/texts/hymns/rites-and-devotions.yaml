@@ -6,8 +6,20 @@ pange-lingua-gloriosi:
     pange-lingua:
       ends: vicerit
       en: { from: do:missa/Tempora/Quad6-5r:Prelude, lines: 136-141 }
-      es: TODO
-      pt: TODO
+      es: |-
+        Canta, lengua, el laurel
+        del glorioso combate,
+        y sobre el trofeo de la Cruz
+        proclama el noble triunfo:
+        cómo el Redentor del mundo,
+        inmolado, venció.
+      pt: |-
+        Canta, ó língua, os louros
+        do glorioso combate,
+        e sobre o troféu da Cruz
+        proclama o nobre triunfo:
+        como o Redentor do mundo,
+        imolado, venceu.
 
 de-parentis-protoplasti:
   from: do:missa/Tempora/Quad6-5r:Prelude
@@ -17,8 +29,20 @@ de-parentis-protoplasti:
     de-parentis:
       ends: solveret
       en: { from: do:missa/Tempora/Quad6-5r:Prelude, lines: 144-149 }
-      es: TODO
-      pt: TODO
+      es: |-
+        El Creador, compadecido
+        del engaño que sufrió el primer padre,
+        cuando, al morder el fruto dañino,
+        se precipitó en la muerte,
+        señaló entonces Él mismo el madero
+        para reparar los daños del madero.
+      pt: |-
+        O Criador, compadecido
+        do engano que sofreu o primeiro pai,
+        quando, ao morder o fruto nocivo,
+        se precipitou na morte,
+        assinalou então Ele mesmo o lenho
+        para reparar os danos do lenho.
 
 hoc-opus-nostrae:
   from: do:missa/Tempora/Quad6-5r:Prelude
@@ -28,8 +52,20 @@ hoc-opus-nostrae:
     hoc-opus:
       ends: laeserat
       en: { from: do:missa/Tempora/Quad6-5r:Prelude, lines: 152-157 }
-      es: TODO
-      pt: TODO
+      es: |-
+        Esta obra la había exigido
+        el orden de nuestra salvación:
+        que el arte burlase el arte
+        del traidor de muchas formas,
+        y sacase el remedio de aquello
+        con que el enemigo había herido.
+      pt: |-
+        A ordem da nossa salvação
+        havia exigido esta obra:
+        que a arte frustrasse a arte
+        do traidor de muitas formas,
+        e tirasse o remédio daquilo
+        com que o inimigo havia ferido.
 
 quando-venit-ergo:
   from: do:missa/Tempora/Quad6-5r:Prelude
@@ -39,8 +75,20 @@ quando-venit-ergo:
     quando-venit:
       ends: prodiit
       en: { from: do:missa/Tempora/Quad6-5r:Prelude, lines: 160-165 }
-      es: TODO
-      pt: TODO
+      es: |-
+        Así, cuando llegó
+        la plenitud del tiempo sagrado,
+        fue enviado desde el alcázar del Padre
+        el Hijo, Creador del mundo,
+        y de un vientre virginal
+        salió revestido de carne.
+      pt: |-
+        Assim, quando chegou
+        a plenitude do tempo sagrado,
+        foi enviado da cidadela do Pai
+        o Filho, Criador do mundo,
+        e de um ventre virginal
+        saiu revestido de carne.
 
 vagit-infans-inter:
   from: do:missa/Tempora/Quad6-5r:Prelude
@@ -50,8 +98,20 @@ vagit-infans-inter:
     vagit-infans:
       ends: fascia
       en: { from: do:missa/Tempora/Quad6-5r:Prelude, lines: 168-173 }
-      es: TODO
-      pt: TODO
+      es: |-
+        Llora el Niño, puesto
+        en un estrecho pesebre;
+        sus miembros, envueltos en pañales,
+        los ata la Virgen Madre,
+        y las manos y los pies de Dios
+        los ciñe una apretada faja.
+      pt: |-
+        Chora o Menino, posto
+        num estreito presépio;
+        a Virgem Mãe lhe ata
+        os membros envoltos em panos,
+        e uma apertada faixa cinge
+        as mãos e os pés de Deus.
 
 pange-lingua-gloriosi-sanguinisque:
   from: do:horas/Tempora/Pent01-4:Hymnus Vespera
@@ -61,8 +121,20 @@ pange-lingua-gloriosi-sanguinisque:
     pange-lingua:
       ends: gentium
       en: { from: do:horas/Tempora/Pent01-4:Hymnus Vespera, lines: 1-6 }
-      es: TODO
-      pt: TODO
+      es: |-
+        Canta, lengua, el misterio
+        del Cuerpo glorioso
+        y de la Sangre preciosa
+        que, como precio del mundo,
+        derramó el Rey de las naciones,
+        fruto de un noble vientre.
+      pt: |-
+        Canta, ó língua, o mistério
+        do Corpo glorioso
+        e do Sangue precioso
+        que, como preço do mundo,
+        derramou o Rei das nações,
+        fruto de um nobre ventre.
 
 nobis-datus-nobis:
   from: do:horas/Tempora/Pent01-4:Hymnus Vespera
@@ -72,8 +144,20 @@ nobis-datus-nobis:
     nobis-datus:
       ends: ordine
       en: { from: do:horas/Tempora/Pent01-4:Hymnus Vespera, lines: 7-12 }
-      es: TODO
-      pt: TODO
+      es: |-
+        Dado a nosotros, nacido para nosotros
+        de una Virgen intacta,
+        y habiendo vivido en el mundo,
+        esparcida la semilla de la palabra,
+        concluyó con orden admirable
+        el tiempo de su estancia.
+      pt: |-
+        Dado a nós, nascido para nós
+        de uma Virgem intacta,
+        e tendo vivido no mundo,
+        espalhada a semente da palavra,
+        encerrou com ordem admirável
+        o tempo da sua permanência.
 
 in-supremae-nocte:
   from: do:horas/Tempora/Pent01-4:Hymnus Vespera
@@ -83,8 +167,20 @@ in-supremae-nocte:
     in-supremae:
       ends: manibus
       en: { from: do:horas/Tempora/Pent01-4:Hymnus Vespera, lines: 13-18 }
-      es: TODO
-      pt: TODO
+      es: |-
+        En la noche de la última cena,
+        sentado a la mesa con sus hermanos,
+        observada plenamente la ley
+        en los manjares prescritos,
+        como alimento al grupo de los doce
+        se da con sus propias manos.
+      pt: |-
+        Na noite da última ceia,
+        sentado à mesa com os irmãos,
+        observada plenamente a lei
+        nos alimentos prescritos,
+        como alimento ao grupo dos doce
+        Ele se dá com as próprias mãos.
 
 verbum-caro-panem:
   from: do:horas/Tempora/Pent01-4:Hymnus Vespera
@@ -94,8 +190,20 @@ verbum-caro-panem:
     verbum-caro:
       ends: sufficit
       en: { from: do:horas/Tempora/Pent01-4:Hymnus Vespera, lines: 19-24 }
-      es: TODO
-      pt: TODO
+      es: |-
+        El Verbo hecho carne, con su palabra,
+        convierte en carne el verdadero pan,
+        y el vino se hace sangre de Cristo;
+        y si los sentidos no alcanzan,
+        para afianzar un corazón sincero
+        la sola fe basta.
+      pt: |-
+        O Verbo feito carne, com a sua palavra,
+        converte em carne o verdadeiro pão,
+        e o vinho se torna sangue de Cristo;
+        e, se os sentidos falham,
+        para firmar um coração sincero
+        basta somente a fé.
 
 tantum-ergo-sacramentum:
   from: do:horas/Tempora/Pent01-4:Hymnus Vespera
@@ -105,8 +213,20 @@ tantum-ergo-sacramentum:
     tantum-ergo:
       ends: defectui
       en: { from: do:horas/Tempora/Pent01-4:Hymnus Vespera, lines: 25-30 }
-      es: TODO
-      pt: TODO
+      es: |-
+        Veneremos, pues, postrados
+        tan gran Sacramento,
+        y la antigua figura
+        ceda el puesto al nuevo rito;
+        que la fe venga a suplir
+        la insuficiencia de los sentidos.
+      pt: |-
+        Veneremos, pois, prostrados
+        tão grande Sacramento,
+        e a antiga figura
+        ceda lugar ao novo rito;
+        venha a fé suprir
+        a insuficiência dos sentidos.
 
 genitori-genitoque-laus:
   from: do:horas/Tempora/Pent01-4:Hymnus Vespera
@@ -116,30 +236,62 @@ genitori-genitoque-laus:
     genitori-genitoque:
       ends: amen
       en: { from: do:horas/Tempora/Pent01-4:Hymnus Vespera, lines: 31-37 }
-      es: TODO
-      pt: TODO
+      es: |-
+        Al Padre y al Hijo
+        sean dados alabanza y júbilo,
+        salvación, honor, y también poder
+        y bendición;
+        al que procede de ambos
+        sea dada igual alabanza.
+        Amén.
+      pt: |-
+        Ao Pai e ao Filho
+        sejam dados louvor e júbilo,
+        salvação, honra, e também poder
+        e bênção;
+        ao que procede de ambos
+        seja dado igual louvor.
+        Amém.
 
 o-salutaris-hostia:
   from: do:horas/Tempora/Pent01-4:Hymnus Laudes
   keep: lines
-  checksum: gdsbjyhj
+  checksum: spbnlukx
   rows:
     o-salutaris:
       ends: auxilium
-      en: { from: 'em:practices/o-salutaris-hostia/manifest.json:flow.sections[0].inline', lines: 1-4 }
-      es: TODO
-      pt: { from: 'em:practices/o-salutaris-hostia/manifest.json:flow.sections[0].inline', lines: 1-4 }
+      en: { from: do:horas/Tempora/Pent01-4:Hymnus Laudes, lines: 17-20 }
+      es: |-
+        Oh Hostia de salvación,
+        que abres la puerta del cielo,
+        nos acosan las guerras del enemigo:
+        danos fuerza, tráenos auxilio.
+      pt: |-
+        Ó Hóstia de salvação,
+        que abris a porta do céu,
+        as guerras do inimigo nos acossam:
+        dai-nos força, trazei-nos auxílio.
 
 uni-trinoque-domino:
   from: do:horas/Tempora/Pent01-4:Hymnus Laudes
   keep: lines
-  checksum: tbdzmwri
+  checksum: hkuagrfy
   rows:
     uni-trinoque:
       ends: amen
-      en: { from: 'em:practices/o-salutaris-hostia/manifest.json:flow.sections[0].inline', lines: 5-8 }
-      es: TODO
-      pt: { from: 'em:practices/o-salutaris-hostia/manifest.json:flow.sections[0].inline', lines: 5-8 }
+      en: { from: do:horas/Tempora/Pent01-4:Hymnus Laudes, lines: 21-25 }
+      es: |-
+        Al Señor uno y trino
+        sea la gloria sempiterna;
+        que Él nos dé la vida sin término
+        en la patria.
+        Amén.
+      pt: |-
+        Ao Senhor uno e trino
+        seja a glória sempiterna;
+        que Ele nos dê a vida sem fim
+        na pátria.
+        Amém.
 
 alma-redemptoris-mater:
   from: do:horas/Psalterium/Mariaant:Advent
@@ -150,7 +302,13 @@ alma-redemptoris-mater:
       ends: miserere
       en: { from: do:horas/Psalterium/Mariaant:Advent, lines: 1-6 }
       es: { from: pr:rosary:prayers.almaRedemptorisMater }
-      pt: TODO
+      pt: |-
+        Santa Mãe do Redentor, que permaneceis porta aberta do céu
+        e estrela do mar, socorrei o povo que cai
+        e procura levantar-se; vós que gerastes,
+        ante a admiração da natureza, o vosso santo Criador,
+        Virgem antes e depois, que da boca de Gabriel
+        recebestes aquele Ave, tende misericórdia dos pecadores.
 
 ave-regina-caelorum:
   from: do:horas/Psalterium/Mariaant:Quadragesimae
@@ -160,8 +318,16 @@ ave-regina-caelorum:
     ave-regina:
       ends: orta
       en: { from: do:horas/Psalterium/Mariaant:Quadragesimae, lines: 1-4 }
-      es: TODO
-      pt: TODO
+      es: |-
+        Salve, Reina de los cielos;
+        salve, Señora de los ángeles;
+        salve, raíz; salve, puerta,
+        de la que nació la luz para el mundo.
+      pt: |-
+        Ave, Rainha dos céus;
+        ave, Senhora dos anjos;
+        salve, raiz; salve, porta,
+        da qual nasceu a luz para o mundo.
 
 gaude-virgo-gloriosa:
   from: do:horas/Psalterium/Mariaant:Quadragesimae
@@ -171,16 +337,33 @@ gaude-virgo-gloriosa:
     gaude-virgo:
       ends: exora
       en: { from: do:horas/Psalterium/Mariaant:Quadragesimae, lines: 5-8 }
-      es: TODO
-      pt: TODO
+      es: |-
+        Alégrate, Virgen gloriosa,
+        hermosa sobre todas;
+        salve, oh bellísima,
+        y ruega a Cristo por nosotros.
+      pt: |-
+        Alegrai-vos, Virgem gloriosa,
+        formosa acima de todas;
+        salve, ó belíssima,
+        e rogai a Cristo por nós.
 
 quando-corpus-morietur:
   from: do:missa/Sancti/09-15:Sequentia
   keep: lines
-  checksum: tmhroeov
+  checksum: rmolapzh
   rows:
     quando-corpus:
       ends: gloria
-      en: { from: do:missa/Sancti/09-15:Sequentia, lines: 58-60 }
-      es: TODO
-      pt: TODO
+      en: |-
+        When my body shall die,
+        Grant that to my soul be given
+        The glory of paradise.
+      es: |-
+        Cuando el cuerpo muera,
+        haz que al alma le sea dada
+        la gloria del paraíso.
+      pt: |-
+        Quando o corpo morrer,
+        fazei que à alma seja dada
+        a glória do paraíso.
