@@ -23,6 +23,15 @@ it('reads an Ember prayer in the wanted language, with its marks', () => {
   ]);
 });
 
+it('reads an Ember litany with each response under its versicle', () => {
+  const verses = [{ v: { 'pt-BR': 'Um,' }, r: { 'pt-BR': 'Dois.' } }];
+  const read = readerOf({ 'ember/content/practices/litany-loreto/flow.json': JSON.stringify({ litany: { verses } }) });
+  expect(read('em:practices/litany-loreto/flow.json:litany.verses', 'pt')).toEqual([
+    { text: 'Um,' },
+    { text: 'Dois.' },
+  ]);
+});
+
 it('reads an Ember chapter without its heading', () => {
   const read = readerOf({
     'ember/content/books/montfort-true-devotion/en-US/consecration.md': '# Title\r\n\r\nThe *first* line.\r\n',

@@ -26,12 +26,8 @@ benediction/tantum-ergo:
     pt: 'O Santíssimo é incensado de novo, enquanto se canta:'
   - { id: tantum-ergo, text: tantum-ergo-sacramentum, style: hymn }
   - { id: genitori, text: genitori-genitoque-laus, style: hymn }
-  - id: panem-de-caelo
-    from: 'em:practices/tantum-ergo/manifest.json:flow.sections[0].inline'
-    lines: 13-14
-    es: { from: 'mr:sacerdotale/sacerdotale_cast_new.html:#exp_cast .lengua2', lines: 23-24 }
-    pt: { from: 'mr:sacerdotale/sacerdotale_port.html:#exp_ptbr .lengua2', lines: 20-21 }
-    checksum: nbzxukss
+  - { id: panem-de-caelo, text: panem-de-caelo-praestitisti, mark: versicle }
+  - { id: panem-de-caelo-2, text: omne-delectamentum-in-se, mark: response }
   - id: easter
     style: rubric
     la: Témpore pascháli utríque ádditur Allelúia.
@@ -39,25 +35,8 @@ benediction/tantum-ergo:
     es: En tiempo pascual, ambas frases terminan con Aleluya.
     pt: No Tempo Pascal, as duas frases terminam com Aleluia.
   - { id: collect, use: common/oremus }
-  - id: collect
-    la:
-      {
-        from: 'em:practices/tantum-ergo/manifest.json:flow.sections[0].inline',
-        lines: 16,
-        before: Amen,
-        splitAt: [tribue, Qui vivis],
-      }
-    en:
-      {
-        from: 'em:practices/tantum-ergo/manifest.json:flow.sections[0].inline',
-        lines: 16,
-        before: Amen,
-        splitAt: [grant, Thou who],
-      }
-    es:
-      { from: 'mr:sacerdotale/sacerdotale_cast_new.html:#exp_cast .lengua2', lines: 26, splitAt: [concédenos, Tú que] }
-    pt: { from: 'mr:sacerdotale/sacerdotale_port.html:#exp_ptbr .lengua2', lines: 23, splitAt: [dai-nos, Vós que] }
-    checksum: gpiuyxee
+  - { id: collect, text: deus-qui-nobis-reliquisti }
+  - { id: conclusion, text: qui-vivis-et-regnas }
   - { id: collect, use: common/amen }
 
 benediction/blessing:

@@ -71,14 +71,14 @@ prayers/glory-be:
   - id: first-part
     from: &glory-be 'em:practices/glory-be/manifest.json:flow.sections[0].inline'
     lines: 1
-    es: { from: *spanish, lines: 15 }
+    es: { from: &spanish-glory-be 'pr:rosary:prayers.invitatoryBodyLent', lines: 3 }
     checksum: qmltaocx
   - id: second-part
     style: people
     from: *glory-be
     lines: 2-4
     join: true
-    es: { from: *spanish, lines: 16 }
+    es: { from: *spanish-glory-be, lines: 4-5, join: true }
     pt: { lines: 2-3 }
     checksum: azqjvtkv
 
@@ -96,14 +96,14 @@ prayers/salve-regina:
     from: &salve 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline'
     lines: 1-2
     join: true
-    es: { from: *spanish, lines: 52, before: A Ti llamamos }
+    es: { from: *spanish, lines: 52, before: A ti llamamos }
     checksum: ejmkeoyd
   - id: ad-te
     style: people
     from: *salve
     lines: 3-5
     join: true
-    es: { from: *spanish, lines: 52, starts: A Ti llamamos, before: 'Ea, pues' }
+    es: { from: *spanish, lines: 52, starts: A ti llamamos, before: 'Ea, pues' }
     checksum: evualtyd
   - id: eia-ergo
     style: people

@@ -1,104 +1,56 @@
-- in: 'mr:devocionario.html:#rosario_port'
+- in: em:practices/litany-loreto/flow.json:sections[2].verses
   language: pt
-  find: '.Senhor, tende piedade de nós.'
-  replace: '.'
-  reason: The invocation is printed twice, where the other languages print it once.
+  find: piedade.
+  replace: piedade de nós.
+  reason: As Brazil says it.
 
-- in: 'mr:devocionario.html:#rosario_port'
+- in: em:practices/litany-loreto/flow.json:sections[6].verses
   language: pt
-  find: '.Jesus Cristo, tende piedade de nós.'
-  replace: '.'
-  reason: The invocation is printed twice, where the other languages print it once.
+  find: Santíssima Virgem
+  replace: Santa Virgem
+  reason: As Brazil says it.
 
-- in: 'mr:devocionario.html:#rosario_port'
+- in: em:practices/litany-loreto/flow.json:sections[6].verses
   language: pt
-  find: '.Jesus Cristo, ouvi-nos.'
-  replace: '.'
-  reason: The invocation is printed twice, where the other languages print it once.
+  find: não violada
+  replace: imaculada
+  reason: As Brazil says it.
 
-- in: 'mr:devocionario.html:#rosario_port'
+- in: em:practices/litany-loreto/flow.json:sections[6].verses
   language: pt
-  find: '.Jesus Cristo, atendei-nos.'
-  replace: '.'
-  reason: The invocation is printed twice, where the other languages print it once.
+  find: amabilíssima
+  replace: amável
+  reason: As Brazil says it.
 
-- in: 'mr:devocionario.html:#rosario_port'
+- in: em:practices/litany-loreto/flow.json:sections[6].verses
   language: pt
-  find: Santa Mãe Deus
-  replace: Santa Mãe de Deus
-  reason: A word is missing.
+  find: Mãe do nosso
+  replace: Mãe do
+  reason: As Brazil says it.
 
-- in: 'mr:devocionario.html:#rosario_port'
+- in: em:practices/litany-loreto/flow.json:sections[6].verses
   language: pt
-  find: Mãe puríssima,
-  replace: "Mãe puríssima, rogai por nós.\nMãe castíssima,"
-  reason: Mater castissima is missing.
+  find: afamada
+  replace: louvável
+  reason: As Brazil says it.
 
-- in: 'mr:devocionario.html:#rosario_port'
+- in: em:practices/litany-loreto/flow.json:sections[6].verses
   language: pt
-  find: Vaso honorífico,
-  replace: "Vaso espiritual, rogai por nós.\nVaso honorífico,"
-  reason: Vas spirituale is missing.
+  find: Vaso de honra
+  replace: Vaso honorífico
+  reason: As Brazil says it.
 
-- in: 'mr:devocionario.html:#rosario_port'
+- in: em:practices/litany-loreto/flow.json:sections[6].verses
   language: pt
-  find: Sede de sabedoria
-  replace: Sede da sabedoria
-  reason: Without the article it reads as a thirst for wisdom.
+  find: Consoladora dos migrantes
+  replace: Conforto dos migrantes
+  reason: As Brazil says it.
 
-- in: 'mr:devocionario.html:#rosario_port'
+- in: em:practices/litany-loreto/flow.json:sections[12].inline
   language: pt
-  find: original rogai
-  replace: original, rogai
+  find: Cristo Nosso
+  replace: Cristo, nosso
   reason: A comma is missing.
-
-- in: 'mr:devocionario.html:#rosario_port'
-  language: pt
-  find: Céu, em corpo e alma rogai
-  replace: Céu em corpo e alma, rogai
-  reason: The comma is misplaced.
-
-- in: 'mr:devocionario.html:#rosario_port'
-  language: pt
-  find: Paz. rogai
-  replace: Paz, rogai
-  reason: A stop stands for a comma.
-
-- in: 'mr:devocionario.html:#rosario_port'
-  language: pt
-  find: ',rogai'
-  replace: ', rogai'
-  reason: Only the page’s layout parts the response from its invocation.
-
-- in: 'mr:devocionario.html:#rosario_port'
-  language: pt
-  find: ',tende'
-  replace: ', tende'
-  reason: Only the page’s layout parts the response from its invocation.
-
-- in: 'mr:devocionario.html:#rosario_port'
-  language: pt
-  find: ',perdoai'
-  replace: ', perdoai'
-  reason: Only the page’s layout parts the response from its invocation.
-
-- in: 'mr:devocionario.html:#rosario_port'
-  language: pt
-  find: ',ouvi'
-  replace: ', ouvi'
-  reason: Only the page’s layout parts the response from its invocation.
-
-- in: 'mr:devocionario.html:#rosario_port'
-  language: pt
-  find: "por nós\n"
-  replace: "por nós.\n"
-  reason: The responses have no stop.
-
-- in: 'mr:devocionario.html:#rosario_port'
-  language: pt
-  find: Nosso Senhor Jesus Cristo, vosso Filho, que é Deus convosco na unidade do Espírito Santo
-  replace: Cristo, nosso Senhor
-  reason: The collect has the short conclusion in Latin.
 
 - in: pr:litanyOfLoreto:prayers.step01Body
   language: es

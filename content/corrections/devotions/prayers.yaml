@@ -1,4 +1,10 @@
 - in: em:practices/our-father/manifest.json:flow.sections[0].inline
+  language: en
+  find: thy name
+  replace: Thy name
+  reason: God is “Thy” in the rest of the book.
+
+- in: em:practices/our-father/manifest.json:flow.sections[0].inline
   language: pt
   find: perdoai as
   replace: perdoai-nos as
@@ -18,6 +24,48 @@
 
 - in: 'mr:devocionario.html:#rosario_cast'
   language: es
-  find: siempre, y por los
-  replace: siempre, por los
-  reason: The customary Gloria has no “y” here.
+  find: bendita Tú
+  replace: bendita tú
+  reason: The capital is kept for God.
+
+- in: 'mr:devocionario.html:#rosario_cast'
+  language: es
+  find: A Ti llamamos
+  replace: A ti llamamos
+  reason: The capital is kept for God.
+
+- in: 'mr:devocionario.html:#rosario_cast'
+  language: es
+  find: a Ti suspiramos
+  replace: a ti suspiramos
+  reason: The capital is kept for God.
+
+- in: 'mr:devocionario.html:#rosario_cast'
+  language: es
+  find: nosotros pecadores
+  replace: nosotros, pecadores
+  reason: A comma is missing.
+
+- in: em:practices/angelus/flow.json:sections[0].options[1].sections[3].inline
+  language: pt
+  find: alegra-te
+  replace: alegrai-vos
+  reason: Brazil says “vós” to Our Lady.
+
+- in: em:practices/angelus/flow.json:sections[0].options[1].sections[3].inline
+  language: pt
+  find: mereceste trazer no teu
+  replace: merecestes trazer no vosso
+  reason: Brazil says “vós” to Our Lady.
+
+- in: em:practices/angelus/flow.json:sections[0].options[1].sections[3].inline
+  language: pt
+  find: Roga por
+  replace: Rogai por
+  reason: Brazil says “vós” to Our Lady.
+
+- in: em:practices/angelus/flow.json:sections[0].options[1].sections[5].verses
+  language: pt
+  find: Alegra-te e exulta
+  replace: Alegrai-vos e exultai
+  reason: Brazil says “vós” to Our Lady.

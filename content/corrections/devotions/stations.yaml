@@ -4,12 +4,6 @@
   replace: "dulcem Natum\nMoriéndo"
   reason: The line is broken a word too soon.
 
-- in: pr:stationsOfTheCross:prayers.stationsOpeningPrayer
-  language: es
-  find: Perdóname, Señor, y permíteme
-  replace: Perdonadme, Señor, y permitidme
-  reason: The rest of the prayer says “Vos”.
-
 - in: em:books/liguori-esercizio-via-crucis:stazione-07.md
   language: pt
   find: se renovam

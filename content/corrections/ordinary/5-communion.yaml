@@ -38,3 +38,9 @@
   find: beatis
   replace: beátis
   reason: An accent is missing or misplaced.
+
+- in: 'do:missa/Ordo/Ordo:66'
+  language: la
+  find: Cæléstis, sátanam
+  replace: cæléstis, Sátanam
+  reason: The capital is on the wrong word.

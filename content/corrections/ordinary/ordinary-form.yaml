@@ -78,20 +78,3 @@
   replace: univérsis te
   reason: Two words run together.
 - { in: 'of:plegaria_euc_5_iv:5', language: es, find: gLoria, replace: gloria, reason: Misprint. }
-
-# Benediction
-- in: 'mr:sacerdotale/sacerdotale_cast_new.html:#exp_cast .lengua2'
-  language: es
-  find: ' Aleluya'
-  replace: ''
-  reason: It is said only in Eastertide.
-- in: 'mr:sacerdotale/sacerdotale_port.html:#exp_ptbr .lengua2'
-  language: pt
-  find: ' Aleluia'
-  replace: ''
-  reason: It is said only in Eastertide.
-- in: 'mr:sacerdotale/sacerdotale_port.html:#exp_ptbr .lengua2'
-  language: pt
-  find: seu lugar,
-  replace: seu lugar.
-  reason: Punctuation.

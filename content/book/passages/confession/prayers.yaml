@@ -4,7 +4,7 @@ confession/before:
   - id: holy-spirit
     style: heading
     la: Veni, Sancte Spíritus
-    en: Come, Holy Spirit
+    en: Come, Holy Ghost
     es: Ven, Espíritu Santo
     pt: Vinde, Espírito Santo
   - { id: sign-of-the-cross, use: prayers/sign-of-the-cross, style: priest }
@@ -18,18 +18,18 @@ confession/before:
   - id: light-prayer
     la: null
     en:
-      - Father, you know me through and through, and still you wait for my return. Give me light to see my sins as they are, without excuses and without despair.
-      - Give me true sorrow for them, the courage to confess them simply, and the will to begin again. Mary, refuge of sinners, stay beside me and bring me to your Son. Amen.
+      - Father, Thou knowest me through and through, and still Thou waitest for my return. Give me light to see my sins as they are, without excuses and without despair.
+      - Give me true sorrow for them, the courage to confess them simply, and the will to begin again. Mary, refuge of sinners, stay beside me and bring me to thy Son. Amen.
     es:
-      - Padre, tú me conoces a fondo y aun así esperas mi regreso. Dame luz para ver mis pecados como son, sin excusas y sin desesperanza.
+      - Padre, Tú me conoces a fondo y aun así esperas mi regreso. Dame luz para ver mis pecados como son, sin excusas y sin desesperanza.
       - Dame verdadero dolor de ellos, valor para confesarlos con sencillez y voluntad de comenzar de nuevo. María, refugio de los pecadores, quédate a mi lado y llévame a tu Hijo. Amén.
     pt:
-      - Pai, vós me conheceis a fundo e ainda assim esperais a minha volta. Dai-me luz para ver os meus pecados como são, sem desculpas e sem desespero.
+      - Pai, Vós me conheceis a fundo e ainda assim esperais a minha volta. Dai-me luz para ver os meus pecados como são, sem desculpas e sem desespero.
       - Dai-me verdadeira dor por eles, coragem para confessá-los com simplicidade e vontade de recomeçar. Maria, refúgio dos pecadores, ficai ao meu lado e levai-me ao vosso Filho. Amém.
   - { id: psalm, style: heading, la: Psalmus 50, en: Psalm 50, es: Salmo 50, pt: Salmo 50 }
   - { id: verse, text: psalm-50 }
   - { id: glory-be, use: prayers/glory-be, style: priest }
-  - { id: confiteor, style: heading, la: Confíteor, en: I Confess, es: 'Yo, pecador', pt: Eu me confesso }
+  - { id: confiteor, style: heading, la: Confíteor, en: I Confess, es: Yo confieso, pt: Eu confesso }
   - { id: confiteor-prayer, text: confiteor-deo-omnipotenti-michaeli }
 
 confession/after:
@@ -48,14 +48,14 @@ confession/after:
   - id: thanksgiving-prayer
     la: null
     en:
-      - Lord Jesus, I thank you. You sought me when I had strayed, and through your priest you have forgiven me. Let me never forget what this pardon cost you, nor doubt that it is mine.
-      - I mean to sin no more, but you know my weakness. Keep me from what leads me astray, help me to mend the harm I have done, and make me as ready to forgive others as you have been to forgive me. Amen.
+      - Lord Jesus, I thank Thee. Thou didst seek me when I had strayed, and through Thy priest Thou hast forgiven me. Let me never forget what this pardon cost Thee, nor doubt that it is mine.
+      - I mean to sin no more, but Thou knowest my weakness. Keep me from what leads me astray, help me to mend the harm I have done, and make me as ready to forgive others as Thou hast been to forgive me. Amen.
     es:
       - Señor Jesús, te doy gracias. Me buscaste cuando andaba perdido y, por medio de tu sacerdote, me has perdonado. Que nunca olvide lo que te costó este perdón, ni dude de haberlo recibido.
-      - Me propongo no pecar más, pero tú conoces mi debilidad. Apártame de lo que me hace caer, ayúdame a reparar el daño que he causado y hazme tan pronto para perdonar a los demás como tú lo has sido conmigo. Amén.
+      - Me propongo no pecar más, pero Tú conoces mi debilidad. Apártame de lo que me hace caer, ayúdame a reparar el daño que he causado y hazme tan pronto para perdonar a los demás como Tú lo has sido conmigo. Amén.
     pt:
-      - Senhor Jesus, eu vos agradeço. Vós me procurastes quando me afastei e, por meio do vosso sacerdote, me perdoastes. Que eu nunca esqueça quanto vos custou este perdão, nem duvide de tê-lo recebido.
-      - Proponho não mais pecar, mas vós conheceis a minha fraqueza. Afastai-me do que me faz cair, ajudai-me a reparar o mal que causei e fazei que eu perdoe os outros com a mesma prontidão com que me perdoastes. Amém.
+      - Senhor Jesus, eu Vos agradeço. Vós me procurastes quando me afastei e, por meio do vosso sacerdote, me perdoastes. Que eu nunca esqueça quanto Vos custou este perdão, nem duvide de tê-lo recebido.
+      - Proponho não mais pecar, mas Vós conheceis a minha fraqueza. Afastai-me do que me faz cair, ajudai-me a reparar o mal que causei e fazei que eu perdoe os outros com a mesma prontidão com que me perdoastes. Amém.
   - { id: psalm, style: heading, la: Psalmus 102, en: Psalm 102, es: Salmo 102, pt: Salmo 102 }
   - { id: benedic, text: psalm-102 }
   - { id: glory-be, use: prayers/glory-be, style: priest }

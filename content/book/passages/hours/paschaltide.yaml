@@ -41,9 +41,9 @@ hours/paschal-in-manus-tuas-refrain:
   - id: refrain
     mark: response
     la: In manus tuas, Dómine, comméndo spíritum meum. * Allelúia, allelúia.
-    en: Into thy hands, O Lord, I commend my spirit. * Alleluia, alleluia.
-    es: A tus manos, Señor, encomiendo mi espíritu. * Aleluya, aleluya.
-    pt: Senhor, em vossas mãos eu entrego o meu espírito. * Aleluia, aleluia.
+    en: Into Thy hands, O Lord, I commend my spirit. * Alleluia, alleluia.
+    es: En tus manos, Señor, encomiendo mi espíritu. * Aleluya, aleluya.
+    pt: Nas vossas mãos, Senhor, entrego o meu espírito. * Aleluia, aleluia.
 
 hours/paschal-custodi-nos:
   - { id: versicle, text: custodi-nos-domine-pupillam, mark: versicle }

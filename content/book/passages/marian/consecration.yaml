@@ -12,7 +12,7 @@ marian/consecration/long:
     la: null
     es:
       - Oh Sabiduría eterna y encarnada, oh amabilísimo y adorable Jesús, verdadero Dios y verdadero hombre, Hijo único del Padre eterno y de María siempre Virgen, te adoro profundamente en el seno y en los esplendores de tu Padre, durante la eternidad, y en el seno virginal de María, tu dignísima Madre, en el tiempo de tu Encarnación.
-      - Te doy gracias porque te anonadaste, tomando forma de esclavo, para librarme de la cruel esclavitud del demonio. Te alabo y glorifico porque quisiste someterte en todo a María, tu santa Madre, para hacerme por ella tu fiel esclavo. Pero, ¡ay!, ingrato e infiel como soy, no he guardado las promesas que tan solemnemente te hice en mi Bautismo. No he cumplido mis obligaciones. No merezco ser llamado hijo ni esclavo tuyo; y, como nada hay en mí que no merezca tu rechazo y tu ira, ya no me atrevo a acercarme por mí mismo a tu santísima y augusta Majestad. Por eso recurro a la intercesión de tu santísima Madre, que me has dado como mediadora ante ti; y por su medio espero alcanzar de ti la contrición y el perdón de mis pecados, y la gracia de adquirir y conservar la Sabiduría.
+      - Te doy gracias porque te anonadaste, tomando forma de esclavo, para librarme de la cruel esclavitud del demonio. Te alabo y glorifico porque quisiste someterte en todo a María, tu santa Madre, para hacerme por ella tu fiel esclavo. Pero, ¡ay!, ingrato e infiel como soy, no he guardado las promesas que tan solemnemente te hice en mi Bautismo. No he cumplido mis obligaciones. No merezco ser llamado hijo ni esclavo tuyo; y, como nada hay en mí que no merezca tu rechazo y tu ira, ya no me atrevo a acercarme por mí mismo a tu santísima y augusta Majestad. Por eso recurro a la intercesión de tu santísima Madre, que me has dado como mediadora ante Ti; y por su medio espero alcanzar de Ti la contrición y el perdón de mis pecados, y la gracia de adquirir y conservar la Sabiduría.
     checksum: cfklvfwe
   - id: greeting
     from: *montfort
@@ -33,7 +33,7 @@ marian/consecration/long:
     from: *montfort
     lines: 5
     la: null
-    es: Yo, N., pecador infiel, renuevo y ratifico hoy en tus manos los votos de mi Bautismo. Renuncio para siempre a Satanás, a sus pompas y a sus obras, y me entrego por entero a Jesucristo, la Sabiduría encarnada, para llevar mi cruz tras él todos los días de mi vida y serle más fiel de lo que he sido hasta ahora.
+    es: Yo, N., pecador infiel, renuevo y ratifico hoy en tus manos los votos de mi Bautismo. Renuncio para siempre a Satanás, a sus pompas y a sus obras, y me entrego por entero a Jesucristo, la Sabiduría encarnada, para llevar mi cruz tras Él todos los días de mi vida y serle más fiel de lo que he sido hasta ahora.
     pt: { lines: 4, starts: 'Eu, N' }
     reword: { en: { N…: N. }, pt: { N…: N. } }
     checksum: tlbswdaz

@@ -18,9 +18,9 @@ marian/fatima/pardon:
     pt: Ensinada pelo Anjo aos três pastorinhos em 1916. Reza-se três vezes.
   - id: prayer
     la: null
-    en: My God, I believe, I adore, I hope and I love you. I ask your pardon for those who do not believe, do not adore, do not hope and do not love you.
+    en: My God, I believe, I adore, I hope and I love Thee. I ask Thy pardon for those who do not believe, do not adore, do not hope and do not love Thee.
     es: Dios mío, yo creo, adoro, espero y te amo. Te pido perdón por los que no creen, no adoran, no esperan y no te aman.
-    pt: Meu Deus, eu creio, adoro, espero e amo-vos. Peço-vos perdão para os que não creem, não adoram, não esperam e não vos amam.
+    pt: Meu Deus, eu creio, adoro, espero e amo-Vos. Peço-Vos perdão para os que não creem, não adoram, não esperam e não Vos amam.
 
 marian/fatima/angel:
   - {
@@ -39,9 +39,9 @@ marian/fatima/angel:
     pt: Rezada pelo Anjo diante da Hóstia e do cálice em 1916.
   - id: prayer
     la: null
-    en: Most Holy Trinity, Father, Son and Holy Spirit, I adore you profoundly, and I offer you the most precious Body, Blood, Soul and Divinity of Jesus Christ, present in all the tabernacles of the world, in reparation for the outrages, sacrileges and indifference by which he himself is offended. And through the infinite merits of his Most Sacred Heart, and of the Immaculate Heart of Mary, I beg of you the conversion of poor sinners.
-    es: Santísima Trinidad, Padre, Hijo y Espíritu Santo, te adoro profundamente y te ofrezco el preciosísimo Cuerpo, Sangre, Alma y Divinidad de Jesucristo, presente en todos los sagrarios de la tierra, en reparación de los ultrajes, sacrilegios e indiferencias con que él mismo es ofendido. Y por los méritos infinitos de su Santísimo Corazón y del Corazón Inmaculado de María, te pido la conversión de los pobres pecadores.
-    pt: Santíssima Trindade, Pai, Filho e Espírito Santo, adoro-vos profundamente e ofereço-vos o preciosíssimo Corpo, Sangue, Alma e Divindade de Jesus Cristo, presente em todos os sacrários da terra, em reparação dos ultrajes, sacrilégios e indiferenças com que ele mesmo é ofendido. E pelos méritos infinitos do seu Santíssimo Coração e do Coração Imaculado de Maria, peço-vos a conversão dos pobres pecadores.
+    en: Most Holy Trinity, Father, Son and Holy Ghost, I adore Thee profoundly, and I offer Thee the most precious Body, Blood, Soul and Divinity of Jesus Christ, present in all the tabernacles of the world, in reparation for the outrages, sacrileges and indifference by which He Himself is offended. And through the infinite merits of His Most Sacred Heart, and of the Immaculate Heart of Mary, I beg of Thee the conversion of poor sinners.
+    es: Santísima Trinidad, Padre, Hijo y Espíritu Santo, te adoro profundamente y te ofrezco el preciosísimo Cuerpo, Sangre, Alma y Divinidad de Jesucristo, presente en todos los sagrarios de la tierra, en reparación de los ultrajes, sacrilegios e indiferencias con que Él mismo es ofendido. Y por los méritos infinitos de su Santísimo Corazón y del Corazón Inmaculado de María, te pido la conversión de los pobres pecadores.
+    pt: Santíssima Trindade, Pai, Filho e Espírito Santo, adoro-Vos profundamente e ofereço-Vos o preciosíssimo Corpo, Sangue, Alma e Divindade de Jesus Cristo, presente em todos os sacrários da terra, em reparação dos ultrajes, sacrilégios e indiferenças com que Ele mesmo é ofendido. E pelos méritos infinitos do seu Santíssimo Coração e do Coração Imaculado de Maria, peço-Vos a conversão dos pobres pecadores.
 
 marian/fatima/eucharistic:
   - id: heading
@@ -58,9 +58,9 @@ marian/fatima/eucharistic:
     pt: Rezada pelas crianças na primeira aparição de Nossa Senhora, em 13 de maio de 1917.
   - id: prayer
     la: null
-    en: O Most Holy Trinity, I adore you. My God, my God, I love you in the Most Blessed Sacrament.
+    en: O Most Holy Trinity, I adore Thee. My God, my God, I love Thee in the Most Blessed Sacrament.
     es: Oh Santísima Trinidad, yo te adoro. Dios mío, Dios mío, yo te amo en el Santísimo Sacramento.
-    pt: Ó Santíssima Trindade, eu vos adoro. Meu Deus, meu Deus, eu vos amo no Santíssimo Sacramento.
+    pt: Ó Santíssima Trindade, eu Vos adoro. Meu Deus, meu Deus, eu Vos amo no Santíssimo Sacramento.
 
 marian/fatima/decade:
   - id: heading
@@ -92,7 +92,7 @@ marian/fatima/sacrifice:
     pt: Reza-se ao oferecer um sacrifício ou um sofrimento.
   - id: prayer
     la: null
-    en: O Jesus, it is for love of you, for the conversion of sinners, and in reparation for the sins committed against the Immaculate Heart of Mary.
+    en: O Jesus, it is for love of Thee, for the conversion of sinners, and in reparation for the sins committed against the Immaculate Heart of Mary.
     es: Oh Jesús, es por tu amor, por la conversión de los pecadores y en reparación por los pecados cometidos contra el Inmaculado Corazón de María.
     pt: Ó Jesus, é por vosso amor, pela conversão dos pecadores e em reparação pelos pecados cometidos contra o Imaculado Coração de Maria.
 
@@ -111,6 +111,6 @@ marian/fatima/reparation:
     pt: Para os cinco primeiros sábados. Estas palavras são de composição recente e não vêm das aparições.
   - id: prayer
     la: null
-    en: Immaculate Heart of Mary, I wish to console you and to make reparation for the offences against your Immaculate Conception, your perpetual virginity and your divine motherhood, for those who turn children away from you, and for those who dishonour your holy images. Obtain pardon for them and for me, and lead us all to the Heart of your Son. Amen.
+    en: Immaculate Heart of Mary, I wish to console thee and to make reparation for the offences against thine Immaculate Conception, thy perpetual virginity and thy divine motherhood, for those who turn children away from thee, and for those who dishonour thy holy images. Obtain pardon for them and for me, and lead us all to the Heart of thy Son. Amen.
     es: Inmaculado Corazón de María, quiero consolarte y ofrecer reparación por las ofensas contra tu Inmaculada Concepción, tu virginidad perpetua y tu maternidad divina, por quienes apartan de ti a los niños y por quienes ultrajan tus sagradas imágenes. Alcanza el perdón para ellos y para mí, y llévanos a todos al Corazón de tu Hijo. Amén.
     pt: Imaculado Coração de Maria, quero consolar-vos e oferecer reparação pelas ofensas contra a vossa Imaculada Conceição, a vossa virgindade perpétua e a vossa maternidade divina, pelos que afastam de vós as crianças e pelos que ultrajam as vossas sagradas imagens. Alcançai o perdão para eles e para mim, e conduzi-nos todos ao Coração do vosso Filho. Amém.

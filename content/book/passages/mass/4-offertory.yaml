@@ -37,6 +37,9 @@ mass/water/unblessed:
     use: mass/water/blessed
     reword:
       la: { ✠ qui: qui }
+      en: { ✠ who: who }
+      es: { ✠ que: que }
+      pt: { ✠ que: que }
 
 mass/chalice-offering:
   - id: rubric

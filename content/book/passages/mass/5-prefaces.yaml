@@ -77,12 +77,18 @@ mass/preface/easter-day:
     use: mass/preface/easter-season
     reword:
       la: { in hoc potíssimum: in hac potíssimum die }
+      en: { in this season: on this day }
+      es: { este tiempo: este día }
+      pt: { neste tempo: neste dia }
 
 mass/preface/easter-night:
   - id: night
     use: mass/preface/easter-season
     reword:
       la: { in hoc potíssimum: in hac potíssimum nocte }
+      en: { in this season: on this night }
+      es: { este tiempo: esta noche }
+      pt: { neste tempo: nesta noite }
 
 mass/preface/ascension:
   - id: name
@@ -140,54 +146,81 @@ mass/preface/mary-veneration:
     use: mass/preface/mary-feast
     reword:
       la: { Festivitáte: Veneratióne }
+      en: { on the feast: in veneration }
+      es: { festividad: veneración }
+      pt: { festa: veneração }
 
 mass/preface/mary-annunciation:
   - id: annunciation
     use: mass/preface/mary-feast
     reword:
       la: { Festivitáte: Annuntiatióne }
+      en: { feast: Annunciation }
+      es: { festividad: Anunciación }
+      pt: { festa: Anunciação }
 
 mass/preface/mary-visitation:
   - id: visitation
     use: mass/preface/mary-feast
     reword:
       la: { Festivitáte: Visitatióne }
+      en: { feast: Visitation }
+      es: { festividad: Visitación }
+      pt: { festa: Visitação }
 
 mass/preface/mary-assumption:
   - id: assumption
     use: mass/preface/mary-feast
     reword:
       la: { Festivitáte: Assumptióne }
+      en: { feast: Assumption }
+      es: { festividad: Asunción }
+      pt: { festa: Assunção }
 
 mass/preface/mary-nativity:
   - id: nativity
     use: mass/preface/mary-feast
     reword:
       la: { Festivitáte: Nativitáte }
+      en: { feast: Nativity }
+      es: { festividad: Natividad }
+      pt: { festa: Natividade }
 
 mass/preface/mary-presentation:
   - id: presentation
     use: mass/preface/mary-feast
     reword:
       la: { Festivitáte: Præsentatióne }
+      en: { feast: Presentation }
+      es: { festividad: Presentación }
+      pt: { festa: Apresentação }
 
 mass/preface/mary-immaculate-conception:
   - id: immaculate-conception
     use: mass/preface/mary-feast
     reword:
       la: { Festivitáte: Conceptióne immaculáta }
+      en: { feast: Immaculate Conception }
+      es: { festividad: Inmaculada Concepción }
+      pt: { festa: Imaculada Conceição }
 
 mass/preface/mary-transfixion:
   - id: transfixion
     use: mass/preface/mary-feast
     reword:
       la: { Festivitáte: Transfixióne }
+      en: { feast: Transfixion }
+      es: { festividad: Transfixión }
+      pt: { festa: Transfixão }
 
 mass/preface/mary-commemoration:
   - id: commemoration
     use: mass/preface/mary-feast
     reword:
       la: { Festivitáte: Commemoratióne }
+      en: { feast: commemoration }
+      es: { festividad: conmemoración }
+      pt: { festa: comemoração }
 
 mass/preface/joseph-feast:
   - { id: name, style: subheading, la: De sancto Ioseph, en: Of St Joseph, es: De San José, pt: De São José }
@@ -200,6 +233,9 @@ mass/preface/joseph-solemnity:
     use: mass/preface/joseph-feast
     reword:
       la: { Festivitáte: Sollemnitáte }
+      en: { feast: solemnity }
+      es: { festividad: solemnidad }
+      pt: { festa: solenidade }
 
 mass/preface/apostles:
   - { id: name, style: subheading, la: De Apóstolis, en: Of the Apostles, es: De los Apóstoles, pt: Dos Apóstolos }

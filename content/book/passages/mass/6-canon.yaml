@@ -38,6 +38,9 @@ mass/communicantes/christmas-night:
     use: mass/communicantes/christmas
     reword:
       la: { 'diem sacratíssimum celebrántes, quo': 'noctem sacratíssimam celebrántes, qua' }
+      en: { sacred day: sacred night }
+      es: { el día sacratísimo: la noche sacratísima }
+      pt: { o dia sacratíssimo: a noite sacratíssima }
 
 mass/communicantes/epiphany:
   - { id: communicantes, text: communicantes-et-diem-coaeternus, silent: true }
@@ -52,6 +55,9 @@ mass/communicantes/easter-night:
     use: mass/communicantes/easter
     reword:
       la: { diem sacratíssimum: noctem sacratíssimam }
+      en: { sacred day: sacred night }
+      es: { el día sacratísimo: la noche sacratísima }
+      pt: { o dia sacratíssimo: a noite sacratíssima }
 
 mass/communicantes/ascension:
   - { id: communicantes, text: communicantes-et-diem-unitam, silent: true }

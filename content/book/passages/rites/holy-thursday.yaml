@@ -23,6 +23,9 @@ rite/holy-thursday/qui-pridie:
     use: mass/qui-pridie
     reword:
       la: { 'prídie quam paterétur,': 'prídie, quam pro nostra omniúmque salúte paterétur, hoc est hódie,' }
+      en: { 'He suffered,': 'He suffered for our salvation and that of all, that is, today,' }
+      es: { 'de padecer,': 'de padecer por nuestra salvación y la de todos, esto es, hoy,' }
+      pt: { 'de padecer,': 'de padecer pela nossa salvação e pela de todos, isto é, hoje,' }
 
 rite/holy-thursday/agnus-dei:
   - { id: agnus-dei, text: agnus-dei-qui-tollis }

@@ -64,6 +64,6 @@ rosary/closing:
     la: { starts: Deus }
     en: { starts: O God }
     es: { starts: Oh Dios }
-    pt: Ó Deus, cujo Filho Unigênito, por sua vida, morte e ressurreição, nos obteve o prêmio da salvação eterna, concedei-nos, nós vos pedimos, que, meditando estes mistérios do santíssimo Rosário da bem-aventurada Virgem Maria, imitemos o que contêm e alcancemos o que prometem. Pelo mesmo Cristo, nosso Senhor. Amém.
+    pt: Ó Deus, cujo Filho Unigênito, por sua vida, morte e ressurreição, nos obteve o prêmio da salvação eterna, concedei-nos, nós Vos pedimos, que, meditando estes mistérios do santíssimo Rosário da bem-aventurada Virgem Maria, imitemos o que contêm e alcancemos o que prometem. Pelo mesmo Cristo, nosso Senhor. Amém.
     checksum: svfvtuno
   - { id: sign-of-the-cross, use: prayers/sign-of-the-cross }

@@ -23,7 +23,7 @@ stations/condemnation:
     lines: 3
     la: null
     en: { starts: My adored }
-    es: Adorado Jesús mío, no fue Pilato, no, sino mis pecados los que os condenaron a muerte. Por el mérito de este doloroso camino, os ruego que me asistáis en el que mi alma va recorriendo hacia la eternidad. Os amo, Jesús, amor mío, más que a mí mismo; me arrepiento de todo corazón de haberos ofendido. No permitáis que vuelva a separarme de Vos. Haced que os ame siempre, y disponed de mí como queráis. Acepto todo lo que os plazca.
+    es: Adorado Jesús mío, no fue Pilato, no, sino mis pecados los que te condenaron a muerte. Por el mérito de este doloroso camino, te ruego que me asistas en el que mi alma va recorriendo hacia la eternidad. Te amo, Jesús, amor mío, más que a mí mismo; me arrepiento de todo corazón de haberte ofendido. No permitas que vuelva a separarme de Ti. Haz que te ame siempre, y dispón de mí como quieras. Acepto todo lo que te plazca.
     pt: { starts: Adorado meu }
     checksum: mqiygkcl
 
@@ -50,7 +50,7 @@ stations/cross:
     lines: 3
     la: null
     en: { starts: Most lovable }
-    es: Amabilísimo Jesús mío, abrazo todas las tribulaciones que me tenéis destinadas hasta la muerte. Os ruego, por el mérito de la pena que sufristeis llevando vuestra cruz, que me ayudéis a llevar la mía con perfecta paciencia y resignación. Os amo, Jesús, amor mío. Me arrepiento de haberos ofendido. No permitáis que vuelva a separarme de Vos. Haced que os ame siempre, y disponed de mí como queráis.
+    es: Amabilísimo Jesús mío, abrazo todas las tribulaciones que me tienes destinadas hasta la muerte. Te ruego, por el mérito de la pena que sufriste llevando tu cruz, que me ayudes a llevar la mía con perfecta paciencia y resignación. Te amo, Jesús, amor mío. Me arrepiento de haberte ofendido. No permitas que vuelva a separarme de Ti. Haz que te ame siempre, y dispón de mí como quieras.
     pt: { starts: Amabilíssimo }
     checksum: pactjaaw
 
@@ -77,7 +77,7 @@ stations/first-fall:
     lines: 3
     la: null
     en: { starts: Beloved Jesus }
-    es: Amado Jesús mío, no es el peso de la cruz, sino el de mis pecados, el que os hace padecer tanto. Por el mérito de esta primera caída, libradme de caer en pecado mortal. Os amo, Jesús mío, con todo mi corazón. Me arrepiento de haberos ofendido. No permitáis que vuelva a ofenderos. Haced que os ame siempre, y disponed de mí como queráis.
+    es: Amado Jesús mío, no es el peso de la cruz, sino el de mis pecados, el que te hace padecer tanto. Por el mérito de esta primera caída, líbrame de caer en pecado mortal. Te amo, Jesús mío, con todo mi corazón. Me arrepiento de haberte ofendido. No permitas que vuelva a ofenderte. Haz que te ame siempre, y dispón de mí como quieras.
     pt: { starts: Amado meu }
     checksum: fssoqrkh
 
@@ -104,7 +104,7 @@ stations/mother:
     lines: 3
     la: null
     en: { starts: Most beloved }
-    es: Amadísimo Jesús mío, por la pena que sentisteis en este encuentro, concededme la gracia de ser verdadero devoto de vuestra Santísima Madre. Y Vos, Reina mía dolorosa, alcanzadme con vuestra intercesión un recuerdo continuo y amoroso de la Pasión de vuestro Hijo. Os amo, Jesús, amor mío. Me arrepiento de haberos ofendido. No permitáis que vuelva a ofenderos. Haced que os ame, y disponed de mí como queráis.
+    es: Amadísimo Jesús mío, por la pena que sentiste en este encuentro, concédeme la gracia de ser verdadero devoto de tu Santísima Madre. Y tú, Reina mía dolorosa, alcánzame con tu intercesión un recuerdo continuo y amoroso de la Pasión de tu Hijo. Te amo, Jesús, amor mío. Me arrepiento de haberte ofendido. No permitas que vuelva a ofenderte. Haz que te ame, y dispón de mí como quieras.
     pt: { starts: Amatíssimo }
     checksum: xwugnojy
 
@@ -133,7 +133,7 @@ stations/simon:
     lines: 3
     la: null
     en: { starts: My sweetest }
-    es: 'Dulcísimo Jesús mío, no quiero rehusar la cruz como el Cirineo: la abrazo y la acepto. Acepto en especial la muerte que me está destinada, con todas las penas que la acompañen; la uno a vuestra muerte y os la ofrezco. Vos moristeis por amor mío; yo quiero morir por amor vuestro y para agradaros. Socorredme con vuestra gracia. Os amo, Jesús, amor mío. Me arrepiento de haberos ofendido. No permitáis que vuelva a ofenderos. Haced que os ame, y disponed de mí como queráis.'
+    es: 'Dulcísimo Jesús mío, no quiero rehusar la cruz como el Cirineo: la abrazo y la acepto. Acepto en especial la muerte que me está destinada, con todas las penas que la acompañen; la uno a tu muerte y te la ofrezco. Tú moriste por amor mío; yo quiero morir por amor tuyo y para agradarte. Socórreme con tu gracia. Te amo, Jesús, amor mío. Me arrepiento de haberte ofendido. No permitas que vuelva a ofenderte. Haz que te ame, y dispón de mí como quieras.'
     pt: { starts: Dulcíssimo }
     checksum: yasuvetb
 
@@ -160,7 +160,7 @@ stations/veronica:
     lines: 3
     la: null
     en: { starts: My dear }
-    es: 'Amado Jesús mío, vuestro rostro era antes hermoso; pero en este camino ya no lo parece, desfigurado del todo por las heridas y la sangre. ¡Ay de mí! También mi alma era hermosa cuando recibió vuestra gracia en el Bautismo, pero la he desfigurado después con mis pecados. Solo Vos, Redentor mío, podéis devolverle su antigua belleza: hacedlo por el mérito de vuestra Pasión.'
+    es: 'Amado Jesús mío, tu rostro era antes hermoso; pero en este camino ya no lo parece, desfigurado del todo por las heridas y la sangre. ¡Ay de mí! También mi alma era hermosa cuando recibió tu gracia en el Bautismo, pero la he desfigurado después con mis pecados. Solo Tú, Redentor mío, puedes devolverle su antigua belleza: hazlo por el mérito de tu Pasión.'
     pt: { starts: Dileto meu }
     checksum: edifqwrq
 
@@ -187,7 +187,7 @@ stations/second-fall:
     lines: 3
     la: null
     en: { starts: Most gentle }
-    es: Mansísimo Jesús mío, ¡cuántas veces me habéis perdonado, y cuántas he vuelto a caer y a ofenderos! Por el mérito de esta nueva caída, ayudadme a perseverar en vuestra gracia hasta la muerte. Haced que, en todas las tentaciones que me asalten, me encomiende siempre a Vos. Os amo, Jesús, amor mío, con todo mi corazón. Me arrepiento de haberos ofendido. No permitáis que vuelva a ofenderos. Haced que os ame siempre, y disponed de mí como queráis.
+    es: Mansísimo Jesús mío, ¡cuántas veces me has perdonado, y cuántas he vuelto a caer y a ofenderte! Por el mérito de esta nueva caída, ayúdame a perseverar en tu gracia hasta la muerte. Haz que, en todas las tentaciones que me asalten, me encomiende siempre a Ti. Te amo, Jesús, amor mío, con todo mi corazón. Me arrepiento de haberte ofendido. No permitas que vuelva a ofenderte. Haz que te ame siempre, y dispón de mí como quieras.
     pt: { starts: Mansuetíssimo }
     checksum: smfnnmbp
 
@@ -214,7 +214,7 @@ stations/women:
     lines: 3
     la: null
     en: { starts: My sorrowing }
-    es: Afligido Jesús mío, lloro las ofensas que os he hecho, por las penas que he merecido, pero más aún por el disgusto que os he dado a Vos, que tanto me habéis amado. No es tanto el infierno como vuestro amor lo que me hace llorar mis pecados. Jesús mío, os amo más que a mí mismo. Me arrepiento de haberos ofendido. No permitáis que vuelva a ofenderos. Haced que os ame siempre, y disponed de mí como queráis.
+    es: Afligido Jesús mío, lloro las ofensas que te he hecho, por las penas que he merecido, pero más aún por el disgusto que te he dado a Ti, que tanto me has amado. No es tanto el infierno como tu amor lo que me hace llorar mis pecados. Jesús mío, te amo más que a mí mismo. Me arrepiento de haberte ofendido. No permitas que vuelva a ofenderte. Haz que te ame siempre, y dispón de mí como quieras.
     pt: { starts: Doloroso meu }
     checksum: hdtxxvok
 
@@ -241,7 +241,7 @@ stations/third-fall:
     lines: 3
     la: null
     en: { starts: My mistreated }
-    es: Maltratado Jesús mío, por el mérito de la debilidad que quisisteis padecer camino del Calvario, dadme la fortaleza necesaria para vencer todo respeto humano y todos mis malos apetitos, que en el pasado me llevaron a despreciar vuestra amistad. Os amo, Jesús, amor mío, con todo mi corazón. Me arrepiento de haberos ofendido. No permitáis que vuelva a ofenderos. Haced que os ame siempre, y disponed de mí como queráis.
+    es: Maltratado Jesús mío, por el mérito de la debilidad que quisiste padecer camino del Calvario, dame la fortaleza necesaria para vencer todo respeto humano y todos mis malos apetitos, que en el pasado me llevaron a despreciar tu amistad. Te amo, Jesús, amor mío, con todo mi corazón. Me arrepiento de haberte ofendido. No permitas que vuelva a ofenderte. Haz que te ame siempre, y dispón de mí como quieras.
     pt: { starts: Maltratado meu }
     checksum: gqotvedv
 
@@ -268,7 +268,7 @@ stations/stripping:
     lines: 3
     la: null
     en: { starts: My innocent }
-    es: Inocente Jesús mío, por el mérito del dolor que entonces sentisteis, ayudadme a despojarme de todo apego a las cosas de esta tierra, para que ponga todo mi amor en Vos, que sois tan digno de ser amado. Os amo con todo mi corazón. Me arrepiento de haberos ofendido. No permitáis que vuelva a ofenderos. Haced que os ame, y disponed de mí como queráis.
+    es: Inocente Jesús mío, por el mérito del dolor que entonces sentiste, ayúdame a despojarme de todo apego a las cosas de esta tierra, para que ponga todo mi amor en Ti, que eres tan digno de ser amado. Te amo con todo mi corazón. Me arrepiento de haberte ofendido. No permitas que vuelva a ofenderte. Haz que te ame, y dispón de mí como quieras.
     pt: { starts: Inocente meu }
     checksum: xhddqsji
 
@@ -300,7 +300,7 @@ stations/nailing:
     lines: 3
     la: null
     en: { starts: My despised }
-    es: Despreciado Jesús mío, clavad mi corazón a vuestros pies, para que se quede allí siempre amándoos y no os deje nunca más. Os amo más que a mí mismo. Me arrepiento de haberos ofendido. No permitáis que vuelva a ofenderos. Haced que os ame siempre, y disponed de mí como queráis.
+    es: Despreciado Jesús mío, clava mi corazón a tus pies, para que se quede allí siempre amándote y no te deje nunca más. Te amo más que a mí mismo. Me arrepiento de haberte ofendido. No permitas que vuelva a ofenderte. Haz que te ame siempre, y dispón de mí como quieras.
     pt: { starts: Desprezado meu }
     checksum: lxbgcovl
 
@@ -332,7 +332,7 @@ stations/death:
     lines: 3
     la: null
     en: { starts: O my dead }
-    es: Oh Jesús mío, ya muerto, beso enternecido esta cruz en la que moristeis por mí. Por mis pecados he merecido una mala muerte; pero vuestra muerte es mi esperanza. Por los méritos de vuestra muerte, dadme la gracia de morir abrazado a vuestros pies y ardiendo en amor por Vos. En vuestras manos encomiendo mi alma. Os amo con todo mi corazón. Me arrepiento de haberos ofendido. No permitáis que vuelva a ofenderos. Haced que os ame siempre, y disponed de mí como queráis.
+    es: Oh Jesús mío, ya muerto, beso enternecido esta cruz en la que moriste por mí. Por mis pecados he merecido una mala muerte; pero tu muerte es mi esperanza. Por los méritos de tu muerte, dame la gracia de morir abrazado a tus pies y ardiendo en amor por Ti. En tus manos encomiendo mi alma. Te amo con todo mi corazón. Me arrepiento de haberte ofendido. No permitas que vuelva a ofenderte. Haz que te ame siempre, y dispón de mí como quieras.
     pt: { starts: Ó meu Jesus }
     checksum: ujpqfbke
 
@@ -364,7 +364,7 @@ stations/deposition:
     lines: 3
     la: null
     en: { starts: O sorrowful }
-    es: Oh Madre dolorosa, por amor de este Hijo, aceptadme como siervo vuestro y rogadle por mí. Y Vos, Redentor mío, ya que habéis muerto por mí, permitidme amaros, pues solo a Vos quiero y nada más. Os amo, Jesús mío. Me arrepiento de haberos ofendido. No permitáis que vuelva a ofenderos. Haced que os ame siempre, y disponed de mí como queráis.
+    es: Oh Madre dolorosa, por amor de este Hijo, acéptame como siervo tuyo y ruégale por mí. Y Tú, Redentor mío, ya que has muerto por mí, permíteme amarte, pues solo a Ti quiero y nada más. Te amo, Jesús mío. Me arrepiento de haberte ofendido. No permitas que vuelva a ofenderte. Haz que te ame siempre, y dispón de mí como quieras.
     pt: { starts: Ó Mãe dolorosa }
     checksum: uahefedi
 
@@ -396,6 +396,6 @@ stations/burial:
     lines: 3
     la: null
     en: { starts: O my buried }
-    es: Oh Jesús mío sepultado, beso esta piedra que os encerró. Pero de allí resucitasteis al tercer día; os ruego, por vuestra Resurrección, que me hagáis resucitar glorioso con Vos en el último día, para estar siempre unido a Vos en el cielo, alabándoos y amándoos eternamente. Os amo. Me arrepiento de haberos ofendido. No permitáis que vuelva a ofenderos. Haced que os ame, y disponed de mí como queráis.
+    es: Oh Jesús mío sepultado, beso esta piedra que te encerró. Pero de allí resucitaste al tercer día; te ruego, por tu Resurrección, que me hagas resucitar glorioso contigo en el último día, para estar siempre unido a Ti en el cielo, alabándote y amándote eternamente. Te amo. Me arrepiento de haberte ofendido. No permitas que vuelva a ofenderte. Haz que te ame, y dispón de mí como quieras.
     pt: { starts: Ah Jesus meu }
     checksum: kwmowvnz

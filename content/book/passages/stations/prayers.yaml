@@ -7,8 +7,8 @@ stations/opening:
     from: 'em:books/liguori-esercizio-via-crucis:modo-di-praticare.md'
     lines: 2
     la: null
-    es: { from: 'pr:stationsOfTheCross:prayers.stationsOpeningPrayer' }
-    checksum: gfzxgvyk
+    es: Señor mío Jesucristo, con tanto amor fuiste por este camino a morir por mí, y yo tantas veces te he vuelto la espalda; pero ahora te amo con toda mi alma y, porque te amo, me arrepiento de todo corazón de haberte ofendido. Perdóname, y permite que vaya a acompañarte en este camino. Tú vas a morir por amor a mí; yo también quiero ir contigo a morir por amor a Ti, amado Redentor mío. Jesús mío, siempre unido a Ti quiero vivir y morir.
+    checksum: bxfhifxz
 
 stations/adoramus:
   - { id: genuflect, posture: genuflect }
@@ -16,7 +16,7 @@ stations/adoramus:
     mark: versicle
     from: 'pr:stationsOfTheCross:prayers.stationsAcclamation'
     lines: 1
-    pt: Nós vos adoramos, ó Cristo, e vos bendizemos.
+    pt: Nós Vos adoramos, ó Cristo, e Vos bendizemos.
     checksum: mcksaxlt
   - id: response
     mark: response

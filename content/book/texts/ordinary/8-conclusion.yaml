@@ -3,9 +3,9 @@ ite-missa-est:
   checksum: pdepmvvy
   rows:
     ite-missa:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Go, the Mass is ended.
+      es: Id, la Misa ha terminado.
+      pt: Ide, a Missa terminou.
 
 ite-missa-est-alleluia:
   from: do:missa/Ordo/Prayers:IteMissa
@@ -13,57 +13,57 @@ ite-missa-est-alleluia:
   checksum: gfdtfzlm
   rows:
     ite-missa:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Go, the Mass is ended, alleluia, alleluia.
+      es: Id, la Misa ha terminado, aleluya, aleluya.
+      pt: Ide, a Missa terminou, aleluia, aleluia.
 
 deo-gratias-alleluia:
   from: do:missa/Ordo/Prayers:IteMissa
   checksum: cstxsnac
   rows:
     deo-gratias-alleluia:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Thanks be to God, alleluia, alleluia.
+      es: Demos gracias a Dios, aleluya, aleluya.
+      pt: Graças a Deus, aleluia, aleluia.
 
 benedicamus-domino:
   from: do:missa/Ordo/Prayers:IteMissa
   checksum: crmlkbja
   rows:
     benedicamus-domino:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Let us bless the Lord.
+      es: Bendigamos al Señor.
+      pt: Bendigamos ao Senhor.
 
 requiescant-in-pace:
   from: do:missa/Ordo/Prayers:IteMissa
   checksum: pbxxiaem
   rows:
     requiescant-in:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: May they rest in peace.
+      es: Descansen en paz.
+      pt: Descansem em paz.
 
 placeat-tibi-sancta:
   from: do:missa/Ordo/Ordo:62
   checksum: paoupqro
   rows:
     placeat-tibi:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: May the homage of my service be pleasing to Thee, O holy Trinity;
+      es: Que te sea grato, Trinidad santa, el homenaje de mi servicio;
+      pt: Que Vos seja agradável, Trindade santa, a homenagem do meu serviço;
     et-praesta:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: and grant that the sacrifice which I, though unworthy, have offered before the eyes of Thy majesty may be acceptable to Thee,
+      es: y concede que el sacrificio que yo, indigno, he ofrecido ante los ojos de tu majestad te sea aceptable
+      pt: e concedei que o sacrifício que eu, indigno, ofereci aos olhos da vossa majestade Vos seja aceitável
     mihique-et:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: and, by Thy mercy, be a propitiation for me and for all for whom I have offered it.
+      es: y, por tu misericordia, sea propiciatorio para mí y para todos aquellos por quienes lo he ofrecido.
+      pt: e, pela vossa misericórdia, seja propiciatório para mim e para todos aqueles por quem o ofereci.
     per-christum:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Through Christ our Lord. Amen.
+      es: Por Cristo, nuestro Señor. Amén.
+      pt: Por Cristo, nosso Senhor. Amém.
 
 benedicat-vos-omnipotens:
   from: do:missa/Ordo/Ordo:63
@@ -71,131 +71,157 @@ benedicat-vos-omnipotens:
   rows:
     benedicat-vos:
       ends: sanctus
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'May almighty God bless you: the Father, and the Son, ✠ and the Holy Ghost.'
+      es: 'Que os bendiga Dios todopoderoso: el Padre, y el Hijo, ✠ y el Espíritu Santo.'
+      pt: 'Abençoe-vos Deus onipotente: o Pai, e o Filho, ✠ e o Espírito Santo.'
 
 initium-sancti-evangelii:
   from: do:missa/Ordo/Prayers:Ultima Evangelium
   checksum: zrrceptd
   rows:
     initium-sancti:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: The beginning ✠ of the holy Gospel according to John.
+      es: Comienzo ✠ del santo Evangelio según san Juan.
+      pt: Início ✠ do santo Evangelho segundo São João.
 
 ave-maria-gratia-ventris:
   from: do:missa/Ordo/Ordo:66
-  checksum: zcizifrh
+  checksum: byrxyhna
   rows:
     ave-maria:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/hail-mary/manifest.json:flow.sections[0].inline', lines: 1-3 }
+      es: { from: mr:devocionario.html:#rosario_cast, lines: 12 }
+      pt: { from: 'em:practices/hail-mary/manifest.json:flow.sections[0].inline', lines: 1-3 }
 
 sancta-maria-mater:
   from: do:missa/Ordo/Ordo:66
-  checksum: whjqelef
+  checksum: wpzsvika
   rows:
     sancta-maria:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/hail-mary/manifest.json:flow.sections[0].inline', lines: 4-7 }
+      es: { from: mr:devocionario.html:#rosario_cast, lines: 13 }
+      pt: { from: 'em:practices/hail-mary/manifest.json:flow.sections[0].inline', lines: 4-7 }
 
 salve-regina-mater:
   from: do:missa/Ordo/Ordo:66
-  checksum: kxaxuzto
+  checksum: piqrdvhk
   rows:
     salve-regina:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline', lines: 1-2 }
+      es: { from: mr:devocionario.html:#rosario_cast, lines: 52, before: A ti llamamos }
+      pt: { from: 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline', lines: 1-2 }
     ad-te:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline', lines: 3 }
+      es:
+        from: mr:devocionario.html:#rosario_cast
+        lines: 52
+        starts: A ti llamamos
+        before: a ti suspiramos
+      pt: { from: 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline', lines: 3 }
     ad-te-suspiramus:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline', lines: 4-5 }
+      es:
+        from: mr:devocionario.html:#rosario_cast
+        lines: 52
+        starts: a ti suspiramos
+        before: Ea, pues
+      pt: { from: 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline', lines: 4-5 }
     eia-ergo:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline', lines: 6-7 }
+      es: { from: mr:devocionario.html:#rosario_cast, lines: 52, starts: 'Ea, pues', before: y después }
+      pt: { from: 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline', lines: 6-7 }
     et-iesum:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline', lines: 8-9 }
+      es: { from: mr:devocionario.html:#rosario_cast, lines: 52, starts: y después, before: ¡Oh clem }
+      pt: { from: 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline', lines: 8-9 }
     o-clemens:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline', lines: 10 }
+      es: { from: mr:devocionario.html:#rosario_cast, lines: 52, starts: ¡Oh clem }
+      pt: { from: 'em:practices/hail-holy-queen/manifest.json:flow.sections[0].inline', lines: 10 }
 
 oremus-deus-refugium:
   from: do:missa/Ordo/Ordo:66
   checksum: ultyytgm
   rows:
     oremus-deus:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Let us pray. O God, our refuge and strength, look graciously upon the people who cry to Thee;
+      es: Oremos. Oh Dios, refugio y fortaleza nuestra, mira propicio al pueblo que clama a Ti;
+      pt: Oremos. Ó Deus, nosso refúgio e nossa força, olhai propício para o povo que clama a Vós;
     et-intercedente:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: and through the intercession of the glorious and immaculate Virgin Mary, Mother of God, with blessed Joseph, her Spouse,
+      es: y, por intercesión de la gloriosa e inmaculada Virgen María, Madre de Dios, con el bienaventurado José, su esposo,
+      pt: e, pela intercessão da gloriosa e imaculada Virgem Maria, Mãe de Deus, com o bem-aventurado José, seu esposo,
     ac-beatis:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: and Thy blessed Apostles Peter and Paul, and all the Saints,
+      es: y tus bienaventurados apóstoles Pedro y Pablo, y todos los santos,
+      pt: e os vossos bem-aventurados apóstolos Pedro e Paulo, e todos os santos,
     quas-pro:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: in mercy and kindness hear the prayers which we pour forth for the conversion of sinners, and for the freedom and exaltation of holy Mother Church.
+      es: escucha, misericordioso y benigno, las súplicas que elevamos por la conversión de los pecadores y por la libertad y exaltación de la santa Madre Iglesia.
+      pt: ouvi, misericordioso e benigno, as preces que elevamos pela conversão dos pecadores e pela liberdade e exaltação da santa Mãe Igreja.
     per-eundem:
       ends: nostrum
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Through the same Christ our Lord.
+      es: Por el mismo Cristo, nuestro Señor.
+      pt: Pelo mesmo Cristo, nosso Senhor.
 
 sancte-michael-archangele-imperet:
   from: do:missa/Ordo/Ordo:66
-  checksum: nqreqmmu
+  checksum: mjibznwt
   rows:
     sancte-michael:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/st-michael/manifest.json:flow.sections[0].inline', before: be our }
+      es: { from: pr:rosary:prayers.sanctusMichael, lines: 1 }
+      pt: { from: 'em:practices/st-michael/manifest.json:flow.sections[0].inline', before: sede o }
     contra-nequitiam:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en:
+        from: em:practices/st-michael/manifest.json:flow.sections[0].inline
+        starts: be our
+        before: May God
+      es: { from: pr:rosary:prayers.sanctusMichael, lines: 2 }
+      pt:
+        from: em:practices/st-michael/manifest.json:flow.sections[0].inline
+        starts: sede o
+        before: Ordene
     imperet-illi:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en:
+        from: em:practices/st-michael/manifest.json:flow.sections[0].inline
+        starts: May God
+        before: and do thou
+      es: { from: pr:rosary:prayers.sanctusMichael, lines: 3 }
+      pt:
+        from: em:practices/st-michael/manifest.json:flow.sections[0].inline
+        starts: Ordene
+        before: e vós
     tuque-princeps:
-      en: TODO
-      es: TODO
-      pt: TODO
-    qui-ad:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en:
+        from: em:practices/st-michael/manifest.json:flow.sections[0].inline
+        starts: and do thou
+        before: by the power
+      es: { from: pr:rosary:prayers.sanctusMichael, lines: 4, before: con el poder }
+      pt:
+        from: em:practices/st-michael/manifest.json:flow.sections[0].inline
+        starts: e vós
+        before: pela virtude
+    satanam-aliosque:
+      en: { from: 'em:practices/st-michael/manifest.json:flow.sections[0].inline', starts: by the power }
+      es: { from: pr:rosary:prayers.sanctusMichael, lines: 4-6, starts: con el poder }
+      pt: { from: 'em:practices/st-michael/manifest.json:flow.sections[0].inline', starts: pela virtude }
 
 cor-iesu-sacratissimum:
   from: do:missa/Ordo/Ordo:66
   checksum: tazgogyb
   rows:
     cor-iesu:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Most Sacred Heart of Jesus.
+      es: Sacratísimo Corazón de Jesús.
+      pt: Sacratíssimo Coração de Jesus.
 
 miserere-nobis:
   from: do:missa/Ordo/Ordo:66
   checksum: vgyrhagb
   rows:
     miserere-nobis:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Have mercy on us.
+      es: Ten piedad de nosotros.
+      pt: Tende piedade de nós.

@@ -64,17 +64,17 @@ deus-qui-nobis-reliquisti:
   conclusion: qui-vivis
   rows:
     deus-qui:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'O God, who under a wonderful Sacrament hast left us a memorial of Thy Passion:'
+      es: 'Oh Dios, que bajo un admirable Sacramento nos dejaste el memorial de tu pasión:'
+      pt: 'Ó Deus, que sob um admirável Sacramento nos deixastes o memorial da vossa paixão:'
     tribue-quaesumus:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: grant us, we beseech Thee, so to venerate the sacred mysteries of Thy Body and Blood
+      es: concédenos, te rogamos, venerar de tal modo los sagrados misterios de tu Cuerpo y de tu Sangre,
+      pt: concedei, nós Vos pedimos, que veneremos de tal modo os sagrados mistérios do vosso Corpo e do vosso Sangue,
     ut-redemptionis:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: that we may ever feel within us the fruit of Thy redemption.
+      es: que sintamos sin cesar en nosotros el fruto de tu redención.
+      pt: que sintamos sem cessar em nós o fruto da vossa redenção.
 
 ecclesiae-tuae-quaesumus-designantur:
   from: do:missa/Tempora/Pent01-4:Secreta

@@ -570,21 +570,21 @@ praesta-quaesumus-omnipotens-generationis:
 
 deus-qui-salutis:
   from: do:missa/Sancti/01-01:Oratio
-  checksum: pcmqaggc
+  checksum: sufmxffv
   conclusion: qui-tecum
   rows:
     deus-qui:
-      en: TODO
-      es: TODO
-      pt: TODO
-    ut-ipsam:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'O God, who through the fruitful virginity of blessed Mary didst bestow on mankind the rewards of eternal salvation:'
+      es: 'Oh Dios, que por la fecunda virginidad de la bienaventurada María otorgaste al género humano los premios de la salvación eterna:'
+      pt: 'Ó Deus, que pela fecunda virgindade da bem-aventurada Maria destes ao gênero humano os prêmios da salvação eterna:'
+    tribue-quaesumus:
+      en: grant, we beseech Thee, that we may feel on our behalf the intercession of her
+      es: concédenos, te rogamos, sentir que intercede por nosotros aquella
+      pt: concedei, nós Vos pedimos, que sintamos interceder por nós aquela
     per-quam:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: through whom we were made worthy to receive the Author of life, our Lord Jesus Christ, Thy Son.
+      es: por quien merecimos recibir al autor de la vida, nuestro Señor Jesucristo, tu Hijo.
+      pt: por quem merecemos receber o autor da vida, nosso Senhor Jesus Cristo, vosso Filho.
 
 deus-qui-hodierna-contemplandam:
   from: do:missa/Sancti/01-06:Oratio

@@ -317,17 +317,17 @@ gratiam-tuam-quaesumus:
   conclusion: per-eundem
   rows:
     gratiam-tuam:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Pour Thy grace into our souls, we beseech Thee, O Lord,
+      es: Infunde, te rogamos, Señor, tu gracia en nuestras almas,
+      pt: Infundi, Senhor, nós Vos pedimos, a vossa graça nas nossas almas,
     ut-qui:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: that we, who by the message of the Angel have known the Incarnation of Christ Thy Son,
+      es: para que quienes, por el anuncio del ángel, hemos conocido la encarnación de Cristo, tu Hijo,
+      pt: para que nós, que pelo anúncio do anjo conhecemos a encarnação de Cristo, vosso Filho,
     per-passionem:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: may through His Passion and Cross be brought to the glory of the resurrection.
+      es: seamos conducidos por su pasión y su cruz a la gloria de la resurrección.
+      pt: sejamos conduzidos pela sua paixão e cruz à glória da ressurreição.
 
 omnipotens-sempiterne-deus-imaginum:
   from: do:missa/Sancti/03-27:Oratio

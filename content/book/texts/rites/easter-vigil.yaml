@@ -1106,33 +1106,41 @@ nunc-autem-una-simul:
 
 pater-noster-qui-es-in-adveniat:
   from: do:missa/Ordo/Prayers:Pater noster
-  checksum: vqbevkrr
+  checksum: tenrjqdk
   rows:
     pater-noster:
-      en: TODO
-      es: TODO
-      pt: TODO
-    fiat-voluntas:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 1-2 }
+      es: { from: mr:devocionario.html:#rosario_cast, lines: 9, before: venga }
+      pt: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 1-2 }
+    adveniat-regnum:
+      en: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 3-4 }
+      es: { from: mr:devocionario.html:#rosario_cast, lines: 9, starts: venga }
+      pt: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 3-4 }
     panem-nostrum:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 5 }
+      es: { from: mr:devocionario.html:#rosario_cast, lines: 10, before: perdona }
+      pt: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 5 }
     et-dimitte:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 6-7 }
+      es:
+        from: mr:devocionario.html:#rosario_cast
+        lines: 10
+        starts: perdona
+        before: no nos dejes
+      pt: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 6-7 }
     et-ne:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 8 }
+      es:
+        from: mr:devocionario.html:#rosario_cast
+        lines: 10
+        starts: no nos dejes
+        before: y líbranos
+      pt: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 8 }
     sed-libera:
       ends: malo
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 9 }
+      es: { from: mr:devocionario.html:#rosario_cast, lines: 10, starts: y líbranos, before: Amén }
+      pt: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 9 }
 
 et-deus-omnipotens:
   from: do:missa/Tempora/Quad6-6r:Prelude

@@ -171,33 +171,48 @@ simul-quoque-cum-beatis:
 
 pater-noster-qui-es-in-cotidianum:
   from: do:horas/Psalterium/Common/Prayers:Pater noster Et
-  checksum: hrcfzwgp
+  checksum: ltmzwupo
   rows:
     pater-noster:
-      en: TODO
-      es: TODO
-      pt: TODO
-    fiat-voluntas:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 1-2 }
+      es: { from: mr:devocionario.html:#rosario_cast, lines: 9, before: venga }
+      pt: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 1-2 }
+    adveniat-regnum:
+      en: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 3-4 }
+      es: { from: mr:devocionario.html:#rosario_cast, lines: 9, starts: venga }
+      pt: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 3-4 }
     panem-nostrum:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 5 }
+      es: { from: mr:devocionario.html:#rosario_cast, lines: 10, before: perdona }
+      pt: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 5 }
     et-dimitte:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 6-7 }
+      es:
+        from: mr:devocionario.html:#rosario_cast
+        lines: 10
+        starts: perdona
+        before: no nos dejes
+      pt: { from: 'em:practices/our-father/manifest.json:flow.sections[0].inline', lines: 6-7 }
 
 et-ne-nos-inducas:
   from: do:horas/Psalterium/Common/Prayers:Pater noster Et
-  checksum: lnqdkrqw
+  checksum: oemwaqko
   rows:
     et-ne:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en:
+        from: em:practices/our-father/manifest.json:flow.sections[0].inline
+        lines: 8
+        reword: { ',': . }
+      es:
+        from: mr:devocionario.html:#rosario_cast
+        lines: 10
+        starts: no nos dejes
+        before: y líbranos
+        reword: { no nos: No nos, tentación: tentación. }
+      pt:
+        from: em:practices/our-father/manifest.json:flow.sections[0].inline
+        lines: 8
+        reword: { ',': . }
 
 tu-mandasti-mandata-lavasti:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
@@ -268,45 +283,53 @@ ubi-caritas-et-amor:
 communicantes-et-diem-traditus:
   from: do:missa/Tempora/Quad6-4rm2:Communicantes
   reword: { 'Christi: sed': 'Christi:' }
-  checksum: omzlyoca
+  checksum: xubpddmm
   rows:
     communicantes-et:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: United in communion, and celebrating the most sacred day on which our Lord Jesus Christ was delivered up for us,
+      es: Unidos en comunión, y celebrando el día sacratísimo en que nuestro Señor Jesucristo fue entregado por nosotros,
+      pt: Unidos em comunhão, e celebrando o dia sacratíssimo em que nosso Senhor Jesus Cristo foi entregue por nós,
     sed-et:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: we also venerate the memory, first of all, of the glorious ever Virgin Mary,
+      es: veneramos además la memoria, ante todo, de la gloriosa siempre Virgen María,
+      pt: veneramos ainda a memória, antes de tudo, da gloriosa sempre Virgem Maria,
+    genetricis-eiusdem:
+      en: Mother of the same Jesus Christ, our God and Lord;
+      es: Madre del mismo Jesucristo, nuestro Dios y Señor;
+      pt: Mãe do mesmo Jesus Cristo, nosso Deus e Senhor;
 
 quam-tibi-offerimus-celebranda:
   from: do:missa/Tempora/Quad6-4rm2:Communicantes
-  checksum: joeluqet
+  checksum: oybomoiz
   rows:
     quam-tibi:
+      en: which we offer Thee for the day
+      es: que te ofrecemos con motivo del día
+      pt: que Vos oferecemos em razão do dia
+    in-qua:
       ends: celebranda
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: on which our Lord Jesus Christ gave His disciples the mysteries of His Body and Blood to celebrate,
+      es: en que nuestro Señor Jesucristo confió a sus discípulos la celebración de los misterios de su Cuerpo y de su Sangre,
+      pt: em que nosso Senhor Jesus Cristo confiou aos seus discípulos a celebração dos mistérios do seu Corpo e do seu Sangue,
 
 quaesumus-domine-ut-placatus-diesque:
   from: do:missa/Ordo/Ordo:31
   reword: { Per Christum: Per eúndem Christum }
-  checksum: ahivkruj
+  checksum: jrugwdoz
   rows:
     quaesumus-domine:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: do Thou accept, we beseech Thee, O Lord, and be appeased;
+      es: te rogamos, Señor, que la recibas aplacado;
+      pt: nós Vos pedimos, Senhor, que a recebais aplacado;
     diesque-nostros:
-      en: TODO
-      es: TODO
-      pt: TODO
-    et-in:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: order our days in Thy peace,
+      es: que dispongas en tu paz nuestros días,
+      pt: que disponhais na vossa paz os nossos dias,
+    atque-ab:
+      en: and command that we be rescued from eternal damnation and numbered in the flock of Thine elect.
+      es: y mandes que seamos librados de la condenación eterna y contados en el rebaño de tus elegidos.
+      pt: e mandeis que sejamos arrancados da condenação eterna e contados no rebanho dos vossos eleitos.
     per-christum:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Through the same Christ our Lord. Amen.
+      es: Por el mismo Cristo, nuestro Señor. Amén.
+      pt: Pelo mesmo Cristo, nosso Senhor. Amém.

@@ -83,21 +83,33 @@ benedicant-te-caeli:
 
 gloria-patri-et-filio:
   from: do:missa/Tempora/093-6:LectioL5
-  checksum: awkyjnga
+  checksum: ccqcigcr
   rows:
     gloria-patri:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en:
+        - { from: 'em:practices/glory-be/manifest.json:flow.sections[0].inline', lines: 1 }
+        - To Him who is worthy of praise and glorious for ever.
+      es:
+        - { from: pr:rosary:prayers.invitatoryBodyLent, lines: 3 }
+        - Al que es digno de alabanza y glorioso por los siglos.
+      pt:
+        - { from: 'em:practices/glory-be/manifest.json:flow.sections[0].inline', lines: 1 }
+        - Ao que é digno de louvor e glorioso pelos séculos.
 
 sicut-erat-in-principio:
   from: do:missa/Tempora/093-6:LectioL5
-  checksum: odljiijn
+  checksum: jmurwlba
   rows:
     sicut-erat:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en:
+        - { from: 'em:practices/glory-be/manifest.json:flow.sections[0].inline', lines: 2-4 }
+        - To Him who is worthy of praise and glorious for ever.
+      es:
+        - { from: pr:rosary:prayers.invitatoryBodyLent, lines: 4-5 }
+        - Al que es digno de alabanza y glorioso por los siglos.
+      pt:
+        - { from: 'em:practices/glory-be/manifest.json:flow.sections[0].inline', lines: 2-3 }
+        - Ao que é digno de louvor e glorioso pelos séculos.
 
 perfice-gressus-meos:
   from: do:missa/Tempora/Pent06-0:Offertorium
