@@ -5,7 +5,9 @@ abana: ábana
 abdita: ábdita
 abiud: ábiud
 abrahæ: ábrahæ
+absconde: abscónde
 abstuli: ábstuli
+accedo: accédo
 acciperet: accíperet
 adiutorem: adiutórem
 adiuvat: ádiuvat
@@ -29,11 +31,13 @@ alleva: álleva
 alligant: álligant
 alphæi: alphǽi
 amabilis: amábilis
+amantissime: amantíssime
 angelæ: ángelæ
 angelam: ángelam
 angelo: ángelo
 angelum: ángelum
 animatus: animátus
+animi: ánimi
 animosa: animósa
 annue: ánnue
 antiquos: antíquos
@@ -51,13 +55,17 @@ attendentes: attendéntes
 audio: áudio
 auxilia: auxília
 bartholomæum: bartholomǽum
+cæcitatem: cæcitátem
 cæsare: cǽsare
 calcandi: calcándi
 cantico: cántico
 castissima: castíssima
 confessorum: confessórum
+conforta: confórta
 confractum: confráctum
+considero: consídero
 consolatrix: consolátrix
+contemplor: contémplor
 conversio: convérsio
 creatoris: creatóris
 cuidam: cuídam
@@ -73,6 +81,8 @@ deserviunt: desérviunt
 detestor: detéstor
 diligaris: diligáris
 dirigere: dirígere
+ditare: ditáre
+dolore: dolóre
 eadem faciámus: éadem faciámus
 eadem fides: éadem fides
 eadem quippe: eádem quippe
@@ -83,6 +93,7 @@ electus: eléctus
 eliud: éliud
 eloi: éloi
 elucescat: elucéscat
+emendandi: emendándi
 emisso: emísso
 emmaus: émmaus
 ephesum: éphesum
@@ -90,6 +101,8 @@ ephphetha: éphphetha
 ephraim: éphraim
 felices: felíces
 ferias: férias
+firmissimam: firmíssimam
+fœditatem: fœditátem
 formides: formídes
 francisca: francísca
 fructificate: fructificáte
@@ -103,18 +116,23 @@ immundo: immúndo
 imperet: ímperet
 implete: impléte
 implorantem: implorántem
+imprimere: imprímere
 in eadem: in eádem
+incorporari: incorporári
 indicos: índicos
 induet: índuet
+inebria: inébria
 infirmitates: infirmitátes
 infirmorum: infirmórum
 innova: ínnova
 insigne: insígne
+intentione: intentióne
 intuere: intuére
 ioannæ: ioánnæ
 irenæi: irenǽi
 isaac: ísaac
 issachar: íssachar
+lateris: láteris
 libanus: líbanus
 liberandos: liberándos
 liberat: líberat
@@ -122,11 +140,17 @@ longævum: longǽvum
 maiore: maióre
 Maria optimam: María óptimam
 matthæo: matthǽo
+medicum: médicum
 mentiris: mentíris
+merear: mérear
 migrantium: migrántium
+mitissime: mitíssime
 munitos: munítos
+mystico: mýstico
 nomine Maria: nómine María
+nuditatem: nuditátem
 obsecro: óbsecro
+obtestor: obtéstor
 offendi: offéndi
 omega: ómega
 operi: óperi
@@ -138,6 +162,7 @@ paradisum: paradísum
 pateret: patéret
 paterna: patérna
 patriarcharum: patriarchárum
+paupertatem: paupertátem
 peccandique: peccandíque
 peccando: peccándo
 peccaturum: peccatúrum
@@ -160,6 +185,7 @@ promeritus: proméritus
 propheticum: prophéticum
 propitia: propítia
 propono: propóno
+provolvo: provólvo
 proximas: próximas
 prudentissima: prudentíssima
 purissima: puríssima
@@ -178,6 +204,7 @@ statutas: statútas
 stephani: stéphani
 subiunxit: subiúnxit
 superna: supérna
+suscipiam: suscípiam
 talia: tália
 teresia: terésia
 timothei: timóthei
@@ -191,5 +218,7 @@ uteri: úteri
 valeat: váleat
 verborum: verbórum
 Virgo Maria: Virgo María
+vestire: vestíre
 visio: vísio
+vividos: vívidos
 zebedæo: zebedǽo
