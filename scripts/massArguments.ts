@@ -2,15 +2,14 @@ import { distance } from 'fastest-levenshtein';
 import kebabCase from 'lodash/kebabCase';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import { parseArgs } from 'node:util';
 
-import { ContentError } from '../content/errors';
 import { CALENDARS, type CalendarId } from '../src/liturgy/calendar/calendars';
 import { addDays, FIRST_YEAR, LAST_YEAR, partsOf, type CivilDate } from '../src/liturgy/dates';
 import { LANGUAGES, type Language } from '../src/liturgy/languages';
 import { canOpenMass, massesOn, ordoOf } from '../src/liturgy/ordo';
 import { namedMasses } from '../src/liturgy/ordo/catalogue';
 import { MASS_FORMS, OPTION_VALUES, type MassOptions, type MassOrdo } from '../src/liturgy/ordo/types';
+import { oneOf, readOptions, UsageError } from './arguments';
 
 export const USAGE = `Usage: npm run mass -- DATE... [options]
   --mass ID          any Mass, whether or not the day allows it (default: day)
@@ -26,9 +25,6 @@ ${Object.entries(OPTION_VALUES)
   npm run mass -- 2027-03-28 --form sung
   npm run mass -- 2027-10-12 --calendar br --language pt
   npm run mass -- 2027-12-29 --mass funeral --deceased woman`;
-
-/** A fault in what was typed. It is printed without a stack. */
-class UsageError extends ContentError {}
 
 export interface MassRequest {
   ordos: MassOrdo[];
@@ -50,14 +46,6 @@ const OPTIONS = {
   json: { type: 'boolean', default: false },
 } as const;
 
-function readOptions(args: string[]) {
-  try {
-    return parseArgs({ args, options: OPTIONS, allowPositionals: true });
-  } catch (error) {
-    throw new UsageError(`${(error as Error).message}\n${USAGE}`);
-  }
-}
-
 function readDate(typed: string): CivilDate {
   if (!/^\d{4}-\d\d-\d\d$/.test(typed)) throw new UsageError(`Write "${typed}" as year-month-day, like 2027-03-28.`);
   const { year } = partsOf(typed);
@@ -67,12 +55,6 @@ function readDate(typed: string): CivilDate {
   // A day past the end of its month comes back as a day of the next.
   if (addDays(typed, 0) !== typed) throw new UsageError(`There is no such day as ${typed}.`);
   return typed;
-}
-
-function oneOf<Choice extends string>(typed: string, choices: readonly Choice[], option: string): Choice {
-  const choice = choices.find((each) => each === typed.trim());
-  if (!choice) throw new UsageError(`${option} cannot be "${typed}". Choose from: ${choices.join(', ')}.`);
-  return choice;
 }
 
 const SUGGESTIONS = 5;
@@ -99,7 +81,7 @@ function readAnswers(typed: Record<string, string | undefined>, { date, choice, 
 
 /** Checks every argument, so that a bad one is refused before any Mass is printed. */
 export function readRequest(args: readonly string[]): MassRequest {
-  const { values, positionals } = readOptions(args.map((typed) => typed.trim().toLowerCase()));
+  const { values, positionals } = readOptions(args, OPTIONS, USAGE);
   if (positionals.length === 0) throw new UsageError(USAGE);
   const { form: typedForm, calendar: typedCalendar, mass, language, json, ...typedAnswers } = values;
   const form = oneOf(typedForm, MASS_FORMS, '--form');

@@ -5,7 +5,7 @@ import { massesOn } from '../src/liturgy/ordo';
 import type { MassOrdo } from '../src/liturgy/ordo/types';
 import type { Block, Mark } from '../src/liturgy/text';
 
-const SIGNS: Record<Mark, string> = {
+export const SIGNS: Record<Mark, string> = {
   versicle: '℣.',
   response: '℟.',
   antiphon: 'Ant.',

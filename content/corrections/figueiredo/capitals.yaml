@@ -57,3 +57,9 @@
   reason: Amen stands as a sentence of its own.
   find: ': amém'
   replace: . Amém
+
+- in: bible:Mich 7:14
+  language: pt
+  reason: A name keeps its capital after a colon.
+  find: basã
+  replace: Basã

@@ -78,3 +78,15 @@
   replace: univérsis te
   reason: Two words run together.
 - { in: 'of:plegaria_euc_5_iv:5', language: es, find: gLoria, replace: gloria, reason: Misprint. }
+
+- in: of:plegaria_euc_4:7
+  language: es
+  reason: The accent is no longer written, and the other prayers have none.
+  find: sólo
+  replace: solo
+
+- in: of:plegaria_euc_4:41
+  language: es
+  reason: The accent is no longer written, and the other prayers have none.
+  find: sólo
+  replace: solo
