@@ -9,6 +9,7 @@ import { finish } from './finish';
 import { findFaults } from './finish/checks';
 import { findLostRows, loadFormat1Rows } from './format1Rows';
 import { composeHours } from './hours';
+import type { Passage } from './passage';
 import { BOOK, CONTENT } from './paths';
 import { composePropers } from './propers';
 import type { Sources } from './sources/locate';
@@ -16,8 +17,8 @@ import { noticeOf } from './sources/notice';
 import { openTexts } from './texts';
 import { openUpstreams } from './upstreams';
 
-/** Fills the book in from the upstreams, checks it, and writes the database. Returns the number of passages. */
-export function compile(sources: Sources, databaseFile: string): number {
+/** Fills the book in from the upstreams, and checks it. The passages are in the book's own order. */
+export function composeBook(sources: Sources, format1Rows = loadFormat1Rows()): Passage[] {
   const corrections = loadCorrections(join(CONTENT, 'corrections'));
   const read = openUpstreams(sources, corrections);
   const textOf = openTexts(join(BOOK, 'texts'), read);
@@ -26,21 +27,24 @@ export function compile(sources: Sources, databaseFile: string): number {
     ...composePropers(BOOK, textOf),
     ...composeHours(join(BOOK, 'offices'), textOf),
   ];
-  const format1Rows = loadFormat1Rows();
 
   // Where an upstream is lacking, so are its words, and these checks would find a fault in every row.
-  const notice = noticeOf(sources);
-  if (!notice) {
+  if (!noticeOf(sources)) {
     corrections.assertAllApplied();
     const faults = [...findFaults(composed), ...findLostRows(format1Rows, composed)];
     if (faults.length > 0) throw new ContentError(faults.join('\n'));
   }
+  return finish(composed);
+}
 
-  const passages = finish(composed);
+/** Writes the book's database. Returns the number of passages. */
+export function compile(sources: Sources, databaseFile: string): number {
+  const format1Rows = loadFormat1Rows();
+  const passages = composeBook(sources, format1Rows);
   writeDatabase(databaseFile, {
     passages,
     format1Rows,
-    notice,
+    notice: noticeOf(sources),
     credits: loadCredits(join(CONTENT, 'credits'), passages),
   });
   return passages.length;
