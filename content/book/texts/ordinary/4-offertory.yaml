@@ -96,9 +96,9 @@ per-intercessionem-beati:
   checksum: tkcsauew
   rows:
     per-intercessionem:
-      en: Through the intercession of blessed Michael the Archangel, who standeth at the right of the altar of incense, and of all His elect,
-      es: Por intercesión del bienaventurado Miguel Arcángel, que está de pie a la derecha del altar del incienso, y de todos sus elegidos,
-      pt: Pela intercessão do bem-aventurado Miguel Arcanjo, que está de pé à direita do altar do incenso, e de todos os seus eleitos,
+      en: Through the intercession of blessed Michael the Archangel, who standeth at the right of the altar of incense, and that of all His elect,
+      es: Por intercesión del bienaventurado Miguel Arcángel, que está de pie a la derecha del altar del incienso, y por la de todos sus elegidos,
+      pt: Pela intercessão do bem-aventurado Miguel Arcanjo, que está de pé à direita do altar do incenso, e pela de todos os seus eleitos,
     incensum-istud:
       en: may the Lord vouchsafe to ✠ bless this incense, and to receive it as a sweet fragrance.
       es: dígnese el Señor ✠ bendecir este incienso y recibirlo como suave fragancia.

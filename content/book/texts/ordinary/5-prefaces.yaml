@@ -333,7 +333,7 @@ et-te-in-festivitate-paterna:
   checksum: wdfnmbpx
   rows:
     et-te:
-      en: and that on the feast of blessed Joseph we should magnify Thee with due praises, bless and extol Thee.
+      en: and that on the feast of blessed Joseph we should magnify Thee with due praises, and bless and extol Thee.
       es: y que en la festividad del bienaventurado José te engrandezcamos con las debidas alabanzas, te bendigamos y te ensalcemos.
       pt: e que na festa do bem-aventurado José Vos engrandeçamos com os devidos louvores, Vos bendigamos e Vos exaltemos.
     qui-et:

@@ -256,13 +256,13 @@ quam-oblationem-tu-deus:
   checksum: svadghfx
   rows:
     quam-oblationem:
-      en: Vouchsafe, O God, we beseech Thee, to make this oblation in every way
-      es: Dígnate, oh Dios, te rogamos, hacer que esta oblación sea en todo
-      pt: Dignai-Vos, ó Deus, nós Vos pedimos, tornar esta oblação em tudo
+      en: And this oblation, we beseech Thee, O God, do Thou in every way
+      es: Y esta oblación, oh Dios, te rogamos que en todo
+      pt: E esta oblação, ó Deus, nós Vos pedimos que em tudo
     bene-dictam:
-      en: ✠ blessed, ✠ approved, ✠ ratified, spiritual and acceptable,
-      es: ✠ bendita, ✠ aprobada, ✠ ratificada, espiritual y aceptable,
-      pt: ✠ abençoada, ✠ aprovada, ✠ ratificada, espiritual e aceitável,
+      en: vouchsafe to make ✠ blessed, ✠ approved, ✠ ratified, spiritual and acceptable,
+      es: te dignes hacerla ✠ bendita, ✠ aprobada, ✠ ratificada, espiritual y aceptable,
+      pt: Vos digneis torná-la ✠ abençoada, ✠ aprovada, ✠ ratificada, espiritual e aceitável,
     ut-nobis:
       en: that it may become for us the ✠ Body and ✠ Blood of Thy most beloved Son, our Lord Jesus Christ.
       es: a fin de que se convierta para nosotros en el ✠ Cuerpo y la ✠ Sangre de tu amadísimo Hijo, nuestro Señor Jesucristo.

@@ -285,8 +285,8 @@ perceptio-corporis-tui-domine:
       pt: não se torne para mim juízo e condenação;
     sed-pro:
       en: but through Thy loving-kindness may it avail me as a safeguard of soul and body, and bring me healing.
-      es: antes bien, por tu piedad, me sirva de defensa del alma y del cuerpo, y para alcanzar la curación.
-      pt: mas, pela vossa bondade, me sirva de defesa da alma e do corpo, e para alcançar a cura.
+      es: antes bien, por tu piedad, me sirva de defensa del alma y del cuerpo, y me alcance la curación.
+      pt: mas, pela vossa bondade, me sirva de defesa da alma e do corpo, e me alcance a cura.
     qui-vivis:
       en: Who livest and reignest with God the Father, in the unity of the Holy Ghost, God,
       es: Tú que vives y reinas con Dios Padre en la unidad del Espíritu Santo, y eres Dios,

@@ -226,7 +226,7 @@ quod-ore-sumpsimus:
       es: Que recibamos, Señor, con alma pura lo que hemos tomado con la boca;
       pt: Que acolhamos, Senhor, com alma pura o que recebemos com a boca;
     et-de:
-      en: and from a gift in time may it become for us an everlasting remedy.
+      en: and from a temporal gift may it become for us an everlasting remedy.
       es: y que, de don temporal, se convierta para nosotros en remedio eterno.
       pt: e que, de dom temporal, se torne para nós remédio eterno.
 

@@ -881,8 +881,18 @@ ioann-1-1-14:
     in-propria: { verse: Ioann 1:11 }
     quotquot-autem: { verse: Ioann 1:12 }
     qui-non: { verse: Ioann 1:13 }
-    et-verbum: { verse: Ioann 1:14, cue: genuflect }
-    et-habitavit: { verse: Ioann 1:14, cue: stand }
+    et-verbum:
+      verse: Ioann 1:14
+      cue: genuflect
+      en: { before: and dwelt }
+      es: { before: y habitó }
+      pt: { before: e habitou }
+    et-habitavit:
+      verse: Ioann 1:14
+      cue: stand
+      en: { starts: and dwelt }
+      es: { starts: y habitó }
+      pt: { starts: e habitou }
 
 ioann-18-33-37:
   from: do:missa/Sancti/10-DU:Evangelium
@@ -1100,10 +1110,19 @@ ioann-1-1-14-est:
   from: do:missa/Ordo/Prayers:Ultima Evangelium
   checksum: vxvycakp
   rows:
-    et-verbum-caro: { ends: est, verse: Ioann 1:14 }
+    et-verbum-caro:
+      ends: est
+      verse: Ioann 1:14
+      en: { before: and dwelt }
+      es: { before: y habitó }
+      pt: { before: e habitou }
 
 ioann-1-1-14-veritatis:
   from: do:missa/Ordo/Prayers:Ultima Evangelium
   checksum: vbkhdjxy
   rows:
-    et-habitavit: { verse: Ioann 1:14 }
+    et-habitavit:
+      verse: Ioann 1:14
+      en: { starts: and dwelt }
+      es: { starts: y habitó }
+      pt: { starts: e habitou }
