@@ -37,6 +37,9 @@ communion-benedicimus-deum-caeli:
 communion-benedicite-omnes-angeli:
   - { text: benedicite-omnes-angeli, citation: Dan 3:58 }
 
+communion-benedicite-omnes-angeli-domino:
+  - { text: benedicite-omnes-angeli-domino, citation: Dan 3:58 }
+
 communion-brachia-peccatorum-conterentur:
   - { text: brachia-peccatorum-conterentur, citation: Ps 36:17 }
 

@@ -196,7 +196,7 @@ gabriel:
     gospel: luc-1-26-38
     offertory: offertory-stetit-angelus-iuxta
     secret: acceptum-fiat-in-conspectu
-    communion: communion-benedicite-omnes-angeli
+    communion: communion-benedicite-omnes-angeli-domino
     postcommunion: corporis-tui-et-sanguinis
 
 annunciation:

@@ -125,6 +125,16 @@ benedicite-omnes-angeli:
       es: TODO
       pt: TODO
 
+benedicite-omnes-angeli-domino:
+  from: do:missa/Sancti/03-24:Communio
+  reword: { Dóminum: Dómino }
+  checksum: wmezhxgt
+  rows:
+    benedicite-omnes:
+      en: TODO
+      es: TODO
+      pt: TODO
+
 adducentur-in-laetitia:
   from: do:missa/Sancti/03-25:Tractus
   checksum: yhlcnlpc
