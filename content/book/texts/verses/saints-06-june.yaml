@@ -507,7 +507,7 @@ apud-dominum-gressus:
 
 doctrinam-quasi-ante:
   from: do:missa/Sancti/06-28:Offertorium
-  checksum: apouidzz
+  checksum: bgyvahol
   rows:
     doctrinam-quasi:
       en: TODO
