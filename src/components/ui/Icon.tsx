@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
+import { Beads } from './Beads';
 
 /** What a missal needs and Ionicons lacks. */
 const CHURCH_GLYPHS = {
@@ -17,9 +18,16 @@ const CHURCH_GLYPHS = {
 };
 type ChurchIcon = keyof typeof CHURCH_GLYPHS;
 
-export type IconName = ChurchIcon | keyof typeof Ionicons.glyphMap;
+export type IconName = 'beads' | ChurchIcon | keyof typeof Ionicons.glyphMap;
 
 const isChurchIcon = (name: IconName): name is ChurchIcon => name in CHURCH_GLYPHS;
+
+function Glyph({ name, size, color }: { name: IconName; size: number; color: string }) {
+  if (name === 'beads') return <Beads size={size} color={color} />;
+  // These glyphs fill their box, so they are drawn smaller to weigh the same.
+  if (isChurchIcon(name)) return <FontAwesome5 name={CHURCH_GLYPHS[name]} size={size * 0.8} color={color} />;
+  return <Ionicons name={name} size={size} color={color} />;
+}
 
 interface IconProps {
   name: IconName;
@@ -32,12 +40,7 @@ export function Icon({ name, size = 22, tone = 'primary' }: IconProps) {
   const color = usePalette()[tone];
   return (
     <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
-      {isChurchIcon(name) ? (
-        // These glyphs fill their box, so they are drawn smaller to weigh the same.
-        <FontAwesome5 name={CHURCH_GLYPHS[name]} size={size * 0.8} color={color} />
-      ) : (
-        <Ionicons name={name} size={size} color={color} />
-      )}
+      <Glyph name={name} size={size} color={color} />
     </View>
   );
 }

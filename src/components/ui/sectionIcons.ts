@@ -4,7 +4,7 @@ import type { IconName } from './Icon';
 export const SECTION_ICONS: Record<Section, IconName> = {
   'ordinary-form': 'church',
   'latin-mass': 'missal',
-  rosary: 'rose-outline',
+  rosary: 'beads',
   confession: 'key-outline',
   stations: 'cross',
   hours: 'time-outline',
