@@ -26,6 +26,7 @@ import { SourcesScreen } from '../features/settings/screens/SourcesScreen';
 import { StationsScreen } from '../features/stations/screens/StationsScreen';
 import { Gate } from '../features/subscription/components/Gate';
 import type { StackRoutes } from '../routes';
+import { NeedsCalendar } from './NeedsCalendar';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -52,26 +53,34 @@ export function AppNavigator() {
           options={{ animation: 'slide_from_bottom' }}
         />
 
-        {/* Every way into a prayer leads to one of these routes, so the gate stands here and nowhere else. */}
+        {/* Every way into a prayer leads to a route of these two groups, so the gate stands here and nowhere else. */}
         <Stack.Group screenLayout={({ children }) => <Gate>{children}</Gate>}>
           <Stack.Screen name="ordinary-form" getComponent={() => OrdinaryFormScreen} />
           <Stack.Screen name="order-of-mass" getComponent={() => OrderOfMassScreen} />
           <Stack.Screen name="benediction" getComponent={() => BenedictionScreen} />
-          <Stack.Screen name="latin-mass" getComponent={() => LatinMassScreen} />
           <Stack.Screen name="rosary" getComponent={() => RosaryScreen} />
           <Stack.Screen name="mysteries" getComponent={() => MysteriesScreen} />
           <Stack.Screen name="confession" getComponent={() => ConfessionScreen} />
           <Stack.Screen name="confession-part" getComponent={() => ConfessionPartScreen} />
           <Stack.Screen name="examination" getComponent={() => ExaminationScreen} />
           <Stack.Screen name="stations" getComponent={() => StationsScreen} />
-          <Stack.Screen name="hours" getComponent={() => HoursScreen} />
-          <Stack.Screen name="little-office" getComponent={() => LittleOfficeScreen} />
-          <Stack.Screen name="sunday-office" getComponent={() => SundayOfficeScreen} />
           <Stack.Screen name="marian" getComponent={() => MarianScreen} />
-          <Stack.Screen name="marian-antiphon" getComponent={() => AntiphonScreen} />
           <Stack.Screen name="litany" getComponent={() => MarianPrayerScreen} />
           <Stack.Screen name="fatima" getComponent={() => MarianPrayerScreen} />
           <Stack.Screen name="consecration" getComponent={() => ConsecrationScreen} />
+        </Stack.Group>
+        <Stack.Group
+          screenLayout={({ children }) => (
+            <NeedsCalendar>
+              <Gate>{children}</Gate>
+            </NeedsCalendar>
+          )}
+        >
+          <Stack.Screen name="latin-mass" getComponent={() => LatinMassScreen} />
+          <Stack.Screen name="hours" getComponent={() => HoursScreen} />
+          <Stack.Screen name="little-office" getComponent={() => LittleOfficeScreen} />
+          <Stack.Screen name="sunday-office" getComponent={() => SundayOfficeScreen} />
+          <Stack.Screen name="marian-antiphon" getComponent={() => AntiphonScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

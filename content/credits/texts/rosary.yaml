@@ -2,7 +2,7 @@ order: 4
 title:
   en: The Rosary and the common prayers
   es: El Rosario y las oraciones comunes
-  pt: O Rosário e as orações comuns
+  pt: O Terço e as orações comuns
 passages: [rosary/, prayers/]
 sources:
   - id: ember

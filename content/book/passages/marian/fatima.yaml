@@ -74,7 +74,7 @@ marian/fatima/decade:
     la: Post síngula Rosárii mystéria dícitur.
     en: Said after each mystery of the Rosary.
     es: Se reza después de cada misterio del Rosario.
-    pt: Reza-se depois de cada mistério do Rosário.
+    pt: Reza-se depois de cada mistério do Terço.
   - { id: prayer, use: prayers/o-my-jesus, style: priest }
 
 marian/fatima/sacrifice:

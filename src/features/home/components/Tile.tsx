@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import type { IconName } from '../../../components/ui/Icon';
@@ -13,33 +13,28 @@ interface TileProps {
   onPress(): void;
 }
 
-/** Takes half a row, or all of it where large type needs the room. */
 export function Tile({ icon, label, onPress }: TileProps) {
   const palette = usePalette();
   return (
-    <View style={styles.cell}>
-      <Touchable
-        aria-label={label}
-        onPress={onPress}
-        style={[styles.tile, { backgroundColor: palette.card, borderColor: palette.line }]}
-      >
-        <IconSquare name={icon} />
-        <AppText style={styles.label}>{label}</AppText>
-      </Touchable>
-    </View>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: palette.card, borderColor: palette.line }]}
+    >
+      <IconSquare name={icon} />
+      <AppText style={styles.label}>{label}</AppText>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { minWidth: '50%', maxWidth: '100%', flexGrow: 1, padding: SPACE.xs },
   tile: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: SPACE.sm,
     paddingVertical: SPACE.md,
-    paddingLeft: SPACE.md,
+    paddingLeft: SPACE.sm,
     paddingRight: SPACE.xs,
     borderWidth: 1,
     borderRadius: RADIUS.lg,

@@ -1,80 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/ui/Card';
+import { DateOutOfRange } from '../../../components/ui/DateOutOfRange';
 import { Group } from '../../../components/ui/Group';
-import { ListRow } from '../../../components/ui/ListRow';
 import { Page } from '../../../components/ui/Page';
 import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
 import { SECTIONS } from '../../../constants/sections';
-import { SPACE } from '../../../constants/theme';
-import { useSettings } from '../../../contexts/SettingsContext';
-import { useNameText } from '../../../hooks/useNameText';
 import { useNow } from '../../../hooks/useNow';
-import { ANTIPHON_NAMES, marianAntiphonOf } from '../../../liturgy/antiphons';
-import { canonicalHourAt, HOUR_NAMES } from '../../../liturgy/hours';
-import { nightMassAt } from '../../../liturgy/ordo';
-import { mysteriesOf, MYSTERY_SET_NAMES } from '../../../liturgy/rosary';
+import { isCalendarDate } from '../../../liturgy/dates';
 import { Tile } from '../components/Tile';
-import { TodayCard } from '../components/TodayCard';
-import { useMassOfAnotherDay } from '../hooks/useMassOfAnotherDay';
+import { TileGrid } from '../components/TileGrid';
+import { Today } from '../components/Today';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const { language } = useSettings();
   const navigation = useNavigation();
-  const nameText = useNameText();
-  const { today, hour } = useNow();
-
-  const nightMass = nightMassAt(today, hour);
-  const chosenMass = useMassOfAnotherDay([today, nightMass?.date]);
-  const mysteries = mysteriesOf(today);
-  const canonicalHour = canonicalHourAt(hour);
-  const antiphon = marianAntiphonOf(today);
+  const now = useNow();
 
   return (
     <Page>
-      <TodayCard today={today} />
-      <Card>
-        {nightMass && (
-          <ListRow
-            highlighted
-            icon="moon-outline"
-            overline={t('home.tonight')}
-            title={nightMass.title[language]}
-            onPress={() => navigation.navigate('latin-mass', { date: nightMass.date, mass: nightMass.choice })}
-          />
-        )}
-        {chosenMass && (
-          <ListRow
-            icon={SECTION_ICONS['latin-mass']}
-            overline={t('home.continue')}
-            {...nameText(chosenMass)}
-            onPress={() => navigation.navigate('latin-mass', { date: chosenMass.date, calendar: chosenMass.calendar })}
-          />
-        )}
-        <ListRow
-          icon={SECTION_ICONS.rosary}
-          overline={t('home.rosary')}
-          title={MYSTERY_SET_NAMES[mysteries][language]}
-          onPress={() => navigation.navigate('mysteries')}
-        />
-        <ListRow
-          icon={SECTION_ICONS.hours}
-          overline={t('home.hour')}
-          title={HOUR_NAMES[canonicalHour][language]}
-          onPress={() => navigation.navigate('little-office')}
-        />
-        <ListRow
-          icon={SECTION_ICONS.marian}
-          overline={t('home.antiphon')}
-          title={ANTIPHON_NAMES[antiphon]}
-          onPress={() => navigation.navigate('marian-antiphon')}
-        />
-      </Card>
+      {isCalendarDate(now.today) ? (
+        <Today {...now} />
+      ) : (
+        <Card>
+          <DateOutOfRange today={now.today} />
+        </Card>
+      )}
       <Group title={t('home.pray')}>
-        <View style={styles.tiles}>
+        <TileGrid>
           {SECTIONS.map((section) => (
             <Tile
               key={section}
@@ -88,12 +42,8 @@ export function HomeScreen() {
             label={t('tabs.bookmarks')}
             onPress={() => navigation.navigate('tabs', { screen: 'bookmarks' })}
           />
-        </View>
+        </TileGrid>
       </Group>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
-});

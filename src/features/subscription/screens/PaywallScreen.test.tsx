@@ -34,7 +34,7 @@ describe('the plans', () => {
 
   it.each([
     ['es', 'Rosario', 'Anual, $24.99 al año, 14 días gratis'],
-    ['pt', 'Rosário', 'Anual, $24.99 por ano, 14 dias grátis'],
+    ['pt', 'Terço', 'Anual, $24.99 por ano, 14 dias grátis'],
   ])('are given in %s', async (languageCode, tile, name) => {
     jest.mocked(getLocales).mockReturnValueOnce([{ languageCode }]);
     await launch({ store: fakeStore() });
