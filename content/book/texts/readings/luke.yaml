@@ -790,12 +790,12 @@ luc-6-6-11:
 
 luc-12-2-8:
   from: do:missa/Sancti/04-14:Evangelium
-  checksum: tdetwwlc
+  checksum: gopjovlo
   title: sequentia-lucam
   citation: Luc 12:2-8
   opening: dixit-iesus-discipulis-suis
   rows:
-    nihil-est: { verse: Luc 12:2 }
+    nihil-opertum: { verse: Luc 12:2 }
     quoniam-quae: { verse: Luc 12:3 }
     dico-autem: { verse: Luc 12:4 }
     ostendam-autem: { verse: Luc 12:5 }

@@ -507,7 +507,7 @@ apud-dominum-gressus:
 
 doctrinam-quasi-ante:
   from: do:missa/Sancti/06-28:Offertorium
-  checksum: bgyvahol
+  checksum: apouidzz
   rows:
     doctrinam-quasi:
       en: TODO

@@ -50,6 +50,11 @@
   reason: A misprint.
   find: Dóminus in nómine
   replace: Dóminus nómine
+- in: do:missa/Sancti/06-28:Offertorium
+  language: la
+  reason: A misprint.
+  find: ante lucánum
+  replace: antelucánum
 - in: do:missa/Sancti/07-10:Introitus
   language: la
   reason: A misprint.

@@ -55,6 +55,11 @@
   reason: A misprint.
   find: postquam occídent
   replace: postquam occíderit
+- in: do:missa/Sancti/04-14:Evangelium
+  language: la
+  reason: A misprint.
+  find: Nihil est opértum
+  replace: Nihil opértum est
 - in: do:missa/Sancti/04-14:Lectio
   language: la
   reason: A misprint.
