@@ -5,6 +5,11 @@ import type pins from '../pins.json';
 import type { Sources } from './locate';
 
 const LATIN = { en: 'the Latin', es: 'el latín', pt: 'o latim' };
+const OTHER_MASSES = {
+  en: 'the Latin of some votive and ritual Masses',
+  es: 'el latín de algunas Misas votivas y rituales',
+  pt: 'o latim de algumas Missas votivas e rituais',
+};
 const BIBLES = { en: 'the Bibles', es: 'las Biblias', pt: 'as Bíblias' };
 const ORDINARY_FORM = { en: 'the Ordinary Form', es: 'la Forma Ordinaria', pt: 'a Forma Ordinária' };
 const PRAYERS = { en: 'other imported prayers', es: 'otras oraciones importadas', pt: 'outras orações importadas' };
@@ -14,6 +19,9 @@ const GIVES: Record<keyof typeof pins, Translations> = {
   'biblia-traduzida': BIBLES,
   euangelia: BIBLES,
   'missale-romanum': ORDINARY_FORM,
+  'missale-meum': OTHER_MASSES,
+  tesouro: OTHER_MASSES,
+  'ad-orientem': OTHER_MASSES,
   ember: PRAYERS,
   prosary: PRAYERS,
 };

@@ -44,6 +44,30 @@ it('reads a Prosary prayer without its bold type', () => {
   expect(read('pr:rosary:p', 'es')).toEqual([{ text: 'Uno.' }]);
 });
 
+it('reads a section of a Missale Meum Mass without its markup', () => {
+  const read = readerOf({
+    'missale-meum/backend/resources/divinum-officium-local/web/www/missa/Latin/Votive/Angels.txt':
+      '[Oratio]\nAlibi.\n\n[Tractus]\n! Ps 1:1\nUnus,~\nduo.\nV. Tres.',
+  });
+  expect(read('mm:Angels:Tractus', 'la')).toEqual([{ text: 'Unus, duo.' }, { text: 'Tres.' }]);
+});
+
+it('reads the Latin of a Tesouro text, a verse to a line, without its citations or its Portuguese', () => {
+  const text = (...paragraphs) => `<div class="side-by-side">\n\n${paragraphs.join('\n\n')}\n\n</div>\n`;
+  const read = readerOf({
+    'tesouro/apps/astro/src/content/docs/ritual/requiem.mdx':
+      text('Alibi.', 'Alhures.') + text('Unus. ℣. <em>Ps. 1, 2</em> Duo.', 'Um. ℣. Dois.', 'Tres.', 'Três.'),
+  });
+  expect(read('tf:ritual/requiem:2', 'la').map((line) => line.text)).toEqual(['Unus.', 'Duo.', 'Tres.']);
+});
+
+it('reads a prayer of Ad Orientem by its path', () => {
+  const read = readerOf({
+    'ad-orientem/data/presentation/reader-requiem-absolution.v1.json': JSON.stringify({ p: [{ latin: 'Unus.' }] }),
+  });
+  expect(read('ao:requiem-absolution:p[0].latin', 'la')).toEqual([{ text: 'Unus.' }]);
+});
+
 it('reads the lines of a web page without its rubrics', () => {
   const html = '<div id=a><p><span class=red>He says:</span><br>One\r\n two.<br>Three.</p></div><p>Elsewhere.</p>';
   const read = readerOf({ 'missale-romanum/misal_v2/devocionario.html': html });

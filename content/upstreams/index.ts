@@ -6,29 +6,39 @@ import { remember } from '../finish/remember';
 import pins from '../pins.json';
 import { openCheckout, type ReadFile } from '../sources/checkout';
 import type { Sources } from '../sources/locate';
+import { adOrientem } from './ad-orientem';
 import { bibles, spanishGospels } from './bibles';
 import { divinumOfficium } from './divinum-officium';
 import { ember } from './ember';
 import type { ReadLines, ReadUpstream } from './line';
+import { missaleMeum } from './missale-meum';
 import { missaleRomanumPages } from './missale-romanum/pages';
 import { missaleRomanumSlots } from './missale-romanum/slots';
-import { plainReader } from './plain';
+import { plainReader, type ReadPlainText } from './plain';
 import { prosary } from './prosary';
+import { tesouro } from './tesouro';
 
 interface Upstream {
   pin: keyof typeof pins;
   open(readFile: ReadFile, corrections: Corrections): ReadLines;
 }
 
+function plain(importer: (readFile: ReadFile) => ReadPlainText): Upstream['open'] {
+  return (readFile, corrections) => plainReader(importer(readFile), corrections);
+}
+
 /** By the prefix of their addresses. */
 const UPSTREAMS: Record<string, Upstream> = {
-  bible: { pin: 'biblia-traduzida', open: (files, corrections) => plainReader(bibles(files), corrections) },
+  ao: { pin: 'ad-orientem', open: plain(adOrientem) },
+  bible: { pin: 'biblia-traduzida', open: plain(bibles) },
   do: { pin: 'divinum-officium', open: divinumOfficium },
-  em: { pin: 'ember', open: (files, corrections) => plainReader(ember(files), corrections) },
-  gospel: { pin: 'euangelia', open: (files, corrections) => plainReader(spanishGospels(files), corrections) },
-  mr: { pin: 'missale-romanum', open: (files, corrections) => plainReader(missaleRomanumPages(files), corrections) },
+  em: { pin: 'ember', open: plain(ember) },
+  gospel: { pin: 'euangelia', open: plain(spanishGospels) },
+  mm: { pin: 'missale-meum', open: plain(missaleMeum) },
+  mr: { pin: 'missale-romanum', open: plain(missaleRomanumPages) },
   of: { pin: 'missale-romanum', open: missaleRomanumSlots },
-  pr: { pin: 'prosary', open: (files, corrections) => plainReader(prosary(files), corrections) },
+  pr: { pin: 'prosary', open: plain(prosary) },
+  tf: { pin: 'tesouro', open: plain(tesouro) },
 };
 
 export function openUpstreams(sources: Sources, corrections: Corrections): ReadUpstream {
