@@ -33,6 +33,7 @@
 - { la: 2 Par, en: 2 Chronicles, es: 2 Crónicas, pt: 2 Crônicas, also: [2 Chr], folder: 2-cronicas }
 - { la: 1 Esdr, en: Ezra, es: Esdras, pt: Esdras, folder: esdras }
 - { la: 2 Esdr, en: Nehemiah, es: Nehemías, pt: Neemias, also: [Neh], folder: neemias }
+- { la: 3 Esdr, en: 3 Esdras, es: 3 Esdras, pt: 3 Esdras }
 - { la: 4 Esdr, en: 4 Esdras, es: 4 Esdras, pt: 4 Esdras }
 - { la: Tob, en: Tobit, es: Tobías, pt: Tobias, folder: tobias }
 - { la: Iudith, en: Judith, es: Judit, pt: Judite, also: [Jdt], folder: judite }

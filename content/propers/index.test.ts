@@ -9,6 +9,7 @@ const TEXTS = {
   duo: text('Duo.'),
   joyful: text('Unus, allelúia: duo.'),
   amen: text('Amen.'),
+  'per-omnia-saecula': text('Per ómnia.'),
   ending: text('Per eum,', 'per ómnia.'),
   common: {
     conclusion: 'ending',
@@ -64,6 +65,37 @@ it('takes the piece that Paschaltide puts in place of another', () => {
 
 it('refuses a piece that no Mass has', () => {
   expect(() => rowsOf('introit', { pieces: { intriot: 'plain' } })).toThrow(/day: intriot: /);
+});
+
+describe('a piece that is inferred', () => {
+  const mass = { pieces: { introit: { text: 'other', inferred: true } } };
+
+  it('is printed under a rubric that says so', () => {
+    expect(rowsOf('introit', mass)).toMatchObject([
+      { style: 'rubric', en: expect.stringContaining('inferred') },
+      { la: 'Duo.' },
+    ]);
+  });
+
+  it('is repeated, as an Introit, without the rubric', () => {
+    expect(latinOf('introit-repeated', mass)).toEqual(['Duo.']);
+  });
+});
+
+describe('a piece that no source holds', () => {
+  const mass = { pieces: { introit: 'not-held', tract: 'not-held', secret: 'not-held', postcommunion: 'not-held' } };
+
+  it.each(['introit', 'introit-repeated/lenten', 'tract', 'secret/paschal'])('has only a rubric as its %s', (key) => {
+    expect(rowsOf(key, mass)).toMatchObject([{ style: 'rubric', en: expect.stringContaining('has its own') }]);
+  });
+
+  it('keeps the words that end every prayer, and the Amen', () => {
+    expect(latinOf('postcommunion-conclusion', mass).slice(1)).toEqual(['Per ómnia.', 'Amen.']);
+  });
+
+  it('leaves those words to the outline after a Secret', () => {
+    expect(rowsOf('secret-conclusion', mass)).toMatchObject([{ style: 'rubric' }]);
+  });
 });
 
 describe('a prayer of a Common', () => {

@@ -9,6 +9,7 @@ import type { TextOf } from '../texts';
 import { placeRows } from '../texts/rows';
 import { asSentence } from '../texts/sentences';
 import { alleluiaRows, antiphonRows, psalmodyRows } from './chants';
+import { INFERRED, rowsNotHeld } from './doubts';
 import { conclusionRows, prayerRows } from './prayers';
 import { readingRows } from './readings';
 import { ChantEntry, FormularyEntry, type Piece, type Saint, type Verse } from './schema';
@@ -27,6 +28,7 @@ export function composePropers(book: string, textOf: TextOf): Passage[] {
 
   /** A piece gives a passage of its own name. An Introit and a prayer each give a second. */
   function rowsByName(name: string, piece: Piece, saint: Saint, tide: Tide | undefined): Record<string, Row[]> {
+    if (piece.text === 'not-held') return rowsNotHeld(name, textOf);
     switch (name.replace(/-\d/, '')) {
       case 'introit': {
         const rows = antiphonRows(versesOf(piece), tide, 2, textOf);
@@ -61,12 +63,19 @@ export function composePropers(book: string, textOf: TextOf): Passage[] {
     }
   }
 
+  function passagesOfPiece(name: string, piece: Piece, saint: Saint, tide: Tide | undefined): Passage[] {
+    return Object.entries(rowsByName(name, piece, saint, tide)).map(([key, rows]) => ({
+      key: tide ? `${key}/${tide}` : key,
+      rows: piece.inferred && key === name ? [INFERRED, ...rows] : rows,
+    }));
+  }
+
   return fromEachEntry(readShelf(join(book, 'masses'), FormularyEntry), (formulary, id) =>
     [undefined, ...TIDES].flatMap((tide) =>
       Object.entries({ ...formulary.pieces, ...(tide === 'paschal' && formulary.paschal) })
         .filter(([name]) => tide !== 'lenten' || ANTIPHONS.includes(name))
-        .flatMap(([name, piece]) => Object.entries(within(name, () => rowsByName(name, piece, formulary, tide))))
-        .map(([name, rows]) => ({ key: `proper/${id}/${name}${tide ? `/${tide}` : ''}`, rows })),
+        .flatMap(([name, piece]) => within(name, () => passagesOfPiece(name, piece, formulary, tide)))
+        .map(({ key, rows }) => ({ key: `proper/${id}/${key}`, rows })),
     ),
   ).flat();
 }

@@ -27,16 +27,16 @@ export function prayerRows({ text, name }: Piece, saint: Saint, textOf: TextOf):
   );
 }
 
+export function withAmen(conclusion: string, textOf: TextOf): Row[] {
+  const amen = placeRows('amen', textOf('amen').rows, { mark: 'response' });
+  return [...placeRows('conclusion', textOf(conclusion).rows, {}), ...amen];
+}
+
 /** That of a Secret stops before its last row, "Per ómnia", which is said aloud. */
 export function conclusionRows({ text }: Piece, isSecret: boolean, textOf: TextOf): Row[] {
   const { conclusion } = textOf(text);
   if (!conclusion) throw new ContentError(`"${text}" names no conclusion`);
-  const { rows } = textOf(conclusion);
-  if (isSecret)
-    return placeRows(
-      'conclusion',
-      changeLast(rows.slice(0, -1), (words) => words.replace(/[,:]?$/, ':')),
-      {},
-    );
-  return [...placeRows('conclusion', rows, {}), ...placeRows('amen', textOf('amen').rows, { mark: 'response' })];
+  if (!isSecret) return withAmen(conclusion, textOf);
+  const silent = changeLast(textOf(conclusion).rows.slice(0, -1), (words) => words.replace(/[,:]?$/, ':'));
+  return placeRows('conclusion', silent, {});
 }

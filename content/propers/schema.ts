@@ -27,15 +27,21 @@ export const ChantEntry: v.GenericSchema<unknown, Verse[]> = v.pipe(
   v.nonEmpty(),
 );
 
-/** A prayer of a Common is given the saint's Latin name, in the case that it needs there. */
-const PieceFields = v.strictObject({ text: Id, name: v.optional(Words) });
+const PieceFields = v.strictObject({
+  /** `not-held` says that the Mass has its own, which no upstream holds. A rubric then stands in its place. */
+  text: Id,
+  /** A prayer of a Common is given the saint's Latin name, in the case that it needs there. */
+  name: v.optional(Words),
+  /** No source gives this piece to this Mass. It is the likeliest, and is printed under a rubric that says so. */
+  inferred: v.optional(v.boolean()),
+});
 export type Piece = v.InferOutput<typeof PieceFields>;
 
 const PieceEntry: v.GenericSchema<unknown, Piece> = v.union([IdAlone, PieceFields]);
 const Pieces = v.record(v.string(), PieceEntry);
 
 const Saint = v.strictObject({
-  /** What stands for the "N." in a prayer of a Common. */
+  /** What stands for the "N." in a prayer of a Common. It stays "N." where the priest supplies the name. */
   name: v.optional(v.strictObject({ en: Words, es: Words, pt: Words })),
   feminine: v.optional(v.boolean()),
 });

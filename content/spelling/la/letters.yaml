@@ -5,6 +5,7 @@
 # Ligatures
 -ae-: -æ-
 -aé-: -ǽ-
+-ǿ-: -œ́-
 coel-: cœl-
 coet-: cœt-
 foe-: fœ-

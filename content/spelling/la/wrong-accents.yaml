@@ -13,11 +13,15 @@ attúlerunt: attulérunt
 audiéris: audíeris
 audiérit: audíerit
 ávarus: avárus
+bethsaída: bethsáida
 caróli: cároli
 carólo: cárolo
 celébrat: célebrat
 confidére: confídere
 constítuti: constitúti
+constítutum: constitútum
+consúrgensque: consurgénsque
+crastínum: crástinum
 déinde: deínde
 délibor: delíbor
 desérunt: déserunt
@@ -48,6 +52,7 @@ intróducat: introdúcat
 invénitur: invenítur
 mánducat: mandúcat
 mansúetos: mansuétos
+mansúetus: mansuétus
 mínistrat: minístrat
 múnimen: munímen
 mýsteriis: mystériis
@@ -55,6 +60,7 @@ néscitis: nescítis
 obsécro: óbsecro
 occurrérit: occúrrerit
 palam loquéris: palam lóqueris
+pavídi: pávidi
 pérducat: perdúcat
 petiéris: petíeris
 phílippi: philíppi
@@ -72,6 +78,7 @@ púdica: pudíca
 quaténus: quátenus
 quid loquéris: quid lóqueris
 rádice: radíce
+reddíta: réddita
 rédemit: redémit
 respóndere: respondére
 sǽculáribus: sæculáribus
@@ -81,5 +88,6 @@ suavissímo: suavíssimo
 suppétunt: súppetunt
 suscéperunt: suscepérunt
 tibi, lóqueris: tibi, loquéris
+tótius: totíus
 úbique: ubíque
 unicúique: unicuíque

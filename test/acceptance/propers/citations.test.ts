@@ -11,7 +11,7 @@ import { readPart } from './read';
 
 /** The Vulgate numbers these two psalms on from the one before. The pinned copy starts them at 1. */
 const VERSES_BEFORE = { 'Ps 115': 9, 'Ps 147': 11 };
-const NOT_IN_THE_BIBLE = /^4 Esdr/;
+const NOT_IN_THE_BIBLE = /^[34] Esdr/;
 
 let readVerse;
 let cited;
