@@ -36,9 +36,23 @@ alleluia-ave-maria-gratia-plena:
 alleluia-ave-maria-gratia-plena-short:
   - { text: ave-maria-gratia-plena, citation: Luc 1:28 }
 
+alleluia-ave-rex-noster-errores:
+  - ave-rex-noster-errores
+
+alleluia-ave-rex-noster-errores-tibi-gloria:
+  - ave-rex-noster-errores
+  - tibi-gloria-hosanna
+
 alleluia-beata-es-virgo-sustinuisti:
   - beata-es-virgo-sustinuisti
   - nunc-cum-eo-regnas
+
+alleluia-beati-qui-habitant:
+  - { text: beati-qui-habitant, citation: Ps 83:5 }
+
+alleluia-beati-qui-habitant-florete-flores:
+  - { text: beati-qui-habitant, citation: Ps 83:5 }
+  - { text: florete-flores-quasi, citation: Eccli 39:19 }
 
 alleluia-beatus-homo-qui-audit:
   - { text: beatus-homo-qui-audit, citation: Prov 8:34 }
@@ -90,6 +104,10 @@ alleluia-benedicite-domino-omnes:
 alleluia-benedictus-es-domine-patrum:
   - { text: benedictus-es-domine-patrum, citation: Dan 3:52, alleluias: 1 }
 
+alleluia-benedictus-es-domine-patrum-benedicamus-patrem:
+  - { text: benedictus-es-domine-patrum, citation: Dan 3:52 }
+  - benedicamus-patrem-et-filium
+
 alleluia-benedictus-es-domine-patrum-plain:
   - { text: benedictus-es-domine-patrum, citation: Dan 3:52 }
 
@@ -116,6 +134,10 @@ alleluia-cognoverunt-discipuli-dominum:
   - { text: cognoverunt-discipuli-dominum, citation: Luc 24:35 }
   - { text: ego-sum-pastor, citation: Ioann 10:14 }
 
+alleluia-cognoverunt-discipuli-dominum-caro-mea:
+  - { text: cognoverunt-discipuli-dominum, citation: Luc 24:35 }
+  - { text: caro-mea-vere, citation: Ioann 6:56-57 }
+
 alleluia-confiteantur-domino-misericordiae:
   - { text: confiteantur-domino-misericordiae, citation: Ps 106:8 }
   - { text: tu-es-petrus, citation: Matth 16:18 }
@@ -127,6 +149,10 @@ alleluia-confiteantur-domino-misericordiae-sancte-paule:
 alleluia-confitebuntur-caeli-mirabilia:
   - { text: confitebuntur-caeli-mirabilia, citation: Ps 88:6 }
   - { text: posuisti-domine-super, citation: Ps 20:4 }
+
+alleluia-confitebuntur-caeli-mirabilia-ego-vos:
+  - { text: confitebuntur-caeli-mirabilia, citation: Ps 88:6 }
+  - { text: ego-vos-elegi, citation: Ioann 15:16 }
 
 alleluia-confitebuntur-caeli-mirabilia-tanto-tempore:
   - { text: confitebuntur-caeli-mirabilia, citation: Ps 88:6 }
@@ -177,6 +203,13 @@ alleluia-defecit-caro-mea-et-cor:
 alleluia-deus-iudex-iustus:
   - { text: deus-iudex-iustus, citation: Ps 7:12 }
 
+alleluia-deus-iudex-iustus-irascetur:
+  - { text: deus-iudex-iustus-irascetur, citation: Ps 7:12 }
+
+alleluia-deus-iudex-iustus-irascetur-auditui-meo:
+  - { text: deus-iudex-iustus-irascetur, citation: Ps 7:12 }
+  - { text: auditui-meo-dabis, citation: Ps 50:10 }
+
 alleluia-deus-qui-sedes:
   - { text: deus-qui-sedes, citation: 'Ps 9:5, 10' }
 
@@ -215,6 +248,10 @@ alleluia-domine-deus-salutis:
 
 alleluia-domine-exaudi-orationem-clamor:
   - { text: domine-exaudi-orationem-clamor, citation: Ps 101:2 }
+
+alleluia-domine-exaudi-orationem-clamor-in-deo:
+  - { text: domine-exaudi-orationem-clamor, citation: Ps 101:2 }
+  - { text: in-deo-speravit-adiutus, citation: Ps 27:7 }
 
 alleluia-domine-in-virtute:
   - { text: domine-in-virtute, citation: Ps 20:2 }
@@ -269,11 +306,22 @@ alleluia-emitte-spiritum-tuum-creabuntur:
 alleluia-eripe-me-de-inimicis-insurgentibus:
   - { text: eripe-me-de-inimicis-insurgentibus, citation: Ps 58:2 }
 
+alleluia-eripe-me-de-inimicis-insurgentibus-ego-autem:
+  - { text: eripe-me-de-inimicis-insurgentibus, citation: Ps 58:2 }
+  - { text: ego-autem-cantabo, citation: Ps 58:17 }
+
 alleluia-excita-domine-potentiam:
   - { text: excita-domine-potentiam, citation: Ps 79:3 }
 
+alleluia-excita-domine-potentiam-deus-virtutum:
+  - { text: excita-domine-potentiam, citation: Ps 79:3 }
+  - { text: deus-virtutum-convertere, citation: Ps 79:15-16 }
+
 alleluia-exsultate-deo-adiutori-iucundum:
   - { text: exsultate-deo-adiutori-iucundum, citation: Ps 80:2-3 }
+
+alleluia-fac-nos-innocuam:
+  - fac-nos-innocuam
 
 alleluia-felix-es-sacra-dignissima:
   - felix-es-sacra-dignissima
@@ -302,6 +350,13 @@ alleluia-gaudete-iusti-in-domino-rectos:
 alleluia-gaudete-iusti-in-domino-rectos-confitebuntur-caeli:
   - { text: gaudete-iusti-in-domino-rectos, citation: Ps 32:1 }
   - { text: confitebuntur-caeli-mirabilia, citation: Ps 88:6 }
+
+alleluia-gressus-meos-dirige-dominetur:
+  - { text: gressus-meos-dirige-dominetur, citation: Ps 118:133 }
+
+alleluia-gressus-meos-dirige-dominetur-laetatus-sum:
+  - { text: gressus-meos-dirige-dominetur, citation: Ps 118:133 }
+  - { text: laetatus-sum-in-his-quae, citation: Ps 121:1 }
 
 alleluia-haec-dies-quam:
   - { text: haec-dies-quam, citation: Ps 117:24 }
@@ -338,6 +393,13 @@ alleluia-hic-est-discipulus-iustus-ut:
 alleluia-hic-est-sacerdos:
   - hic-est-sacerdos
 
+alleluia-iesus-autem-eo-quod:
+  - { text: iesus-autem-eo-quod, citation: Hebr 7:24 }
+
+alleluia-iesus-autem-eo-quod-spiritus-domini:
+  - { text: iesus-autem-eo-quod, citation: Hebr 7:24 }
+  - { text: spiritus-domini-super, citation: Luc 4:18 }
+
 alleluia-in-conspectu-angelorum:
   - { text: in-conspectu-angelorum, citation: Ps 137:1-2 }
   - { text: angelus-domini-descendit, citation: Matth 28:2 }
@@ -345,12 +407,19 @@ alleluia-in-conspectu-angelorum:
 alleluia-in-conspectu-angelorum-adorabo:
   - { text: in-conspectu-angelorum-adorabo, citation: Ps 137:1-2 }
 
+alleluia-in-conspectu-angelorum-plain:
+  - { text: in-conspectu-angelorum, citation: Ps 137:1-2 }
+
 alleluia-in-die-resurrectionis:
   - { text: in-die-resurrectionis, citation: Matth 28:7 }
   - { text: post-dies-octo, citation: Ioann 20:26 }
 
 alleluia-in-exitu-israel:
   - { text: in-exitu-israel, citation: Ps 113:1 }
+
+alleluia-in-exitu-israel-paratum-cor:
+  - { text: in-exitu-israel, citation: Ps 113:1 }
+  - { text: paratum-cor-meum, citation: Ps 107:2 }
 
 alleluia-in-multitudine-presbyterorum:
   - { text: in-multitudine-presbyterorum, citation: Eccli 6:35 }
@@ -406,6 +475,13 @@ alleluia-laetamini-cum-ierusalem:
 
 alleluia-laetatus-sum-in-his-quae:
   - { text: laetatus-sum-in-his-quae, citation: Ps 121:1 }
+
+alleluia-lauda-ierusalem-dominum-lauda:
+  - { text: lauda-ierusalem-dominum-lauda, citation: Ps 147:12 }
+
+alleluia-lauda-ierusalem-dominum-lauda-qui-posuit:
+  - { text: lauda-ierusalem-dominum-lauda, citation: Ps 147:12 }
+  - { text: qui-posuit-fines, citation: Ps 147:14 }
 
 alleluia-laudate-dominum-omnes:
   - { text: laudate-dominum-omnes, citation: Ps 148:2 }
@@ -540,6 +616,13 @@ alleluia-pro-omnibus-mortuus:
   - { text: pro-omnibus-mortuus, citation: 2 Cor 5:15 }
   - { text: si-filii-et-heredes, citation: Rom 8:17 }
 
+alleluia-propitius-esto-domine:
+  - { text: propitius-esto-domine, citation: Ps 78:9-10 }
+
+alleluia-propitius-esto-domine-exsultabo-et:
+  - { text: propitius-esto-domine, citation: Ps 78:9-10 }
+  - { text: exsultabo-et-laetabor, citation: Ps 30:8 }
+
 alleluia-quasi-rosa-plantata:
   - { text: quasi-rosa-plantata, citation: Eccli 39:17-19 }
 
@@ -585,8 +668,22 @@ alleluia-repletus-sum-consolatione:
   - { text: repletus-sum-consolatione, citation: 2 Cor 7:4 }
   - { text: tamquam-filiis-dico, citation: 2 Cor 6:13 }
 
+alleluia-sacerdos-sit-sanctus:
+  - { text: sacerdos-sit-sanctus, citation: Levit 21:8 }
+
+alleluia-sacerdos-sit-sanctus-ego-sum:
+  - { text: sacerdos-sit-sanctus, citation: Levit 21:8 }
+  - { text: ego-sum-pastor, citation: Ioann 10:14 }
+
 alleluia-salve-regina-misericordiae:
   - salve-regina-misericordiae
+
+alleluia-salvum-me-fac-deus-intraverunt:
+  - { text: salvum-me-fac-deus-intraverunt, citation: Ps 68:2 }
+
+alleluia-salvum-me-fac-deus-intraverunt-salvabo-populum:
+  - { text: salvum-me-fac-deus-intraverunt, citation: Ps 68:2 }
+  - { text: salvabo-populum-meum, citation: Zach 8:7-8 }
 
 alleluia-sancte-michael-archangele:
   - sancte-michael-archangele
@@ -669,6 +766,9 @@ alleluia-surrexit-dominus-vere:
 alleluia-tamquam-prodigium-factus:
   - { text: tamquam-prodigium-factus, citation: Ps 70:7 }
 
+alleluia-tanto-tempore-vobiscum:
+  - { text: tanto-tempore-vobiscum, citation: Ioann 14:9 }
+
 alleluia-te-decet-hymnus:
   - { text: te-decet-hymnus, citation: Ps 64:2 }
 
@@ -683,6 +783,10 @@ alleluia-timebunt-gentes-nomen:
 
 alleluia-tollite-iugum-meum:
   - { text: tollite-iugum-meum, citation: Matth 11:29 }
+
+alleluia-tollite-iugum-meum-venite-ad:
+  - { text: tollite-iugum-meum, citation: Matth 11:29 }
+  - { text: venite-ad-me-omnes, citation: Matth 11:28 }
 
 alleluia-tota-pulchra-es-maria:
   - { text: tota-pulchra-es-maria, citation: Cant 4:7 }

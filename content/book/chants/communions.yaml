@@ -16,6 +16,9 @@ communion-amen-dico-vobis-petitis:
 communion-amen-dico-vobis-reliquistis:
   - { text: amen-dico-vobis-reliquistis, citation: Matth 19:28-29 }
 
+communion-angeli-archangeli-throni-seraphim:
+  - angeli-archangeli-throni-seraphim
+
 communion-aufer-a-me-opprobrium:
   - { text: aufer-a-me-opprobrium, citation: 'Ps 118:22, 24' }
 
@@ -202,6 +205,9 @@ communion-exsultavit-ut-gigas:
 communion-factus-est-repente:
   - { text: factus-est-repente, citation: 'Act 2:2, 4', alleluias: 2 }
 
+communion-factus-est-repente-plain:
+  - { text: factus-est-repente, citation: 'Act 2:2, 4', alleluias: none }
+
 communion-feci-iudicium-et-iustitiam:
   - { text: feci-iudicium-et-iustitiam, citation: 'Ps 118:121-122, 128' }
 
@@ -216,6 +222,9 @@ communion-fili-quid-fecisti:
 
 communion-florete-flores-quasi:
   - { text: florete-flores-quasi, citation: Eccli 39:19 }
+
+communion-foderunt-manus-meas:
+  - { text: foderunt-manus-meas, citation: Ps 21:17-18 }
 
 communion-frumentum-christi-sum-dentibus:
   - frumentum-christi-sum-dentibus
@@ -235,6 +244,9 @@ communion-hoc-corpus-quod:
 communion-honora-dominum-de-tua-substantia:
   - { text: honora-dominum-de-tua-substantia, citation: Prov 3:9-10 }
 
+communion-iacob-autem-genuit:
+  - { text: iacob-autem-genuit, citation: Matth 1:16 }
+
 communion-ierusalem-quae-aedificatur:
   - { text: ierusalem-quae-aedificatur, citation: Ps 121:3-4 }
 
@@ -250,6 +262,9 @@ communion-illumina-faciem-tuam:
 communion-imitatores-mei-estote:
   - { text: imitatores-mei-estote, citation: Philipp 3:17 }
 
+communion-in-omnem-terram:
+  - { text: in-omnem-terram, citation: Ps 18:5, alleluias: 2 }
+
 communion-in-salutari-tuo-anima:
   - { text: in-salutari-tuo-anima, citation: 'Ps 118:81, 84, 86' }
 
@@ -258,6 +273,9 @@ communion-in-splendoribus-sanctorum:
 
 communion-inclina-aurem-tuam:
   - { text: inclina-aurem-tuam, citation: Ps 30:3 }
+
+communion-inclina-aurem-tuam-accelera:
+  - { text: inclina-aurem-tuam-accelera, citation: Ps 30:3 }
 
 communion-infirmus-fui-et-visitastis:
   - { text: infirmus-fui-et-visitastis, citation: 'Matth 25:36, 40' }
@@ -353,6 +371,9 @@ communion-oportet-te-fili:
 communion-pacem-relinquo-vobis:
   - { text: pacem-relinquo-vobis, citation: Ioann 14:27, alleluias: 2 }
 
+communion-pacem-relinquo-vobis-pacem:
+  - { text: pacem-relinquo-vobis-pacem, citation: Ioann 14:27 }
+
 communion-panem-caeli-dedit:
   - { text: panem-caeli-dedit, citation: Ps 77:24-25 }
 
@@ -376,6 +397,9 @@ communion-pater-si-non-potest:
 
 communion-per-signum-crucis:
   - per-signum-crucis
+
+communion-petite-et-accipietis-pulsate:
+  - { text: petite-et-accipietis-pulsate, citation: Luc 11:9-10 }
 
 communion-populus-acquisitionis-annuntiate:
   - { text: populus-acquisitionis-annuntiate, citation: 1 Petr 2:9, alleluias: 1 }
@@ -445,6 +469,9 @@ communion-quod-dico-vobis-alleluia:
 
 communion-quotiescumque-manducabitis-panem:
   - { text: quotiescumque-manducabitis-panem, citation: 1 Cor 11:26-27, alleluias: 1 }
+
+communion-quotiescumque-manducabitis-panem-plain:
+  - { text: quotiescumque-manducabitis-panem, citation: 1 Cor 11:26-27 }
 
 communion-redime-me-deus:
   - { text: redime-me-deus, citation: Ps 24:22 }
@@ -542,8 +569,17 @@ communion-unde-huic-sapientia:
 communion-unus-militum-lancea:
   - { text: unus-militum-lancea, citation: Ioann 19:34 }
 
+communion-unus-panis-et-unum:
+  - { text: unus-panis-et-unum, citation: 1 Cor 10:17 }
+
+communion-venite-audite-et-narrabo:
+  - { text: venite-audite-et-narrabo, citation: Ps 65:16 }
+
 communion-venite-post-me-faciam:
   - { text: venite-post-me-faciam, citation: Matth 4:19-20 }
+
+communion-veste-sancta-utetur:
+  - { text: veste-sancta-utetur, citation: Exod 29:29-30 }
 
 communion-videns-dominus-flentes:
   - { text: videns-dominus-flentes, citation: 'Ioann 11:33, 35, 43-44, 39' }

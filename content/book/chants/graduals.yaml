@@ -54,6 +54,10 @@ gradual-beata-gens-cuius:
   - { text: beata-gens-cuius, citation: 'Ps 32:12, 6' }
   - verbo-domini-caeli
 
+gradual-beatus-quicumque-times:
+  - { text: beatus-quicumque-times, citation: Ps 127:1-2 }
+  - laborem-manuum-tuarum
+
 gradual-beatus-vir-qui-timet:
   - { text: beatus-vir-qui-timet, citation: Ps 111:1-2 }
   - potens-in-terra
@@ -348,6 +352,10 @@ gradual-iacta-cogitatum-tuum:
   - { text: iacta-cogitatum-tuum, citation: 'Ps 54:23, 17-19' }
   - dum-clamarem-ad-dominum-appropinquant
 
+gradual-improperium-exspectavit-cor-meum-miseriam:
+  - { text: improperium-exspectavit-cor-meum-miseriam, citation: Ps 68:21-22 }
+  - dederunt-in-escam
+
 gradual-in-deo-speravit:
   - { text: in-deo-speravit, citation: 'Ps 27:7, 1' }
   - ad-te-domine-discedas
@@ -388,6 +396,10 @@ gradual-laetatus-sum-in-his-quae:
   - { text: laetatus-sum-in-his-quae, citation: 'Ps 121:1, 7' }
   - fiat-pax-in-virtute
 
+gradual-laudate-dominum-de-caelis-excelsis:
+  - { text: laudate-dominum-de-caelis-excelsis, citation: Ps 148:1-2 }
+  - laudate-eum-omnes
+
 gradual-liberasti-nos-domine:
   - { text: liberasti-nos-domine, citation: Ps 43:8-9 }
   - in-deo-laudabimur
@@ -412,8 +424,16 @@ gradual-miserere-mei-domine-infirmus:
   - { text: miserere-mei-domine-infirmus, citation: Ps 6:3-4 }
   - conturbata-sunt-omnia
 
+gradual-miserere-mihi-domine-infirmus:
+  - { text: miserere-mihi-domine-infirmus, citation: Ps 6:3-4 }
+  - conturbata-sunt-omnia
+
 gradual-misit-dominus-verbum:
   - { text: misit-dominus-verbum, citation: Ps 106:20-21 }
+  - confiteantur-domino-misericordiae
+
+gradual-misit-dominus-verbum-sanavit:
+  - { text: misit-dominus-verbum-sanavit, citation: Ps 106:20-21 }
   - confiteantur-domino-misericordiae
 
 gradual-ne-avertas-faciem:
@@ -443,6 +463,10 @@ gradual-ostende-nobis-domine:
 gradual-pacifice-loquebantur-mihi:
   - { text: pacifice-loquebantur-mihi, citation: 'Ps 34:20, 22' }
   - vidisti-domine-ne-sileas
+
+gradual-pontifex-sacerdos-magnus:
+  - { text: pontifex-sacerdos-magnus, citation: Levit 21:10 }
+  - { text: ut-misericors-fieret, citation: Hebr 2:17 }
 
 gradual-priusquam-te-formarem:
   - { text: priusquam-te-formarem, citation: 'Ier 1:5, 9' }
@@ -508,6 +532,10 @@ gradual-respice-domine-in-testamentum-exsurge-domine:
   - { text: respice-domine-in-testamentum, citation: 'Ps 73:20, 19, 22' }
   - exsurge-domine-et-iudica
 
+gradual-rogate-quae-ad-pacem:
+  - { text: rogate-quae-ad-pacem, citation: Ps 121:6-7 }
+  - fiat-pax-in-virtute
+
 gradual-sacerdotes-eius-induam:
   - { text: sacerdotes-eius-induam, citation: Ps 131:16-17 }
   - illuc-producam-cornu
@@ -555,6 +583,10 @@ gradual-speciosus-forma-prae-eructavit-cor:
 gradual-spera-in-domino:
   - { text: spera-in-domino, citation: Ps 36:3-5 }
   - delectare-in-domino
+
+gradual-spiritus-domini-super-unxit:
+  - { text: spiritus-domini-super-unxit, citation: Luc 4:18 }
+  - evangelizare-pauperibus-misit
 
 gradual-suscepimus-deus-misericordiam-templi:
   - { text: suscepimus-deus-misericordiam-templi, citation: 'Ps 47:10-11, 9' }
@@ -607,6 +639,10 @@ gradual-unam-petii-a-domino:
 gradual-unam-petii-a-domino-inhabitem:
   - { text: unam-petii-a-domino-inhabitem, citation: Ps 26:4 }
   - ut-videam-voluptatem
+
+gradual-unam-petii-a-domino-ut-videam:
+  - { text: unam-petii-a-domino, citation: Ps 26:4 }
+  - ut-videam-voluptatem-visitem
 
 gradual-universi-qui-te-exspectant:
   - { text: universi-qui-te-exspectant, citation: Ps 24:3-4 }

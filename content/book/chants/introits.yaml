@@ -10,6 +10,10 @@ introit-adeamus-cum-fiducia:
   - { text: adeamus-cum-fiducia, citation: Hebr 4:16 }
   - { text: eructavit-cor-meum-regi, citation: Ps 44:2 }
 
+introit-adiutor-et-protector:
+  - { text: adiutor-et-protector, citation: Ps 32:20-21 }
+  - { text: qui-regis-israel, citation: Ps 79:2 }
+
 introit-adorate-deum-omnes:
   - { text: adorate-deum-omnes, citation: Ps 96:7-8 }
   - { text: dominus-regnavit-exsultet, citation: Ps 96:1 }
@@ -178,6 +182,10 @@ introit-dominus-illuminatio-mea-et-salus-trepidabo:
   - { text: dominus-illuminatio-mea-et-salus-trepidabo, citation: Ps 26:1-2 }
   - { text: si-consistant-adversum, citation: Ps 26:3 }
 
+introit-dominus-secus-mare:
+  - { text: dominus-secus-mare, citation: Matth 4:18-19 }
+  - { text: caeli-enarrant-gloriam, citation: Ps 18:2 }
+
 introit-dum-clamarem-ad-dominum:
   - { text: dum-clamarem-ad-dominum, citation: 'Ps 54:17-20, 23' }
   - { text: exaudi-deus-orationem, citation: Ps 54:2-3 }
@@ -249,6 +257,10 @@ introit-exaudi-domine-vocem:
 introit-exaudi-domine-vocem-derelinquas:
   - { text: exaudi-domine-vocem-derelinquas, citation: 'Ps 26:7, 9' }
   - { text: dominus-illuminatio-mea-et-salus, citation: Ps 26:1 }
+
+introit-exaudivit-de-templo:
+  - { text: exaudivit-de-templo, citation: Ps 17:7, alleluias: none }
+  - { text: diligam-te-domine-liberator, citation: Ps 17:2-3 }
 
 introit-exspecta-dominum-viriliter:
   - { text: exspecta-dominum-viriliter, citation: Ps 26:14 }
@@ -326,6 +338,14 @@ introit-hodie-scietis-quia:
   - { text: hodie-scietis-quia, citation: Exod 16:6-7 }
   - { text: domini-est-terra, citation: Ps 23:1 }
 
+introit-humiliavit-semetipsum-dominus:
+  - { text: humiliavit-semetipsum-dominus, citation: Philipp 2:8-9 }
+  - { text: misericordias-domini-in-aeternum-cantabo, citation: Ps 88:2 }
+
+introit-illumina-oculos-meos:
+  - { text: illumina-oculos-meos, citation: Ps 12:4-5 }
+  - { text: usquequo-domine-oblivisceris, citation: Ps 12:1 }
+
 introit-illuxerunt-coruscationes-tuae:
   - { text: illuxerunt-coruscationes-tuae, citation: Ps 76:19 }
   - { text: quam-dilecta-tabernacula, citation: Ps 83:2-3 }
@@ -401,6 +421,10 @@ introit-iudica-domine-nocentes:
 introit-iudica-me-deus:
   - { text: iudica-me-deus, citation: Ps 42:1-2 }
   - { text: emitte-lucem-tuam, citation: Ps 42:3 }
+
+introit-iuravit-dominus-et-non-paenitebit:
+  - { text: iuravit-dominus-et-non-paenitebit, citation: Ps 109:4 }
+  - { text: dixit-dominus-domino-sede, citation: Ps 109:1 }
 
 introit-iusti-decantaverunt-domine:
   - { text: iusti-decantaverunt-domine, citation: Sap 10:20-21 }
@@ -594,6 +618,10 @@ introit-quasi-modo-geniti:
   - { text: quasi-modo-geniti, citation: 1 Petr 2:2, alleluias: 3 }
   - { text: exsultate-deo-adiutori, citation: Ps 80:2 }
 
+introit-recordare-domine-testamenti:
+  - { text: recordare-domine-testamenti, citation: 2 Reg 24:16 }
+  - { text: qui-regis-israel, citation: Ps 79:2 }
+
 introit-redemisti-nos-domine:
   - { text: redemisti-nos-domine, citation: Apoc 5:9-10 }
   - { text: misericordias-domini-in-aeternum, citation: Ps 88:2 }
@@ -630,6 +658,10 @@ introit-rorate-caeli-desuper:
   - { text: rorate-caeli-desuper, citation: Isai 45:8 }
   - { text: caeli-enarrant-gloriam, citation: Ps 18:2 }
 
+introit-rorate-caeli-desuper-benedixisti-domine:
+  - { text: rorate-caeli-desuper, citation: Isai 45:8 }
+  - { text: benedixisti-domine-terram, citation: Ps 84:2 }
+
 introit-sacerdotes-dei-benedicite:
   - { text: sacerdotes-dei-benedicite, citation: 'Dan 3:84, 87' }
   - { text: benedicite-omnia-opera, citation: Dan 3:57 }
@@ -649,6 +681,10 @@ introit-salus-populi-ego-sum-dicit:
 introit-salve-sancta-parens:
   - salve-sancta-parens
   - { text: eructavit-cor-meum-regi, citation: Ps 44:2 }
+
+introit-salvos-nos-fac-domine:
+  - { text: salvos-nos-fac-domine, citation: Ps 105:47 }
+  - { text: confitemini-domino-quoniam, citation: Ps 105:1 }
 
 introit-sancti-tui-domine-benedicent:
   - { text: sancti-tui-domine-benedicent, citation: Ps 144:10-11 }
@@ -717,6 +753,10 @@ introit-sub-umbra-illius:
 introit-suscepimus-deus-misericordiam:
   - { text: suscepimus-deus-misericordiam, citation: Ps 47:10-11 }
   - { text: magnus-dominus-et-laudabilis, citation: Ps 47:2 }
+
+introit-suscitabo-mihi-sacerdotem:
+  - { text: suscitabo-mihi-sacerdotem, citation: 1 Reg 2:35 }
+  - { text: memento-domine-david, citation: Ps 131:1 }
 
 introit-tenuisti-manum-dexteram-deduxisti:
   - { text: tenuisti-manum-dexteram-deduxisti, citation: Ps 72:24 }

@@ -85,11 +85,20 @@ offertory-calix-benedictionis-cui-benedicimus:
 offertory-christi-factus-sum-ego-minister:
   - { text: christi-factus-sum-ego-minister, citation: Col 1:25 }
 
+offertory-christus-unam-pro-peccatis:
+  - { text: christus-unam-pro-peccatis, citation: 'Hebr 10:12, 14' }
+
 offertory-confessio-et-pulchritudo:
   - { text: confessio-et-pulchritudo, citation: Ps 95:6 }
 
 offertory-confirma-hoc-deus:
   - { text: confirma-hoc-deus, citation: Ps 67:29-30, alleluias: 1 }
+
+offertory-confirma-hoc-deus-plain:
+  - { text: confirma-hoc-deus, citation: Ps 67:29-30 }
+
+offertory-confitebor-domino-nimis:
+  - { text: confitebor-domino-nimis, citation: Ps 108:30-31 }
 
 offertory-confitebor-tibi-domine:
   - { text: confitebor-tibi-domine, citation: 'Ps 85:12, 5', alleluias: 1 }
@@ -109,6 +118,9 @@ offertory-confortamini-et-iam-nolite:
 offertory-constitues-eos-principes-progenie:
   - { text: constitues-eos-principes-progenie, citation: Ps 44:17-18 }
 
+offertory-constitues-eos-principes-progenie-alleluia:
+  - { text: constitues-eos-principes-progenie, citation: Ps 44:17-18, alleluias: 2 }
+
 offertory-cum-esset-desponsata:
   - { text: cum-esset-desponsata, citation: Matth 1:18 }
 
@@ -123,6 +135,9 @@ offertory-desiderium-animae-eius-fraudasti:
 
 offertory-desiderium-pauperum-exaudivit:
   - { text: desiderium-pauperum-exaudivit, citation: Ps 9:38 }
+
+offertory-det-vobis-deus:
+  - { text: det-vobis-deus, citation: Rom 15:5-6 }
 
 offertory-deus-deus-meus-vigilo:
   - { text: deus-deus-meus-vigilo, citation: 'Ps 62:2, 5', alleluias: 1 }
@@ -157,6 +172,9 @@ offertory-domine-deus-salutis-intret:
 offertory-domine-deus-salutis-intret-alleluia:
   - { text: domine-deus-salutis-intret, citation: Ps 87:2-3, alleluias: 1 }
 
+offertory-domine-exaudi-orationem-clamor:
+  - { text: domine-exaudi-orationem-clamor, citation: Ps 101:2 }
+
 offertory-domine-exaudi-orationem-perveniat:
   - { text: domine-exaudi-orationem-perveniat, citation: Ps 101:2-3 }
 
@@ -172,6 +190,9 @@ offertory-domine-in-auxilium:
 
 offertory-domine-vivifica-me-secundum:
   - { text: domine-vivifica-me-secundum, citation: 'Ps 118:154, 125' }
+
+offertory-dominus-pars-hereditatis:
+  - { text: dominus-pars-hereditatis, citation: Ps 15:5 }
 
 offertory-ecce-dedi-verba:
   - { text: ecce-dedi-verba, citation: Ier 1:9-10 }
@@ -272,6 +293,9 @@ offertory-in-virtute-tua-domine:
 offertory-inimicitias-ponam-inter:
   - { text: inimicitias-ponam-inter, citation: Gen 3:15 }
 
+offertory-insurrexerunt-in-me-viri:
+  - insurrexerunt-in-me-viri
+
 offertory-intende-voci-orationis:
   - { text: intende-voci-orationis, citation: Ps 5:3-4 }
 
@@ -320,6 +344,9 @@ offertory-laetentur-caeli-et-exsultet:
 offertory-lauda-anima-mea-dominum:
   - { text: lauda-anima-mea-dominum, citation: Ps 145:2, alleluias: 1 }
 
+offertory-lauda-ierusalem-dominum:
+  - { text: lauda-ierusalem-dominum, citation: Ps 147:12-13 }
+
 offertory-laudate-dominum-quia:
   - { text: laudate-dominum-quia, citation: 'Ps 134:3, 6' }
 
@@ -359,6 +386,9 @@ offertory-miserere-mei-domine:
 offertory-non-enim-iudicavi:
   - { text: non-enim-iudicavi, citation: 1 Cor 2:2 }
 
+offertory-non-participentur-sancta:
+  - { text: non-participentur-sancta, citation: 3 Esdr 5:40 }
+
 offertory-o-domine-quia:
   - { text: o-domine-quia, citation: Ps 115:16-17 }
 
@@ -370,6 +400,9 @@ offertory-oravi-deum-meum:
 
 offertory-perfice-gressus-meos:
   - { text: perfice-gressus-meos, citation: Ps 16:5-7 }
+
+offertory-perfice-gressus-meos-moveantur:
+  - { text: perfice-gressus-meos-moveantur, citation: Ps 16:5-7 }
 
 offertory-populum-humilem-salvum:
   - { text: populum-humilem-salvum, citation: 'Ps 17:28, 32' }
@@ -391,6 +424,9 @@ offertory-precatus-est-moyses-malignitate:
 
 offertory-protege-domine-plebem:
   - { text: protege-domine-plebem, alleluias: 1 }
+
+offertory-protege-domine-plebem-plain:
+  - protege-domine-plebem
 
 offertory-quando-orabas-cum-lacrimis:
   - { text: quando-orabas-cum-lacrimis, citation: Tob 12:12 }
@@ -419,6 +455,9 @@ offertory-reges-tharsis-et-insulae:
 offertory-sacerdotes-domini-incensum:
   - { text: sacerdotes-domini-incensum, citation: Levit 21:6, alleluias: 1 }
 
+offertory-sacerdotes-domini-incensum-plain:
+  - { text: sacerdotes-domini-incensum, citation: Levit 21:6 }
+
 offertory-sanctificavit-moyses-altare:
   - { text: sanctificavit-moyses-altare, citation: Exod 24:4-5 }
 
@@ -442,6 +481,9 @@ offertory-stetit-angelus-iuxta:
 
 offertory-stetit-angelus-iuxta-alleluia:
   - { text: stetit-angelus-iuxta, citation: Apoc 8:3-4, alleluias: 1 }
+
+offertory-stetit-pontifex-inter:
+  - { text: stetit-pontifex-inter, citation: Num 16:48 }
 
 offertory-super-flumina-babylonis:
   - { text: super-flumina-babylonis, citation: Ps 136:1 }

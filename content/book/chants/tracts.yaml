@@ -1,3 +1,8 @@
+tract-ab-ortu-solis:
+  - { text: ab-ortu-solis, citation: Malach 1:11 }
+  - et-in-omni
+  - { text: venite-comedite-panem, citation: Prov 9:5 }
+
 tract-absolve-domine-animas:
   - absolve-domine-animas
   - et-gratia-tua-illis
@@ -8,6 +13,21 @@ tract-ad-te-levavi-habitas:
   - ecce-sicut-oculi
   - et-sicut-oculi
   - miserere-nobis-domine
+
+tract-adiuva-nos-deus-esto:
+  - { text: adiuva-nos-deus-esto, citation: Ps 78:9-11 }
+  - ne-quando-dicant
+  - vindica-sanguinem-servorum
+
+tract-adoramus-te-christe-benedicimus:
+  - adoramus-te-christe-benedicimus
+  - tuam-crucem-adoramus
+  - o-crux-benedicta
+
+tract-angelis-suis-deus:
+  - { text: angelis-suis-deus, citation: Ps 90:11-13 }
+  - in-manibus-portabunt
+  - super-aspidem-et-basiliscum
 
 tract-annuntiate-inter-gentes:
   - { text: annuntiate-inter-gentes, citation: Ps 95:3-5 }
@@ -52,6 +72,11 @@ tract-beatus-vir-qui-timet:
   - { text: beatus-vir-qui-timet, citation: Ps 111:1-3 }
   - potens-in-terra
   - gloria-et-divitiae
+
+tract-beatus-vir-qui-timet-delectatur:
+  - { text: beatus-vir-qui-timet-delectatur, citation: Ps 111:1-3 }
+  - potens-in-terra-generationi
+  - opes-et-divitiae
 
 tract-benedicite-dominum-omnes-potentes:
   - { text: benedicite-dominum-omnes-potentes, citation: Ps 102:20 }
@@ -138,6 +163,11 @@ tract-domine-non-secundum:
   - { text: domine-ne-memineris, citation: Ps 78:8-9 }
   - { text: adiuva-nos-deus, kneel: true }
 
+tract-domine-non-secundum-domine-ne:
+  - { text: domine-non-secundum, citation: Ps 102:10 }
+  - { text: domine-ne-memineris, citation: Ps 78:8-9 }
+  - adiuva-nos-deus
+
 tract-effuderunt-sanguinem-sanctorum:
   - { text: effuderunt-sanguinem-sanctorum, citation: 'Ps 78:3, 10' }
   - et-non-erat
@@ -147,6 +177,16 @@ tract-ego-autem-cum-mihi:
   - { text: ego-autem-cum-mihi-induebar, citation: Ps 34:13 }
   - { text: parasti-in-conspectu, citation: Ps 22:5 }
   - { text: factus-sum-infirmis, citation: 1 Cor 9:22 }
+
+tract-emitte-spiritum-tuum-creabuntur:
+  - { text: emitte-spiritum-tuum-creabuntur, citation: Ps 103:30 }
+  - { text: o-quam-bonus, citation: Sap 12:1 }
+  - { text: veni-sancte-spiritus, kneel: true }
+
+tract-exsurge-domine-deus:
+  - { text: exsurge-domine-deus, citation: 'Ps 9:33, 35' }
+  - vide-quoniam-tu-laborem
+  - tibi-derelictus-est-pauper
 
 tract-factus-es-spes:
   - { text: factus-es-spes, citation: Ps 60:4-6 }
@@ -203,6 +243,11 @@ tract-laudate-dominum-omnes-collaudate:
   - { text: laudate-dominum-omnes-collaudate, citation: Ps 116:1-2 }
   - quoniam-confirmata-est-super
 
+tract-miserere-mei-domine-conturbatus:
+  - { text: miserere-mei-domine-conturbatus, citation: Ps 30:10-11 }
+  - quoniam-defecit-in-dolore
+  - infirmata-est-in-paupertate
+
 tract-misericors-et-miserator:
   - { text: misericors-et-miserator, citation: Ps 102:8-10 }
   - non-in-perpetuum
@@ -212,6 +257,11 @@ tract-non-iudicavi-me-scire:
   - { text: non-iudicavi-me-scire, citation: '1 Cor 2:2, 7-8' }
   - loquimur-dei-sapientiam
   - quam-nemo-principum
+
+tract-notus-in-iudaea:
+  - { text: notus-in-iudaea, citation: Ps 75:2-4 }
+  - et-factus-est-in-pace
+  - ibi-confregit-potentias
 
 tract-nunc-dimittis-servum:
   - { text: nunc-dimittis-servum, citation: Luc 2:29-32 }
@@ -229,6 +279,11 @@ tract-persequar-inimicos-meos:
   - { text: persequar-inimicos-meos, citation: 'Ps 17:38-39, 50' }
   - confringam-illos-nec-poterunt
   - propterea-confitebor-in-nationibus
+
+tract-quam-dilecta-tabernacula:
+  - { text: quam-dilecta-tabernacula, citation: Ps 83:2-4 }
+  - cor-meum-et-caro
+  - etenim-passer-invenit-turtur
 
 tract-qui-confidunt-in-domino:
   - { text: qui-confidunt-in-domino, citation: Ps 124:1-2 }
@@ -290,6 +345,16 @@ tract-stabat-sancta-maria:
   - stabat-sancta-maria
   - { text: o-vos-omnes, citation: Thren 1:12 }
 
+tract-surge-domine-in-requiem:
+  - { text: surge-domine-in-requiem, citation: Ps 131:8-10 }
+  - sacerdotes-tui-induantur
+  - propter-david-servum
+
+tract-te-deum-patrem-ingenitum:
+  - te-deum-patrem-ingenitum
+  - quoniam-magnus-es-tu-et
+  - tibi-laus-tibi
+
 tract-tu-es-petrus:
   - { text: tu-es-petrus, citation: Matth 16:18-19 }
   - et-portae-inferi
@@ -316,3 +381,9 @@ tract-veni-sponsa-christi-praeparavit:
   - veni-sponsa-christi-praeparavit
   - { text: dilexisti-iustitiam-et-odisti, citation: 'Ps 44:8, 5' }
   - specie-tua-et-pulchritudine
+
+tract-vere-languores-nostros:
+  - { text: vere-languores-nostros, citation: Isai 53:4-5 }
+  - et-nos-putavimus
+  - ipse-autem-vulneratus
+  - disciplina-pacis-nostrae

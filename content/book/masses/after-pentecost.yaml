@@ -5,6 +5,8 @@ trinity:
     epistle: rom-11-33-36
     gradual: gradual-benedictus-es-domine-intueris
     alleluia: alleluia-benedictus-es-domine-patrum-plain
+    paschal-alleluia: alleluia-benedictus-es-domine-patrum-benedicamus-patrem
+    tract: tract-te-deum-patrem-ingenitum
     gospel: matth-28-18-20
     offertory: offertory-benedictus-sit-deus
     secret: sanctifica-quaesumus-domine-oblationis
@@ -18,6 +20,8 @@ corpus-christi:
     epistle: 1-cor-11-23-29
     gradual: gradual-oculi-omnium-in-te-sperant
     alleluia: alleluia-caro-mea-vere
+    paschal-alleluia: alleluia-cognoverunt-discipuli-dominum-caro-mea
+    tract: tract-ab-ortu-solis
     sequence: lauda-sion-salvatorem
     gospel: ioann-6-56-59
     offertory: offertory-sacerdotes-domini-incensum
@@ -32,6 +36,7 @@ sacred-heart:
     epistle: ephes-3-8-12
     gradual: gradual-dulcis-et-rectus
     alleluia: alleluia-tollite-iugum-meum
+    paschal-alleluia: alleluia-tollite-iugum-meum-venite-ad
     tract: tract-misericors-et-miserator
     gospel: ioann-19-31-37
     offertory: offertory-improperium-exspectavit-cor-meum-miseriam

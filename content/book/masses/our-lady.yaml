@@ -6,6 +6,7 @@ our-lady-after-christmas:
     epistle: tit-3-4-7
     gradual: gradual-speciosus-forma-prae
     alleluia: alleluia-post-partum-virgo
+    tract: tract-gaude-maria-virgo
     gospel: luc-2-15-20
     offertory: offertory-felix-namque-es-sacra
     secret: tua-domine-propitiatione

@@ -163,6 +163,16 @@ holy-thursday:
 seven-sorrows-in-passiontide:
   feminine: true
   pieces:
+    introit: introit-stabant-iuxta-crucem
     collect: deus-in-cuius
+    epistle: iudith-13-22-25
+    gradual: gradual-dolorosa-et-lacrimabilis
+    alleluia: alleluia-stabat-sancta-maria
+    paschal-alleluia: alleluia-stabat-sancta-maria-o-vos
+    tract: tract-stabat-sancta-maria
+    sequence: stabat-mater-dolorosa
+    gospel: ioann-19-25-27
+    offertory: offertory-recordare-virgo-mater-dei
     secret: offerimus-tibi-preces
+    communion: communion-felices-sensus-beatae
     postcommunion: sacrificia-quae-sumpsimus

@@ -342,12 +342,18 @@ matthias:
     collect: deus-qui-beatum-collegio
     epistle: act-1-15-26
     gradual: gradual-nimis-honorati-sunt
+    alleluia: alleluia-gaudete-iusti-in-domino-rectos
+    paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
     tract: tract-desiderium-animae-eius
     gospel: matth-11-25-30
     offertory: offertory-constitues-eos-principes-progenie
     secret: hostias-tibi-domine-matthiae
     communion: communion-vos-qui-secuti
     postcommunion: praesta-quaesumus-omnipotens-matthia
+  paschal:
+    introit: introit-protexisti-me-deus-alleluia
+    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
+    communion: communion-laetabitur-iustus-in-domino
 
 gabriel-of-our-lady-of-sorrows:
   pieces:

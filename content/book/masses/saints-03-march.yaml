@@ -160,6 +160,7 @@ joseph:
     collect: sanctissimae-genetricis-tuae
     epistle: eccli-45-1-6
     gradual: gradual-domine-praevenisti-eum-in-benedictionibus
+    alleluia: alleluia-amavit-eum-dominus
     paschal-alleluia: alleluia-amavit-eum-dominus-iustus-germinabit
     tract: tract-beatus-vir-qui-timet
     gospel: matth-1-18-21

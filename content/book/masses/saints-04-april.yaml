@@ -214,8 +214,10 @@ mark:
     introit: introit-protexisti-me-deus-alleluia
     collect: deus-qui-beatum-evangelistam
     epistle: ezech-1-10-14
-    alleluia: alleluia-confitebuntur-caeli-mirabilia
+    gradual: { text: gradual-in-omnem-terram, inferred: true }
+    alleluia: { text: alleluia-ego-vos-elegi, inferred: true }
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
+    tract: { text: tract-desiderium-animae-eius, inferred: true }
     gospel: luc-10-1-9
     offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
     secret: beati-marci-evangelistae

@@ -3,8 +3,10 @@ joseph-the-worker:
     introit: introit-sapientia-reddidit-iustis
     collect: rerum-conditor-deus
     epistle: col-3-14-15
-    alleluia: alleluia-de-quacumque-tribulatione
+    gradual: gradual-beatus-quicumque-times
+    alleluia: alleluia-fac-nos-innocuam
     paschal-alleluia: alleluia-de-quacumque-tribulatione
+    tract: tract-beatus-vir-qui-timet-delectatur
     gospel: matth-13-54-58
     offertory: offertory-bonitas-domini-dei-nostri
     secret: quas-tibi-domine-interposito
@@ -158,8 +160,10 @@ philip-and-james:
     introit: introit-clamaverunt-ad-te-domine
     collect: deus-qui-nos-annua-instruamur
     epistle: sap-5-1-5
-    alleluia: alleluia-confitebuntur-caeli-mirabilia-tanto-tempore
+    gradual: gradual-constitues-eos-principes
+    alleluia: alleluia-tanto-tempore-vobiscum
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia-tanto-tempore
+    tract: tract-qui-seminant-in-lacrimis
     gospel: ioann-14-1-13
     offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
     secret: munera-domine-quae

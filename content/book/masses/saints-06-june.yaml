@@ -124,13 +124,14 @@ barnabas:
     gradual: gradual-in-omnem-terram
     alleluia: alleluia-ego-vos-elegi
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
+    tract: { text: tract-desiderium-animae-eius, inferred: true }
     gospel: matth-10-16-22
     offertory: offertory-constitues-eos-principes-progenie
     secret: munera-domine-oblata-barnaba
     communion: communion-vos-qui-secuti
     postcommunion: supplices-te-rogamus-barnaba
   paschal:
-    introit: introit-protexisti-me-deus
+    introit: introit-protexisti-me-deus-alleluia
     offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
     communion: communion-laetabitur-iustus-in-domino
 
@@ -367,6 +368,7 @@ john-the-baptist:
     gradual: gradual-priusquam-te-formarem
     alleluia: alleluia-tu-puer-propheta
     paschal-alleluia: alleluia-tu-puer-propheta-iustus-germinabit
+    tract: { text: tract-desiderium-animae-eius, inferred: true }
     gospel: luc-1-57-68
     offertory: offertory-iustus-ut-palma
     secret: tua-domine-muneribus
@@ -423,11 +425,17 @@ peter-and-paul:
     epistle: act-12-1-11
     gradual: gradual-constitues-eos-principes
     alleluia: alleluia-tu-es-petrus
+    paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
+    tract: tract-tu-es-petrus
     gospel: matth-16-13-19
     offertory: offertory-constitues-eos-principes-progenie
     secret: hostias-domine-quas-sacrandas
     communion: communion-tu-es-petrus
     postcommunion: quos-caelesti-domine-alimento
+  paschal:
+    introit: introit-protexisti-me-deus-alleluia
+    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
+    communion: communion-laetabitur-iustus-in-domino
 
 commemoration-of-paul:
   pieces:

@@ -423,11 +423,17 @@ james:
     epistle: 1-cor-4-9-15
     gradual: gradual-constitues-eos-principes
     alleluia: alleluia-ego-vos-elegi
+    paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
+    tract: tract-desiderium-animae-eius
     gospel: matth-20-20-23
     offertory: offertory-in-omnem-terram
     secret: oblationes-populi-tui-quaesumus
     communion: communion-vos-qui-secuti
     postcommunion: beati-apostoli-tui-iacobi
+  paschal:
+    introit: introit-protexisti-me-deus-alleluia
+    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
+    communion: communion-laetabitur-iustus-in-domino
 
 christopher:
   name: { en: Christopher, es: Cristóbal, pt: Cristóvão }

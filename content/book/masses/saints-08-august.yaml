@@ -485,11 +485,17 @@ bartholomew:
     epistle: 1-cor-12-27-31
     gradual: gradual-constitues-eos-principes
     alleluia: alleluia-te-gloriosus-apostolorum
+    paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
+    tract: tract-desiderium-animae-eius
     gospel: luc-6-12-19
     offertory: offertory-mihi-autem-nimis
     secret: beati-apostoli-tui-bartholomaei
     communion: communion-vos-qui-secuti
     postcommunion: sumptum-domine-pignus
+  paschal:
+    introit: introit-protexisti-me-deus-alleluia
+    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
+    communion: communion-laetabitur-iustus-in-domino
 
 louis:
   pieces:

@@ -195,6 +195,7 @@ holy-cross:
     gradual: gradual-christus-factus-est-pro-nobis
     alleluia: alleluia-dulce-lignum-dulces
     paschal-alleluia: alleluia-dicite-in-gentibus-dulce-lignum
+    tract: tract-adoramus-te-christe-benedicimus
     gospel: ioann-12-31-36
     offertory: offertory-protege-domine-plebem
     secret: iesu-christi-domini
@@ -361,11 +362,17 @@ matthew:
     epistle: ezech-1-10-14
     gradual: gradual-beatus-vir-qui-timet
     alleluia: alleluia-te-gloriosus-apostolorum
+    paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
+    tract: tract-desiderium-animae-eius
     gospel: matth-9-9-13
     offertory: offertory-posuisti-domine-in-capite-lapide
     secret: supplicationibus-beati-matthaei
     communion: communion-magna-est-gloria
     postcommunion: perceptis-domine-sacramentis-matthaeo
+  paschal:
+    introit: introit-protexisti-me-deus-alleluia
+    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
+    communion: communion-laetabitur-iustus-in-domino
 
 thomas-of-villanova:
   name: { en: Thomas, es: Tomás, pt: Tomás }
@@ -518,6 +525,7 @@ michael:
     gradual: gradual-benedicite-dominum-omnes-potentes
     alleluia: alleluia-sancte-michael-archangele
     paschal-alleluia: alleluia-sancte-michael-archangele-concussum-est
+    tract: tract-benedicite-dominum-omnes-potentes
     gospel: matth-18-1-10
     offertory: offertory-stetit-angelus-iuxta-alleluia
     secret: hostias-tibi-domine-easdem

@@ -332,11 +332,17 @@ luke:
     epistle: 2-cor-8-16-24
     gradual: gradual-in-omnem-terram
     alleluia: alleluia-ego-vos-elegi
+    paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
+    tract: tract-desiderium-animae-eius
     gospel: luc-10-1-9
     offertory: offertory-mihi-autem-nimis
     secret: donis-caelestibus-da-nobis-luca
     communion: communion-vos-qui-secuti
     postcommunion: praesta-quaesumus-omnipotens-lucae
+  paschal:
+    introit: introit-protexisti-me-deus-alleluia
+    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
+    communion: communion-laetabitur-iustus-in-domino
 
 peter-of-alcantara:
   name: { en: Peter, es: Pedro, pt: Pedro }
@@ -475,8 +481,14 @@ simon-and-jude:
     epistle: ephes-4-7-13
     gradual: gradual-constitues-eos-principes
     alleluia: alleluia-nimis-honorati-sunt
+    paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
+    tract: tract-qui-seminant-in-lacrimis
     gospel: ioann-15-17-25
     offertory: offertory-in-omnem-terram
     secret: gloriam-domine-sanctorum
     communion: communion-vos-qui-secuti
     postcommunion: perceptis-domine-sacramentis-simone
+  paschal:
+    introit: introit-protexisti-me-deus-alleluia
+    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
+    communion: communion-laetabitur-iustus-in-domino

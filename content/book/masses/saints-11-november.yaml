@@ -556,8 +556,14 @@ andrew:
     epistle: rom-10-10-18
     gradual: gradual-constitues-eos-principes
     alleluia: alleluia-dilexit-andream-dominus
+    paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
+    tract: { text: tract-desiderium-animae-eius, inferred: true }
     gospel: matth-4-18-22
     offertory: offertory-mihi-autem-nimis
     secret: sacrificium-nostrum-tibi-precatio
     communion: communion-venite-post-me-faciam
     postcommunion: sumpsimus-domine-divina-prodesse
+  paschal:
+    introit: introit-protexisti-me-deus-alleluia
+    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
+    communion: communion-laetabitur-iustus-in-domino

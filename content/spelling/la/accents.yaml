@@ -99,6 +99,7 @@ emmaus: émmaus
 ephesum: éphesum
 ephphetha: éphphetha
 ephraim: éphraim
+errata: erráta
 felices: felíces
 ferias: férias
 firmissimam: firmíssimam
@@ -127,6 +128,7 @@ infirmorum: infirmórum
 innova: ínnova
 insigne: insígne
 intentione: intentióne
+intellexit: intelléxit
 intuere: intuére
 ioannæ: ioánnæ
 irenæi: irenǽi
@@ -196,6 +198,7 @@ sadducæis: sadducǽis
 Sancta Maria: Sancta María
 satagebat: satagébat
 semper eadem: semper éadem
+serventur: servéntur
 sollicita: sollícita
 solummodo: solúmmodo
 speculatores: speculatóres

@@ -1,0 +1,209 @@
+ioann-1-47-51:
+  from: tf:missal/votivas/anjos:5
+  checksum: dqlqpbwy
+  title: sequentia-ioannem
+  citation: Ioann 1:47-51
+  opening: in-illo-tempore
+  rows:
+    vidit-iesus: { verse: Ioann 1:47 }
+    dicit-ei: { verse: Ioann 1:48 }
+    respondit-ei: { verse: Ioann 1:49 }
+    respondit-iesus: { verse: Ioann 1:50 }
+    et-dicit: { verse: Ioann 1:51 }
+
+luc-3-21-23:
+  from: do:missa/Tempora/Pasc2-3:Evangelium
+  checksum: hgoryvuv
+  title: sequentia-lucam
+  citation: Luc 3:21-23
+  opening: in-illo-tempore
+  rows:
+    factum-est: { verse: Luc 3:21 }
+    et-descendit: { verse: Luc 3:22 }
+    et-ipse: { verse: Luc 3:23 }
+
+luc-22-14-20:
+  from: mm:JesusEternalPriest:Evangelium
+  checksum: pzdfmyoo
+  title: sequentia-lucam
+  citation: Luc 22:14-20
+  opening: in-illo-tempore
+  rows:
+    discubuit-iesus: { verse: Luc 22:14 }
+    et-ait: { verse: Luc 22:15 }
+    dico-enim: { verse: Luc 22:16 }
+    et-accepto: { verse: Luc 22:17 }
+    dico-enim-vobis: { verse: Luc 22:18 }
+    et-accepto-pane: { verse: Luc 22:19 }
+    similiter-et: { verse: Luc 22:20 }
+
+matth-20-17-19:
+  from: tf:missal/votivas/santacruz:6
+  checksum: auzpmfkv
+  title: sequentia-matth
+  citation: Matth 20:17-19
+  opening: in-illo-tempore
+  rows:
+    assumpsit-iesus: { verse: Matth 20:17 }
+    ecce-ascendimus: { verse: Matth 20:18 }
+    et-tradent: { verse: Matth 20:19 }
+
+ioann-19-28-35:
+  from: do:horas/Commune/Votiva/V6:Evangelium
+  checksum: inyjjuqa
+  title: sequentia-ioannem
+  citation: Ioann 19:28-35
+  opening: in-illo-tempore
+  rows:
+    sciens-iesus: { verse: Ioann 19:28 }
+    vas-ergo: { verse: Ioann 19:29 }
+    cum-ergo: { verse: Ioann 19:30 }
+    iudaei-ergo: { verse: Ioann 19:31 }
+    venerunt-ergo: { verse: Ioann 19:32 }
+    ad-iesum: { verse: Ioann 19:33 }
+    sed-unus: { verse: Ioann 19:34 }
+    et-qui: { verse: Ioann 19:35 }
+
+luc-11-5-13:
+  from: do:missa/Tempora/Pasc5-1:Evangelium
+  checksum: kivjafei
+  title: sequentia-lucam
+  citation: Luc 11:5-13
+  opening: dixit-iesus-discipulis-suis
+  rows:
+    quis-vestrum: { verse: Luc 11:5 }
+    quoniam-amicus: { verse: Luc 11:6 }
+    et-ille: { verse: Luc 11:7 }
+    et-si: { verse: Luc 11:8 }
+    et-ego: { verse: Luc 11:9 }
+    omnis-enim: { verse: Luc 11:10 }
+    quis-autem: { verse: Luc 11:11 }
+    aut-si: { verse: Luc 11:12 }
+    si-ergo: { verse: Luc 11:13 }
+
+ioann-1-35-51:
+  from: mm:AdVocationes:Evangelium
+  checksum: vggywczw
+  title: sequentia-ioannem
+  citation: Ioann 1:35-51
+  opening: in-illo-tempore
+  rows:
+    stabat-ioannes: { verse: Ioann 1:35 }
+    et-respiciens: { verse: Ioann 1:36 }
+    et-audierunt: { verse: Ioann 1:37 }
+    conversus-autem: { verse: Ioann 1:38 }
+    dicit-eis-venite: { verse: Ioann 1:39 }
+    erat-autem: { verse: Ioann 1:40 }
+    invenit-hic: { verse: Ioann 1:41 }
+    et-adduxit: { verse: Ioann 1:42 }
+    in-crastinum: { verse: Ioann 1:43 }
+    erat-autem-philippus: { verse: Ioann 1:44 }
+    invenit-philippus: { verse: Ioann 1:45 }
+    et-dixit: { verse: Ioann 1:46 }
+    vidit-iesus: { verse: Ioann 1:47 }
+    dicit-ei: { verse: Ioann 1:48 }
+    respondit-ei: { verse: Ioann 1:49 }
+    respondit-iesus: { verse: Ioann 1:50 }
+    et-dicit: { verse: Ioann 1:51 }
+
+ioann-17-11-23:
+  from: tf:missal/votivas/unidadecrista:7
+  checksum: nznyovtd
+  title: sequentia-ioannem
+  citation: Ioann 17:1, 11-23
+  opening: in-illo-tempore
+  rows:
+    sublevatis-iesus: { verse: Ioann 17:1 }
+    pater-sancte: { verse: Ioann 17:11 }
+    cum-essem: { verse: Ioann 17:12 }
+    nunc-autem: { verse: Ioann 17:13 }
+    ego-dedi: { verse: Ioann 17:14 }
+    non-rogo: { verse: Ioann 17:15 }
+    de-mundo-non: { verse: Ioann 17:16 }
+    sanctifica-eos: { verse: Ioann 17:17 }
+    sicut-tu: { verse: Ioann 17:18 }
+    et-pro: { verse: Ioann 17:19 }
+    non-pro: { verse: Ioann 17:20 }
+    ut-omnes: { verse: Ioann 17:21 }
+    et-ego-claritatem: { verse: Ioann 17:22 }
+    ego-in: { verse: Ioann 17:23 }
+
+matth-24-3-8:
+  from: tf:missal/votivas/duranteguerra:7
+  checksum: omhnyydq
+  title: sequentia-matth
+  citation: Matth 24:3-8
+  opening: in-illo-tempore
+  rows:
+    accesserunt-ad: { verse: Matth 24:3 }
+    et-respondens: { verse: Matth 24:4 }
+    multi-enim: { verse: Matth 24:5 }
+    audituri-enim: { verse: Matth 24:6 }
+    consurget-enim: { verse: Matth 24:7 }
+    haec-autem: { verse: Matth 24:8 }
+
+ioann-20-19-23:
+  from: tf:missal/votivas/pelapaz:7
+  checksum: cbefdjco
+  title: sequentia-ioannem
+  citation: Ioann 20:19-23
+  opening: in-illo-tempore
+  rows:
+    cum-sero: { verse: Ioann 20:19 }
+    et-cum: { verse: Ioann 20:20 }
+    dixit-ergo: { verse: Ioann 20:21 }
+    haec-cum: { verse: Ioann 20:22 }
+    quorum-remiseritis: { verse: Ioann 20:23 }
+
+luc-11-9-13:
+  from: do:missa/Tempora/Pasc5-1:Evangelium
+  checksum: cmhqanow
+  title: sequentia-lucam
+  citation: Luc 11:9-13
+  opening: dixit-iesus-discipulis-suis
+  rows:
+    petite-et: { verse: Luc 11:9 }
+    omnis-enim: { verse: Luc 11:10 }
+    quis-autem: { verse: Luc 11:11 }
+    aut-si: { verse: Luc 11:12 }
+    si-ergo: { verse: Luc 11:13 }
+
+matth-10-7-14:
+  from: tf:missal/votivas/peregrinosviajantes:7
+  checksum: loskyysi
+  title: sequentia-matth
+  citation: Matth 10:7-14
+  opening: dixit-iesus-discipulis-suis
+  rows:
+    euntes-praedicate: { verse: Matth 10:7 }
+    infirmos-curate: { verse: Matth 10:8 }
+    nolite-possidere: { verse: Matth 10:9 }
+    non-peram: { verse: Matth 10:10 }
+    in-quamcumque: { verse: Matth 10:11 }
+    intrantes-autem: { verse: Matth 10:12 }
+    et-si: { verse: Matth 10:13 }
+    et-quicumque: { verse: Matth 10:14 }
+
+luc-21-34-36:
+  from: tf:missal/votivas/boamorte:7
+  checksum: oeepmeyl
+  title: sequentia-lucam
+  citation: Luc 21:34-36
+  opening: dixit-iesus-discipulis-suis
+  rows:
+    attendite-vobis: { verse: Luc 21:34 }
+    tamquam-laqueus: { verse: Luc 21:35 }
+    vigilate-itaque: { verse: Luc 21:36 }
+
+marc-11-22-26:
+  from: tf:missal/votivas/qualquernecessidade:7
+  checksum: gysexsyq
+  title: sequentia-marcum
+  citation: Marc 11:22-26
+  opening: dixit-iesus-discipulis-suis
+  rows:
+    habete-fidem: { verse: Marc 11:22 }
+    amen-dico: { verse: Marc 11:23 }
+    propterea-dico: { verse: Marc 11:24 }
+    et-cum: { verse: Marc 11:25 }
+    quod-si: { verse: Marc 11:26 }
