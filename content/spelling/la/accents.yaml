@@ -130,6 +130,7 @@ insigne: insígne
 intentione: intentióne
 intellexit: intelléxit
 intuere: intuére
+invenit eos: invénit eos
 ioannæ: ioánnæ
 irenæi: irenǽi
 isaac: ísaac

@@ -75,6 +75,7 @@ proiíce: próiice
 prophétiæ: prophetíæ
 protínus: prótinus
 púdica: pudíca
+quærit, invénit: quærit, ínvenit
 quaténus: quátenus
 quid loquéris: quid lóqueris
 rádice: radíce

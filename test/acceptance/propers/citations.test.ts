@@ -19,7 +19,7 @@ let cited;
 beforeAll(async () => {
   const sources = await findSources(() => {});
   const read = bibles(openCheckout(sources['biblia-traduzida'], pins['biblia-traduzida']));
-  readVerse = (chapter, verse) => read(chapter, verse - (VERSES_BEFORE[chapter] ?? 0), 'la');
+  readVerse = (chapter, verse) => read(chapter, String(verse - (VERSES_BEFORE[chapter] ?? 0)), 'la');
 
   const bodies = await realContent.read((database) => database.getAllAsync('SELECT rows FROM bodies', []));
   cited = bodies

@@ -113,6 +113,15 @@ mass/preface/holy-spirit:
   - { id: thanks, text: per-christum-dominum }
   - { id: thanks-2, text: qui-ascendens-super }
 
+mass/preface/holy-spirit-votive:
+  - id: votive
+    use: mass/preface/holy-spirit
+    reword:
+      la: { ' hodiérna die': '' }
+      en: { ' this day': '' }
+      es: { ' en este día': '' }
+      pt: { ' neste dia': '' }
+
 mass/preface/sacred-heart:
   - id: name
     style: subheading
@@ -236,6 +245,15 @@ mass/preface/joseph-solemnity:
       en: { feast: solemnity }
       es: { festividad: solemnidad }
       pt: { festa: solenidade }
+
+mass/preface/joseph-veneration:
+  - id: veneration
+    use: mass/preface/joseph-feast
+    reword:
+      la: { Festivitáte: Veneratióne }
+      en: { on the feast: in veneration }
+      es: { festividad: veneración }
+      pt: { festa: veneração }
 
 mass/preface/apostles:
   - { id: name, style: subheading, la: De Apóstolis, en: Of the Apostles, es: De los Apóstoles, pt: Dos Apóstolos }
