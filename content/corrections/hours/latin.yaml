@@ -102,3 +102,48 @@
   reason: A stop is missing or misplaced.
   find: sumunt mali
   replace: 'sumunt mali:'
+- in: do:horas/Tempora/Quad4-0:Ant 3
+  language: la
+  reason: A stop is missing or misplaced.
+  find: ergo,
+  replace: ergo
+- in: do:horas/Tempora/Quad5-0:Ant Laudes
+  language: la
+  reason: A stop is missing or misplaced.
+  find: fóveam ánimæ meæ.
+  replace: fóveam ánimæ meæ?
+- in: do:horas/Tempora/Quad1-0:Ant Laudes
+  language: la
+  reason: A stop is missing or misplaced.
+  find: in me Deus
+  replace: in me, Deus
+- in: do:horas/Sancti/01-06:Ant Laudes
+  language: la
+  reason: A stop is missing or misplaced.
+  find: lumen tuum
+  replace: lumen tuum,
+- in: do:horas/Tempora/Pent21-0:Ant 3
+  language: la
+  reason: A stop is missing or misplaced.
+  find: sum, allelúja
+  replace: sum? Allelúja
+- in: do:horas/Psalterium/Special/Major Special:Adv Ant 18
+  language: la
+  reason: A stop is missing or misplaced.
+  find: Adonái
+  replace: Adonái,
+- in: do:horas/Psalterium/Special/Major Special:Adv Ant 19
+  language: la
+  reason: A stop is missing or misplaced.
+  find: Jesse
+  replace: Jesse,
+- in: do:horas/Psalterium/Special/Major Special:Adv Ant 20
+  language: la
+  reason: A stop is missing or misplaced.
+  find: David
+  replace: David,
+- in: do:horas/Psalterium/Special/Major Special:Adv Ant 21
+  language: la
+  reason: A stop is missing or misplaced.
+  find: Óriens
+  replace: Óriens,

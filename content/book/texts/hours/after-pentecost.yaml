@@ -33,7 +33,7 @@ exi-cito-in-plateas:
     exi-cito:
       ends: mea
       en: Go out quickly into the streets and lanes of the city, and compel the poor and the feeble, the blind and the lame to come in, that my house may be filled.
-      es: Sal pronto a las plazas y calles de la ciudad, y obliga a entrar a los pobres y lisiados, a los ciegos y cojos, para que se llene mi casa.
+      es: Sal enseguida a las plazas y calles de la ciudad, y obliga a entrar a los pobres y lisiados, a los ciegos y cojos, para que se llene mi casa.
       pt: Sai depressa pelas praças e ruas da cidade, e obriga a entrar os pobres e os aleijados, os cegos e os coxos, para que se encha a minha casa.
 
 quis-ex-vobis:
@@ -312,7 +312,7 @@ cum-vocatus-fueris:
       ends: discumbentibus
       en: 'When thou art invited to a wedding, sit down in the lowest place, that he who invited thee may say to thee: Friend, go up higher. And thou shalt have glory before them that sit at table with thee.'
       es: 'Cuando seas invitado a una boda, siéntate en el último lugar, para que el que te invitó te diga: Amigo, sube más arriba. Y tendrás gloria delante de los que están contigo a la mesa.'
-      pt: 'Quando fores convidado para as bodas, senta-te no último lugar, para que aquele que te convidou te diga: Amigo, vem mais para cima. E terás glória diante dos que estão contigo à mesa.'
+      pt: 'Quando fores convidado para um casamento, senta-te no último lugar, para que aquele que te convidou te diga: Amigo, vem mais para cima. E terás glória diante dos que estão contigo à mesa.'
 
 magister-quod-est-mandatum:
   from: do:horas/Tempora/Pent17-0:Ant 2

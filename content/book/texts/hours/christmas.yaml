@@ -241,7 +241,7 @@ nuptiae-factae-sunt:
     nuptiae-factae:
       en: There was a marriage in Cana of Galilee, and Jesus was there with Mary, His Mother.
       es: Se celebraron unas bodas en Caná de Galilea, y estaba allí Jesús con María, su madre.
-      pt: Celebraram-se umas bodas em Caná da Galileia, e Jesus estava ali com Maria, sua mãe.
+      pt: Celebraram-se bodas em Caná da Galileia, e Jesus estava ali com Maria, sua mãe.
 
 deficiente-vino-iussit:
   from: do:horas/Tempora/Epi2-0:Ant 3
@@ -249,7 +249,7 @@ deficiente-vino-iussit:
   rows:
     deficiente-vino:
       ends: est
-      en: When the wine failed, Jesus commanded the waterpots to be filled with water, which was changed into wine.
+      en: When the wine failed, Jesus commanded the water pots to be filled with water, which was changed into wine.
       es: Al faltar el vino, mandó Jesús llenar las tinajas de agua, que se convirtió en vino.
       pt: Faltando o vinho, Jesus mandou encher as talhas de água, que se converteu em vinho.
 

@@ -430,8 +430,8 @@ super-omnia-ligna:
   rows:
     super-omnia:
       en: Thou alone art higher than all the cedar trees, thou on which hung the Life of the world, on which Christ triumphed, and death overcame death for ever.
-      es: Tú sola eres más excelsa que todos los cedros, tú, en quien pendió la Vida del mundo, en quien Cristo triunfó, y la muerte venció a la muerte para siempre.
-      pt: Só tu és mais excelsa que todos os cedros, tu, na qual pendeu a Vida do mundo, na qual Cristo triunfou, e a morte venceu a morte para sempre.
+      es: Tú sola eres más excelsa que todos los cedros, tú, de quien pendió la Vida del mundo, en quien Cristo triunfó, y la muerte venció a la muerte para siempre.
+      pt: Só tu és mais excelsa que todos os cedros, tu, da qual pendeu a Vida do mundo, na qual Cristo triunfou, e a morte venceu a morte para sempre.
 
 adoramus-te-christe:
   from: do:horas/Sancti/05-03:Versum 2
@@ -1064,8 +1064,8 @@ vestitus-erat-veste:
   rows:
     vestitus-erat:
       en: He was clothed with a garment sprinkled with blood, and His name is called the Word of God.
-      es: Estaba vestido con una ropa salpicada de sangre, y su nombre es el Verbo de Dios.
-      pt: Estava vestido com uma veste salpicada de sangue, e o seu nome é Verbo de Deus.
+      es: Estaba vestido con un manto salpicado de sangre, y su nombre es Verbo de Dios.
+      pt: Estava vestido com um manto salpicado de sangue, e o seu nome é Verbo de Deus.
 
 quare-ergo-rubrum:
   from: do:horas/Sancti/07-01:Ant Vespera
@@ -1243,7 +1243,7 @@ obtulerunt-pro-eo-domino:
   checksum: kuqpclor
   rows:
     obtulerunt-pro:
-      en: They offered for Him to the Lord a pair of turtledoves, or two young pigeons.
+      en: They offered for Him to the Lord a pair of turtle doves, or two young pigeons.
       es: Ofrecieron por Él al Señor un par de tórtolas o dos pichones.
       pt: Ofereceram por Ele ao Senhor um par de rolinhas ou dois pombinhos.
 

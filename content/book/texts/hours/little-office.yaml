@@ -13,7 +13,7 @@ et-concepit-de-spiritu:
   rows:
     et-concepit:
       en: And she conceived of the Holy Ghost.
-      es: Y concibió del Espíritu Santo.
+      es: Y concibió por obra del Espíritu Santo.
       pt: E ela concebeu do Espírito Santo.
 
 missus-est-gabriel:
@@ -121,7 +121,7 @@ angelus-domini-nuntiavit-concepit:
   rows:
     angelus-domini:
       en: The Angel of the Lord declared unto Mary, and she conceived of the Holy Ghost.
-      es: El ángel del Señor anunció a María, y ella concibió del Espíritu Santo.
+      es: El ángel del Señor anunció a María, y ella concibió por obra del Espíritu Santo.
       pt: O anjo do Senhor anunciou a Maria, e ela concebeu do Espírito Santo.
 
 ave-maria-invitatory:

@@ -102,9 +102,9 @@ numquid-redditur-pro-bono:
   checksum: soudrxxg
   rows:
     numquid-redditur:
-      en: Is evil rendered for good, that they have digged a pit for my soul?
-      es: ¿Acaso se devuelve mal por bien, pues han cavado una fosa para mi alma?
-      pt: Acaso se paga o bem com o mal, pois cavaram uma cova para a minha alma?
+      en: Is evil rendered for good, that they have dug a pit for my soul?
+      es: ¿Acaso se devuelve mal por bien? Pues han cavado una fosa para mi alma.
+      pt: Acaso se paga o bem com o mal? Pois cavaram uma cova para a minha alma.
 
 dicebat-iesus-turbis:
   from: do:horas/Tempora/Quad5-0:Ant 2

@@ -354,8 +354,8 @@ custodi-nos-domine:
   checksum: uuyfrutp
   rows:
     custodi-nos:
-      en: Keep us, O Lord, as the apple of the eye.
-      es: Guárdanos, Señor, como a la niña de los ojos.
+      en: Keep us, O Lord, as the apple of Thine eye.
+      es: Guárdanos, Señor, como a la niña de tus ojos.
       pt: Guardai-nos, Senhor, como a pupila dos olhos.
 
 sub-umbra-alarum:

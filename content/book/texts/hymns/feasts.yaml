@@ -1215,12 +1215,12 @@ ut-queant-laxis:
       es: |-
         Para que con voz libre puedan cantar
         tus siervos las maravillas de tus hechos,
-        desata la culpa de sus labios manchados,
+        desata la culpa de los labios manchados,
         oh san Juan.
       pt: |-
         Para que com voz livre possam cantar
         os vossos servos as maravilhas dos vossos feitos,
-        desatai a culpa dos seus lábios manchados,
+        desatai a culpa dos lábios manchados,
         ó São João.
     nuntius-celso:
       en: { from: do:horas/Sancti/06-24:Hymnus Vespera, lines: 5-8 }

@@ -405,8 +405,8 @@ psalm-50:
       pt: Livrai-me do sangue, ó Deus, Deus da minha salvação, * e a minha língua celebrará a vossa justiça.
     domine-labia:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm50, lines: 16 }
-      es: Señor, abrirás mis labios, * y mi boca anunciará tu alabanza.
-      pt: Senhor, abrireis os meus lábios, * e a minha boca anunciará o vosso louvor.
+      es: Señor, Tú abrirás mis labios, * y mi boca anunciará tu alabanza.
+      pt: Senhor, Vós abrireis os meus lábios, * e a minha boca anunciará o vosso louvor.
     quoniam-si:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm50, lines: 17 }
       es: Porque si hubieras querido un sacrificio, ciertamente lo habría ofrecido; * no te deleitarás con holocaustos.

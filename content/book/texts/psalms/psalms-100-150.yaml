@@ -269,8 +269,8 @@ psalm-113:
       pt: O céu dos céus é do Senhor, * mas a terra, Ele a deu aos filhos dos homens.
     non-mortui:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm113, lines: 26 }
-      es: No te alabarán los muertos, Señor, * ni ninguno de los que bajan al abismo.
-      pt: Não Vos louvarão os mortos, Senhor, * nem nenhum dos que descem ao abismo.
+      es: No te alabarán los muertos, Señor, * ni cuantos bajan al abismo.
+      pt: Não Vos louvarão os mortos, Senhor, * nem quantos descem ao abismo.
     sed-nos:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm113, lines: 27 }
       es: Pero nosotros, los que vivimos, bendecimos al Señor, * desde ahora y para siempre.
