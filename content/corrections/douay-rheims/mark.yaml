@@ -1,0 +1,5 @@
+- { in: bible:Marc 14:39, language: en, reason: Misprint., find: A going, replace: And going }
+- { in: bible:Marc 14:47, language: en, reason: Misprint., find: An one, replace: And one }
+- { in: bible:Marc 14:54, language: en, reason: Misprint., find: from afar, replace: afar }
+- { in: bible:Marc 14:71, language: en, reason: Misprint., find: saying;, replace: 'saying:' }
+- { in: bible:Marc 15:39, language: en, reason: Misprint., find: son of, replace: Son of }

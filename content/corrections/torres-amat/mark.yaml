@@ -1,0 +1,140 @@
+- { in: gospel:Marc 14:36, language: es, reason: A gloss., find: Padre mío!, replace: Padre! }
+- { in: gospel:Marc 14:37, language: es, reason: A gloss., find: ' a los tres', replace: '' }
+- in: gospel:Marc 14:37
+  language: es
+  reason: Misprint.
+  find: ¿Simón, tú
+  replace: Simón, ¿tú
+- { in: gospel:Marc 14:37, language: es, reason: A gloss., find: ¿aun no, replace: ¿no }
+- { in: gospel:Marc 14:38, language: es, reason: A gloss., find: ' (es esforzado)', replace: '' }
+- in: gospel:Marc 14:40
+  language: es
+  reason: Misprint.
+  find: dormidos, (porque
+  replace: dormidos (porque
+- in: gospel:Marc 14:40
+  language: es
+  reason: A gloss.
+  find: cargados de sueño)
+  replace: cargados),
+- in: gospel:Marc 14:41
+  language: es
+  reason: A gloss.
+  find: Ea, dormid y reposad.… Pero basta ya
+  replace: Dormid ya y reposad. Basta
+- { in: gospel:Marc 14:42, language: es, reason: A gloss., find: ' de aquí', replace: '' }
+- { in: gospel:Marc 14:43, language: es, reason: A gloss., find: ', armada', replace: '' }
+- in: gospel:Marc 14:43
+  language: es
+  reason: Misprint.
+  find: Iscariote uno
+  replace: Iscariote, uno
+- { in: gospel:Marc 14:45, language: es, reason: A gloss., find: ' mío', replace: '' }
+- { in: gospel:Marc 14:47, language: es, reason: A gloss., find: ' (Pedro)', replace: '' }
+- in: gospel:Marc 14:49
+  language: es
+  reason: A gloss.
+  find: es necesario que
+  replace: es para que
+- { in: gospel:Marc 14:51, language: es, reason: A gloss., find: ' solamente', replace: '' }
+- { in: gospel:Marc 14:51, language: es, reason: A gloss., find: ' o lienzo', replace: '' }
+- { in: gospel:Marc 14:51, language: es, reason: A gloss., find: ' los soldados', replace: '' }
+- { in: gospel:Marc 14:53, language: es, reason: A gloss., find: ' principales', replace: '' }
+- in: gospel:Marc 14:56
+  language: es
+  reason: A gloss.
+  find: ', ni eran suficientes para condenarle a muerte'
+  replace: ''
+- { in: gospel:Marc 14:58, language: es, reason: A gloss., find: ' de los hombres', replace: '' }
+- { in: gospel:Marc 14:60, language: es, reason: A gloss., find: ' del congreso', replace: '' }
+- { in: gospel:Marc 14:61, language: es, reason: A gloss., find: ' o Mesías', replace: '' }
+- { in: gospel:Marc 14:62, language: es, reason: A gloss., find: ' algún día', replace: '' }
+- in: gospel:Marc 14:65
+  language: es
+  reason: A gloss.
+  find: ', o adivina quién te ha dado'
+  replace: ''
+- { in: gospel:Marc 14:68, language: es, reason: A gloss., find: te dices, replace: dices }
+- { in: gospel:Marc 14:69, language: es, reason: A gloss., find: Sin duda este, replace: Este }
+- { in: gospel:Marc 14:72, language: es, reason: A gloss., find: ' amargamente', replace: '' }
+- { in: gospel:Marc 15:1, language: es, reason: A gloss., find: ' o sanedrín', replace: '' }
+- { in: gospel:Marc 15:2, language: es, reason: A gloss., find: ; lo soy, replace: '' }
+- in: gospel:Marc 15:5
+  language: es
+  reason: Old spelling.
+  find: nada mas
+  replace: nada más
+- in: gospel:Marc 15:5
+  language: es
+  reason: A gloss.
+  find: todo maravillado
+  replace: maravillado
+- { in: gospel:Marc 15:6, language: es, reason: A gloss., find: ' de Pascua', replace: '' }
+- { in: gospel:Marc 15:8, language: es, reason: A gloss., find: ' a esta sazón', replace: '' }
+- in: gospel:Marc 15:8
+  language: es
+  reason: A gloss.
+  find: el indulto que
+  replace: lo que
+- { in: gospel:Marc 15:10, language: es, reason: Old spelling., find: sabia, replace: sabía }
+- in: gospel:Marc 15:11
+  language: es
+  reason: Old spelling.
+  find: mas bien
+  replace: más bien
+- in: gospel:Marc 15:17
+  language: es
+  reason: A gloss.
+  find: ' un manto de grana a manera'
+  replace: ''
+- { in: gospel:Marc 15:18, language: es, reason: A gloss., find: ' diciendo', replace: '' }
+- { in: gospel:Marc 15:20, language: es, reason: Old spelling., find: a fuera, replace: afuera }
+- { in: gospel:Marc 15:20, language: es, reason: A gloss., find: ' así', replace: '' }
+- { in: gospel:Marc 15:21, language: es, reason: Old spelling., find: venia, replace: venía }
+- { in: gospel:Marc 15:22, language: es, reason: A gloss., find: ' de esta suerte', replace: '' }
+- in: gospel:Marc 15:22
+  language: es
+  reason: A gloss.
+  find: decir, Calvario u Osario
+  replace: decir Calvario
+- { in: gospel:Marc 15:23, language: es, reason: A gloss., find: Allí le, replace: Y le }
+- { in: gospel:Marc 15:25, language: es, reason: A gloss., find: ' ya cumplida', replace: '' }
+- in: gospel:Marc 15:26
+  language: es
+  reason: A gloss.
+  find: la causa de su sentencia
+  replace: su causa
+- { in: gospel:Marc 15:34, language: es, reason: A gloss., find: ' y extraordinaria', replace: '' }
+- in: gospel:Marc 15:34
+  language: es
+  reason: Misprint.
+  find: ¿Eloí, Eloí, lama
+  replace: Eloí, Eloí, ¿lama
+- in: gospel:Marc 15:36
+  language: es
+  reason: A gloss.
+  find: Dejad que cobre así algún aliento, y veremos a ver
+  replace: Dejad, y veremos
+- { in: gospel:Marc 15:36, language: es, reason: A gloss., find: ' de la cruz', replace: '' }
+- { in: gospel:Marc 15:38, language: es, reason: A gloss., find: ' al mismo tiempo', replace: '' }
+- { in: gospel:Marc 15:39, language: es, reason: Misprint., find: hijo de, replace: Hijo de }
+- { in: gospel:Marc 15:40, language: es, reason: A gloss., find: ' mujer de Zebedeo', replace: '' }
+- { in: gospel:Marc 15:41, language: es, reason: A gloss., find: ' con sus bienes', replace: '' }
+- in: gospel:Marc 15:42
+  language: es
+  reason: A gloss.
+  find: ' o día de preparación'
+  replace: ''
+- { in: gospel:Marc 15:44, language: es, reason: A gloss., find: efectivamente, replace: ya }
+- in: gospel:Marc 15:46
+  language: es
+  reason: Misprint.
+  find: José comprada
+  replace: José, comprada
+- { in: gospel:Marc 15:46, language: es, reason: A gloss., find: ' de la cruz', replace: '' }
+- { in: gospel:Marc 15:46, language: es, reason: Misprint., find: peña y, replace: 'peña, y' }
+- in: gospel:Marc 15:46
+  language: es
+  reason: A gloss.
+  find: arrimando una gran piedra, dejó así con ella cerrada
+  replace: arrimó una piedra a
