@@ -12,6 +12,11 @@
   replace: E o príncipe dos sacerdotes
 - { in: bible:Matth 26:63, language: pt, reason: Misprint., find: filho de, replace: Filho de }
 - { in: bible:Matth 26:66, language: pt, reason: Misprint., find: Eles, replace: E eles }
+- in: bible:Matth 27:3
+  language: pt
+  reason: As in the Lisbon printing.
+  find: e anciãos
+  replace: e aos anciãos
 - in: bible:Matth 27:7
   language: pt
   reason: Misprint.

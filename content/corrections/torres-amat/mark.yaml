@@ -1,3 +1,108 @@
+- { in: gospel:Marc 6:19, language: es, reason: A gloss., find: ' conseguirlo', replace: '' }
+- { in: gospel:Marc 6:20, language: es, reason: Old spelling., find: hacia, replace: hacía }
+- in: gospel:Marc 6:21
+  language: es
+  reason: A gloss.
+  find: ' al designio de Herodías'
+  replace: ''
+- { in: gospel:Marc 6:21, language: es, reason: A gloss., find: ' de su corte', replace: '' }
+- { in: gospel:Marc 6:21, language: es, reason: A gloss., find: ' de sus tropas', replace: '' }
+- { in: gospel:Marc 6:23, language: es, reason: A gloss., find: Sí; te, replace: Te }
+- { in: gospel:Marc 6:26, language: es, reason: A gloss., find: ' impío', replace: '' }
+- { in: gospel:Marc 6:48, language: es, reason: A gloss., find: Desde donde, replace: Y }
+- in: gospel:Marc 6:48
+  language: es
+  reason: Misprint.
+  find: fatiga, (por
+  replace: fatiga (por
+- in: gospel:Marc 6:48
+  language: es
+  reason: Misprint.
+  find: contrario)
+  replace: contrario),
+- { in: gospel:Marc 6:51, language: es, reason: A gloss., find: ' al instante', replace: '' }
+- in: gospel:Marc 6:51
+  language: es
+  reason: Old spelling.
+  find: mucho mas
+  replace: mucho más
+- { in: gospel:Marc 6:52, language: es, reason: A gloss., find: ' el milagro de', replace: '' }
+- { in: gospel:Marc 6:52, language: es, reason: A gloss., find: ' aun', replace: '' }
+- { in: gospel:Marc 6:55, language: es, reason: A gloss., find: ' las gentes', replace: '' }
+- { in: gospel:Marc 6:55, language: es, reason: A gloss., find: ' todos', replace: '' }
+- in: gospel:Marc 6:56
+  language: es
+  reason: Old spelling.
+  find: do quiera
+  replace: doquiera
+- { in: gospel:Marc 7:32, language: es, reason: A gloss., find: ' para curarle', replace: '' }
+- { in: gospel:Marc 7:33, language: es, reason: A gloss., find: ' Jesús del bullicio', replace: '' }
+- in: gospel:Marc 7:36
+  language: es
+  reason: Old spelling.
+  find: cuanto mas
+  replace: cuanto más
+- in: gospel:Marc 7:37
+  language: es
+  reason: Old spelling.
+  find: tanto mas
+  replace: tanto más
+- in: gospel:Marc 8:1
+  language: es
+  reason: Old spelling.
+  find: que comer
+  replace: qué comer
+- in: gospel:Marc 8:2
+  language: es
+  reason: Old spelling.
+  find: que comer
+  replace: qué comer
+- { in: gospel:Marc 8:5, language: es, reason: Old spelling., find: El les, replace: Él les }
+- in: gospel:Marc 9:17
+  language: es
+  reason: A gloss.
+  find: cierto espíritu maligno que le hace quedar
+  replace: un espíritu
+- { in: gospel:Marc 9:22, language: es, reason: A gloss., find: ' el demonio', replace: '' }
+- in: gospel:Marc 9:24
+  language: es
+  reason: A gloss.
+  find: ' (fortalece mi confianza)'
+  replace: ''
+- in: gospel:Marc 9:25
+  language: es
+  reason: Old spelling.
+  find: vuelvas mas
+  replace: vuelvas más
+- { in: gospel:Marc 9:28, language: es, reason: A gloss., find: ' el Señor', replace: '' }
+- { in: gospel:Marc 9:28, language: es, reason: A gloss., find: ' donde moraba', replace: '' }
+- { in: gospel:Marc 10:13, language: es, reason: A gloss., find: ' y bendijese', replace: '' }
+- { in: gospel:Marc 10:15, language: es, reason: A gloss., find: ' inocente', replace: '' }
+- in: gospel:Marc 10:19
+  language: es
+  reason: A gloss.
+  find: ' que conducen a la vida'
+  replace: ''
+- { in: gospel:Marc 10:21, language: es, reason: A gloss., find: falta aun, replace: falta }
+- { in: gospel:Marc 10:21, language: es, reason: A gloss., find: ven después, replace: ven }
+- in: gospel:Marc 10:21
+  language: es
+  reason: A gloss.
+  find: mostró quedar prendado de él
+  replace: le amó
+- in: gospel:Marc 11:22
+  language: es
+  reason: A gloss.
+  find: ', y obraréis también estas maravillas'
+  replace: ''
+- { in: gospel:Marc 13:33, language: es, reason: A gloss., find: ' pues', replace: '' }
+- { in: gospel:Marc 13:35, language: es, reason: A gloss., find: ' también vosotros,', replace: '' }
+- in: gospel:Marc 13:35
+  language: es
+  reason: Misprint.
+  find: amanecer)
+  replace: amanecer),
+- { in: gospel:Marc 13:37, language: es, reason: Misprint., find: velad, replace: Velad }
 - { in: gospel:Marc 14:36, language: es, reason: A gloss., find: Padre mío!, replace: Padre! }
 - { in: gospel:Marc 14:37, language: es, reason: A gloss., find: ' a los tres', replace: '' }
 - in: gospel:Marc 14:37
@@ -138,3 +243,21 @@
   reason: A gloss.
   find: arrimando una gran piedra, dejó así con ella cerrada
   replace: arrimó una piedra a
+- { in: gospel:Marc 16:2, language: es, reason: A gloss., find: ' domingo o', replace: '' }
+- { in: gospel:Marc 16:5, language: es, reason: A gloss., find: ' o cueva sepulcral', replace: '' }
+- { in: gospel:Marc 16:7, language: es, reason: A gloss., find: ' especialmente', replace: '' }
+- { in: gospel:Marc 16:14, language: es, reason: A gloss., find: ' apóstoles', replace: '' }
+- { in: gospel:Marc 16:15, language: es, reason: A gloss., find: Por último, replace: Y }
+- { in: gospel:Marc 16:18, language: es, reason: A gloss., find: algún licor, replace: algo }
+- { in: gospel:Marc 16:19, language: es, reason: A gloss., find: ' varias veces', replace: '' }
+- in: gospel:Marc 16:19
+  language: es
+  reason: A gloss.
+  find: ' por su propia virtud'
+  replace: ''
+- { in: gospel:Marc 16:19, language: es, reason: A gloss., find: ' allí', replace: '' }
+- in: gospel:Marc 16:20
+  language: es
+  reason: A gloss.
+  find: sus discípulos
+  replace: ellos
