@@ -1,3 +1,566 @@
+- in: bible:Matth 1:1
+  language: pt
+  reason: As in the Lisbon printing.
+  find: LIVRO da genealogia
+  replace: Livro da geração
+- in: bible:Matth 1:2
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Isaac gerou
+  replace: E Isaac gerou
+- in: bible:Matth 1:2
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Jacó gerou
+  replace: E Jacó gerou
+- in: bible:Matth 1:3
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Farés gerou
+  replace: E Farés gerou
+- in: bible:Matth 1:3
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Esron gerou
+  replace: E Esron gerou
+- in: bible:Matth 1:4
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Aminadab gerou
+  replace: E Aminadab gerou
+- in: bible:Matth 1:4
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Naasson gerou
+  replace: E Naasson gerou
+- in: bible:Matth 1:5
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Booz gerou
+  replace: E Booz gerou
+- in: bible:Matth 1:5
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Obed gerou
+  replace: E Obed gerou
+- in: bible:Matth 1:5
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Jessé gerou
+  replace: E Jessé gerou
+- in: bible:Matth 1:6
+  language: pt
+  reason: As in the Lisbon printing.
+  find: O rei
+  replace: E o rei
+- in: bible:Matth 1:7
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Roboão gerou
+  replace: E Roboão gerou
+- in: bible:Matth 1:7
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Abias gerou
+  replace: E Abias gerou
+- in: bible:Matth 1:8
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Asá gerou
+  replace: E Asá gerou
+- in: bible:Matth 1:8
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Josafat gerou
+  replace: E Josafat gerou
+- in: bible:Matth 1:8
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Jorão gerou
+  replace: E Jorão gerou
+- in: bible:Matth 1:9
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Ozias gerou
+  replace: E Ozias gerou
+- in: bible:Matth 1:9
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Joatão gerou
+  replace: E Joatão gerou
+- in: bible:Matth 1:10
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Ezequias gerou
+  replace: E Ezequias gerou
+- in: bible:Matth 1:10
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Manassés gerou
+  replace: E Manassés gerou
+- in: bible:Matth 1:10
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Amon gerou
+  replace: E Amon gerou
+- in: bible:Matth 1:11
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Josias gerou
+  replace: E Josias gerou
+- in: bible:Matth 1:12
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Salatiel gerou
+  replace: E Salatiel gerou
+- in: bible:Matth 1:13
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Zorobabel gerou
+  replace: E Zorobabel gerou
+- in: bible:Matth 1:13
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Abiud gerou
+  replace: E Abiud gerou
+- in: bible:Matth 1:13
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Eliacim gerou
+  replace: E Eliacim gerou
+- in: bible:Matth 1:14
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Achim. Achim
+  replace: Aquim. E Aquim
+- in: bible:Matth 1:14
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Sadoc gerou
+  replace: E Sadoc gerou
+- in: bible:Matth 1:15
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Eliud gerou
+  replace: E Eliud gerou
+- in: bible:Matth 1:15
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Eleazar gerou
+  replace: E Eleazar gerou
+- in: bible:Matth 1:15
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Matã gerou
+  replace: E Matã gerou
+- in: bible:Matth 1:18
+  language: pt
+  reason: Misprint.
+  find: José antes
+  replace: José, antes
+- in: bible:Matth 1:21
+  language: pt
+  reason: As in the Lisbon printing.
+  find: dará à luz
+  replace: parirá
+- { in: bible:Matth 2:1, language: pt, reason: Misprint., find: Margos, replace: Magos }
+- { in: bible:Matth 2:6, language: pt, reason: Misprint., find: tu Belém, replace: 'tu, Belém' }
+- { in: bible:Matth 2:11, language: pt, reason: Misprint., find: 'mirra:', replace: mirra. }
+- { in: bible:Matth 2:15, language: pt, reason: Misprint., find: 'filho,', replace: filho. }
+- { in: bible:Matth 2:18, language: pt, reason: Misprint., find: Vinha, replace: vinha }
+- { in: bible:Matth 4:1, language: pt, reason: Misprint., find: espírito, replace: Espírito }
+- { in: bible:Matth 4:3, language: pt, reason: Misprint., find: filho, replace: Filho }
+- { in: bible:Matth 4:6, language: pt, reason: Misprint., find: filho, replace: Filho }
+- in: bible:Matth 4:10
+  language: pt
+  reason: Misprint.
+  find: 'satanás: Porque'
+  replace: 'Satanás: porque'
+- { in: bible:Matth 4:11, language: pt, reason: Misprint., find: serviram, replace: serviam }
+- in: bible:Matth 4:18
+  language: pt
+  reason: As in the Lisbon printing.
+  find: mar da
+  replace: mar de
+- { in: bible:Matth 4:18, language: pt, reason: Misprint., find: Pedro;, replace: 'Pedro,' }
+- { in: bible:Matth 4:19, language: pt, reason: Misprint., find: que vos, replace: que vós }
+- { in: bible:Matth 5:16, language: pt, reason: Misprint., find: pai, replace: Pai }
+- { in: bible:Matth 5:21, language: pt, reason: Misprint., find: Juízo, replace: juízo }
+- { in: bible:Matth 6:17, language: pt, reason: Misprint., find: rosto., replace: 'rosto,' }
+- { in: bible:Matth 6:18, language: pt, reason: Misprint., find: A fim, replace: a fim }
+- in: bible:Matth 8:11
+  language: pt
+  reason: As in the Lisbon printing.
+  find: terão lugar
+  replace: se sentarão à mesa
+- in: bible:Matth 9:5
+  language: pt
+  reason: Misprint.
+  find: fácil dizer
+  replace: fácil, dizer
+- in: bible:Matth 9:20
+  language: pt
+  reason: As in the Lisbon printing.
+  find: ourela
+  replace: orla
+- { in: bible:Matth 10:20, language: pt, reason: Misprint., find: espírito, replace: Espírito }
+- in: bible:Matth 10:20
+  language: pt
+  reason: As in the Lisbon printing.
+  find: falará
+  replace: fala
+- in: bible:Matth 10:22
+  language: pt
+  reason: As in the Lisbon printing.
+  find: até ao
+  replace: até o
+- in: bible:Matth 10:32
+  language: pt
+  reason: As in the Lisbon printing.
+  find: do meu
+  replace: de meu
+- in: bible:Matth 10:33
+  language: pt
+  reason: As in the Lisbon printing.
+  find: do meu
+  replace: de meu
+- in: bible:Matth 10:35
+  language: pt
+  reason: As in the Lisbon printing.
+  find: o seu pai
+  replace: seu pai
+- in: bible:Matth 11:5
+  language: pt
+  reason: As in the Lisbon printing.
+  find: ressuscitam
+  replace: ressurgem
+- in: bible:Matth 11:6
+  language: pt
+  reason: Misprint.
+  find: aventurado-
+  replace: aventurado
+- in: bible:Matth 11:10
+  language: pt
+  reason: As in the Lisbon printing.
+  find: preparará
+  replace: aparelhará
+- in: bible:Matth 11:27
+  language: pt
+  reason: Misprint.
+  find: 'o filho senão o pai:'
+  replace: 'o Filho senão o Pai:'
+- in: bible:Matth 11:27
+  language: pt
+  reason: Misprint.
+  find: o pai senão o filho,
+  replace: o Pai senão o Filho,
+- in: bible:Matth 11:27
+  language: pt
+  reason: Misprint.
+  find: quem o filho
+  replace: quem o Filho
+- in: bible:Matth 11:30
+  language: pt
+  reason: As in the Lisbon printing.
+  find: ônus é
+  replace: peso
+- { in: bible:Matth 12:42, language: pt, reason: Misprint., find: meio-dia, replace: Meio-Dia }
+- in: bible:Matth 12:42
+  language: pt
+  reason: Misprint.
+  find: Salomão e
+  replace: Salomão, e
+- in: bible:Matth 12:44
+  language: pt
+  reason: As in the Lisbon printing.
+  find: E então
+  replace: Então
+- { in: bible:Matth 12:46, language: pt, reason: Misprint., find: achava, replace: achavam }
+- in: bible:Matth 13:32
+  language: pt
+  reason: As in the Lisbon printing.
+  find: plantas
+  replace: hortaliças
+- in: bible:Matth 13:47
+  language: pt
+  reason: As in the Lisbon printing.
+  find: ao mar
+  replace: no mar
+- in: bible:Matth 13:50
+  language: pt
+  reason: As in the Lisbon printing.
+  find: do fogo
+  replace: de fogo
+- { in: bible:Matth 13:50, language: pt, reason: Misprint., find: choro;, replace: 'choro,' }
+- { in: bible:Matth 13:51, language: pt, reason: Misprint., find: 'Sim:', replace: Sim. }
+- { in: bible:Matth 13:55, language: pt, reason: Misprint., find: chamava, replace: chama }
+- { in: bible:Matth 15:5, language: pt, reason: Misprint., find: 'mãe, toda', replace: 'mãe: Toda' }
+- { in: bible:Matth 15:5, language: pt, reason: Misprint., find: faça, replace: faço }
+- { in: bible:Matth 15:14, language: pt, reason: Misprint., find: são o, replace: 'são, e' }
+- in: bible:Matth 15:15
+  language: pt
+  reason: Misprint.
+  find: respondendo, Pedro
+  replace: respondendo Pedro,
+- in: bible:Matth 15:18
+  language: pt
+  reason: As in the Lisbon printing.
+  find: essas
+  replace: estas
+- in: bible:Matth 15:19
+  language: pt
+  reason: As in the Lisbon printing.
+  find: e os falsos
+  replace: os falsos
+- in: bible:Matth 15:20
+  language: pt
+  reason: As in the Lisbon printing.
+  find: isto
+  replace: isso
+- in: bible:Matth 15:27
+  language: pt
+  reason: As in the Lisbon printing.
+  find: dos seus
+  replace: de seus
+- in: bible:Matth 15:28
+  language: pt
+  reason: Misprint.
+  find: queres, e
+  replace: queres. E
+- in: bible:Matth 16:16
+  language: pt
+  reason: As in the Lisbon printing.
+  find: o Filho
+  replace: Filho
+- { in: bible:Matth 16:17, language: pt, reason: Misprint., find: és Simão, replace: 'és, Simão' }
+- { in: bible:Matth 16:18, language: pt, reason: Misprint., find: igreja, replace: Igreja }
+- { in: bible:Matth 16:19, language: pt, reason: Misprint., find: céus, replace: Céus }
+- { in: bible:Matth 16:27, language: pt, reason: Misprint., find: pai, replace: Pai }
+- in: bible:Matth 17:5
+  language: pt
+  reason: Misprint.
+  find: aquele, meu
+  replace: aquele meu
+- in: bible:Matth 18:1
+  language: pt
+  reason: As in the Lisbon printing.
+  find: os discípulos
+  replace: os seus discípulos
+- in: bible:Matth 18:6
+  language: pt
+  reason: As in the Lisbon printing.
+  find: moinho
+  replace: atafona
+- { in: bible:Matth 18:24, language: pt, reason: Misprint., find: se-lhes, replace: se-lhe }
+- { in: bible:Matth 18:25, language: pt, reason: Misprint., find: Senhor, replace: senhor }
+- { in: bible:Matth 18:27, language: pt, reason: Misprint., find: Senhor, replace: senhor }
+- { in: bible:Matth 18:31, language: pt, reason: Misprint., find: ' tão', replace: '' }
+- { in: bible:Matth 18:31, language: pt, reason: Misprint., find: Senhor, replace: senhor }
+- in: bible:Matth 18:32
+  language: pt
+  reason: As in the Lisbon printing.
+  find: chamou o seu Senhor
+  replace: fez vir seu senhor
+- { in: bible:Matth 19:3, language: pt, reason: Misprint., find: coisa, replace: causa }
+- in: bible:Matth 19:5
+  language: pt
+  reason: As in the Lisbon printing.
+  find: isso
+  replace: isto
+- in: bible:Matth 19:9
+  language: pt
+  reason: As in the Lisbon printing.
+  find: de adultério
+  replace: de fornicação
+- in: bible:Matth 19:17
+  language: pt
+  reason: Old spelling.
+  find: Porque
+  replace: Por que
+- { in: bible:Matth 19:18, language: pt, reason: Misprint., find: e Jesus, replace: E Jesus }
+- in: bible:Matth 19:19
+  language: pt
+  reason: Misprint.
+  find: Honra teu
+  replace: Honra a teu
+- in: bible:Matth 20:5
+  language: pt
+  reason: As in the Lisbon printing.
+  find: portanto
+  replace: porém
+- in: bible:Matth 20:10
+  language: pt
+  reason: As in the Lisbon printing.
+  find: estes também
+  replace: também estes
+- { in: bible:Matth 20:18, language: pt, reason: Misprint., find: que e, replace: que o }
+- in: bible:Matth 20:19
+  language: pt
+  reason: Misprint.
+  find: escarnecido,
+  replace: escarnecido, e açoitado,
+- in: bible:Matth 20:27
+  language: pt
+  reason: As in the Lisbon printing.
+  find: seja o
+  replace: seja
+- in: bible:Matth 20:28
+  language: pt
+  reason: As in the Lisbon printing.
+  find: dar sua
+  replace: dar a sua
+- { in: bible:Matth 21:8, language: pt, reason: Misprint., find: com ele, replace: com eles }
+- { in: bible:Matth 21:9, language: pt, reason: Misprint., find: filho, replace: Filho }
+- { in: bible:Matth 21:15, language: pt, reason: Misprint., find: filho, replace: Filho }
+- in: bible:Matth 21:36
+  language: pt
+  reason: Misprint.
+  find: número, do
+  replace: número do
+- in: bible:Matth 21:42
+  language: pt
+  reason: As in the Lisbon printing.
+  find: tornou-se o vértice
+  replace: foi posta por cabeça
+- in: bible:Matth 21:44
+  language: pt
+  reason: As in the Lisbon printing.
+  find: O que cair
+  replace: O que cair porém
+- in: bible:Matth 21:44
+  language: pt
+  reason: As in the Lisbon printing.
+  find: esta pedra cair
+  replace: ela cair
+- { in: bible:Matth 21:45, language: pt, reason: Misprint., find: 'Jesus,', replace: Jesus. }
+- { in: bible:Matth 22:2, language: pt, reason: Misprint., find: rei. que, replace: 'rei, que' }
+- in: bible:Matth 22:7
+  language: pt
+  reason: Misprint.
+  find: fogo a sua
+  replace: fogo à sua
+- in: bible:Matth 22:8
+  language: pt
+  reason: As in the Lisbon printing.
+  find: preparadas
+  replace: aparelhadas
+- { in: bible:Matth 22:32, language: pt, reason: Misprint., find: ora Deus, replace: Ora Deus }
+- in: bible:Matth 22:37
+  language: pt
+  reason: Misprint.
+  find: entendimento,
+  replace: entendimento.
+- in: bible:Matth 22:44
+  language: pt
+  reason: Misprint.
+  find: Senhor, senta
+  replace: 'Senhor: Senta'
+- in: bible:Matth 22:44
+  language: pt
+  reason: As in the Lisbon printing.
+  find: a teus pés
+  replace: de teus pés
+- in: bible:Matth 22:45
+  language: pt
+  reason: As in the Lisbon printing.
+  find: o seu Senhor
+  replace: seu Senhor
+- in: bible:Matth 23:4
+  language: pt
+  reason: As in the Lisbon printing.
+  find: com seu
+  replace: com o seu
+- in: bible:Matth 23:6
+  language: pt
+  reason: Misprint.
+  find: cadeiras.
+  replace: 'cadeiras:'
+- in: bible:Matth 23:8
+  language: pt
+  reason: As in the Lisbon printing.
+  find: é vosso
+  replace: é o vosso
+- in: bible:Matth 23:10
+  language: pt
+  reason: As in the Lisbon printing.
+  find: é vosso
+  replace: é o vosso
+- in: bible:Matth 23:11
+  language: pt
+  reason: As in the Lisbon printing.
+  find: será o
+  replace: será
+- in: bible:Matth 23:34
+  language: pt
+  reason: Misprint.
+  find: em cidade.
+  replace: 'em cidade:'
+- in: bible:Matth 24:7
+  language: pt
+  reason: Misprint.
+  find: pestilência
+  replace: pestilências
+- { in: bible:Matth 24:12, language: pt, reason: Misprint., find: ', e se', replace: ', se' }
+- in: bible:Matth 24:15
+  language: pt
+  reason: As in the Lisbon printing.
+  find: reinando
+  replace: está
+- in: bible:Matth 24:15
+  language: pt
+  reason: Misprint.
+  find: 'santo: (o que lê, entenda).'
+  replace: 'santo (o que lê, entenda):'
+- in: bible:Matth 24:26
+  language: pt
+  reason: Misprint.
+  find: Ei-lo lá
+  replace: Ei-lo, lá
+- in: bible:Matth 24:26
+  language: pt
+  reason: Misprint.
+  find: cá mais
+  replace: cá no mais
+- { in: bible:Matth 24:27, language: pt, reason: Misprint., find: de modo, replace: do modo }
+- in: bible:Matth 24:44
+  language: pt
+  reason: As in the Lisbon printing.
+  find: preparados
+  replace: apercebidos
+- { in: bible:Matth 24:45, language: pt, reason: Misprint., find: Senhor, replace: senhor }
+- in: bible:Matth 24:46
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Senhor achar nisso
+  replace: senhor achar nisto
+- { in: bible:Matth 25:15, language: pt, reason: Misprint., find: cinto, replace: cinco }
+- { in: bible:Matth 25:19, language: pt, reason: Misprint., find: Senhor, replace: senhor }
+- in: bible:Matth 25:21
+  language: pt
+  reason: Misprint.
+  find: teu Senhor
+  replace: teu senhor
+- in: bible:Matth 25:22
+  language: pt
+  reason: As in the Lisbon printing.
+  find: aqui outros
+  replace: aqui tens outros
+- in: bible:Matth 25:23
+  language: pt
+  reason: Misprint.
+  find: Seu Senhor
+  replace: Seu senhor
+- { in: bible:Matth 25:34, language: pt, reason: Misprint., find: possui, replace: possuí }
+- in: bible:Matth 25:41
+  language: pt
+  reason: As in the Lisbon printing.
+  find: preparado
+  replace: aparelhado
+- in: bible:Matth 25:45
+  language: pt
+  reason: As in the Lisbon printing.
+  find: destes pequeninos
+  replace: destes mais pequeninos
 - { in: bible:Matth 26:40, language: pt, reason: Misprint., find: pudeste, replace: pudestes }
 - { in: bible:Matth 26:53, language: pt, reason: Misprint., find: meu pai, replace: meu Pai }
 - in: bible:Matth 26:62
@@ -41,3 +604,11 @@
   replace: ': e depois'
 - { in: bible:Matth 27:40, language: pt, reason: Misprint., find: filho de, replace: Filho de }
 - { in: bible:Matth 27:51, language: pt, reason: Misprint., find: abaixo, replace: a baixo }
+- { in: bible:Matth 28:1, language: pt, reason: Misprint., find: e outra, replace: e a outra }
+- in: bible:Matth 28:7
+  language: pt
+  reason: As in the Lisbon printing.
+  find: para Galileia
+  replace: para a Galileia
+- { in: bible:Matth 28:19, language: pt, reason: Old spelling., find: Padre, replace: Pai }
+- { in: bible:Matth 28:19, language: pt, reason: Misprint., find: Santo., replace: 'Santo:' }

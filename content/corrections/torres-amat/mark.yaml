@@ -76,6 +76,7 @@
   replace: vuelvas más
 - { in: gospel:Marc 9:28, language: es, reason: A gloss., find: ' el Señor', replace: '' }
 - { in: gospel:Marc 9:28, language: es, reason: A gloss., find: ' donde moraba', replace: '' }
+- { in: gospel:Marc 9:29, language: es, reason: A gloss., find: ' de demonios', replace: '' }
 - { in: gospel:Marc 10:13, language: es, reason: A gloss., find: ' y bendijese', replace: '' }
 - { in: gospel:Marc 10:15, language: es, reason: A gloss., find: ' inocente', replace: '' }
 - in: gospel:Marc 10:19
@@ -95,6 +96,8 @@
   reason: A gloss.
   find: ', y obraréis también estas maravillas'
   replace: ''
+- { in: gospel:Marc 11:24, language: es, reason: A gloss., find: ' viva', replace: '' }
+- { in: gospel:Marc 11:24, language: es, reason: A gloss., find: ' sin falta', replace: '' }
 - { in: gospel:Marc 13:33, language: es, reason: A gloss., find: ' pues', replace: '' }
 - { in: gospel:Marc 13:35, language: es, reason: A gloss., find: ' también vosotros,', replace: '' }
 - in: gospel:Marc 13:35

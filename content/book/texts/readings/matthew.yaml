@@ -4,8 +4,19 @@ matth-11-2-10:
   title: sequentia-matth
   citation: Matth 11:2-10
   rows:
-    in-illo: { verse: Matth 11:2 }
-    ait-illi: { verse: Matth 11:3 }
+    in-illo:
+      verse: Matth 11:2
+      en: { starts: when John, before: he said to, reword: { disciples: 'disciples,' } }
+      es: { starts: Juan, before: a preguntarle }
+      pt: { starts: como João }
+    ait-illi:
+      verse: Matth 11:3
+      en:
+        - { from: bible:Matth 11:2, starts: he said to }
+        - { from: bible:Matth 11:3 }
+      es:
+        - { from: gospel:Matth 11:2, starts: a preguntarle }
+        - { from: gospel:Matth 11:3 }
     et-respondens: { verse: Matth 11:4 }
     caeci-vident: { verse: Matth 11:5 }
     et-beatus: { verse: Matth 11:6 }
@@ -21,7 +32,10 @@ matth-8-1-13:
   citation: Matth 8:1-13
   opening: in-illo-tempore
   rows:
-    cum-descendisset: { verse: Matth 8:1 }
+    cum-descendisset:
+      verse: Matth 8:1
+      en: { starts: when he, reword: { when he: when Jesus } }
+      pt: { starts: depois que }
     et-ecce: { verse: Matth 8:2 }
     et-extendens: { verse: Matth 8:3 }
     et-ait: { verse: Matth 8:4 }
@@ -42,9 +56,15 @@ matth-8-23-27:
   citation: Matth 8:23-27
   opening: in-illo-tempore
   rows:
-    ascendente-iesu: { verse: Matth 8:23 }
+    ascendente-iesu:
+      verse: Matth 8:23
+      en: { starts: when he, reword: { when he: when Jesus } }
+      es: { reword: { pues: Jesús } }
+      pt: { starts: entrando, reword: { entrando ele: entrando Jesus } }
     et-ecce: { verse: Matth 8:24 }
-    et-accesserunt: { verse: Matth 8:25 }
+    et-accesserunt:
+      verse: Matth 8:25
+      en: { reword: { And they came: And his disciples came } }
     et-dicit: { verse: Matth 8:26 }
     porro-homines: { verse: Matth 8:27 }
 
@@ -55,7 +75,11 @@ matth-13-24-30:
   citation: Matth 13:24-30
   opening: dixit-iesus-turbis-parabolam-hanc
   rows:
-    simile-factum: { verse: Matth 13:24 }
+    simile-factum:
+      verse: Matth 13:24
+      en: { starts: The kingdom }
+      es: { starts: El reino }
+      pt: { starts: O reino }
     cum-autem: { verse: Matth 13:25 }
     cum-autem-crevisset: { verse: Matth 13:26 }
     accedentes-autem: { verse: Matth 13:27 }
@@ -70,7 +94,11 @@ matth-13-31-35:
   citation: Matth 13:31-35
   opening: dixit-iesus-turbis-parabolam-hanc
   rows:
-    simile-est: { verse: Matth 13:31 }
+    simile-est:
+      verse: Matth 13:31
+      en: { starts: The kingdom }
+      es: { starts: El reino }
+      pt: { starts: O reino }
     quod-minimum: { verse: Matth 13:32 }
     aliam-parabolam: { verse: Matth 13:33 }
     haec-omnia: { verse: Matth 13:34 }
@@ -83,7 +111,9 @@ matth-20-1-16:
   citation: Matth 20:1-16
   opening: dixit-iesus-discipulis-suis-parabolam-hanc
   rows:
-    simile-est: { verse: Matth 20:1 }
+    simile-est:
+      verse: Matth 20:1
+      es: { starts: el reino }
     conventione-autem: { verse: Matth 20:2 }
     et-egressus: { verse: Matth 20:3 }
     et-dixit: { verse: Matth 20:4 }
@@ -98,7 +128,9 @@ matth-20-1-16:
     at-ille: { verse: Matth 20:13 }
     tolle-quod: { verse: Matth 20:14 }
     aut-non: { verse: Matth 20:15 }
-    sic-erunt: { verse: Matth 20:16 }
+    sic-erunt:
+      verse: Matth 20:16
+      es: { reword: { muchos empero: porque muchos } }
 
 matth-6-16-21:
   from: do:missa/Tempora/Quadp3-3:Evangelium
@@ -107,7 +139,10 @@ matth-6-16-21:
   citation: Matth 6:16-21
   opening: dixit-iesus-discipulis-suis
   rows:
-    cum-ieiunatis: { verse: Matth 6:16 }
+    cum-ieiunatis:
+      verse: Matth 6:16
+      en: { starts: when you }
+      pt: { starts: quando jejuais }
     tu-autem: { verse: Matth 6:17 }
     ne-videaris: { verse: Matth 6:18 }
     nolite-thesaurizare: { verse: Matth 6:19 }
@@ -121,7 +156,11 @@ matth-8-5-13:
   citation: Matth 8:5-13
   opening: in-illo-tempore
   rows:
-    cum-introisset: { verse: Matth 8:5 }
+    cum-introisset:
+      verse: Matth 8:5
+      en: { starts: when he, reword: { when he: when Jesus } }
+      es: { starts: al entrar, reword: { entrar: entrar Jesús } }
+      pt: { reword: { porém: Jesus } }
     et-dicens: { verse: Matth 8:6 }
     et-ait: { verse: Matth 8:7 }
     et-respondens: { verse: Matth 8:8 }
@@ -156,7 +195,11 @@ matth-4-1-11:
   citation: Matth 4:1-11
   opening: in-illo-tempore
   rows:
-    ductus-est: { verse: Matth 4:1 }
+    ductus-est:
+      verse: Matth 4:1
+      en: { starts: Jesus was }
+      es: { starts: Jesús fue }
+      pt: { starts: foi levado }
     et-cum: { verse: Matth 4:2 }
     et-accedens: { verse: Matth 4:3 }
     qui-respondens: { verse: Matth 4:4 }
@@ -175,7 +218,11 @@ matth-25-31-46:
   citation: Matth 25:31-46
   opening: dixit-iesus-discipulis-suis
   rows:
-    cum-venerit: { verse: Matth 25:31 }
+    cum-venerit:
+      verse: Matth 25:31
+      en: { starts: when the Son }
+      es: { reword: { venga pues: venga } }
+      pt: { starts: quando vier }
     et-congregabuntur: { verse: Matth 25:32 }
     et-statuet: { verse: Matth 25:33 }
     tunc-dicet: { verse: Matth 25:34 }
@@ -199,7 +246,11 @@ matth-21-10-17:
   citation: Matth 21:10-17
   opening: in-illo-tempore
   rows:
-    cum-intrasset: { verse: Matth 21:10 }
+    cum-intrasset:
+      verse: Matth 21:10
+      en: { starts: when he, reword: { when he: when Jesus } }
+      es: { reword: { hubo: hubo Jesús } }
+      pt: { starts: quando entrou, reword: { quando: quando Jesus } }
     populi-autem: { verse: Matth 21:11 }
     et-intravit: { verse: Matth 21:12 }
     et-dicit: { verse: Matth 21:13 }
@@ -215,7 +266,11 @@ matth-12-38-50:
   citation: Matth 12:38-50
   opening: in-illo-tempore
   rows:
-    responderunt-iesu: { verse: Matth 12:38 }
+    responderunt-iesu:
+      verse: Matth 12:38
+      en: { starts: some of, reword: { answered him: answered Jesus } }
+      es: { starts: algunos, reword: { le hablaron: hablaron a Jesús } }
+      pt: { starts: lhe tornaram, reword: { lhe tornaram: responderam a Jesus } }
     qui-respondens: { verse: Matth 12:39 }
     sicut-enim: { verse: Matth 12:40 }
     viri-ninivitae: { verse: Matth 12:41 }
@@ -236,7 +291,11 @@ matth-15-21-28:
   citation: Matth 15:21-28
   opening: in-illo-tempore
   rows:
-    egressus-iesus: { verse: Matth 15:21 }
+    egressus-iesus:
+      verse: Matth 15:21
+      en: { starts: Jesus went, reword: { from thence: forth } }
+      es: { reword: { Partido de aquí: Habiendo salido } }
+      pt: { starts: tendo saído, reword: { saído daquele lugar: saído } }
     et-ecce: { verse: Matth 15:22 }
     qui-non: { verse: Matth 15:23 }
     ipse-autem: { verse: Matth 15:24 }
@@ -252,7 +311,11 @@ matth-17-1-9:
   citation: Matth 17:1-9
   opening: in-illo-tempore
   rows:
-    assumpsit-iesus: { verse: Matth 17:1 }
+    assumpsit-iesus:
+      verse: Matth 17:1
+      en: { starts: Jesus taketh, reword: { taketh: took, bringeth: brought } }
+      es: { starts: tomó }
+      pt: { starts: toma Jesus, reword: { toma: tomou, leva: levou } }
     et-transfiguratus: { verse: Matth 17:2 }
     et-ecce: { verse: Matth 17:3 }
     respondens-autem: { verse: Matth 17:4 }
@@ -269,7 +332,11 @@ matth-23-1-12:
   citation: Matth 23:1-12
   opening: in-illo-tempore
   rows:
-    locutus-est: { verse: Matth 23:1 }
+    locutus-est:
+      verse: Matth 23:1
+      en: { starts: Jesus }
+      es: { starts: dirigiendo }
+      pt: { starts: falou }
     dicens-super: { verse: Matth 23:2 }
     omnia-ergo: { verse: Matth 23:3 }
     alligant-enim: { verse: Matth 23:4 }
@@ -289,7 +356,10 @@ matth-20-17-28:
   citation: Matth 20:17-28
   opening: in-illo-tempore
   rows:
-    ascendens-iesus: { verse: Matth 20:17 }
+    ascendens-iesus:
+      verse: Matth 20:17
+      en: { starts: Jesus going }
+      pt: { starts: subindo }
     ecce-ascendimus: { verse: Matth 20:18 }
     et-tradent: { verse: Matth 20:19 }
     tunc-accessit: { verse: Matth 20:20 }
@@ -309,7 +379,11 @@ matth-21-33-46:
   citation: Matth 21:33-46
   opening: dixit-iesus-turbis-iudaeorum-et-principibus-sacerdotum-parabolam-hanc
   rows:
-    homo-erat: { verse: Matth 21:33 }
+    homo-erat:
+      verse: Matth 21:33
+      en: { starts: There was }
+      es: { starts: Érase }
+      pt: { starts: Era um }
     cum-autem: { verse: Matth 21:34 }
     et-agricolae: { verse: Matth 21:35 }
     iterum-misit: { verse: Matth 21:36 }
@@ -318,7 +392,9 @@ matth-21-33-46:
     et-apprehensum: { verse: Matth 21:39 }
     cum-ergo: { verse: Matth 21:40 }
     aiunt-illi: { verse: Matth 21:41 }
-    dicit-illis: { verse: Matth 21:42 }
+    dicit-illis:
+      verse: Matth 21:42
+      es: { reword: { fabricantes: que edificaban } }
     ideo-dico: { verse: Matth 21:43 }
     et-qui: { verse: Matth 21:44 }
     et-cum: { verse: Matth 21:45 }
@@ -331,7 +407,11 @@ matth-18-15-22:
   citation: Matth 18:15-22
   opening: dixit-iesus-discipulis-suis
   rows:
-    si-peccaverit: { verse: Matth 18:15 }
+    si-peccaverit:
+      verse: Matth 18:15
+      en: { starts: if thy }
+      es: { starts: si tu }
+      pt: { starts: se teu }
     si-autem: { verse: Matth 18:16 }
     quod-si: { verse: Matth 18:17 }
     amen-dico: { verse: Matth 18:18 }
@@ -347,7 +427,11 @@ matth-15-1-20:
   citation: Matth 15:1-20
   opening: in-illo-tempore
   rows:
-    accesserunt-ad: { verse: Matth 15:1 }
+    accesserunt-ad:
+      verse: Matth 15:1
+      en: { reword: { Then came to him: There came to Jesus } }
+      es: { starts: ciertos, reword: { le dijeron: dijeron a Jesús } }
+      pt: { starts: chegaram, reword: { a ele: a Jesus } }
     quare-discipuli: { verse: Matth 15:2 }
     ipse-autem: { verse: Matth 15:3 }
     honora-patrem: { verse: Matth 15:4 }
@@ -375,7 +459,11 @@ matth-28-16-20:
   citation: Matth 28:16-20
   opening: in-illo-tempore
   rows:
-    undecim-discipuli: { verse: Matth 28:16 }
+    undecim-discipuli:
+      verse: Matth 28:16
+      en: { starts: the eleven }
+      es: { starts: los once }
+      pt: { reword: { Partiram pois: Partiram } }
     et-videntes: { verse: Matth 28:17 }
     et-accedens: { verse: Matth 28:18 }
     euntes-ergo: { verse: Matth 28:19 }
@@ -388,7 +476,11 @@ matth-28-18-20:
   citation: Matth 28:18-20
   opening: dixit-iesus-discipulis-suis
   rows:
-    data-est: { verse: Matth 28:18 }
+    data-est:
+      verse: Matth 28:18
+      en: { starts: All power }
+      es: { starts: A mí se }
+      pt: { starts: Tem-se }
     euntes-ergo: { verse: Matth 28:19 }
     docentes-eos: { verse: Matth 28:20 }
 
@@ -399,7 +491,11 @@ matth-5-20-24:
   citation: Matth 5:20-24
   opening: dixit-iesus-discipulis-suis
   rows:
-    nisi-abundaverit: { verse: Matth 5:20 }
+    nisi-abundaverit:
+      verse: Matth 5:20
+      en: { starts: unless }
+      es: { starts: si vuestra }
+      pt: { starts: se a vossa }
     audistis-quia: { verse: Matth 5:21 }
     ego-autem: { verse: Matth 5:22 }
     si-ergo: { verse: Matth 5:23 }
@@ -445,7 +541,17 @@ matth-22-34-46:
   citation: Matth 22:34-46
   opening: in-illo-tempore
   rows:
-    accesserunt-ad: { verse: Matth 22:35 }
+    accesserunt-ad:
+      verse: Matth 22:35
+      en:
+        - 'The Pharisees came to Jesus: and'
+        - { starts: one of them }
+      es:
+        - Se acercaron a Jesús los Fariseos; y
+        - { starts: uno de ellos }
+      pt:
+        - 'Os fariseus chegaram-se a Jesus: e'
+        - { starts: um deles }
     magister-quod: { verse: Matth 22:36 }
     ait-illi: { verse: Matth 22:37 }
     hoc-est: { verse: Matth 22:38 }
@@ -465,7 +571,11 @@ matth-9-1-8:
   citation: Matth 9:1-8
   opening: in-illo-tempore
   rows:
-    ascendens-iesus: { verse: Matth 9:1 }
+    ascendens-iesus:
+      verse: Matth 9:1
+      en: { starts: entering, reword: { he passed: Jesus passed } }
+      es: { starts: subiendo, reword: { subiendo: subiendo Jesús } }
+      pt: { reword: { Entrando: Entrando Jesus } }
     et-ecce: { verse: Matth 9:2 }
     et-ecce-quidam: { verse: Matth 9:3 }
     et-cum: { verse: Matth 9:4 }
@@ -502,7 +612,11 @@ matth-18-23-35:
   citation: Matth 18:23-35
   opening: dixit-iesus-discipulis-suis-parabolam-hanc
   rows:
-    assimilatum-est: { verse: Matth 18:23 }
+    assimilatum-est:
+      verse: Matth 18:23
+      en: { reword: { Therefore is the kingdom of heaven: The kingdom of heaven is } }
+      es: { starts: el reino }
+      pt: { starts: o reino }
     et-cum: { verse: Matth 18:24 }
     cum-autem: { verse: Matth 18:25 }
     procidens-autem: { verse: Matth 18:26 }
@@ -523,7 +637,11 @@ matth-22-15-21:
   citation: Matth 22:15-21
   opening: in-illo-tempore
   rows:
-    abeuntes-pharisaei: { verse: Matth 22:15 }
+    abeuntes-pharisaei:
+      verse: Matth 22:15
+      en: { starts: the Pharisees, reword: { ensnare him: ensnare Jesus } }
+      es: { starts: los Fariseos, reword: { sorprenderle: sorprender a Jesús } }
+      pt: { starts: retirando, reword: { o surpreenderiam: surpreenderiam a Jesus } }
     et-mittunt: { verse: Matth 22:16 }
     dic-ergo: { verse: Matth 22:17 }
     cognita-autem: { verse: Matth 22:18 }
@@ -538,13 +656,26 @@ matth-9-18-26:
   citation: Matth 9:18-26
   opening: in-illo-tempore
   rows:
-    loquente-iesu: { verse: Matth 9:18 }
+    loquente-iesu:
+      verse: Matth 9:18
+      en: { reword: { he was speaking these things unto them: Jesus was speaking to the multitudes } }
+      es:
+        reword:
+          En esta conversación estaba: Estaba Jesús hablando a las gentes
+          está a punto de: acaba de
+      pt: { reword: { Dizendo-lhes ele estas coisas: Falando Jesus às turbas } }
     et-surgens: { verse: Matth 9:19 }
     et-ecce: { verse: Matth 9:20 }
     dicebat-enim: { verse: Matth 9:21 }
     at-iesus: { verse: Matth 9:22 }
-    et-cum: { verse: Matth 9:23 }
-    recedite-non: { verse: Matth 9:24 }
+    et-cum:
+      verse: Matth 9:23
+      en:
+        - {}
+        - { from: bible:Matth 9:24, before: Give place, reword: { He said: he said } }
+    recedite-non:
+      verse: Matth 9:24
+      en: { starts: Give place }
     et-cum-eiecta: { verse: Matth 9:25 }
     et-exiit: { verse: Matth 9:26 }
 
@@ -555,7 +686,11 @@ matth-24-15-35:
   citation: Matth 24:15-35
   opening: dixit-iesus-discipulis-suis
   rows:
-    cum-videritis: { verse: Matth 24:15 }
+    cum-videritis:
+      verse: Matth 24:15
+      en: { reword: { When therefore: When } }
+      es: { starts: cuando }
+      pt: { reword: { vós pois: vós } }
     tunc-qui: { verse: Matth 24:16 }
     et-qui: { verse: Matth 24:17 }
     et-qui-in: { verse: Matth 24:18 }
@@ -584,7 +719,11 @@ matth-9-35-38:
   citation: Matth 9:35-38
   opening: in-illo-tempore
   rows:
-    circuibat-iesus: { verse: Matth 9:35 }
+    circuibat-iesus:
+      verse: Matth 9:35
+      en: { starts: Jesus }
+      es: { starts: Jesús }
+      pt: { starts: ia Jesus }
     videns-autem: { verse: Matth 9:36 }
     tunc-dicit: { verse: Matth 9:37 }
     rogate-ergo: { verse: Matth 9:38 }
@@ -596,7 +735,11 @@ matth-16-13-19:
   citation: Matth 16:13-19
   opening: in-illo-tempore
   rows:
-    venit-iesus: { verse: Matth 16:13 }
+    venit-iesus:
+      verse: Matth 16:13
+      en: { starts: Jesus came }
+      es: { reword: { Viniendo después: Viniendo } }
+      pt: { starts: veio }
     at-illi: { verse: Matth 16:14 }
     dicit-illis: { verse: Matth 16:15 }
     respondens-simon: { verse: Matth 16:16 }
@@ -626,7 +769,9 @@ matth-10-34-42:
   citation: Matth 10:34-42
   opening: dixit-iesus-discipulis-suis
   rows:
-    nolite-arbitrari: { verse: Matth 10:34 }
+    nolite-arbitrari:
+      verse: Matth 10:34
+      es: { reword: { la guerra: la espada } }
     veni-enim: { verse: Matth 10:35 }
     et-inimici: { verse: Matth 10:36 }
     qui-amat: { verse: Matth 10:37 }
@@ -643,7 +788,11 @@ matth-19-27-29:
   citation: Matth 19:27-29
   opening: dixit-petrus-ad-iesum
   rows:
-    ecce-nos: { verse: Matth 19:27 }
+    ecce-nos:
+      verse: Matth 19:27
+      en: { starts: Behold }
+      es: { starts: Bien ves }
+      pt: { starts: Eis aqui }
     iesus-autem: { verse: Matth 19:28 }
     et-omnis: { verse: Matth 19:29 }
 
@@ -654,7 +803,9 @@ matth-13-44-52:
   citation: Matth 13:44-52
   opening: dixit-iesus-discipulis-suis-parabolam-hanc
   rows:
-    simile-est: { verse: Matth 13:44 }
+    simile-est:
+      verse: Matth 13:44
+      es: { reword: { Es también: Es } }
     iterum-simile: { verse: Matth 13:45 }
     inventa-autem: { verse: Matth 13:46 }
     iterum-simile-est: { verse: Matth 13:47 }
@@ -662,7 +813,9 @@ matth-13-44-52:
     sic-erit: { verse: Matth 13:49 }
     et-mittent: { verse: Matth 13:50 }
     intellexistis-haec: { verse: Matth 13:51 }
-    ait-illis: { verse: Matth 13:52 }
+    ait-illis:
+      verse: Matth 13:52
+      es: { reword: { repuesto: tesoro } }
 
 matth-16-24-27:
   from: do:missa/Commune/C2-1:Evangelium
@@ -671,7 +824,11 @@ matth-16-24-27:
   citation: Matth 16:24-27
   opening: in-illo-tempore
   rows:
-    dixit-iesus: { verse: Matth 16:24 }
+    dixit-iesus:
+      verse: Matth 16:24
+      en: { starts: Jesus said }
+      es: { starts: dijo }
+      pt: { starts: disse }
     qui-enim: { verse: Matth 16:25 }
     quid-enim: { verse: Matth 16:26 }
     filius-enim: { verse: Matth 16:27 }
@@ -683,7 +840,11 @@ matth-25-1-13:
   citation: Matth 25:1-13
   opening: dixit-iesus-discipulis-suis-parabolam-hanc
   rows:
-    simile-erit: { verse: Matth 25:1 }
+    simile-erit:
+      verse: Matth 25:1
+      en: { reword: { Then shall the kingdom of heaven: The kingdom of heaven shall } }
+      es: { starts: el reino }
+      pt: { starts: será }
     quinque-autem: { verse: Matth 25:2 }
     sed-quinque: { verse: Matth 25:3 }
     prudentes-vero: { verse: Matth 25:4 }
@@ -704,7 +865,11 @@ matth-10-26-32:
   citation: Matth 10:26-32
   opening: dixit-iesus-discipulis-suis
   rows:
-    nihil-est: { verse: Matth 10:26 }
+    nihil-est:
+      verse: Matth 10:26
+      en: { starts: nothing is }
+      es: { starts: nada está }
+      pt: { starts: nada há }
     quod-dico: { verse: Matth 10:27 }
     et-nolite: { verse: Matth 10:28 }
     nonne-duo: { verse: Matth 10:29 }
@@ -719,7 +884,11 @@ matth-25-14-23:
   citation: Matth 25:14-23
   opening: dixit-iesus-discipulis-suis-parabolam-hanc
   rows:
-    homo-peregre: { verse: Matth 25:14 }
+    homo-peregre:
+      verse: Matth 25:14
+      en: { starts: a man }
+      es: { starts: un hombre, reword: { hombre que: 'hombre,' } }
+      pt: { starts: um homem, reword: { 'homem que,': 'homem,' } }
     et-uni: { verse: Matth 25:15 }
     abiit-autem: { verse: Matth 25:16 }
     similiter-et: { verse: Matth 25:17 }
@@ -737,7 +906,11 @@ matth-19-3-12:
   citation: Matth 19:3-12
   opening: in-illo-tempore
   rows:
-    accesserunt-ad: { verse: Matth 19:3 }
+    accesserunt-ad:
+      verse: Matth 19:3
+      en: { starts: there came, reword: { came to him: came to Jesus } }
+      es: { starts: se llegaron, reword: { a él: a Jesús } }
+      pt: { starts: chegaram, reword: { a ele: a Jesus } }
     qui-respondens: { verse: Matth 19:4 }
     propter-hoc: { verse: Matth 19:5 }
     itaque-iam: { verse: Matth 19:6 }
@@ -754,7 +927,11 @@ matth-1-18-21:
   title: sequentia-matth
   citation: Matth 1:18-21
   rows:
-    cum-esset: { verse: Matth 1:18 }
+    cum-esset:
+      verse: Matth 1:18
+      en: { starts: When as, reword: { When as his mother Mary: 'When Mary, the mother of Jesus,' } }
+      es: { starts: Estando, reword: { su madre María: 'María, la madre de Jesús,' } }
+      pt: { starts: estando, reword: { sua mãe: mãe de Jesus } }
     ioseph-autem: { verse: Matth 1:19 }
     haec-autem: { verse: Matth 1:20 }
     pariet-autem: { verse: Matth 1:21 }
@@ -765,7 +942,11 @@ matth-2-1-12:
   title: sequentia-matth
   citation: Matth 2:1-12
   rows:
-    cum-natus: { verse: Matth 2:1 }
+    cum-natus:
+      verse: Matth 2:1
+      en: { reword: { Jesus therefore: Jesus } }
+      es: { reword: { Habiendo pues: Habiendo } }
+      pt: { reword: { Tendo pois: Tendo } }
     dicentes-ubi: { verse: Matth 2:2 }
     audiens-autem: { verse: Matth 2:3 }
     et-congregans: { verse: Matth 2:4 }
@@ -775,9 +956,23 @@ matth-2-1-12:
     et-mittens: { verse: Matth 2:8 }
     qui-cum: { verse: Matth 2:9 }
     videntes-autem: { verse: Matth 2:10 }
-    et-intrantes: { verse: Matth 2:11 }
-    et-procidentes: { verse: Matth 2:11, cue: genuflect }
-    et-apertis: { verse: Matth 2:11, cue: stand }
+    et-intrantes:
+      verse: Matth 2:11
+      en: { before: and falling }
+      es: { before: y postrándose }
+      pt: { before: e prostrando }
+    et-procidentes:
+      verse: Matth 2:11
+      cue: genuflect
+      en: { starts: and falling, before: and opening }
+      es: { starts: y postrándose, before: y abiertos }
+      pt: { starts: e prostrando, before: e abrindo }
+    et-apertis:
+      verse: Matth 2:11
+      cue: stand
+      en: { starts: and opening }
+      es: { starts: y abiertos }
+      pt: { starts: e abrindo }
     et-responso: { verse: Matth 2:12 }
 
 matth-11-25-30:
@@ -787,7 +982,11 @@ matth-11-25-30:
   citation: Matth 11:25-30
   opening: in-illo-tempore
   rows:
-    respondens-iesus: { verse: Matth 11:25 }
+    respondens-iesus:
+      verse: Matth 11:25
+      en: { starts: Jesus answered }
+      es: { starts: exclamó }
+      pt: { starts: respondendo }
     ita-pater: { verse: Matth 11:26 }
     omnia-mihi: { verse: Matth 11:27 }
     venite-ad: { verse: Matth 11:28 }
@@ -801,7 +1000,11 @@ matth-24-3-13:
   citation: Matth 24:3-13
   opening: in-illo-tempore
   rows:
-    sedente-iesu: { verse: Matth 24:3 }
+    sedente-iesu:
+      verse: Matth 24:3
+      en: { starts: when he, reword: { when he: when Jesus } }
+      es: { starts: estando, reword: { después: Jesús } }
+      pt: { starts: estando, reword: { estando ele: estando Jesus } }
     et-respondens: { verse: Matth 24:4 }
     multi-enim: { verse: Matth 24:5 }
     audituri-enim: { verse: Matth 24:6 }
@@ -820,7 +1023,11 @@ matth-18-1-5:
   citation: Matth 18:1-5
   opening: in-illo-tempore
   rows:
-    accesserunt-discipuli: { verse: Matth 18:1 }
+    accesserunt-discipuli:
+      verse: Matth 18:1
+      en: { starts: the disciples }
+      es: { starts: se acercaron }
+      pt: { starts: chegaram }
     et-advocans: { verse: Matth 18:2 }
     et-dixit: { verse: Matth 18:3 }
     quicumque-ergo: { verse: Matth 18:4 }
@@ -833,7 +1040,11 @@ matth-10-23-28:
   citation: Matth 10:23-28
   opening: dixit-iesus-discipulis-suis
   rows:
-    cum-persequentur: { verse: Matth 10:23 }
+    cum-persequentur:
+      verse: Matth 10:23
+      en: { starts: when they }
+      es: { starts: cuando en, reword: { acabaréis: acabaréis de recorrer } }
+      pt: { reword: { Quando porém: Quando } }
     non-est: { verse: Matth 10:24 }
     sufficit-discipulo: { verse: Matth 10:25 }
     ne-ergo: { verse: Matth 10:26 }
@@ -847,7 +1058,11 @@ matth-13-54-58:
   citation: Matth 13:54-58
   opening: in-illo-tempore
   rows:
-    veniens-iesus: { verse: Matth 13:54 }
+    veniens-iesus:
+      verse: Matth 13:54
+      en: { starts: coming, reword: { he taught: Jesus taught } }
+      es: { starts: pasando, reword: { pasando: pasando Jesús } }
+      pt: { starts: vindo, reword: { vindo: vindo Jesus, ele os: os } }
     nonne-hic: { verse: Matth 13:55 }
     et-sorores: { verse: Matth 13:56 }
     et-scandalizabantur: { verse: Matth 13:57 }
@@ -860,18 +1075,30 @@ matth-5-1-12:
   citation: Matth 5:1-12
   opening: in-illo-tempore
   rows:
-    videns-iesus: { verse: Matth 5:1 }
+    videns-iesus:
+      verse: Matth 5:1
+      en: { starts: seeing, reword: { he went: Jesus went } }
+      es: { starts: viendo }
+      pt: { starts: vendo }
     et-aperiens: { verse: Matth 5:2 }
     beati-pauperes: { verse: Matth 5:3 }
-    beati-mites: { verse: Matth 5:4 }
-    beati-qui: { verse: Matth 5:5 }
+    beati-mites:
+      verse: Matth 5:4
+      es: { from: gospel:Matth 5:5 }
+    beati-qui:
+      verse: Matth 5:5
+      es: { from: gospel:Matth 5:4 }
     beati-qui-esuriunt: { verse: Matth 5:6 }
     beati-misericordes: { verse: Matth 5:7 }
     beati-mundo: { verse: Matth 5:8 }
     beati-pacifici: { verse: Matth 5:9 }
     beati-qui-persecutionem: { verse: Matth 5:10 }
     beati-estis: { verse: Matth 5:11 }
-    gaudete-et: { verse: Matth 5:12 }
+    gaudete-et:
+      verse: Matth 5:12
+      en: { before: For so they }
+      es: { before: del mismo }
+      pt: { before: pois assim }
 
 matth-10-16-22:
   from: do:missa/Sancti/06-11:Evangelium
@@ -895,7 +1122,11 @@ matth-22-29-40:
   citation: Matth 22:29-40
   opening: in-illo-tempore
   rows:
-    respondens-iesus: { verse: Matth 22:29 }
+    respondens-iesus:
+      verse: Matth 22:29
+      en: { starts: Jesus, reword: { to them: to the Sadducees } }
+      es: { starts: Jesús, reword: { les respondió: respondió a los saduceos } }
+      pt: { starts: respondendo, reword: { lhes disse: disse aos saduceus } }
     in-resurrectione: { verse: Matth 22:30 }
     de-resurrectione: { verse: Matth 22:31 }
     ego-sum: { verse: Matth 22:32 }
@@ -915,7 +1146,10 @@ matth-10-28-33:
   citation: Matth 10:28-33
   opening: dixit-iesus-discipulis-suis
   rows:
-    nolite-timere: { verse: Matth 10:28 }
+    nolite-timere:
+      verse: Matth 10:28
+      en: { starts: fear ye not }
+      pt: { starts: não temais }
     nonne-duo: { verse: Matth 10:29 }
     vestri-autem: { verse: Matth 10:30 }
     nolite-ergo: { verse: Matth 10:31 }
@@ -929,7 +1163,11 @@ matth-12-46-50:
   citation: Matth 12:46-50
   opening: in-illo-tempore
   rows:
-    loquente-iesu: { verse: Matth 12:46 }
+    loquente-iesu:
+      verse: Matth 12:46
+      en: { reword: { he was yet: Jesus was } }
+      es: { reword: { Todavía estaba él: Estaba Jesús } }
+      pt: { reword: { ele ainda: Jesus } }
     dixit-autem: { verse: Matth 12:47 }
     at-ipse: { verse: Matth 12:48 }
     et-extendens: { verse: Matth 12:49 }
@@ -956,11 +1194,18 @@ matth-19-13-21:
   citation: Matth 19:13-21
   opening: in-illo-tempore
   rows:
-    oblati-sunt: { verse: Matth 19:13 }
+    oblati-sunt:
+      verse: Matth 19:13
+      en:
+        reword: { Then were little children presented to him: Little children were presented to Jesus }
+      es: { starts: le presentaron, reword: { le presentaron: presentaron a Jesús } }
+      pt: { starts: lhe foram, reword: { lhe foram apresentados: foram apresentados a Jesus } }
     iesus-vero: { verse: Matth 19:14 }
     et-cum: { verse: Matth 19:15 }
     et-ecce: { verse: Matth 19:16 }
-    qui-dixit: { verse: Matth 19:17 }
+    qui-dixit:
+      verse: Matth 19:17
+      es: { reword: { me llamas bueno: me preguntas acerca de lo bueno } }
     dicit-illi: { verse: Matth 19:18 }
     honora-patrem: { verse: Matth 19:19 }
     dicit-illi-adolescens: { verse: Matth 19:20 }
@@ -973,7 +1218,11 @@ matth-20-20-23:
   citation: Matth 20:20-23
   opening: in-illo-tempore
   rows:
-    accessit-ad: { verse: Matth 20:20 }
+    accessit-ad:
+      verse: Matth 20:20
+      en: { reword: { Then came to him: There came to Jesus } }
+      es: { starts: la madre, reword: { se le acerca: se acerca a Jesús } }
+      pt: { starts: se chegou, reword: { se chegou a ele: chegou-se a Jesus } }
     qui-dixit: { verse: Matth 20:21 }
     respondens-autem: { verse: Matth 20:22 }
     ait-illis: { verse: Matth 20:23 }
@@ -988,8 +1237,14 @@ matth-1-1-16:
     abraham-genuit: { verse: Matth 1:2 }
     iudas-autem: { verse: Matth 1:3 }
     aram-autem: { verse: Matth 1:4 }
-    salmon-autem: { verse: Matth 1:5 }
-    david-autem: { verse: Matth 1:6 }
+    salmon-autem:
+      verse: Matth 1:5
+      en:
+        - {}
+        - { from: bible:Matth 1:6, before: And David }
+    david-autem:
+      verse: Matth 1:6
+      en: { starts: And David }
     salomon-autem: { verse: Matth 1:7 }
     asa-autem: { verse: Matth 1:8 }
     ozias-autem: { verse: Matth 1:9 }
@@ -1008,7 +1263,11 @@ matth-9-9-13:
   citation: Matth 9:9-13
   opening: in-illo-tempore
   rows:
-    vidit-iesus: { verse: Matth 9:9 }
+    vidit-iesus:
+      verse: Matth 9:9
+      en: { starts: Jesus, reword: { 'passed on from hence, he saw': saw } }
+      es: { starts: Jesús, reword: { 'Jesús, vio': Jesús vio } }
+      pt: { starts: Jesus, reword: { 'dali, viu': viu } }
     et-factum: { verse: Matth 9:10 }
     et-videntes: { verse: Matth 9:11 }
     at-iesus: { verse: Matth 9:12 }
@@ -1021,7 +1280,11 @@ matth-18-1-10:
   citation: Matth 18:1-10
   opening: in-illo-tempore
   rows:
-    accesserunt-discipuli: { verse: Matth 18:1 }
+    accesserunt-discipuli:
+      verse: Matth 18:1
+      en: { starts: the disciples }
+      es: { starts: se acercaron }
+      pt: { starts: chegaram }
     et-advocans: { verse: Matth 18:2 }
     et-dixit: { verse: Matth 18:3 }
     quicumque-ergo: { verse: Matth 18:4 }
@@ -1039,7 +1302,11 @@ matth-18-1-4:
   citation: Matth 18:1-4
   opening: in-illo-tempore
   rows:
-    accesserunt-discipuli: { verse: Matth 18:1 }
+    accesserunt-discipuli:
+      verse: Matth 18:1
+      en: { starts: the disciples }
+      es: { starts: se acercaron }
+      pt: { starts: chegaram }
     et-advocans: { verse: Matth 18:2 }
     et-dixit: { verse: Matth 18:3 }
     quicumque-ergo: { verse: Matth 18:4 }
@@ -1051,11 +1318,17 @@ matth-24-42-47:
   citation: Matth 24:42-47
   opening: dixit-iesus-discipulis-suis
   rows:
-    vigilate-quia: { verse: Matth 24:42 }
+    vigilate-quia:
+      verse: Matth 24:42
+      en: { reword: { ye therefore: ye } }
+      es: { reword: { Velad pues: Velad } }
+      pt: { reword: { Velai pois: Velai } }
     illud-autem: { verse: Matth 24:43 }
     ideo-et: { verse: Matth 24:44 }
     quis-putas: { verse: Matth 24:45 }
-    beatus-ille: { verse: Matth 24:46 }
+    beatus-ille:
+      verse: Matth 24:46
+      es: { reword: { cumpliendo: obrando } }
     amen-dico: { verse: Matth 24:47 }
 
 matth-4-18-22:
@@ -1065,7 +1338,10 @@ matth-4-18-22:
   citation: Matth 4:18-22
   opening: in-illo-tempore
   rows:
-    ambulans-iesus: { verse: Matth 4:18 }
+    ambulans-iesus:
+      verse: Matth 4:18
+      en: { starts: Jesus }
+      pt: { starts: caminhando }
     et-ait: { verse: Matth 4:19 }
     at-illi: { verse: Matth 4:20 }
     et-procedens: { verse: Matth 4:21 }
@@ -1078,7 +1354,11 @@ matth-23-34-39:
   citation: Matth 23:34-39
   opening: dicebat-iesus-scribis-et-pharisaeis
   rows:
-    ecce-ego: { verse: Matth 23:34 }
+    ecce-ego:
+      verse: Matth 23:34
+      en: { starts: behold }
+      es: { starts: he aquí, reword: { degollaréis: mataréis } }
+      pt: { starts: eis aqui }
     ut-veniat: { verse: Matth 23:35 }
     amen-dico: { verse: Matth 23:36 }
     ierusalem-ierusalem: { verse: Matth 23:37 }
@@ -1092,9 +1372,19 @@ matth-2-13-18:
   citation: Matth 2:13-18
   opening: in-illo-tempore
   rows:
-    angelus-domini: { verse: Matth 2:13 }
-    qui-consurgens: { verse: Matth 2:14 }
-    et-erat: { verse: Matth 2:15 }
+    angelus-domini:
+      verse: Matth 2:13
+      en: { starts: an angel }
+      es: { starts: un ángel }
+      pt: { starts: apareceu }
+    qui-consurgens:
+      verse: Matth 2:14
+      en: { before: and he was there }
+    et-erat:
+      verse: Matth 2:15
+      en:
+        - { from: bible:Matth 2:14, starts: and he was there }
+        - { from: bible:Matth 2:15, reword: { That it: that it } }
     tunc-herodes: { verse: Matth 2:16 }
     tunc-adimpletum: { verse: Matth 2:17 }
     vox-in: { verse: Matth 2:18 }
@@ -1105,7 +1395,21 @@ matth-21-1-9:
   citation: Matth 21:1-9
   opening: in-illo-tempore
   rows:
-    cum-appropinquasset: { verse: Matth 21:1 }
+    cum-appropinquasset:
+      verse: Matth 21:1
+      en:
+        starts: when they
+        reword:
+          when they: when Jesus
+          were come: was come
+          then Jesus sent two: then he sent two of his
+      es:
+        reword:
+          Acercándose: Acercándose Jesús
+          llegaron: llegó
+          despachó Jesús a dos: despachó a dos de sus
+      pt:
+        reword: { eles pois se avizinharam: Jesus se avizinhou, chegaram: chegou, então Jesus: então }
     dicens-eis: { verse: Matth 21:2 }
     et-si: { verse: Matth 21:3 }
     hoc-autem: { verse: Matth 21:4 }
@@ -1113,7 +1417,11 @@ matth-21-1-9:
     euntes-autem: { verse: Matth 21:6 }
     et-adduxerunt: { verse: Matth 21:7 }
     plurima-autem: { verse: Matth 21:8 }
-    turbae-autem: { verse: Matth 21:9 }
+    turbae-autem:
+      verse: Matth 21:9
+      en: { before: Hosanna in the }
+      es: { before: hosanna en }
+      pt: { before: Hosana nas }
 
 matth-28-1-7:
   from: do:missa/Tempora/Quad6-6r:Prelude
@@ -1121,7 +1429,9 @@ matth-28-1-7:
   citation: Matth 28:1-7
   rows:
     vespere-autem: { verse: Matth 28:1 }
-    et-ecce: { verse: Matth 28:2 }
+    et-ecce:
+      verse: Matth 28:2
+      pt: { reword: { revoltou: revolveu } }
     erat-autem: { verse: Matth 28:3 }
     prae-timore: { verse: Matth 28:4 }
     respondens-autem: { verse: Matth 28:5 }

@@ -156,7 +156,10 @@ matth-26-36-75:
       en: { starts: You are }
       es: { starts: Como contra }
       pt: { starts: Vós viestes }
-    hoc-autem: { verse: Matth 26:56, mark: narrator }
+    hoc-autem:
+      verse: Matth 26:56
+      mark: narrator
+      es: { reword: { Verdad es que todo esto ha sucedido: Mas todo esto sucedió, cumplan: cumpliesen } }
     at-illi: { verse: Matth 26:57 }
     petrus-autem:
       verse: Matth 26:58
