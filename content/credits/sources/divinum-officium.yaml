@@ -2,6 +2,6 @@ title: Divinum Officium
 pin: divinum-officium
 licence: MIT
 rights:
-  en: The project believes its texts to be free of copyright. Its history points to twentieth-century hand missals for some of the English, Spanish and Portuguese, and some of its Spanish Scripture reads like modern versions, so the status of those translations is unverified.
-  es: El proyecto considera que sus textos están libres de derechos de autor. Su historial remite a misales de fieles del siglo XX para parte del inglés, el español y el portugués, y parte de la Escritura en español parece proceder de versiones modernas, por lo que la situación de esas traducciones no está verificada.
-  pt: O projeto considera seus textos livres de direitos autorais. Seu histórico aponta para missais de fiéis do século XX como origem de parte do inglês, do espanhol e do português, e parte da Escritura em espanhol parece vir de versões modernas; por isso, a situação dessas traduções não foi verificada.
+  en: The project believes its texts to be free of copyright. Hodie takes only its Latin, its English psalms and canticles, which follow the Douay-Rheims, and its English hymns in verse, whose translators and status are unverified.
+  es: El proyecto considera que sus textos están libres de derechos de autor. Hodie solo toma su latín, sus salmos y cánticos en inglés, que siguen la Biblia de Douay-Rheims, y sus himnos en verso inglés, cuyos traductores y derechos no están verificados.
+  pt: O projeto considera seus textos livres de direitos autorais. O Hodie usa apenas seu latim, seus salmos e cânticos em inglês, que seguem a Bíblia de Douay-Rheims, e seus hinos em versos ingleses, cujos tradutores e direitos não foram verificados.

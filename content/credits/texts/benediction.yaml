@@ -7,21 +7,26 @@ passages: [benediction/]
 sources:
   - id: ember
     gives:
-      en: Most of the English, the Latin of the collect and the Divine Praises, and the Portuguese of O Salutaris and the Divine Praises
-      es: La mayor parte del inglés, el latín de la oración y de las alabanzas, y el portugués del O Salutaris y de las alabanzas
-      pt: A maior parte do inglês, o latim da oração e dos louvores, e o português do O Salutaris e dos louvores
+      en: The Latin of the versicle; the Divine Praises in Latin, English and Portuguese; the Glory Be in English and Portuguese
+      es: El latín del versículo; las alabanzas en latín, inglés y portugués; el Gloria al Padre en inglés y portugués
+      pt: O latim do versículo; os louvores em latim, inglês e português; o Glória ao Pai em inglês e português
   - id: divinum-officium
     gives:
-      en: The Latin of the hymns, the Spanish of O Salutaris, and the psalm
-      es: El latín de los himnos, el español del O Salutaris y el salmo
-      pt: O latim dos hinos, o espanhol do O Salutaris e o salmo
+      en: The Latin of the collect; the hymns and the psalm in Latin and English
+      es: El latín de la oración; los himnos y el salmo en latín e inglés
+      pt: O latim da oração; os hinos e o salmo em latim e inglês
   - id: missale-romanum
     gives:
-      en: The Spanish and Portuguese of Tantum Ergo and its collect, and the Spanish of the Divine Praises
-      es: El español y el portugués del Tantum Ergo y de su oración, y el español de las alabanzas
-      pt: O espanhol e o português do Tantum Ergo e de sua oração, e o espanhol dos louvores
+      en: The Divine Praises in Spanish, in customary wording of unverified origin
+      es: Las alabanzas en español, en su texto habitual, de origen no verificado
+      pt: Os louvores em espanhol, em seu texto habitual, de origem não verificada
+  - id: prosary
+    gives:
+      en: The Glory Be in Spanish
+      es: El Gloria al Padre en español
+      pt: O Glória ao Pai em espanhol
   - id: hodie
     gives:
-      en: Headings, rubrics and the translations of the closing antiphon
-      es: Encabezados, rúbricas y las traducciones de la antífona final
-      pt: Cabeçalhos, rubricas e as traduções da antífona final
+      en: All the rest is model-translated from the Latin. The headings and rubrics are model-written.
+      es: Todo lo demás fue traducido del latín por un modelo. Los encabezados y las rúbricas fueron escritos por un modelo.
+      pt: Todo o resto foi traduzido do latim por um modelo. Os cabeçalhos e as rubricas foram escritos por um modelo.

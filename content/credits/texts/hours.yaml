@@ -7,11 +7,41 @@ passages: [hours/]
 sources:
   - id: divinum-officium
     gives:
-      en: The Latin and most of the translations. Most of the Spanish psalms are a modern version from the Hebrew, so they differ in places from the Latin; their rights are unverified.
-      es: El latín y la mayor parte de las traducciones. Casi todos los salmos en español son una versión moderna del hebreo, por lo que a veces difieren del latín; sus derechos no están verificados.
-      pt: O latim e a maior parte das traduções. Quase todos os salmos em espanhol são uma versão moderna do hebraico, e por isso às vezes diferem do latim; seus direitos não foram verificados.
+      en: The Latin; in English, the psalms and canticles of the Douay-Rheims, and the hymns that are in verse
+      es: El latín; en inglés, los salmos y cánticos de la Biblia de Douay-Rheims y los himnos que están en verso
+      pt: O latim; em inglês, os salmos e cânticos da Bíblia de Douay-Rheims e os hinos que estão em verso
+  - id: douay-rheims
+    gives:
+      en: The chapters and lessons in English
+      es: Las capítulas y las lecturas en inglés
+      pt: Os capítulos e as leituras em inglês
+  - id: torres-amat
+    gives:
+      en: Those from the Gospels in Spanish
+      es: Las tomadas de los Evangelios, en español
+      pt: Os tirados dos Evangelhos, em espanhol
+  - id: figueiredo
+    gives:
+      en: The chapters and lessons in Portuguese
+      es: Las capítulas y las lecturas en portugués
+      pt: Os capítulos e as leituras em português
+  - id: ember
+    gives:
+      en: The Our Father and the Glory Be in English and Portuguese
+      es: El padrenuestro y el Gloria al Padre en inglés y portugués
+      pt: O Pai-Nosso e o Glória ao Pai em inglês e português
+  - id: prosary
+    gives:
+      en: The Glory Be in Spanish
+      es: El Gloria al Padre en español
+      pt: O Glória ao Pai em espanhol
+  - id: missale-romanum
+    gives:
+      en: The Our Father in Spanish, in customary wording of unverified origin
+      es: El padrenuestro en español, en su texto habitual, de origen no verificado
+      pt: O Pai-Nosso em espanhol, em seu texto habitual, de origem não verificada
   - id: hodie
     gives:
-      en: Headings, rubrics and the translations that the source lacks, chiefly the Portuguese of the Te Deum and of the Sundays from Epiphany to Pentecost
-      es: Encabezados, rúbricas y las traducciones que faltan en la fuente, sobre todo el portugués del Te Deum y de los domingos de Epifanía a Pentecostés
-      pt: Cabeçalhos, rubricas e as traduções que faltam na fonte, sobretudo o português do Te Deum e dos domingos da Epifania a Pentecostes
+      en: All the rest is model-translated from the Latin, the Spanish and Portuguese psalms and hymns included. The headings and rubrics are model-written.
+      es: Todo lo demás fue traducido del latín por un modelo, incluidos los salmos e himnos en español y portugués. Los encabezados y las rúbricas fueron escritos por un modelo.
+      pt: Todo o resto foi traduzido do latim por um modelo, inclusive os salmos e hinos em espanhol e português. Os cabeçalhos e as rubricas foram escritos por um modelo.

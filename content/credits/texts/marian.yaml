@@ -7,9 +7,9 @@ passages: [marian/]
 sources:
   - id: divinum-officium
     gives:
-      en: The antiphons, with their versicles and collects
-      es: Las antífonas, con sus versículos y oraciones
-      pt: As antífonas, com seus versículos e orações
+      en: Most of the Latin of the antiphons, with their versicles and collects; the Alma Redemptoris and the Ave Regina in English
+      es: Casi todo el latín de las antífonas, con sus versículos y oraciones; el Alma Redemptoris y el Ave Regina en inglés
+      pt: Quase todo o latim das antífonas, com seus versículos e orações; o Alma Redemptoris e o Ave Regina em inglês
   - id: prosary
     gives:
       en: The Litany of Loreto in Latin, English and Spanish; the Alma Redemptoris and the Decade Prayer in Spanish
@@ -17,16 +17,16 @@ sources:
       pt: A Ladainha de Nossa Senhora em latim, inglês e espanhol; o Alma Redemptoris e a oração da dezena em espanhol
   - id: missale-romanum
     gives:
-      en: The Litany in Portuguese and the Salve Regina in Spanish
-      es: Las letanías en portugués y la Salve en español
-      pt: A Ladainha em português e a Salve-Rainha em espanhol
+      en: The Salve Regina in Spanish, in customary wording of unverified origin
+      es: La Salve en español, en su texto habitual, de origen no verificado
+      pt: A Salve-Rainha em espanhol, em seu texto habitual, de origem não verificada
   - id: ember
     gives:
-      en: The Salve Regina and the Decade Prayer; both Acts of Consecration in English and Portuguese, the long one by St Louis de Montfort
-      es: La Salve y la oración de la decena; las dos consagraciones en inglés y portugués, la larga de san Luis María Grignion de Montfort
-      pt: A Salve-Rainha e a oração da dezena; as duas consagrações em inglês e português, a longa de São Luís Maria Grignion de Montfort
+      en: The Salve Regina and the Decade Prayer in Latin, English and Portuguese; the Litany in Portuguese; the Regina Caeli and both Acts of Consecration in English and Portuguese, the long one by St Louis de Montfort
+      es: La Salve y la oración de la decena en latín, inglés y portugués; las letanías en portugués; el Regina Caeli y las dos consagraciones en inglés y portugués, la larga de san Luis María Grignion de Montfort
+      pt: A Salve-Rainha e a oração da dezena em latim, inglês e português; a Ladainha em português; o Regina Caeli e as duas consagrações em inglês e português, a longa de São Luís Maria Grignion de Montfort
   - id: hodie
     gives:
-      en: The Reparation Prayer, the headings and the rubrics are model-written. The long Consecration in Spanish is model-translated. The Pardon, Angel’s, Eucharistic and Sacrifice Prayers, and the short Consecration in Latin and Spanish, are the customary wording as a model recalls it, checked against no edition.
-      es: La oración de reparación, los encabezados y las rúbricas fueron escritos por un modelo. La consagración larga en español fue traducida por un modelo. Las oraciones del perdón, del Ángel, eucarística y del sacrificio, y la consagración breve en latín y español, siguen el texto habitual según lo recuerda un modelo, sin cotejo con ninguna edición.
-      pt: A oração de reparação, os cabeçalhos e as rubricas foram escritos por um modelo. A consagração longa em espanhol foi traduzida por um modelo. As orações do perdão, do Anjo, eucarística e do sacrifício, e a consagração breve em latim e espanhol, seguem o texto habitual como um modelo o recorda, sem conferência com nenhuma edição.
+      en: The Reparation Prayer, the headings and the rubrics are model-written. The long Consecration in Spanish is model-translated. So are the versicles, the collects and the antiphons’ other translations, from the Latin. The Pardon, Angel’s, Eucharistic and Sacrifice Prayers, and the short Consecration in Latin and Spanish, are the customary wording as a model recalls it, checked against no edition.
+      es: La oración de reparación, los encabezados y las rúbricas fueron escritos por un modelo. La consagración larga en español fue traducida por un modelo. También lo fueron, del latín, los versículos, las oraciones y las demás versiones de las antífonas. Las oraciones del perdón, del Ángel, eucarística y del sacrificio, y la consagración breve en latín y español, siguen el texto habitual según lo recuerda un modelo, sin cotejo con ninguna edición.
+      pt: A oração de reparação, os cabeçalhos e as rubricas foram escritos por um modelo. A consagração longa em espanhol foi traduzida por um modelo. Também o foram, do latim, os versículos, as orações e as demais versões das antífonas. As orações do perdão, do Anjo, eucarística e do sacrifício, e a consagração breve em latim e espanhol, seguem o texto habitual como um modelo o recorda, sem conferência com nenhuma edição.

@@ -12,21 +12,21 @@ sources:
       pt: As meditações e orações em inglês e português. Na quinta estação, “os judeus” foi trocado por “os algozes”.
   - id: divinum-officium
     gives:
-      en: The Stabat Mater and the closing collect
-      es: El Stabat Mater y la oración final
-      pt: O Stabat Mater e a oração final
+      en: The Latin of the Stabat Mater and of the closing collect
+      es: El latín del Stabat Mater y de la oración final
+      pt: O latim do Stabat Mater e da oração final
   - id: prosary
     gives:
-      en: The versicle, and the opening prayer in Spanish
-      es: El versículo, y la oración inicial en español
-      pt: O versículo, e a oração inicial em espanhol
+      en: The versicle in Latin, English and Spanish; the Glory Be in Spanish
+      es: El versículo en latín, inglés y español; el Gloria al Padre en español
+      pt: O versículo em latim, inglês e espanhol; o Glória ao Pai em espanhol
   - id: missale-romanum
     gives:
-      en: The common prayers in Spanish
-      es: Las oraciones comunes en español
-      pt: As orações comuns em espanhol
+      en: The other common prayers in Spanish, in customary wording of unverified origin
+      es: Las demás oraciones comunes en español, en su texto habitual, de origen no verificado
+      pt: As demais orações comuns em espanhol, em seu texto habitual, de origem não verificada
   - id: hodie
     gives:
-      en: Each station’s meditation and prayer in Spanish, and the versicle in Portuguese, are model-translated. The headings are model-written.
-      es: La meditación y la oración de cada estación en español, y el versículo en portugués, fueron traducidos por un modelo. Los encabezados fueron escritos por un modelo.
-      pt: A meditação e a oração de cada estação em espanhol, e o versículo em português, foram traduzidos por um modelo. Os cabeçalhos foram escritos por um modelo.
+      en: The Stabat Mater, the closing collect, the meditations and their prayers in Spanish, and the versicle in Portuguese are model-translated. The headings are model-written.
+      es: El Stabat Mater, la oración final, las meditaciones y sus oraciones en español y el versículo en portugués fueron traducidos por un modelo. Los encabezados fueron escritos por un modelo.
+      pt: O Stabat Mater, a oração final, as meditações e suas orações em espanhol e o versículo em português foram traduzidos por um modelo. Os cabeçalhos foram escritos por um modelo.

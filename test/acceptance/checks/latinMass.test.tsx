@@ -126,7 +126,15 @@ describe('Content Sources', () => {
     expect(await screen.findByRole('heading', { name: /own texts \(model-translated\)/ })).toBeOnTheScreen();
   });
 
-  it('says that the rights of the 1962 translations are unverified', async () => {
-    expect(await screen.findByText(/hand missals.*unverified/)).toBeOnTheScreen();
+  it.each([
+    ['English', /^Douay-Rheims.*Gospels and Passions in English/],
+    ['Spanish', /^Torres Amat.*Gospels and Passions in Spanish/],
+    ['Portuguese', /Figueiredo.*Gospels and Passions in Portuguese/],
+  ])('names the Bible that is read in %s', async (_, credit) => {
+    expect(await screen.findByText(credit)).toBeOnTheScreen();
+  });
+
+  it('says that the rights of the English hymns are unverified', async () => {
+    expect(await screen.findByText(/English hymns.*unverified/)).toBeOnTheScreen();
   });
 });
