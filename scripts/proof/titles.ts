@@ -18,6 +18,7 @@ export const TITLES: Record<string, string> = {
   hours: 'Horæ',
   'hours/psalm': 'Psalmi et cantica',
   'ordinary-form': 'Forma ordinaria',
+  'around-mass': 'Ante et post Missam',
   prayers: 'Orationes',
   rosary: 'Rosarium',
   marian: 'Preces mariales',
