@@ -283,7 +283,7 @@ ibat-iesus-in-civitatem:
   rows:
     ibat-iesus:
       en: Jesus was going into a city that is called Naim; and behold, a dead man was being carried out, the only son of his mother.
-      es: Iba Jesús a una ciudad llamada Naím; y he aquí que sacaban a un difunto, hijo único de su madre.
+      es: Iba Jesús a una ciudad llamada Naín; y he aquí que sacaban a un difunto, hijo único de su madre.
       pt: Jesus ia para uma cidade chamada Naim; e eis que levavam para fora um defunto, filho único de sua mãe.
 
 propheta-magnus-surrexit:
@@ -380,7 +380,7 @@ erat-quidam-regulus:
   rows:
     erat-quidam:
       en: There was a certain ruler whose son was sick at Capharnaum. When he had heard that Jesus was coming into Galilee, he prayed Him to heal his son.
-      es: Había un oficial del rey cuyo hijo estaba enfermo en Cafarnaúm. Este, habiendo oído que Jesús venía a Galilea, le rogaba que sanara a su hijo.
+      es: Había un oficial del rey cuyo hijo estaba enfermo en Cafarnaún. Este, habiendo oído que Jesús venía a Galilea, le rogaba que sanara a su hijo.
       pt: Havia um oficial do rei cujo filho estava doente em Cafarnaum. Tendo ouvido que Jesus vinha para a Galileia, ele lhe rogava que curasse o seu filho.
 
 cognovit-autem-pater:
