@@ -3,9 +3,16 @@ ioann-1-19-28:
   checksum: wciqkaup
   title: sequentia-ioannem
   citation: Ioann 1:19-28
+  opening: in-illo-tempore
   rows:
-    in-illo: { verse: Ioann 1:19 }
-    et-confessus: { verse: Ioann 1:20 }
+    miserunt-iudaei:
+      verse: Ioann 1:19
+      en: { starts: the Jews sent, reword: { 'to him, to ask': 'to John, to ask' } }
+      es: { starts: los judíos le, reword: { le enviaron: enviaron, 'levitas,': 'levitas a Juan,' } }
+      pt: { starts: os judeus, reword: { lhe enviaram: enviaram, levitas a: 'levitas a João, a' } }
+    et-confessus:
+      verse: Ioann 1:20
+      pt: { reword: { Porque ele: E ele } }
     et-interrogaverunt: { verse: Ioann 1:21 }
     dixerunt-ergo: { verse: Ioann 1:22 }
     ait-ego: { verse: Ioann 1:23 }
@@ -22,7 +29,11 @@ ioann-2-1-11:
   citation: Ioann 2:1-11
   opening: in-illo-tempore
   rows:
-    nuptiae-factae: { verse: Ioann 2:1 }
+    nuptiae-factae:
+      verse: Ioann 2:1
+      en: { starts: there was a }
+      es: { starts: se celebraron }
+      pt: { starts: se celebraram, reword: { se celebraram: Celebraram-se } }
     vocatus-est: { verse: Ioann 2:2 }
     et-deficiente: { verse: Ioann 2:3 }
     et-dicit: { verse: Ioann 2:4 }
@@ -31,7 +42,9 @@ ioann-2-1-11:
     dicit-eis: { verse: Ioann 2:7 }
     et-dicit-eis: { verse: Ioann 2:8 }
     ut-autem: { verse: Ioann 2:9 }
-    et-dicit-ei: { verse: Ioann 2:10 }
+    et-dicit-ei:
+      verse: Ioann 2:10
+      es: { reword: { para lo último: hasta ahora } }
     hoc-fecit: { verse: Ioann 2:11 }
 
 ioann-5-1-15:
@@ -41,13 +54,21 @@ ioann-5-1-15:
   citation: Ioann 5:1-15
   opening: in-illo-tempore
   rows:
-    erat-dies: { verse: Ioann 5:1 }
+    erat-dies:
+      verse: Ioann 5:1
+      en: { reword: { After these things was: There was } }
+      es: { starts: siendo }
+      pt: { starts: era dia }
     est-autem: { verse: Ioann 5:2 }
     in-his: { verse: Ioann 5:3 }
     angelus-autem: { verse: Ioann 5:4 }
     erat-autem: { verse: Ioann 5:5 }
-    hunc-cum: { verse: Ioann 5:6 }
-    respondit-ei: { verse: Ioann 5:7 }
+    hunc-cum:
+      verse: Ioann 5:6
+      es: { reword: { ser de edad avanzada: que llevaba ya mucho tiempo } }
+    respondit-ei:
+      verse: Ioann 5:7
+      es: { reword: { 'por lo cual,': pues } }
     dicit-ei: { verse: Ioann 5:8 }
     et-statim: { verse: Ioann 5:9 }
     dicebant-ergo: { verse: Ioann 5:10 }
@@ -64,7 +85,11 @@ ioann-8-21-29:
   citation: Ioann 8:21-29
   opening: dixit-iesus-turbis-iudaeorum
   rows:
-    ego-vado: { verse: Ioann 8:21 }
+    ego-vado:
+      verse: Ioann 8:21
+      en: { starts: 'I go, and' }
+      es: { starts: Yo me voy }
+      pt: { starts: Eu retiro }
     dicebant-ergo: { verse: Ioann 8:22 }
     et-dicebat: { verse: Ioann 8:23 }
     dixi-ergo: { verse: Ioann 8:24 }
@@ -81,7 +106,11 @@ ioann-4-5-42:
   citation: Ioann 4:5-42
   opening: in-illo-tempore
   rows:
-    venit-iesus: { verse: Ioann 4:5 }
+    venit-iesus:
+      verse: Ioann 4:5
+      en: { reword: { He cometh therefore: Jesus cometh } }
+      es: { reword: { Llegó pues: Llegó Jesús } }
+      pt: { reword: { Veio pois: Veio Jesus } }
     erat-autem: { verse: Ioann 4:6 }
     venit-mulier: { verse: Ioann 4:7 }
     discipuli-enim: { verse: Ioann 4:8 }
@@ -127,7 +156,10 @@ ioann-8-1-11:
   citation: Ioann 8:1-11
   opening: in-illo-tempore
   rows:
-    perrexit-iesus: { verse: Ioann 8:1 }
+    perrexit-iesus:
+      verse: Ioann 8:1
+      en: { starts: Jesus }
+      pt: { starts: foi Jesus }
     et-diluculo: { verse: Ioann 8:2 }
     adducunt-autem: { verse: Ioann 8:3 }
     et-dixerunt: { verse: Ioann 8:4 }
@@ -146,11 +178,17 @@ ioann-6-1-15:
   citation: Ioann 6:1-15
   opening: in-illo-tempore
   rows:
-    abiit-iesus: { verse: Ioann 6:1 }
+    abiit-iesus:
+      verse: Ioann 6:1
+      en: { starts: Jesus }
+      es: { starts: pasó }
+      pt: { starts: passou }
     et-sequebatur: { verse: Ioann 6:2 }
     subiit-ergo: { verse: Ioann 6:3 }
     erat-autem: { verse: Ioann 6:4 }
-    cum-sublevasset: { verse: Ioann 6:5 }
+    cum-sublevasset:
+      verse: Ioann 6:5
+      pt: { reword: { Com que compraremos: Onde compraremos } }
     hoc-autem: { verse: Ioann 6:6 }
     respondit-ei: { verse: Ioann 6:7 }
     dicit-ei: { verse: Ioann 6:8 }
@@ -169,14 +207,19 @@ ioann-2-13-25:
   citation: Ioann 2:13-25
   opening: in-illo-tempore
   rows:
-    prope-erat: { verse: Ioann 2:13 }
+    prope-erat:
+      verse: Ioann 2:13
+      en: { starts: the pasch }
+      pt: { starts: como estava }
     et-invenit: { verse: Ioann 2:14 }
     et-cum: { verse: Ioann 2:15 }
     et-his: { verse: Ioann 2:16 }
     recordati-sunt: { verse: Ioann 2:17 }
     responderunt-ergo: { verse: Ioann 2:18 }
     respondit-iesus: { verse: Ioann 2:19 }
-    dixerunt-ergo: { verse: Ioann 2:20 }
+    dixerunt-ergo:
+      verse: Ioann 2:20
+      es: { reword: { reedificación: edificación } }
     ille-autem: { verse: Ioann 2:21 }
     cum-ergo: { verse: Ioann 2:22 }
     cum-autem: { verse: Ioann 2:23 }
@@ -190,10 +233,15 @@ ioann-7-14-31:
   citation: Ioann 7:14-31
   opening: in-illo-tempore
   rows:
-    iam-die: { verse: Ioann 7:14 }
+    iam-die:
+      verse: Ioann 7:14
+      es: { starts: hacia }
+      pt: { starts: estando }
     et-mirabantur: { verse: Ioann 7:15 }
     respondit-eis: { verse: Ioann 7:16 }
-    si-quis: { verse: Ioann 7:17 }
+    si-quis:
+      verse: Ioann 7:17
+      es: { reword: { la voluntad de este: su voluntad } }
     qui-a: { verse: Ioann 7:18 }
     nonne-moyses: { verse: Ioann 7:19 }
     quid-me: { verse: Ioann 7:20 }
@@ -207,7 +255,11 @@ ioann-7-14-31:
     clamabat-ergo: { verse: Ioann 7:28 }
     ego-scio: { verse: Ioann 7:29 }
     quaerebant-ergo: { verse: Ioann 7:30 }
-    de-turba: { verse: Ioann 7:31 }
+    de-turba:
+      verse: Ioann 7:31
+      en: { before: and said }
+      es: { before: y decían }
+      pt: { before: e diziam }
 
 ioann-9-1-38:
   from: do:missa/Tempora/Quad4-3:Evangelium
@@ -216,7 +268,10 @@ ioann-9-1-38:
   citation: Ioann 9:1-38
   opening: in-illo-tempore
   rows:
-    praeteriens-iesus: { verse: Ioann 9:1 }
+    praeteriens-iesus:
+      verse: Ioann 9:1
+      en: { starts: Jesus }
+      pt: { starts: passando }
     et-interrogaverunt: { verse: Ioann 9:2 }
     respondit-iesus: { verse: Ioann 9:3 }
     me-oportet: { verse: Ioann 9:4 }
@@ -249,12 +304,24 @@ ioann-9-1-38:
     scimus-autem: { verse: Ioann 9:31 }
     a-saeculo: { verse: Ioann 9:32 }
     nisi-esset: { verse: Ioann 9:33 }
-    responderunt-et: { verse: Ioann 9:34 }
+    responderunt-et:
+      verse: Ioann 9:34
+      es: { reword: { Saliste del vientre de tu madre envuelto: Naciste todo } }
     audivit-iesus: { verse: Ioann 9:35 }
     respondit-ille-et: { verse: Ioann 9:36 }
     et-dixit-ei: { verse: Ioann 9:37 }
-    at-ille: { verse: Ioann 9:38 }
-    et-procidens: { verse: Ioann 9:38, cue: genuflect, cueAfter: stand }
+    at-ille:
+      verse: Ioann 9:38
+      en: { before: And falling }
+      es: { before: Y postrándose }
+      pt: { before: E prostrando }
+    et-procidens:
+      verse: Ioann 9:38
+      cue: genuflect
+      cueAfter: stand
+      en: { starts: And falling }
+      es: { starts: Y postrándose }
+      pt: { starts: E prostrando }
 
 ioann-11-1-45:
   from: do:missa/Tempora/Quad4-5:Evangelium
@@ -263,10 +330,15 @@ ioann-11-1-45:
   citation: Ioann 11:1-45
   opening: in-illo-tempore
   rows:
-    erat-quidam: { verse: Ioann 11:1 }
+    erat-quidam:
+      verse: Ioann 11:1
+      en: { starts: there was }
+      pt: { reword: { Estava pois: Estava } }
     maria-autem: { verse: Ioann 11:2 }
     miserunt-ergo: { verse: Ioann 11:3 }
-    audiens-autem: { verse: Ioann 11:4 }
+    audiens-autem:
+      verse: Ioann 11:4
+      es: { reword: { Oyendo: Oyéndolo } }
     diligebat-autem: { verse: Ioann 11:5 }
     ut-ergo: { verse: Ioann 11:6 }
     deinde-post: { verse: Ioann 11:7 }
@@ -316,7 +388,13 @@ ioann-8-12-20:
   citation: Ioann 8:12-20
   opening: in-illo-tempore
   rows:
-    locutus-est: { verse: Ioann 8:12 }
+    locutus-est:
+      verse: Ioann 8:12
+      en: { starts: Jesus spoke, reword: { to them: to the multitudes of the Jews } }
+      es:
+        reword:
+          Y volviendo Jesús a hablar al pueblo, dijo: Habló Jesús a la multitud de los judíos, diciendo
+      pt: { starts: falou, reword: { 'Jesus,': 'Jesus às multidões dos judeus,' } }
     dixerunt-ergo: { verse: Ioann 8:13 }
     respondit-iesus: { verse: Ioann 8:14 }
     vos-secundum: { verse: Ioann 8:15 }
@@ -337,11 +415,15 @@ ioann-8-46-59:
     qui-ex: { verse: Ioann 8:47 }
     responderunt-ergo: { verse: Ioann 8:48 }
     respondit-iesus: { verse: Ioann 8:49 }
-    ego-autem: { verse: Ioann 8:50 }
+    ego-autem:
+      verse: Ioann 8:50
+      es: { reword: { y él me vindicará: y juzga } }
     amen-amen: { verse: Ioann 8:51 }
     dixerunt-ergo: { verse: Ioann 8:52 }
     numquid-tu: { verse: Ioann 8:53 }
-    respondit-iesus-si: { verse: Ioann 8:54 }
+    respondit-iesus-si:
+      verse: Ioann 8:54
+      pt: { reword: { eu glorifico: eu me glorifico } }
     et-non: { verse: Ioann 8:55 }
     abraham-pater: { verse: Ioann 8:56 }
     dixerunt-ergo-iudaei: { verse: Ioann 8:57 }
@@ -355,14 +437,28 @@ ioann-7-32-39:
   citation: Ioann 7:32-39
   opening: in-illo-tempore
   rows:
-    miserunt-principes: { verse: Ioann 7:32 }
+    miserunt-principes:
+      verse: Ioann 7:32
+      en: { starts: the rulers, reword: { apprehend him: apprehend Jesus } }
+      es:
+        starts: los príncipes
+        reword: { 'de los sacerdotes,': y los fariseos, prenderle: prender a Jesús }
+      pt: { starts: os príncipes, reword: { o prenderem: prenderem a Jesus } }
     dixit-ergo: { verse: Ioann 7:33 }
-    quaeretis-me: { verse: Ioann 7:34 }
+    quaeretis-me:
+      verse: Ioann 7:34
+      es: { reword: { voy a estar: estoy } }
     dixerunt-ergo: { verse: Ioann 7:35 }
-    quis-est: { verse: Ioann 7:36 }
+    quis-est:
+      verse: Ioann 7:36
+      es: { reword: { voy a estar: estoy } }
     in-novissimo: { verse: Ioann 7:37 }
     qui-credit: { verse: Ioann 7:38 }
-    hoc-autem: { verse: Ioann 7:39 }
+    hoc-autem:
+      verse: Ioann 7:39
+      en: { before: for as yet }
+      es: { before: pues aun }
+      pt: { before: porque ainda }
 
 ioann-7-1-13:
   from: do:missa/Tempora/Quad5-2:Evangelium
@@ -371,7 +467,11 @@ ioann-7-1-13:
   citation: Ioann 7:1-13
   opening: in-illo-tempore
   rows:
-    ambulabat-iesus: { verse: Ioann 7:1 }
+    ambulabat-iesus:
+      verse: Ioann 7:1
+      en: { starts: Jesus }
+      es: { starts: andaba }
+      pt: { starts: andava }
     erat-autem: { verse: Ioann 7:2 }
     dixerunt-autem: { verse: Ioann 7:3 }
     nemo-quippe: { verse: Ioann 7:4 }
@@ -383,7 +483,9 @@ ioann-7-1-13:
     ut-autem: { verse: Ioann 7:10 }
     iudaei-ergo: { verse: Ioann 7:11 }
     et-murmur: { verse: Ioann 7:12 }
-    nemo-tamen: { verse: Ioann 7:13 }
+    nemo-tamen:
+      verse: Ioann 7:13
+      es: { reword: { osaba declararse públicamente a favor suyo: hablaba públicamente de él } }
 
 ioann-10-22-38:
   from: do:missa/Tempora/Quad5-3:Evangelium
@@ -392,7 +494,10 @@ ioann-10-22-38:
   citation: Ioann 10:22-38
   opening: in-illo-tempore
   rows:
-    facta-sunt: { verse: Ioann 10:22 }
+    facta-sunt:
+      verse: Ioann 10:22
+      en: { starts: it was the feast }
+      pt: { starts: em Jerusalém }
     et-ambulabat: { verse: Ioann 10:23 }
     circumdederunt-ergo: { verse: Ioann 10:24 }
     respondit-eis: { verse: Ioann 10:25 }
@@ -417,8 +522,19 @@ ioann-11-47-54:
   citation: Ioann 11:47-54
   opening: in-illo-tempore
   rows:
-    collegerunt-pontifices: { verse: Ioann 11:47 }
-    si-dimittimus: { verse: Ioann 11:48 }
+    collegerunt-pontifices:
+      verse: Ioann 11:47
+      en:
+        reword:
+          priests therefore, and the Pharisees,: priests and the Pharisees
+          council: council against Jesus
+      es: { starts: los pontífices, reword: { consejo: consejo contra Jesús } }
+      pt:
+        starts: se ajuntaram
+        reword: { se ajuntaram: Ajuntaram-se, conselho: conselho contra Jesus }
+    si-dimittimus:
+      verse: Ioann 11:48
+      es: { reword: { 'arruinarán nuestra ciudad,': nos quitarán nuestro lugar } }
     unus-autem: { verse: Ioann 11:49 }
     nec-cogitatis: { verse: Ioann 11:50 }
     hoc-autem: { verse: Ioann 11:51 }
@@ -433,7 +549,11 @@ ioann-12-10-36:
   citation: Ioann 12:10-36
   opening: in-illo-tempore
   rows:
-    cogitaverunt-principes: { verse: Ioann 12:10 }
+    cogitaverunt-principes:
+      verse: Ioann 12:10
+      en: { starts: the chief }
+      es: { starts: los príncipes }
+      pt: { starts: os príncipes }
     quia-multi: { verse: Ioann 12:11 }
     in-crastinum: { verse: Ioann 12:12 }
     acceperunt-ramos: { verse: Ioann 12:13 }
@@ -447,15 +567,23 @@ ioann-12-10-36:
     hi-ergo: { verse: Ioann 12:21 }
     venit-philippus: { verse: Ioann 12:22 }
     iesus-autem: { verse: Ioann 12:23 }
-    amen-amen: { verse: Ioann 12:24 }
-    ipsum-solum: { verse: Ioann 12:25 }
+    amen-amen:
+      verse: Ioann 12:24
+      es: { before: queda infecundo }
+    ipsum-solum:
+      verse: Ioann 12:25
+      es:
+        - { from: gospel:Ioann 12:24, starts: queda infecundo, reword: { infecundo: solo } }
+        - { from: gospel:Ioann 12:25 }
     si-quis: { verse: Ioann 12:26 }
     nunc-anima: { verse: Ioann 12:27 }
     pater-clarifica: { verse: Ioann 12:28 }
     turba-ergo: { verse: Ioann 12:29 }
     respondit-iesus: { verse: Ioann 12:30 }
     nunc-iudicium: { verse: Ioann 12:31 }
-    et-ego: { verse: Ioann 12:32 }
+    et-ego:
+      verse: Ioann 12:32
+      es: { reword: { en alto en la tierra: en alto de la tierra } }
     hoc-autem: { verse: Ioann 12:33 }
     respondit-ei: { verse: Ioann 12:34 }
     dixit-ergo: { verse: Ioann 12:35 }
@@ -467,13 +595,18 @@ ioann-12-1-9:
   title: sequentia-ioannem
   citation: Ioann 12:1-9
   rows:
-    ante-sex: { verse: Ioann 12:1 }
+    ante-sex:
+      verse: Ioann 12:1
+      en: { starts: six days, reword: { came to: Jesus came to } }
+      pt: { reword: { dias pois: dias, a que Jesus: a quem Jesus } }
     fecerunt-autem: { verse: Ioann 12:2 }
     maria-ergo: { verse: Ioann 12:3 }
     dixit-ergo: { verse: Ioann 12:4 }
     quare-hoc: { verse: Ioann 12:5 }
     dixit-autem: { verse: Ioann 12:6 }
-    dixit-ergo-iesus: { verse: Ioann 12:7 }
+    dixit-ergo-iesus:
+      verse: Ioann 12:7
+      es: { reword: { emplee: guarde } }
     pauperes-enim: { verse: Ioann 12:8 }
     cognovit-ergo: { verse: Ioann 12:9 }
 
@@ -506,7 +639,11 @@ ioann-21-1-14:
   citation: Ioann 21:1-14
   opening: in-illo-tempore
   rows:
-    manifestavit-se: { verse: Ioann 21:1 }
+    manifestavit-se:
+      verse: Ioann 21:1
+      en: { starts: Jesus }
+      es: { starts: Jesús }
+      pt: { starts: tornou }
     erant-simul: { verse: Ioann 21:2 }
     dicit-eis: { verse: Ioann 21:3 }
     mane-autem: { verse: Ioann 21:4 }
@@ -516,7 +653,9 @@ ioann-21-1-14:
     alii-autem: { verse: Ioann 21:8 }
     ut-ergo: { verse: Ioann 21:9 }
     dicit-eis-iesus: { verse: Ioann 21:10 }
-    ascendit-simon: { verse: Ioann 21:11 }
+    ascendit-simon:
+      verse: Ioann 21:11
+      pt: { reword: { sendo tão grandes: sendo tantos } }
     dicit-eis-iesus-venite: { verse: Ioann 21:12 }
     et-venit: { verse: Ioann 21:13 }
     hoc-iam: { verse: Ioann 21:14 }
@@ -528,7 +667,11 @@ ioann-20-11-18:
   citation: Ioann 20:11-18
   opening: in-illo-tempore
   rows:
-    maria-stabat: { verse: Ioann 20:11 }
+    maria-stabat:
+      verse: Ioann 20:11
+      en: { starts: Mary }
+      es: { starts: María }
+      pt: { starts: Maria }
     et-vidit: { verse: Ioann 20:12 }
     dicunt-ei: { verse: Ioann 20:13 }
     haec-cum: { verse: Ioann 20:14 }
@@ -544,7 +687,10 @@ ioann-20-1-9:
   citation: Ioann 20:1-9
   opening: in-illo-tempore
   rows:
-    una-sabbati: { verse: Ioann 20:1 }
+    una-sabbati:
+      verse: Ioann 20:1
+      en: { starts: on the first }
+      pt: { reword: { dia porém: dia } }
     cucurrit-ergo: { verse: Ioann 20:2 }
     exiit-ergo: { verse: Ioann 20:3 }
     currebant-autem: { verse: Ioann 20:4 }
@@ -561,14 +707,19 @@ ioann-20-19-31:
   citation: Ioann 20:19-31
   opening: in-illo-tempore
   rows:
-    cum-sero: { verse: Ioann 20:19 }
+    cum-sero:
+      verse: Ioann 20:19
+      en: { starts: when it was }
+      pt: { reword: { Chegada porém: Chegada } }
     et-cum: { verse: Ioann 20:20 }
     dixit-ergo: { verse: Ioann 20:21 }
     haec-cum: { verse: Ioann 20:22 }
     quorum-remiseritis: { verse: Ioann 20:23 }
     thomas-autem: { verse: Ioann 20:24 }
     dixerunt-ergo: { verse: Ioann 20:25 }
-    et-post: { verse: Ioann 20:26 }
+    et-post:
+      verse: Ioann 20:26
+      es: { reword: { en el mismo lugar: dentro } }
     deinde-dicit: { verse: Ioann 20:27 }
     respondit-thomas: { verse: Ioann 20:28 }
     dixit-ei-iesus: { verse: Ioann 20:29 }
@@ -611,7 +762,11 @@ ioann-16-5-14:
   citation: Ioann 16:5-14
   opening: dixit-iesus-discipulis-suis
   rows:
-    vado-ad: { verse: Ioann 16:5 }
+    vado-ad:
+      verse: Ioann 16:5
+      en: { starts: I go to }
+      es: { starts: me voy }
+      pt: { starts: vou eu }
     sed-quia: { verse: Ioann 16:6 }
     sed-ego: { verse: Ioann 16:7 }
     et-cum: { verse: Ioann 16:8 }
@@ -629,7 +784,11 @@ ioann-16-23-30:
   citation: Ioann 16:23-30
   opening: dixit-iesus-discipulis-suis
   rows:
-    amen-amen: { verse: Ioann 16:23 }
+    amen-amen:
+      verse: Ioann 16:23
+      en: { starts: 'Amen, amen' }
+      es: { starts: En verdad }
+      pt: { starts: Em verdade }
     usque-modo: { verse: Ioann 16:24 }
     haec-in: { verse: Ioann 16:25 }
     in-illo: { verse: Ioann 16:26 }
@@ -645,8 +804,14 @@ ioann-17-1-11:
   citation: Ioann 17:1-11
   opening: in-illo-tempore
   rows:
-    sublevatis-iesus: { verse: Ioann 17:1 }
-    sicut-dedisti: { verse: Ioann 17:2 }
+    sublevatis-iesus:
+      verse: Ioann 17:1
+      en: { starts: lifting, reword: { he said: Jesus said } }
+      es: { starts: levantando, reword: { levantando: Levantando Jesús } }
+      pt: { starts: levantando, reword: { levantando: Levantando Jesus } }
+    sicut-dedisti:
+      verse: Ioann 17:2
+      es: { reword: { señalado: dado } }
     haec-est: { verse: Ioann 17:3 }
     ego-te: { verse: Ioann 17:4 }
     et-nunc: { verse: Ioann 17:5 }
@@ -655,7 +820,11 @@ ioann-17-1-11:
     quia-verba: { verse: Ioann 17:8 }
     ego-pro: { verse: Ioann 17:9 }
     et-mea: { verse: Ioann 17:10 }
-    et-iam: { verse: Ioann 17:11 }
+    et-iam:
+      verse: Ioann 17:11
+      en: { before: Holy Father }
+      es: { before: ¡Oh Padre }
+      pt: { before: Padre Santo, reword: { não estou jamais: já não estou } }
 
 ioann-15-26-27:
   from: do:missa/Tempora/Pasc6-0:Evangelium
@@ -664,7 +833,11 @@ ioann-15-26-27:
   citation: Ioann 15:26-27; 16:1-4
   opening: dixit-iesus-discipulis-suis
   rows:
-    cum-venerit: { verse: Ioann 15:26 }
+    cum-venerit:
+      verse: Ioann 15:26
+      en: { starts: when the }
+      es: { starts: cuando }
+      pt: { reword: { Quando porém: Quando } }
     et-vos: { verse: Ioann 15:27 }
     haec-locutus: { verse: Ioann 16:1 }
     absque-synagogis: { verse: Ioann 16:2 }
@@ -693,15 +866,27 @@ ioann-14-23-31:
   citation: Ioann 14:23-31
   opening: dixit-iesus-discipulis-suis
   rows:
-    si-quis: { verse: Ioann 14:23 }
+    si-quis:
+      verse: Ioann 14:23
+      en: { starts: If any }
+      es: { starts: Cualquiera }
+      pt: { starts: Se algum }
     qui-non: { verse: Ioann 14:24 }
     haec-locutus: { verse: Ioann 14:25 }
     paraclitus-autem: { verse: Ioann 14:26 }
     pacem-relinquo: { verse: Ioann 14:27 }
     audistis-quia: { verse: Ioann 14:28 }
-    et-nunc: { verse: Ioann 14:29 }
+    et-nunc:
+      verse: Ioann 14:29
+      es: { reword: { os confirméis en la fe: creáis } }
     iam-non: { verse: Ioann 14:30 }
-    sed-ut: { verse: Ioann 14:31 }
+    sed-ut:
+      verse: Ioann 14:31
+      en: { before: Arise }
+      es:
+        before: levantaos
+        reword: { y que cumplo con lo que me ha mandado: cumplo con lo que el Padre me ha mandado }
+      pt: { before: levantai, reword: { e que faço como ele: faço como o Pai } }
 
 ioann-3-16-21:
   from: do:missa/Tempora/Pasc7-1:Evangelium
@@ -710,7 +895,11 @@ ioann-3-16-21:
   citation: Ioann 3:16-21
   opening: dixit-iesus-nicodemo
   rows:
-    sic-deus: { verse: Ioann 3:16 }
+    sic-deus:
+      verse: Ioann 3:16
+      en: { starts: God so }
+      es: { starts: amó tanto }
+      pt: { starts: assim amou }
     non-enim: { verse: Ioann 3:17 }
     qui-credit: { verse: Ioann 3:18 }
     hoc-est: { verse: Ioann 3:19 }
@@ -748,9 +937,15 @@ ioann-6-44-52:
     amen-amen: { verse: Ioann 6:47 }
     ego-sum: { verse: Ioann 6:48 }
     patres-vestri: { verse: Ioann 6:49 }
-    hic-est: { verse: Ioann 6:50 }
-    ego-sum-panis: { verse: Ioann 6:51 }
-    si-quis: { verse: Ioann 6:52 }
+    hic-est:
+      verse: Ioann 6:50
+      pt: { reword: { desceu: desce } }
+    ego-sum-panis:
+      verse: Ioann 6:51
+      es: { before: Quien comiere }
+    si-quis:
+      verse: Ioann 6:52
+      es: { from: gospel:Ioann 6:51, starts: Quien comiere }
 
 ioann-6-56-59:
   from: do:missa/Tempora/Pent01-4:Evangelium
@@ -759,10 +954,20 @@ ioann-6-56-59:
   citation: Ioann 6:56-59
   opening: dixit-iesus-turbis-iudaeorum
   rows:
-    caro-mea: { verse: Ioann 6:56 }
-    qui-manducat: { verse: Ioann 6:57 }
-    sicut-misit: { verse: Ioann 6:58 }
-    hic-est: { verse: Ioann 6:59 }
+    caro-mea:
+      verse: Ioann 6:56
+      en: { starts: my flesh }
+      es: { from: gospel:Ioann 6:55, starts: mi carne }
+      pt: { starts: a minha carne }
+    qui-manducat:
+      verse: Ioann 6:57
+      es: { from: gospel:Ioann 6:56 }
+    sicut-misit:
+      verse: Ioann 6:58
+      es: { from: gospel:Ioann 6:57 }
+    hic-est:
+      verse: Ioann 6:59
+      es: { from: gospel:Ioann 6:58 }
 
 ioann-19-31-37:
   from: do:missa/Tempora/Pent02-5:Evangelium
@@ -771,7 +976,10 @@ ioann-19-31-37:
   citation: Ioann 19:31-37
   opening: in-illo-tempore
   rows:
-    iudaei-quoniam: { verse: Ioann 19:31 }
+    iudaei-quoniam:
+      verse: Ioann 19:31
+      en: { starts: the Jews }
+      pt: { starts: os judeus }
     venerunt-ergo: { verse: Ioann 19:32 }
     ad-iesum: { verse: Ioann 19:33 }
     sed-unus: { verse: Ioann 19:34 }
@@ -786,13 +994,21 @@ ioann-4-46-53:
   citation: Ioann 4:46-53
   opening: in-illo-tempore
   rows:
-    erat-quidam: { verse: Ioann 4:46 }
+    erat-quidam:
+      verse: Ioann 4:46
+      en: { starts: there was a }
+      es: { starts: Había en }
+      pt: { starts: Havia, reword: { Havia porém ali: Havia } }
     hic-cum: { verse: Ioann 4:47 }
     dixit-ergo: { verse: Ioann 4:48 }
     dicit-ad: { verse: Ioann 4:49 }
     dicit-ei: { verse: Ioann 4:50 }
-    iam-autem: { verse: Ioann 4:51 }
-    interrogabat-ergo: { verse: Ioann 4:52 }
+    iam-autem:
+      verse: Ioann 4:51
+      es: { reword: { Yendo ya: Bajando ya } }
+    interrogabat-ergo:
+      verse: Ioann 4:52
+      es: { reword: { las siete: la hora séptima } }
     cognovit-ergo: { verse: Ioann 4:53 }
 
 ioann-19-25-27:
@@ -802,7 +1018,10 @@ ioann-19-25-27:
   citation: Ioann 19:25-27
   opening: in-illo-tempore
   rows:
-    stabant-iuxta: { verse: Ioann 19:25 }
+    stabant-iuxta:
+      verse: Ioann 19:25
+      en: { starts: there stood }
+      pt: { starts: estavam }
     cum-vidisset: { verse: Ioann 19:26 }
     deinde-dicit: { verse: Ioann 19:27 }
 
@@ -813,11 +1032,21 @@ ioann-6-51-55:
   citation: Ioann 6:51-55
   opening: dixit-iesus-turbis-iudaeorum
   rows:
-    ego-sum: { verse: Ioann 6:51 }
-    si-quis: { verse: Ioann 6:52 }
-    litigabant-ergo: { verse: Ioann 6:53 }
-    dixit-ergo: { verse: Ioann 6:54 }
-    qui-manducat: { verse: Ioann 6:55 }
+    ego-sum:
+      verse: Ioann 6:51
+      es: { before: Quien comiere }
+    si-quis:
+      verse: Ioann 6:52
+      es: { from: gospel:Ioann 6:51, starts: Quien comiere }
+    litigabant-ergo:
+      verse: Ioann 6:53
+      es: { from: gospel:Ioann 6:52 }
+    dixit-ergo:
+      verse: Ioann 6:54
+      es: { from: gospel:Ioann 6:53 }
+    qui-manducat:
+      verse: Ioann 6:55
+      es: { from: gospel:Ioann 6:54 }
 
 ioann-15-1-7:
   from: do:missa/Commune/C2p:Evangelium
@@ -901,7 +1130,11 @@ ioann-18-33-37:
   citation: Ioann 18:33-37
   opening: dixit-pilatus-ad-iesum
   rows:
-    tu-es: { verse: Ioann 18:33 }
+    tu-es:
+      verse: Ioann 18:33
+      en: { starts: Art thou }
+      es: { starts: ¿Eres }
+      pt: { starts: Tu és }
     respondit-iesus: { verse: Ioann 18:34 }
     respondit-pilatus: { verse: Ioann 18:35 }
     respondit-iesus-regnum: { verse: Ioann 18:36 }
@@ -914,7 +1147,11 @@ ioann-1-29-34:
   citation: Ioann 1:29-34
   opening: in-illo-tempore
   rows:
-    vidit-ioannes: { verse: Ioann 1:29 }
+    vidit-ioannes:
+      verse: Ioann 1:29
+      en: { starts: John saw }
+      es: { starts: vio Juan, reword: { los pecados: el pecado } }
+      pt: { starts: viu João }
     hic-est: { verse: Ioann 1:30 }
     et-ego: { verse: Ioann 1:31 }
     et-testimonium: { verse: Ioann 1:32 }
@@ -928,8 +1165,14 @@ ioann-12-24-26:
   citation: Ioann 12:24-26
   opening: dixit-iesus-discipulis-suis
   rows:
-    amen-amen: { verse: Ioann 12:24 }
-    ipsum-solum: { verse: Ioann 12:25 }
+    amen-amen:
+      verse: Ioann 12:24
+      es: { before: queda infecundo }
+    ipsum-solum:
+      verse: Ioann 12:25
+      es:
+        - { from: gospel:Ioann 12:24, starts: queda infecundo, reword: { infecundo: solo } }
+        - { from: gospel:Ioann 12:25 }
     si-quis: { verse: Ioann 12:26 }
 
 ioann-14-1-13:
@@ -950,8 +1193,21 @@ ioann-14-1-13:
     dicit-ei-iesus-tanto: { verse: Ioann 14:9 }
     non-creditis: { verse: Ioann 14:10 }
     non-creditis-quia: { verse: Ioann 14:11 }
-    alioquin-propter: { verse: Ioann 14:12 }
-    et-quodcumque: { verse: Ioann 14:13 }
+    alioquin-propter:
+      verse: Ioann 14:12
+      en:
+        - { reword: { shall he do.: 'shall he do:' } }
+        - from: bible:Ioann 14:13
+          before: and whatsoever
+          reword: { 'Because I go to the Father:': because I go to the Father. }
+    et-quodcumque:
+      verse: Ioann 14:13
+      en:
+        starts: and whatsoever
+        before: that the Father may
+        reword: { and whatsoever: And whatsoever }
+      es: { before: a fin que }
+      pt: { before: para que o Pai }
 
 ioann-21-15-19:
   from: do:missa/Sancti/06-28r:Evangelium
@@ -960,11 +1216,19 @@ ioann-21-15-19:
   citation: Ioann 21:15-19
   opening: in-illo-tempore
   rows:
-    dixit-iesus: { verse: Ioann 21:15 }
+    dixit-iesus:
+      verse: Ioann 21:15
+      en: { starts: Jesus saith }
+      es: { starts: dice Jesús }
+      pt: { starts: perguntou }
     dicit-ei-iterum: { verse: Ioann 21:16 }
     dicit-ei-tertio: { verse: Ioann 21:17 }
     amen-amen: { verse: Ioann 21:18 }
-    hoc-autem: { verse: Ioann 21:19 }
+    hoc-autem:
+      verse: Ioann 21:19
+      en: { before: And when he }
+      es: { before: Y después }
+      pt: { before: E depois }
 
 ioann-19-30-35:
   from: do:missa/Sancti/07-01:Evangelium
@@ -973,12 +1237,20 @@ ioann-19-30-35:
   citation: Ioann 19:30-35
   opening: in-illo-tempore
   rows:
-    cum-accepisset: { verse: Ioann 19:30 }
+    cum-accepisset:
+      verse: Ioann 19:30
+      en: { reword: { 'Jesus therefore,': 'Jesus,' } }
+      es: { reword: { chupó: tomó } }
+      pt: { reword: { Jesus porém: 'Jesus,' } }
     iudaei-ergo: { verse: Ioann 19:31 }
     venerunt-ergo: { verse: Ioann 19:32 }
     ad-iesum: { verse: Ioann 19:33 }
     sed-unus: { verse: Ioann 19:34 }
-    et-qui: { verse: Ioann 19:35 }
+    et-qui:
+      verse: Ioann 19:35
+      en: { before: And he knoweth }
+      es: { before: Y él sabe }
+      pt: { before: E ele sabe }
 
 ioann-21-15-17:
   from: do:missa/Sancti/09-03:Evangelium
@@ -987,7 +1259,11 @@ ioann-21-15-17:
   citation: Ioann 21:15-17
   opening: in-illo-tempore
   rows:
-    dixit-iesus: { verse: Ioann 21:15 }
+    dixit-iesus:
+      verse: Ioann 21:15
+      en: { starts: Jesus saith }
+      es: { starts: dice Jesús }
+      pt: { starts: perguntou }
     dicit-ei-iterum: { verse: Ioann 21:16 }
     dicit-ei-tertio: { verse: Ioann 21:17 }
 
@@ -999,11 +1275,17 @@ ioann-12-31-36:
   opening: dixit-iesus-turbis-iudaeorum
   rows:
     nunc-iudicium: { verse: Ioann 12:31 }
-    et-ego: { verse: Ioann 12:32 }
+    et-ego:
+      verse: Ioann 12:32
+      es: { reword: { en alto en la tierra: en alto de la tierra } }
     hoc-autem: { verse: Ioann 12:33 }
     respondit-ei: { verse: Ioann 12:34 }
     dixit-ergo: { verse: Ioann 12:35 }
-    dum-lucem-habetis-credite: { verse: Ioann 12:36 }
+    dum-lucem-habetis-credite:
+      verse: Ioann 12:36
+      en: { before: These things }
+      es: { before: Estas cosas }
+      pt: { before: Isto disse }
 
 ioann-5-1-4:
   from: do:missa/Sancti/10-24:Evangelium
@@ -1012,7 +1294,11 @@ ioann-5-1-4:
   citation: Ioann 5:1-4
   opening: in-illo-tempore
   rows:
-    erat-dies: { verse: Ioann 5:1 }
+    erat-dies:
+      verse: Ioann 5:1
+      en: { reword: { After these things was: There was } }
+      es: { starts: siendo }
+      pt: { starts: era dia }
     est-autem: { verse: Ioann 5:2 }
     in-his: { verse: Ioann 5:3 }
     angelus-autem: { verse: Ioann 5:4 }
@@ -1027,7 +1313,9 @@ ioann-15-17-25:
     haec-mando: { verse: Ioann 15:17 }
     si-mundus: { verse: Ioann 15:18 }
     si-de: { verse: Ioann 15:19 }
-    mementote-sermonis: { verse: Ioann 15:20 }
+    mementote-sermonis:
+      verse: Ioann 15:20
+      es: { reword: { como han practicado: si han practicado } }
     sed-haec: { verse: Ioann 15:21 }
     si-non: { verse: Ioann 15:22 }
     qui-me: { verse: Ioann 15:23 }
@@ -1066,9 +1354,15 @@ ioann-20-24-29:
   citation: Ioann 20:24-29
   opening: in-illo-tempore
   rows:
-    thomas-unus: { verse: Ioann 20:24 }
+    thomas-unus:
+      verse: Ioann 20:24
+      en: { starts: Thomas }
+      es: { reword: { Tomás empero: Tomás } }
+      pt: { starts: Tomé }
     dixerunt-ergo: { verse: Ioann 20:25 }
-    et-post: { verse: Ioann 20:26 }
+    et-post:
+      verse: Ioann 20:26
+      es: { reword: { en el mismo lugar: dentro } }
     deinde-dicit: { verse: Ioann 20:27 }
     respondit-thomas: { verse: Ioann 20:28 }
     dixit-ei-iesus: { verse: Ioann 20:29 }
@@ -1080,8 +1374,14 @@ ioann-21-19-24:
   citation: Ioann 21:19-24
   opening: dixit-iesus-petro
   rows:
-    sequere-me: { verse: Ioann 21:19 }
-    conversus-petrus: { verse: Ioann 21:20 }
+    sequere-me:
+      verse: Ioann 21:19
+      en: { starts: Follow me }
+      es: { starts: Sígueme }
+      pt: { starts: Segue-me }
+    conversus-petrus:
+      verse: Ioann 21:20
+      pt: { reword: { Voltando Pedro: Voltando-se Pedro } }
     hunc-ergo: { verse: Ioann 21:21 }
     dicit-ei: { verse: Ioann 21:22 }
     exiit-ergo: { verse: Ioann 21:23 }
