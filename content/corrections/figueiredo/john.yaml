@@ -39,6 +39,8 @@
   replace: Por este
 - { in: bible:Ioann 2:21, language: pt, reason: Misprint., find: Templo, replace: templo }
 - { in: bible:Ioann 2:22, language: pt, reason: Misprint., find: 'dito:', replace: dito. }
+- { in: bible:Ioann 2:24, language: pt, reason: Misprint., find: todos., replace: 'todos,' }
+- { in: bible:Ioann 2:25, language: pt, reason: Misprint., find: E porque, replace: e porque }
 - { in: bible:Ioann 4:10, language: pt, reason: Misprint., find: 'viva:', replace: viva. }
 - in: bible:Ioann 4:41
   language: pt
@@ -113,11 +115,18 @@
   reason: Misprint.
   find: E do Cristo
   replace: e do Cristo
+- in: bible:Ioann 7:28
+  language: pt
+  reason: Misprint.
+  find: 'não conheceis:'
+  replace: não conheceis.
 - in: bible:Ioann 7:35
   language: pt
   reason: Misprint.
   find: este e que
   replace: este, que
+- { in: bible:Ioann 8:3, language: pt, reason: Misprint., find: meio., replace: 'meio,' }
+- { in: bible:Ioann 8:4, language: pt, reason: Misprint., find: E lhe, replace: e lhe }
 - in: bible:Ioann 8:10
   language: pt
   reason: As in the Lisbon printing.
@@ -155,6 +164,11 @@
   find: Esse
   replace: Este
 - { in: bible:Ioann 9:16, language: pt, reason: Misprint., find: e havia, replace: E havia }
+- in: bible:Ioann 9:19
+  language: pt
+  reason: As in the Lisbon printing.
+  find: É esse
+  replace: É este
 - { in: bible:Ioann 9:22, language: pt, reason: Misprint., find: Sinagoga, replace: sinagoga }
 - { in: bible:Ioann 9:26, language: pt, reason: Misprint., find: Qué, replace: Que }
 - in: bible:Ioann 10:4
@@ -178,18 +192,31 @@
   reason: Old spelling.
   find: porque dizeis
   replace: por que dizeis
+- { in: bible:Ioann 11:5, language: pt, reason: Misprint., find: 'Lázaro:', replace: Lázaro. }
 - in: bible:Ioann 11:15
   language: pt
   reason: As in the Lisbon printing.
   find: acrediteis
   replace: creiais
 - { in: bible:Ioann 11:20, language: pt, reason: Misprint., find: E Maria, replace: e Maria }
+- { in: bible:Ioann 11:31, language: pt, reason: Misprint., find: saído;, replace: 'saído,' }
 - in: bible:Ioann 11:33
   language: pt
   reason: As in the Lisbon printing.
   find: afligira-se
   replace: bramiu
+- { in: bible:Ioann 11:33, language: pt, reason: Misprint., find: mesmo., replace: 'mesmo,' }
+- in: bible:Ioann 11:34
+  language: pt
+  reason: Misprint.
+  find: E perguntou
+  replace: e perguntou
 - { in: bible:Ioann 11:41, language: pt, reason: Misprint., find: E Jesus, replace: e Jesus }
+- { in: bible:Ioann 11:49, language: pt, reason: Misprint., find: nada., replace: 'nada,' }
+- { in: bible:Ioann 11:50, language: pt, reason: Misprint., find: Nem, replace: nem }
+- { in: bible:Ioann 11:51, language: pt, reason: Misprint., find: nação., replace: 'nação,' }
+- { in: bible:Ioann 11:52, language: pt, reason: Misprint., find: E não, replace: e não }
+- { in: bible:Ioann 12:11, language: pt, reason: Misprint., find: judeus;, replace: 'judeus,' }
 - in: bible:Ioann 12:15
   language: pt
   reason: As in the Lisbon printing.
@@ -210,12 +237,22 @@
 - { in: bible:Ioann 13:4, language: pt, reason: Misprint., find: dispôs, replace: depôs }
 - { in: bible:Ioann 13:5, language: pt, reason: Misprint., find: e limpar, replace: e a limpar }
 - { in: bible:Ioann 13:12, language: pt, reason: Misprint., find: a mesa, replace: à mesa }
+- { in: bible:Ioann 13:14, language: pt, reason: Misprint., find: 'outros:', replace: outros. }
 - in: bible:Ioann 14:16
   language: pt
   reason: As in the Lisbon printing.
   find: Paráclito
   replace: Consolador
-- { in: bible:Ioann 14:17, language: pt, reason: Misprint., find: espírito, replace: Espírito }
+- in: bible:Ioann 14:16
+  language: pt
+  reason: Misprint.
+  find: convosco.
+  replace: convosco,
+- in: bible:Ioann 14:17
+  language: pt
+  reason: Misprint.
+  find: O espírito
+  replace: o Espírito
 - { in: bible:Ioann 14:18, language: pt, reason: Misprint., find: e eu hei, replace: eu hei }
 - { in: bible:Ioann 14:24, language: pt, reason: Old spelling., find: Padre, replace: Pai }
 - { in: bible:Ioann 14:27, language: pt, reason: Misprint., find: 'dou, e eu', replace: 'dou: eu' }
@@ -245,6 +282,7 @@
   find: 'tem: por'
   replace: tem de
 - { in: bible:Ioann 16:23, language: pt, reason: Misprint., find: vo-la-á, replace: vo-la há }
+- { in: bible:Ioann 17:8, language: pt, reason: Misprint., find: 'enviaste:', replace: enviaste. }
 - { in: bible:Ioann 18:9, language: pt, reason: Misprint., find: destes, replace: deste }
 - in: bible:Ioann 18:14
   language: pt
@@ -265,7 +303,11 @@
   reason: Misprint.
   find: outros, crucificai
   replace: outros, e crucificai
-- { in: bible:Ioann 19:9, language: pt, reason: Misprint., find: mas Jesus, replace: Mas Jesus }
+- in: bible:Ioann 19:9
+  language: pt
+  reason: Misprint.
+  find: mas Jesus
+  replace: Mas Jesus
 - in: bible:Ioann 19:13
   language: pt
   reason: Misprint.
@@ -294,6 +336,8 @@
   reason: Misprint.
   find: hissopo lha
   replace: hissopo, lha
+- { in: bible:Ioann 19:33, language: pt, reason: Misprint., find: pernas., replace: 'pernas,' }
+- { in: bible:Ioann 19:34, language: pt, reason: Misprint., find: Mas um, replace: mas um }
 - in: bible:Ioann 19:38
   language: pt
   reason: Misprint.

@@ -16,12 +16,22 @@
 - { in: gospel:Ioann 1:20, language: es, reason: A gloss., find: no la negó, replace: no negó }
 - { in: gospel:Ioann 1:20, language: es, reason: A gloss., find: ' claramente', replace: '' }
 - { in: gospel:Ioann 1:23, language: es, reason: A gloss., find: ' entonces', replace: '' }
+- in: gospel:Ioann 1:23
+  language: es
+  reason: Old spelling.
+  find: Profeta
+  replace: profeta
 - in: gospel:Ioann 1:24
   language: es
   reason: A gloss.
   find: Es de saber que los
   replace: Los
 - { in: gospel:Ioann 1:24, language: es, reason: A gloss., find: ' de la secta', replace: '' }
+- in: gospel:Ioann 1:24
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - { in: gospel:Ioann 1:25, language: es, reason: A gloss., find: ' de nuevo', replace: '' }
 - { in: gospel:Ioann 1:28, language: es, reason: A gloss., find: Todo esto, replace: Esto }
 - in: gospel:Ioann 1:28
@@ -137,6 +147,11 @@
   replace: más sed
 - { in: gospel:Ioann 4:16, language: es, reason: A gloss., find: Pero Jesús, replace: Jesús }
 - { in: gospel:Ioann 4:16, language: es, reason: A gloss., find: ' con él', replace: '' }
+- in: gospel:Ioann 4:19
+  language: es
+  reason: Old spelling.
+  find: Profeta
+  replace: profeta
 - { in: gospel:Ioann 4:20, language: es, reason: A gloss., find: ' a Dios', replace: '' }
 - { in: gospel:Ioann 4:20, language: es, reason: A gloss., find: ' los judíos', replace: '' }
 - { in: gospel:Ioann 4:21, language: es, reason: A gloss., find: ' precisamente', replace: '' }
@@ -234,6 +249,11 @@
 - { in: gospel:Ioann 6:40, language: es, reason: A gloss., find: ' o conoce', replace: '' }
 - { in: gospel:Ioann 6:45, language: es, reason: A gloss., find: ' pues', replace: '' }
 - { in: gospel:Ioann 6:45, language: es, reason: A gloss., find: ' su doctrina', replace: '' }
+- in: gospel:Ioann 6:45
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
 - { in: gospel:Ioann 6:46, language: es, reason: A gloss., find: ' Hijo natural', replace: '' }
 - { in: gospel:Ioann 6:49, language: es, reason: Misprint., find: Desierto, replace: desierto }
 - { in: gospel:Ioann 6:50, language: es, reason: A gloss., find: Mas este, replace: Este }
@@ -279,6 +299,11 @@
   find: la ley de la circuncisión,
   replace: la circuncisión
 - { in: gospel:Ioann 7:22, language: es, reason: A gloss., find: ' aun', replace: '' }
+- in: gospel:Ioann 7:22
+  language: es
+  reason: Old spelling.
+  find: Patriarcas)
+  replace: patriarcas),
 - in: gospel:Ioann 7:26
   language: es
   reason: A gloss.
@@ -339,6 +364,11 @@
   replace: Tampoco
 - { in: gospel:Ioann 8:11, language: es, reason: Old spelling., find: mas en, replace: más en }
 - { in: gospel:Ioann 8:13, language: es, reason: A gloss., find: ' y así', replace: '' }
+- in: gospel:Ioann 8:13
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - { in: gospel:Ioann 8:15, language: es, reason: A gloss., find: ' de mí', replace: '' }
 - { in: gospel:Ioann 8:15, language: es, reason: A gloss., find: ' pero', replace: '' }
 - in: gospel:Ioann 8:15
@@ -367,6 +397,16 @@
   replace: alto
 - { in: gospel:Ioann 8:29, language: es, reason: A gloss., find: está siempre, replace: está }
 - { in: gospel:Ioann 8:46, language: es, reason: A gloss., find: Pues si, replace: Si }
+- in: gospel:Ioann 8:52
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
+- in: gospel:Ioann 8:53
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
 - in: gospel:Ioann 8:54
   language: es
   reason: A gloss.
@@ -399,13 +439,33 @@
 - { in: gospel:Ioann 9:11, language: es, reason: A gloss., find: ' un poquito de', replace: '' }
 - { in: gospel:Ioann 9:11, language: es, reason: A gloss., find: ' allí', replace: '' }
 - { in: gospel:Ioann 9:13, language: es, reason: A gloss., find: ' pues', replace: '' }
+- in: gospel:Ioann 9:13
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - in: gospel:Ioann 9:14
   language: es
   reason: A gloss.
   find: Es de advertir que cuando
   replace: Cuando
 - { in: gospel:Ioann 9:15, language: es, reason: A gloss., find: ' también,', replace: '' }
+- in: gospel:Ioann 9:15
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - { in: gospel:Ioann 9:16, language: es, reason: A gloss., find: ' enviado', replace: '' }
+- in: gospel:Ioann 9:16
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
+- in: gospel:Ioann 9:17
+  language: es
+  reason: Old spelling.
+  find: Profeta
+  replace: profeta
 - { in: gospel:Ioann 9:18, language: es, reason: A gloss., find: ' por lo mismo', replace: '' }
 - { in: gospel:Ioann 9:22, language: es, reason: A gloss., find: ' o excomulgar', replace: '' }
 - { in: gospel:Ioann 9:22, language: es, reason: A gloss., find: ' o Mesías', replace: '' }
@@ -527,6 +587,11 @@
   reason: Misprint.
   find: este hombre
   replace: Este hombre
+- in: gospel:Ioann 11:47
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - { in: gospel:Ioann 11:49, language: es, reason: A gloss., find: ' Sumo', replace: '' }
 - { in: gospel:Ioann 11:49, language: es, reason: A gloss., find: nada en esto, replace: nada }
 - { in: gospel:Ioann 11:50, language: es, reason: A gloss., find: el bien del, replace: el }
@@ -556,6 +621,11 @@
   find: ' honrar de antemano'
   replace: ''
 - { in: gospel:Ioann 12:19, language: es, reason: Misprint., find: he aquí, replace: He aquí }
+- in: gospel:Ioann 12:19
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - in: gospel:Ioann 12:20
   language: es
   reason: A gloss.
@@ -741,6 +811,11 @@
   find: ' o compañía de soldados'
   replace: ''
 - { in: gospel:Ioann 18:3, language: es, reason: A gloss., find: ' varios', replace: '' }
+- in: gospel:Ioann 18:3
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - { in: gospel:Ioann 18:4, language: es, reason: Old spelling., find: sabia, replace: sabía }
 - { in: gospel:Ioann 18:5, language: es, reason: Misprint., find: nazareno, replace: Nazareno }
 - { in: gospel:Ioann 18:6, language: es, reason: A gloss., find: ' todos', replace: '' }

@@ -1,6 +1,6 @@
 ioann-1-19-28:
   from: do:missa/Tempora/Adv3-0:Evangelium
-  checksum: wciqkaup
+  checksum: qlryhsah
   title: sequentia-ioannem
   citation: Ioann 1:19-28
   opening: in-illo-tempore
