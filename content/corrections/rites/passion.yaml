@@ -5,6 +5,11 @@
   reason: The Missal adapts the opening.
   find: Tunc venit Jesus cum illis
   replace: Venit Jesus cum discípulis suis
+- in: do:missa/Tempora/Quad6-0r:Evangelium
+  language: la
+  reason: Wrong or missing accent
+  find: Tu vidéris
+  replace: Tu víderis
 - in: do:missa/Tempora/Quad6-2:Evangelium
   language: la
   reason: The Missal names those who come. No witness has this opening.

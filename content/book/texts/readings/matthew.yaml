@@ -1,10 +1,11 @@
 matth-11-2-10:
   from: do:missa/Tempora/Adv2-0:Evangelium
-  checksum: dasxmrgx
+  checksum: rqiblndo
   title: sequentia-matth
   citation: Matth 11:2-10
+  opening: in-illo-tempore
   rows:
-    in-illo:
+    cum-audisset:
       verse: Matth 11:2
       en: { starts: when John, before: he said to, reword: { disciples: 'disciples,' } }
       es: { starts: Juan, before: a preguntarle }

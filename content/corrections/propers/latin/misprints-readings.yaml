@@ -240,6 +240,16 @@
   reason: A misprint.
   find: consequántur
   replace: consequéntur
+- in: do:missa/Tempora/Quad1-3:Evangelium
+  language: la
+  reason: The verb is in the present, like those around it.
+  find: non invénit
+  replace: non ínvenit
+- in: do:missa/Tempora/Quad1-3:Evangelium
+  language: la
+  reason: The verb is in the present, like those around it.
+  find: invénit eam
+  replace: ínvenit eam
 - in: do:missa/Tempora/Quad1-4:Lectio
   language: la
   reason: A misprint.
