@@ -15,7 +15,7 @@ it('leads from the index to every passage, or to the usual form that it repeats'
     stdout: expect.stringContaining('proof/pt/index.html'),
   });
 
-  const files = [...load(page('index.html'))('li a')].map(({ attribs }) => attribs.href);
+  const files = [...load(page('index.html'))('h2 a, li a')].map(({ attribs }) => attribs.href);
   const shown = new Set(files.flatMap((file) => page(file).match(/(?<=class="key">)[^<]+/g)));
   const stored = await realContent.read((database) => database.getAllAsync('SELECT key FROM passages', []));
   expect(stored.filter(({ key }) => !shown.has(key) && !shown.has(key.replace(/\/[^/]+$/, '')))).toEqual([]);
