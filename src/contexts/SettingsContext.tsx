@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 
 import { showNotice } from '../components/ui/showNotice';
 import { deviceLanguage, menusIn } from '../i18n';
+import { deviceCalendar } from '../i18n/deviceCalendar';
 import { DEFAULT_SETTINGS, type Settings } from '../services/storage/settings';
 import { useServices } from './ServicesContext';
 
@@ -19,7 +20,7 @@ export function SettingsProvider({ children }: { children: ReactNode }) {
   const [settings, setSettings] = useState<Settings>();
 
   useEffect(() => {
-    const defaults = { ...DEFAULT_SETTINGS, language: deviceLanguage() };
+    const defaults = { ...DEFAULT_SETTINGS, language: deviceLanguage(), calendar: deviceCalendar() };
     store.read().then(
       (chosen) => setSettings({ ...defaults, ...chosen }),
       // The Mass must open even so. What is stored stays as it is, for the next launch.

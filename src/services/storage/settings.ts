@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { CALENDARS } from '../../liturgy/calendar/calendars';
 import { LANGUAGES } from '../../liturgy/languages';
 import { MASS_FORMS } from '../../liturgy/ordo/types';
 import { EUCHARISTIC_PRAYERS } from '../../liturgy/ordinary-form/eucharisticPrayers';
@@ -12,6 +13,7 @@ export const FONT_STEPS = [0, 1, 2, 3] as const;
 
 const AllSettings = v.strictObject({
   language: v.picklist(LANGUAGES),
+  calendar: v.picklist(CALENDARS),
   displayMode: v.picklist(DISPLAY_MODES),
   appearance: v.picklist(APPEARANCES),
   fontStep: v.picklist(FONT_STEPS),
@@ -21,8 +23,8 @@ const AllSettings = v.strictObject({
 const SomeSettings = v.partial(AllSettings);
 export type Settings = v.InferOutput<typeof AllSettings>;
 
-/** Until the user chooses a language, it is the device's. */
-export const DEFAULT_SETTINGS: Omit<Settings, 'language'> = {
+/** Until the user chooses a language or a calendar, it is the device's. */
+export const DEFAULT_SETTINGS: Omit<Settings, 'language' | 'calendar'> = {
   displayMode: 'side',
   appearance: 'system',
   fontStep: 1,

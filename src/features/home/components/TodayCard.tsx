@@ -15,12 +15,12 @@ import type { CivilDate } from '../../../liturgy/dates';
 
 export function TodayCard({ today }: { today: CivilDate }) {
   const { t } = useTranslation();
-  const { language } = useSettings();
+  const { language, calendar } = useSettings();
   const palette = usePalette();
   const navigation = useNavigation();
   const formatDate = useFormatDate();
   const describeDay = useDescribeDay();
-  const { celebration } = dayOf(today);
+  const { celebration } = dayOf(today, calendar);
   const hasMass = celebration.id !== 'good-friday';
 
   return (

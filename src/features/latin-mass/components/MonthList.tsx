@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-nati
 
 import { pageStyles } from '../../../components/ui/Page';
 import { RADIUS } from '../../../constants/theme';
+import { useSettings } from '../../../contexts/SettingsContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 import { daysOfYear } from '../../../liturgy/calendar';
 import { partsOf, type CivilDate } from '../../../liturgy/dates';
@@ -19,9 +20,10 @@ interface MonthListProps {
 }
 
 export function MonthList({ month: { year, month }, chosen, onChoose }: MonthListProps) {
+  const { calendar } = useSettings();
   const palette = usePalette();
   const scroller = useRef<ScrollView>(null);
-  const days = daysOfYear(year).filter(({ date }) => partsOf(date).month === month);
+  const days = daysOfYear(year, calendar).filter(({ date }) => partsOf(date).month === month);
 
   function reveal({ nativeEvent }: LayoutChangeEvent): void {
     scroller.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - LEAD), animated: false });

@@ -27,7 +27,7 @@ function massOfTheNight({ today, hour }: Now): TextParams<'latin-mass'> | undefi
 
 export function LatinMassScreen({ navigation, route }: ScreenProps<'latin-mass'>) {
   const { t } = useTranslation();
-  const { language, massForm, choose } = useSettings();
+  const { language, calendar: usualCalendar, massForm, choose } = useSettings();
   const formatDate = useFormatDate();
   const describeDay = useDescribeDay();
   const thisYear = partsOf(useNow().today).year;
@@ -37,7 +37,7 @@ export function LatinMassScreen({ navigation, route }: ScreenProps<'latin-mass'>
     ({ today }, asked) => ({
       date: today,
       mass: 'day',
-      calendar: 'universal',
+      calendar: usualCalendar,
       form: usualFormOn(asked?.date ?? today, massForm),
     }),
     massOfTheNight,

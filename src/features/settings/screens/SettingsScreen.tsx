@@ -9,6 +9,7 @@ import { Page } from '../../../components/ui/Page';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useLanguageChoice } from '../../../hooks/useLanguageChoice';
 import { APPEARANCES, DISPLAY_MODES } from '../../../services/storage/settings';
+import { CalendarGroup } from '../components/CalendarGroup';
 import { FontSizeGroup } from '../components/FontSizeGroup';
 import { SettingRow } from '../components/SettingRow';
 import { SubscriptionGroup } from '../components/SubscriptionGroup';
@@ -44,6 +45,7 @@ export function SettingsScreen() {
         </Card>
       </Group>
       <FontSizeGroup />
+      <CalendarGroup />
       <SubscriptionGroup />
       <Group title={t('settings.about')}>
         <Card>
