@@ -1,4 +1,4 @@
-import { adventOf, easterOf } from './calendar/movable';
+import { adventOf, daysFromEaster, easterOf } from './calendar/movable';
 import { addDays, civilDate, partsOf, type CivilDate } from './dates';
 
 export const MARIAN_ANTIPHONS = ['alma-redemptoris', 'ave-regina', 'regina-caeli', 'salve-regina'] as const;
@@ -22,4 +22,12 @@ export function marianAntiphonOf(date: CivilDate): MarianAntiphon {
   if (date <= holyWednesday) return 'ave-regina';
   if (date >= easter && date <= saturdayAfterPentecost) return 'regina-caeli';
   return 'salve-regina';
+}
+
+/** A season's antiphon begins at Compline on the night before. The Triduum has none (n. 181). */
+export function antiphonAtCompline(date: CivilDate): MarianAntiphon | undefined {
+  const daysToEaster = -daysFromEaster(date);
+  if (daysToEaster >= 1 && daysToEaster <= 3) return undefined;
+  const isHolyWednesday = daysToEaster === 4;
+  return marianAntiphonOf(isHolyWednesday ? date : addDays(date, 1));
 }

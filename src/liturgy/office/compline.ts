@@ -1,3 +1,4 @@
+import { antiphonAtCompline } from '../antiphons';
 import type { LiturgicalDay } from '../calendar/types';
 import { addDays, type CivilDate } from '../dates';
 import { outlineOfAntiphon } from '../devotions/marian';
@@ -20,13 +21,15 @@ import { tideOf, type Tide } from './tide';
 
 const PSALMS = [4, 90, 133];
 
-/** The blessing, and the Marian antiphon of the day on which Compline is said. */
+/** The blessing, and the Marian antiphon of the night on which Compline is said. */
 export function endOfCompline(today: CivilDate): Step[] {
-  // The antiphon takes its Christmas versicle and collect from first Vespers of the feast.
-  const isChristmasEve = today.endsWith('-12-24');
+  const blessing = conclusion({ lastWords: 'night-blessing' });
+  const antiphon = antiphonAtCompline(today);
+  if (!antiphon) return blessing;
   return [
-    ...conclusion({ lastWords: 'night-blessing' }),
-    ...outlineOfAntiphon(isChristmasEve ? addDays(today, 1) : today),
+    ...blessing,
+    // Its versicle and collect are tomorrow's too, so those of Christmas begin on Christmas Eve.
+    ...outlineOfAntiphon(addDays(today, 1), antiphon),
     ...part('divinum-auxilium', { words: formula('divinum-auxilium') }),
   ];
 }

@@ -55,6 +55,32 @@ describe('the text of a format 1 bookmark', () => {
   });
 });
 
+describe.each(['hours/sunday/compline', 'hours/little-office/compline'])('a bookmark in %s', (textId) => {
+  async function markedOn(date, blockId) {
+    const old = { textId, blockId, scrollOffset: 0, label: '', createdAt: new Date(`${date}T21:00`).toISOString() };
+    await store({ 'hodie:1:bookmark:old': old });
+    return migrated();
+  }
+
+  it.each([
+    ['2027-02-02', 'alma-redemptoris'],
+    ['2027-03-25', 'salve-regina'],
+    ['2027-05-22', 'regina-caeli'],
+    ['2027-11-27', 'salve-regina'],
+  ])('made on %s still opens the %s, which that night no longer has', async (date, antiphon) => {
+    const bookmark = await markedOn(date, 'marian-antiphon/row');
+    expect(parseTextRef(bookmark.textId)).toMatchObject({ kind: 'marian-antiphon', antiphon });
+    expect(bookmark.place).toMatchObject({ blockId: 'marian-antiphon/row', part: 'marian-antiphon' });
+  });
+
+  it.each([
+    ['2027-11-26', 'marian-antiphon/row'],
+    ['2027-11-27', 'collect-prayer/row'],
+  ])('made on %s at %s stays in Compline', async (date, blockId) => {
+    expect(parseTextRef((await markedOn(date, blockId)).textId)).toMatchObject({ hour: 'compline', date });
+  });
+});
+
 describe('the place of a format 1 bookmark', () => {
   it.each([
     [0, 'prayer', 0],

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import * as v from 'valibot';
 
-import { MARIAN_ANTIPHONS } from '../../../liturgy/antiphons';
+import { antiphonAtCompline, MARIAN_ANTIPHONS, marianAntiphonOf } from '../../../liturgy/antiphons';
 import { localDate, type CivilDate } from '../../../liturgy/dates';
 import { EUCHARISTIC_PRAYERS } from '../../../liturgy/ordinary-form/eucharisticPrayers';
 import { stepIdOf } from '../../../liturgy/place';
@@ -41,8 +41,13 @@ function textIdOf(path: string, blockId: string, date: CivilDate, settings: type
       return `confession-part?part=${first}`;
     case 'stations':
       return `stations?station=${first}`;
-    case 'hours':
+    case 'hours': {
+      // Its Compline ended with the day's antiphon. Where the night has another, what was marked opens by itself.
+      const antiphon = marianAntiphonOf(date);
+      if (blockId.startsWith('marian-') && antiphon !== antiphonAtCompline(date))
+        return `marian-antiphon?antiphon=${antiphon}&date=${date}`;
       return `${first === 'sunday' ? 'sunday-office' : first}?date=${date}&hour=${second}`;
+    }
     case 'marian':
       if (MARIAN_ANTIPHONS.some((each) => each === first)) return `marian-antiphon?antiphon=${first}&date=${date}`;
       return first === 'consecration' ? `consecration?form=${second}` : first;
