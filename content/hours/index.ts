@@ -41,22 +41,28 @@ const DIALOGUES: Record<string, Pick<Row, 'id' | 'mark'>[]> = {
   refrain: [{ id: 'refrain', mark: 'response' }],
 };
 
-/** The rows of a piece, by the ending of their key. Only an antiphon has more than one form. */
+/** The rows of a piece, by the ending of their key. Only antiphons and versicles have more than one form. */
 function formsOf(kind: string, lines: readonly Line[], textOf: TextOf): Record<string, Row[]> {
   const said = ({ text, alleluias: count = 0 }: Line = {}): TextRow[] =>
     text || count === 0 ? withAlleluias(textOf(text ?? '').rows, count) : [{ id: 'alleluia', ...alleluias(count) }];
   const text = lines[0]?.text ?? '';
+  const paschal = lines.map((line) => ({ alleluias: 1, ...line }));
+  const inTurns = (spoken: readonly Line[]): Row[] =>
+    (DIALOGUES[kind] ?? []).flatMap(({ id, mark }, index) => placeRows(id, said(spoken[index]), { mark }));
 
-  const turns = DIALOGUES[kind];
-  if (turns) return { '': turns.flatMap(({ id, mark }, index) => placeRows(id, said(lines[index]), { mark })) };
   switch (kind) {
+    case 'versicle':
+      return { '': inTurns(lines), '/with-alleluia': inTurns(paschal) };
+    case 'responsory':
+    case 'refrain':
+      return { '': inTurns(lines) };
     case 'antiphon':
     case 'canticle-antiphon':
     case 'haec-dies':
       return {
         '': antiphonRows('antiphon', said(lines[0])),
         ...(text && {
-          '/with-alleluia': antiphonRows('antiphon', withAlleluias(withoutAlleluias(textOf(text).rows), 1)),
+          '/with-alleluia': antiphonRows('antiphon', said(paschal[0])),
           '/without-alleluia': antiphonRows('antiphon', withoutAlleluias(textOf(text).rows)),
         }),
       };

@@ -1,4 +1,6 @@
 all-saints:
+  first-vespers/canticle-antiphon: angeli-archangeli-throni-anachoritae
+  first-vespers/versicle: [laetamini-in-domino-iusti, et-gloriamini-omnes]
   lauds/antiphon-1: vidi-turbam-magnam
   lauds/antiphon-2: et-omnes-angeli
   lauds/antiphon-3: redemisti-nos-domine-natione
@@ -177,6 +179,8 @@ holy-cross:
   vespers/versicle: [hoc-signum-crucis, cum-dominus-ad-iudicandum]
 
 immaculate-conception:
+  first-vespers/canticle-antiphon: { text: beatam-me-dicent, alleluias: 1 }
+  first-vespers/versicle: [immaculata-conceptio-est-hodie, quae-serpentis-caput]
   lauds/antiphon-1: tota-pulchra-es-maria
   lauds/antiphon-2: vestimentum-tuum-candidum
   lauds/antiphon-3: tu-gloria-ierusalem

@@ -43,5 +43,7 @@ export const hoursScenes: Scenes = {
   'hours-terce': inLittleOffice('2027-12-29T09:30', 0),
   'hours-matins-lesson': inLittleOffice('2027-12-01T05:00', 0.67),
   'hours-sunday-vespers': inSundayHour('vespers', '2027-07-04T17:30', 0.2),
+  'hours-commemoration': inSundayHour('lauds', '2027-07-25T06:30', 0.92),
+  'hours-out-of-range': { options: { now: '1961-07-04T09:30' }, reach: openList },
   'hours-sunday-compline': inSundayHour('compline', '2027-04-11T21:00', 0.6),
 };

@@ -3,7 +3,9 @@ import type { LiturgicalDay, Season } from '../calendar/types';
 import { addDays, FIRST_YEAR, partsOf, weekdayOf, type CivilDate } from '../dates';
 import { properKey } from '../mass/propersKeys';
 import { ordoOf } from '../ordo';
+import { prayersCommemorating } from '../ordo/prayers';
 import type { Step } from '../text';
+import { commemorationAtLauds, commemorationAtVespers, type Commemoration, type GreatHour } from './commemorations';
 import { sundayCompline } from './compline';
 import {
   chapter,
@@ -25,8 +27,6 @@ import { tideOf, type Tide } from './tide';
 
 export const SUNDAY_HOURS = ['lauds', 'vespers', 'compline'] as const;
 export type SundayHour = (typeof SUNDAY_HOURS)[number];
-
-type GreatHour = 'lauds' | 'first-vespers' | 'vespers';
 
 /** Today if it is a Sunday, or else the Sunday just past. The calendar's first days have none, and take the next. */
 export function sundayOf(today: CivilDate): LiturgicalDay {
@@ -103,7 +103,25 @@ function collectOfTheMass(date: CivilDate): Step[] {
   return collect(words('collect'), words('collect-conclusion'));
 }
 
-function greatHour(day: LiturgicalDay, hour: GreatHour): Step[] {
+/** The canticle's antiphon, the versicle and the collect (n. 251). St Paul adds only his collect to St Peter's. */
+function commemoration(day: LiturgicalDay, { celebration, hour }: Commemoration, tide: Tide): Step[] {
+  const { name, formulary, joined } = prayersCommemorating(celebration);
+  const piece = (office: string, kind: string): Words =>
+    piecesOf(office, hour, tide, true)(tide === 'paschal' ? `${kind}/with-alleluia` : kind);
+  const ofMass = (key: string): Words => ({ passage: `proper/${key}`, proper: true });
+  return part('commemoration', {
+    heading: formula('commemoration-heading'),
+    name: { rows: [{ id: 'name', style: 'subheading', ...name }] },
+    antiphon: piece(celebration.id, 'canticle-antiphon'),
+    versicle: piece(seasonalOfficeOf({ ...day, celebration }) ?? celebration.id, 'versicle'),
+    oremus: { passage: 'common/oremus', proper: true },
+    prayer: ofMass(`${formulary}/collect`),
+    'joined-prayer': joined && ofMass(`${joined.formulary}/collect`),
+    conclusion: ofMass(`${joined?.formulary ?? formulary}/collect-conclusion`),
+  });
+}
+
+function greatHour(day: LiturgicalDay, hour: GreatHour, commemorated: Commemoration | undefined): Step[] {
   const tide = tideOf(day.date, 'lauds');
   const antiphon = piecesOf(officeOfCanticleAntiphon(day, hour), hour, tide, true)('canticle-antiphon');
   return [
@@ -111,14 +129,16 @@ function greatHour(day: LiturgicalDay, hour: GreatHour): Step[] {
     ...psalmsAndChapter(day, hour, tide),
     ...withAntiphon(hour === 'lauds' ? 'benedictus' : 'magnificat', antiphon),
     ...collectOfTheMass(day.date),
+    ...(commemorated ? commemoration(day, commemorated, tide) : []),
     ...conclusion(day.celebration.id === 'easter' ? { dismissal: 'easter-benedicamus' } : {}),
   ];
 }
 
-/** An hour of the 1962 Breviary, as it is said on this week's Sunday. Commemorations are not made. */
+/** An hour of the 1962 Breviary, as it is said on this week's Sunday. */
 export function outlineOfSundayHour(today: CivilDate, hour: SundayHour): Step[] {
   const sunday = sundayOf(today);
   if (hour === 'compline') return sundayCompline(sunday, today);
-  const feast = hour === 'vespers' && feastBegunOn(sunday);
-  return feast ? greatHour(feast, 'first-vespers') : greatHour(sunday, hour);
+  if (hour === 'lauds') return greatHour(sunday, hour, commemorationAtLauds(sunday));
+  const feast = feastBegunOn(sunday);
+  return greatHour(feast ?? sunday, feast ? 'first-vespers' : hour, commemorationAtVespers(sunday, feast));
 }

@@ -1,5 +1,6 @@
 import { isPrivileged } from '../calendar/commemorations';
 import { missionSundayOf } from '../calendar/movable';
+import type { Celebration } from '../calendar/types';
 import { partsOf } from '../dates';
 import type { FormularyId } from './formularies';
 import { formularyOf, type Mass } from './mass';
@@ -42,10 +43,14 @@ export function joinedPrayersOf({ day, kind, of, joined }: Mass): AddedPrayers |
   return joined ?? OTHER_APOSTLE[of.id] ?? (takesMissions ? MISSIONS : undefined);
 }
 
+export function prayersCommemorating(celebration: Celebration): AddedPrayers {
+  return { name: celebration.name, formulary: formularyOf(celebration), joined: OTHER_APOSTLE[celebration.id] };
+}
+
 export function commemorationsOf({ of, commemorations }: Mass, form: MassForm): AddedPrayers[] {
   // The Missal prints her prayers in this Mass, sung or low, and its own rubrics prevail (n. 3).
   if (of.id === 'christmas-dawn') return [ANASTASIA];
   // A Sung Mass has one at most, and only if it is privileged (n. 111a).
   const made = form === 'sung' ? commemorations.filter(isPrivileged).slice(0, 1) : commemorations;
-  return made.map((each) => ({ name: each.name, formulary: formularyOf(each), joined: OTHER_APOSTLE[each.id] }));
+  return made.map(prayersCommemorating);
 }

@@ -86,6 +86,19 @@ it('ends every collect with its conclusion', () => {
   expect(hoursWhere(({ said }) => !said('collect').endsWith('saeculorum amen'))).toEqual([]);
 });
 
+it('ends every commemoration with one conclusion', () => {
+  const isFaulty = ({ said }) => said('commemoration') && said('commemoration').split('saeculorum amen')[1] !== '';
+  expect(hoursWhere(isFaulty)).toEqual([]);
+});
+
+it('takes no antiphon or versicle for a commemoration that the hour has already had', () => {
+  const repeats = ({ blocks, inPart }) =>
+    inPart('commemoration')
+      .filter(({ mark }) => mark === 'antiphon' || mark === 'versicle')
+      .some((made) => blocks.some((block) => block !== made && block.la === made.la));
+  expect(hoursWhere(repeats)).toEqual([]);
+});
+
 it('marks one pause in every Latin verse of a psalm', () => {
   const isUnmarked = ({ id, la }) => id.includes('-verses/verse') && la.split('*').length !== 2;
   expect(hoursWhere(({ blocks }) => blocks.some(isUnmarked))).toEqual([]);

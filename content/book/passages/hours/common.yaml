@@ -36,6 +36,9 @@ hours/hymn-heading:
 hours/collect-heading:
   - { id: heading, style: heading, la: Orátio, en: Collect, es: Oración, pt: Oração }
 
+hours/commemoration-heading:
+  - { id: heading, style: heading, la: Commemorátio, en: Commemoration, es: Conmemoración, pt: Comemoração }
+
 hours/domine-exaudi:
   - { id: domine-exaudi, text: domine-exaudi-orationem-meam, mark: versicle }
   - { id: domine-exaudi-2, text: et-clamor-meus, mark: response }
