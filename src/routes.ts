@@ -32,7 +32,8 @@ export type StackRoutes = TextRoutes & {
   'ordinary-form': undefined;
   rosary: undefined;
   confession: undefined;
-  examination: undefined;
+  /** The `summary` has only what was ticked or noted. */
+  examination: { summary: boolean } | undefined;
   hours: undefined;
   marian: undefined;
   'day-picker': { date: CivilDate };

@@ -26,6 +26,7 @@ describe('a walk through every section, after writing an examination note', () =
     });
     await tap(page, 'Confession');
     await tap(page, /^Examination/);
+    await tap(page, /^Add a note/);
     await page.getByRole('textbox').first().fill(NOTE);
     await tap(page, 'Back');
     await tap(page, 'Back');

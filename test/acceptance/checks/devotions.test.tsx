@@ -28,9 +28,10 @@ it('7. Examination privacy: a note is gone after a kill, and is nowhere in stora
     await launch({ content });
     await tap('Confession');
     await tap(/^Examination/);
-    return screen.findAllByPlaceholderText('Note');
+    return screen.findAllByRole('button', { name: /^Add a note/ });
   }
-  fireEvent.changeText((await openNotes())[0], 'a private matter');
+  fireEvent.press((await openNotes())[0]);
+  fireEvent.changeText(screen.getByPlaceholderText('Note'), 'a private matter');
   await tap(/^Have I let prayer/, 'checkbox');
   expect(screen.getByDisplayValue('a private matter')).toBeOnTheScreen();
   await kill();

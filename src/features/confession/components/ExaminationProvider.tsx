@@ -42,8 +42,8 @@ export function ExaminationProvider({ children }: { children: ReactNode }) {
     const appState = AppState.addEventListener('change', (state) => {
       const now = clock().getTime();
       const minutesAway = (now - (leftAt ?? now)) / 60_000;
-      // A clock that has gone backwards cannot say how long it has been.
-      if (minutesAway > MINUTES_KEPT || minutesAway < 0) setDraft(wiped);
+      // A clock that has gone far backwards cannot say how long it has been.
+      if (Math.abs(minutesAway) > MINUTES_KEPT) setDraft(wiped);
       leftAt = state === 'active' ? undefined : (leftAt ?? now);
       setAway(state !== 'active');
     });

@@ -2,18 +2,14 @@ import groupBy from 'lodash/groupBy';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { captionOf, present, type ShownBlock } from '../../../components/reader/present';
+import { captionOf, type ShownBlock } from '../../../components/reader/present';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
-import { ContentFault } from '../../../components/ui/ContentFault';
 import { Group } from '../../../components/ui/Group';
 import { IconSquare } from '../../../components/ui/IconSquare';
-import { Loading } from '../../../components/ui/Loading';
 import { pageStyles } from '../../../components/ui/Page';
 import { SPACE } from '../../../constants/theme';
 import { useSettings } from '../../../contexts/SettingsContext';
-import { useBlocks } from '../../../hooks/useBlocks';
-import { EXAMINATION } from '../../../liturgy/devotions/confession';
 import { isSpoken } from '../../../liturgy/text';
 import { MINUTES_KEPT } from './ExaminationProvider';
 import { Question } from './Question';
@@ -38,14 +34,10 @@ function Part({ rows }: { rows: ShownBlock[] }) {
   );
 }
 
-export function QuestionList() {
+export function QuestionList({ rows }: { rows: readonly ShownBlock[] }) {
   const { t } = useTranslation();
-  const { language, displayMode } = useSettings();
-  const blocks = useBlocks(EXAMINATION);
-
-  if (blocks.isError) return <ContentFault error={blocks.error} onRetry={blocks.refetch} />;
-  if (blocks.isPending) return <Loading />;
-  const parts = groupBy(present(blocks.data, language, displayMode), ({ block }) => block.part);
+  const { displayMode } = useSettings();
+  const parts = groupBy(rows, ({ block }) => block.part);
 
   return (
     <ScrollView
@@ -67,8 +59,8 @@ export function QuestionList() {
           {t('reader.noLatin')}
         </AppText>
       )}
-      {Object.entries(parts).map(([part, rows]) => (
-        <Part key={part} rows={rows} />
+      {Object.entries(parts).map(([part, itsRows]) => (
+        <Part key={part} rows={itsRows} />
       ))}
     </ScrollView>
   );

@@ -21,7 +21,7 @@ export function ConfessionPartScreen({ navigation, route }: ScreenProps<'confess
             <Button
               kind="secondary"
               label={t('devotions.confession.seeExamination')}
-              onPress={() => navigation.navigate('examination')}
+              onPress={() => navigation.navigate('examination', { summary: true })}
             />
           </View>
         )

@@ -19,6 +19,7 @@ async function examineAt(at = '2027-03-27T16:00') {
   const app = await launch({ at });
   await tap('Confession');
   await tap(/^Examination/);
+  await tap(/^Add a note: .*first/);
   fireEvent.changeText(await firstField(), NOTE);
   await tap(/first/, 'checkbox');
   return app;
@@ -44,6 +45,11 @@ it.each([
   expect(await screen.findByText(words)).toBeOnTheScreen();
 });
 
+it('opens a note’s box only where it is asked for, ready to type in', async () => {
+  await examineAt();
+  expect(screen.getByPlaceholderText('Note')).toHaveProp('autoFocus', true);
+});
+
 it('keeps the answers while the penitent visits other screens', async () => {
   await examineAt();
   for (const name of ['Back', /^Rite of Penance/, 'Back', 'Back', 'Confession', /^Examination/]) await tap(name);
@@ -61,8 +67,13 @@ it('wipes the answers after longer in the background', async () => {
   expect([note(), tick()]).toEqual([null, null]);
 });
 
-it('wipes the answers if the clock has gone backwards', async () => {
-  await leaveFromFourUntil('15:59');
+it.each(['15:59', '15:31'])('keeps the answers when the clock steps back to %s', async (time) => {
+  await leaveFromFourUntil(time);
+  expect(note()).toBeVisible();
+});
+
+it('wipes the answers if the clock has gone back by more than 30 minutes', async () => {
+  await leaveFromFourUntil('15:28');
   expect([note(), tick()]).toEqual([null, null]);
 });
 

@@ -2,20 +2,39 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 
+import { present } from '../../../components/reader/present';
 import { useStayAwake } from '../../../components/reader/useStayAwake';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
+import { ContentFault } from '../../../components/ui/ContentFault';
 import { Header } from '../../../components/ui/Header';
+import { Loading } from '../../../components/ui/Loading';
 import { pageStyles } from '../../../components/ui/Page';
 import { SafeArea } from '../../../components/ui/SafeArea';
 import { Sheet } from '../../../components/ui/Sheet';
 import { showNotice } from '../../../components/ui/showNotice';
 import { TextButton } from '../../../components/ui/TextButton';
+import { useSettings } from '../../../contexts/SettingsContext';
+import { useBlocks } from '../../../hooks/useBlocks';
+import { EXAMINATION } from '../../../liturgy/devotions/confession';
+import type { ScreenProps } from '../../../routes';
 import { useExamination } from '../components/ExaminationProvider';
 import { QuestionList } from '../components/QuestionList';
+import { Summary } from '../components/Summary';
 import { usePrivateScreen } from '../hooks/usePrivateScreen';
 
-export function ExaminationScreen() {
+function Answers({ navigation, route }: ScreenProps<'examination'>) {
+  const { language, displayMode } = useSettings();
+  const blocks = useBlocks(EXAMINATION);
+  if (blocks.isError) return <ContentFault error={blocks.error} onRetry={blocks.refetch} />;
+  if (blocks.isPending) return <Loading />;
+
+  const rows = present(blocks.data, language, displayMode);
+  if (!route.params?.summary) return <QuestionList rows={rows} />;
+  return <Summary rows={rows} onShowAll={() => navigation.setParams({ summary: false })} />;
+}
+
+export function ExaminationScreen(props: ScreenProps<'examination'>) {
   const { t } = useTranslation();
   const { draft, isAway, clear } = useExamination();
   const [isAsking, setAsking] = useState(false);
@@ -46,7 +65,7 @@ export function ExaminationScreen() {
         style={[pageStyles.fill, isAway && styles.unseen]}
       >
         {/* Each draft has new fields, so that the system's Undo cannot bring a wiped note back. */}
-        <QuestionList key={draft.number} />
+        <Answers key={draft.number} {...props} />
       </SafeArea>
       {isAsking && (
         <Sheet title={t('devotions.examination.clearTitle')} onClose={() => setAsking(false)}>
