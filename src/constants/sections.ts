@@ -14,6 +14,7 @@ export const SECTION_OF_TEXT: Record<TextKind, Section> = {
   'little-office': 'hours',
   'sunday-office': 'hours',
   'marian-antiphon': 'marian',
+  angelus: 'marian',
   litany: 'marian',
   fatima: 'marian',
   consecration: 'marian',

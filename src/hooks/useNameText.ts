@@ -51,6 +51,8 @@ export function useNameText(): (text: TextRef) => TextName {
         return { title: t(`hours.sundayHours.${text.hour}`), detail: day };
       case 'marian-antiphon':
         return { title: t('home.antiphon') };
+      case 'angelus':
+        return { title: t(`devotions.marian.${text.form}.title`) };
       case 'litany':
       case 'fatima':
         return { title: t(`devotions.marian.${text.kind}`) };

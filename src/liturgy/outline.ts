@@ -1,3 +1,4 @@
+import { outlineOfAngelus } from './devotions/angelus';
 import { outlineOfConfession } from './devotions/confession';
 import { FATIMA_PRAYERS, LITANY, outlineOfAntiphon, outlineOfConsecration } from './devotions/marian';
 import { outlineOfRosaryPage } from './devotions/rosary';
@@ -29,6 +30,8 @@ export function outlineOf(text: TextRef): readonly Step[] {
       return outlineOfSundayHour(text.date, text.hour);
     case 'marian-antiphon':
       return outlineOfAntiphon(text.date, text.antiphon);
+    case 'angelus':
+      return outlineOfAngelus(text.form);
     case 'litany':
       return LITANY;
     case 'fatima':

@@ -20,6 +20,8 @@ export function sittingNameOf(text: TextRef, today: CivilDate): string {
       return `${text.kind}/${text.hour}${ifNotToday}`;
     case 'marian-antiphon':
       return `${text.kind}/${text.antiphon}${ifNotToday}`;
+    case 'angelus':
+      return `${text.kind}/${text.form}`;
     case 'mysteries':
       return `${text.kind}/${text.set}`;
     case 'confession-part':

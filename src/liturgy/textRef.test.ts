@@ -16,6 +16,7 @@ describe.each([
     'marian-antiphon?antiphon=ave-regina&date=2027-02-03',
     { kind: 'marian-antiphon', date: '2027-02-03', antiphon: 'ave-regina' },
   ],
+  ['angelus?form=regina-caeli', { kind: 'angelus', form: 'regina-caeli' }],
   ['litany', { kind: 'litany' }],
   ['fatima', { kind: 'fatima' }],
   ['consecration?form=short', { kind: 'consecration', form: 'short' }],

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { MARIAN_ANTIPHONS } from './antiphons';
 import { CALENDARS } from './calendar/calendars';
 import { isCalendarDate } from './dates';
+import { ANGELUS_FORMS } from './devotions/angelus';
 import { CONFESSION_PARTS } from './devotions/confession';
 import { CONSECRATION_FORMS } from './devotions/marian';
 import { pagesOfRosary } from './devotions/rosary';
@@ -42,6 +43,7 @@ const TextRefSchema = v.variant('kind', [
   v.object({ kind: v.literal('little-office'), date, hour: v.picklist(CANONICAL_HOURS) }),
   v.object({ kind: v.literal('sunday-office'), date, hour: v.picklist(SUNDAY_HOURS) }),
   v.object({ kind: v.literal('marian-antiphon'), date, antiphon: v.picklist(MARIAN_ANTIPHONS) }),
+  v.object({ kind: v.literal('angelus'), form: v.picklist(ANGELUS_FORMS) }),
   v.object({ kind: v.literal('litany') }),
   v.object({ kind: v.literal('fatima') }),
   v.object({ kind: v.literal('consecration'), form: v.picklist(CONSECRATION_FORMS) }),

@@ -13,6 +13,7 @@ import { SundayOfficeScreen } from '../features/hours/screens/SundayOfficeScreen
 import { DayPickerScreen } from '../features/latin-mass/screens/DayPickerScreen';
 import { LatinMassScreen } from '../features/latin-mass/screens/LatinMassScreen';
 import { LegalScreen } from '../features/legal/screens/LegalScreen';
+import { AngelusScreen } from '../features/marian/screens/AngelusScreen';
 import { AntiphonScreen } from '../features/marian/screens/AntiphonScreen';
 import { ConsecrationScreen } from '../features/marian/screens/ConsecrationScreen';
 import { MarianPrayerScreen } from '../features/marian/screens/MarianPrayerScreen';
@@ -65,6 +66,7 @@ export function AppNavigator() {
           <Stack.Screen name="examination" getComponent={() => ExaminationScreen} />
           <Stack.Screen name="stations" getComponent={() => StationsScreen} />
           <Stack.Screen name="marian" getComponent={() => MarianScreen} />
+          <Stack.Screen name="angelus" getComponent={() => AngelusScreen} />
           <Stack.Screen name="litany" getComponent={() => MarianPrayerScreen} />
           <Stack.Screen name="fatima" getComponent={() => MarianPrayerScreen} />
           <Stack.Screen name="consecration" getComponent={() => ConsecrationScreen} />

@@ -21,6 +21,7 @@ describe.each(['1961-12-31', '2201-01-01'])('with the phone’s date at %s', (at
     [['Rosary', /^Today,/]],
     [['Confession', /^Rite of Penance/]],
     [['Stations']],
+    [['Marian', /^Angelus/]],
     [['Marian', /^Litany/]],
   ])('%s opens', async (taps) => {
     await launch({ at });

@@ -3,17 +3,34 @@ gratiam-tuam-quaesumus-incarnationem:
   checksum: ksxqtbnz
   rows:
     gratiam-tuam:
-      en: Pour Thy grace into our souls, we beseech Thee, O Lord,
+      en:
+        from: em:practices/angelus/flow.json:sections[0].options[0].sections[16].inline
+        before: that we,
       es: Infunde, te rogamos, Señor, tu gracia en nuestras almas,
-      pt: Infundi, Senhor, nós Vos pedimos, a vossa graça nas nossas almas,
+      pt:
+        from: em:practices/angelus/flow.json:sections[0].options[0].sections[16].inline
+        before: para que
+        reword: { nós vos: nós Vos }
     ut-qui:
-      en: that we, who by the message of the Angel have known the Incarnation of Christ Thy Son,
+      en:
+        from: em:practices/angelus/flow.json:sections[0].options[0].sections[16].inline
+        starts: that we,
+        before: may by
       es: para que quienes, por el anuncio del ángel, hemos conocido la encarnación de Cristo, tu Hijo,
-      pt: para que nós, que pelo anúncio do anjo conhecemos a encarnação de Cristo, vosso Filho,
+      pt:
+        from: em:practices/angelus/flow.json:sections[0].options[0].sections[16].inline
+        starts: para que
+        before: cheguemos
     per-passionem:
-      en: may through His Passion and Cross be brought to the glory of the resurrection.
+      en:
+        from: em:practices/angelus/flow.json:sections[0].options[0].sections[16].inline
+        starts: may by
+        before: Through the
       es: seamos conducidos por su pasión y su cruz a la gloria de la resurrección.
-      pt: sejamos conduzidos pela sua paixão e cruz à glória da ressurreição.
+      pt:
+        from: em:practices/angelus/flow.json:sections[0].options[0].sections[16].inline
+        starts: cheguemos
+        before: Pelo mesmo
     per-eundem:
       en: Through the same Christ our Lord. Amen.
       es: Por el mismo Cristo, nuestro Señor. Amén.

@@ -8,14 +8,18 @@ function isFromChristmasToCandlemas(date: CivilDate): boolean {
   return date >= civilDate(year, 12, 25) || date <= civilDate(year, 2, 2);
 }
 
-/** An antiphon, by default the season's, with the versicle and collect that it has on this day. */
-export function outlineOfAntiphon(date: CivilDate, antiphon: MarianAntiphon = marianAntiphonOf(date)): Step[] {
-  const collect = antiphon === 'alma-redemptoris' && isFromChristmasToCandlemas(date) ? 'christmas-collect' : 'collect';
+export function antiphonSteps(antiphon: MarianAntiphon, collect = 'collect'): Step[] {
   return [
     passageStep('marian-title', `marian/${antiphon}/title`),
     passageStep('marian-antiphon', `marian/${antiphon}`),
     passageStep('marian-collect', `marian/${antiphon}/${collect}`),
   ];
+}
+
+/** An antiphon, by default the season's, with the versicle and collect that it has on this day. */
+export function outlineOfAntiphon(date: CivilDate, antiphon: MarianAntiphon = marianAntiphonOf(date)): Step[] {
+  const collect = antiphon === 'alma-redemptoris' && isFromChristmasToCandlemas(date) ? 'christmas-collect' : 'collect';
+  return antiphonSteps(antiphon, collect);
 }
 
 export const LITANY: readonly Step[] = [passageStep('litany', 'marian/litany')];

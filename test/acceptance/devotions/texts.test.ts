@@ -1,5 +1,6 @@
 import { findFaults } from '../../../content/finish/checks';
 import { MARIAN_ANTIPHONS } from '../../../src/liturgy/antiphons';
+import { ANGELUS_FORMS, outlineOfAngelus } from '../../../src/liturgy/devotions/angelus';
 import {
   CONFESSION_PARTS,
   EXAMINATION,
@@ -41,6 +42,7 @@ describe.each([
   ['the examination', EXAMINATION],
   ...MARIAN_ANTIPHONS.map((antiphon) => [antiphon, outlineOfAntiphon('2027-12-10', antiphon)]),
   ['the Alma at Christmas', outlineOfAntiphon('2027-12-25')],
+  ...ANGELUS_FORMS.map((form) => [`the Angelus as ${form}`, outlineOfAngelus(form)]),
   ['the Litany', LITANY],
   ['the Fatima prayers', FATIMA_PRAYERS],
   ...CONSECRATION_FORMS.map((form) => [`the ${form} Consecration`, outlineOfConsecration(form)]),

@@ -35,3 +35,13 @@ it('opens a bookmarked antiphon after its season', async () => {
   await tap(/^Marian antiphon, marian/);
   expect(await screen.findByText('marian/regina-caeli (en)')).toBeOnTheScreen();
 });
+
+it.each([
+  ['2027-08-15T12:00', /^Angelus/, 'marian/angelus (en)'],
+  ['2027-04-15T12:00', /^Regina Caeli, In place of the Angelus/, 'marian/regina-caeli/collect (en)'],
+])('offers the prayer of the Angelus bell on %s', async (at, row, words) => {
+  await launch({ at });
+  await tap('Marian');
+  await tap(row);
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});

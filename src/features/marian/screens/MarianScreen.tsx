@@ -6,11 +6,14 @@ import { Page } from '../../../components/ui/Page';
 import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
 import { useNow } from '../../../hooks/useNow';
 import { ANTIPHON_NAMES, marianAntiphonOf } from '../../../liturgy/antiphons';
+import { angelusAt } from '../../../liturgy/devotions/angelus';
 import type { ScreenProps } from '../../../routes';
 
 export function MarianScreen({ navigation }: ScreenProps<'marian'>) {
   const { t } = useTranslation();
-  const antiphon = marianAntiphonOf(useNow().today);
+  const { today, hour } = useNow();
+  const antiphon = marianAntiphonOf(today);
+  const angelus = angelusAt(today, hour);
 
   return (
     <Page header={{ title: t('devotions.marian.title') }}>
@@ -21,6 +24,12 @@ export function MarianScreen({ navigation }: ScreenProps<'marian'>) {
           overline={t('devotions.marian.antiphon')}
           title={ANTIPHON_NAMES[antiphon]}
           onPress={() => navigation.navigate('marian-antiphon')}
+        />
+        <ListRow
+          icon="notifications-outline"
+          title={t(`devotions.marian.${angelus}.title`)}
+          detail={t(`devotions.marian.${angelus}.detail`)}
+          onPress={() => navigation.navigate('angelus')}
         />
         <ListRow
           icon="list-outline"
