@@ -20,8 +20,8 @@ export interface Sitting<Kind extends TextKind = TextKind> {
   opening: number;
   /** Changes the text under the reader, who keeps the place: another Mass of the day, or Sung for Low. */
   change(choices: Partial<TextFields<Kind>>): void;
-  /** Opens another page, at its top. */
-  turnTo(page: TextRef<Kind>): void;
+  /** Opens another page, at its top unless a place is given. */
+  turnTo(page: TextRef<Kind>, place?: Place): void;
   moveTo(place: Place): void;
 }
 
@@ -106,7 +106,7 @@ export function useSitting<Kind extends TextKind, const Usual extends TextFields
       keep(changed, last.current.place);
       setShown({ ...shown, text: changed });
     },
-    turnTo: (page) => setShown({ name, opening: opening + 1, text: page, start: undefined, isGlance: false }),
+    turnTo: (page, place) => setShown({ name, opening: opening + 1, text: page, start: place, isGlance: false }),
     moveTo: (place) => keep(text, place),
   };
 }

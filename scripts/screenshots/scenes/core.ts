@@ -22,6 +22,7 @@ const jumpTo = (part: RegExp) => async (page: Page, menus: Menus) => {
 
 export const coreScenes: Scenes = {
   home: {},
+  'home-out-of-range': { options: { now: '2201-01-01T09:30' } },
   'home-christmas-eve': { options: { now: '2027-12-24T22:00' } },
   'home-chosen-day': inMass(async (page, menus) => {
     await tap(page, menus.dayPicker.title);

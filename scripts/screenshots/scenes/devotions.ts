@@ -32,8 +32,13 @@ function turn(pages: number): Action {
 
 async function answer(page: Page, menus: Menus): Promise<void> {
   await page.getByRole('checkbox').nth(1).click();
-  await page.getByRole('textbox').nth(1).fill(menus.devotions.rosary.days.sorrowful);
+  await page.getByRole('checkbox').nth(20).click();
+  const [addNote = ''] = menus.devotions.examination.addNote.split(':');
+  await page.getByRole('button', { name: addNote }).nth(1).click();
+  await page.getByRole('textbox').fill(menus.devotions.examination.counsel);
 }
+
+const back: Action = (page, menus) => tap(page, menus.common.back);
 
 const rosary = [tile('rosary'), press((words) => `${words.rosary.today},`), textOpens];
 const examination = [
@@ -42,15 +47,20 @@ const examination = [
   (page: Page) => page.getByRole('checkbox').first().waitFor(),
 ];
 const rite = [tile('confession'), press(({ confession }) => confession.rite.title), textOpens];
+const sins = [...rite, (page: Page) => jumpThrough(page, 0.43)];
+const summary = [...sins, press(({ confession }) => confession.seeExamination)];
 const consecration = [tile('marian'), press(({ marian }) => marian.consecration), textOpens];
 
 export const devotionsScenes: Scenes = {
   rosary: scene(tile('rosary')),
   'rosary-opening': scene(...rosary),
   'rosary-mystery': scene(...rosary, turn(3)),
+  'rosary-contents': scene(...rosary, turn(3), (page, menus) => tap(page, menus.reader.contents)),
   'rosary-closing': scene(...rosary, turn(6)),
   stations: scene(tile('stations'), textOpens),
   'stations-fifth': scene(tile('stations'), turn(4)),
+  'stations-contents': scene(tile('stations'), turn(4), (page, menus) => tap(page, menus.reader.contents)),
+  'stations-bookmarked': scene(tile('stations'), turn(4), (page, menus) => tap(page, menus.reader.bookmark)),
   'stations-closing': scene(tile('stations'), turn(13), (page) => jumpThrough(page, 1)),
   confession: scene(tile('confession')),
   'confession-before': scene(
@@ -66,7 +76,9 @@ export const devotionsScenes: Scenes = {
     press((words) => words.examination.clear),
   ),
   'confession-rite': scene(...rite),
-  'confession-sins': scene(...rite, (page) => jumpThrough(page, 0.43)),
+  'confession-sins': scene(...sins),
+  'confession-summary': scene(...examination, answer, back, back, ...summary),
+  'confession-summary-empty': scene(...summary),
   'confession-after': scene(
     tile('confession'),
     press(({ confession }) => confession.after.title),
@@ -78,6 +90,14 @@ export const devotionsScenes: Scenes = {
     ...scene(
       tile('marian'),
       press(({ marian }) => marian.antiphon),
+      textOpens,
+    ),
+  },
+  'marian-angelus': {
+    options: { now: '2027-12-10T12:00' },
+    ...scene(
+      tile('marian'),
+      press(({ marian }) => marian.angelus.title),
       textOpens,
     ),
   },

@@ -27,6 +27,8 @@ export interface OpenTextProps {
   renderAfter?(block: Block): ReactNode;
   /** Stands between the text and the toolbar. */
   footer?: ReactNode;
+  /** Draws another Contents than that of this text alone. */
+  renderContents?(sheet: { blockId: string; onClose(): void }): ReactNode;
 }
 
 /** A prayer is scrolled slowly, and every row drawn ahead delays opening and a change of language. */
@@ -36,7 +38,7 @@ const keyOf = ({ block }: ShownBlock): string => block.id;
 const typeOf = ({ block }: ShownBlock): string => block.style;
 
 /** A text whose words have been read, with its toolbar. */
-export function OpenText({ sitting, blocks, renderAfter, footer }: OpenTextProps) {
+export function OpenText({ sitting, blocks, renderAfter, footer, renderContents }: OpenTextProps) {
   const { language, displayMode, fontStep } = useSettings();
   const { width, fontScale } = useWindowDimensions();
   const isPropersOnly = sitting.text.kind === 'latin-mass' && sitting.text.only === 'propers';
@@ -67,6 +69,8 @@ export function OpenText({ sitting, blocks, renderAfter, footer }: OpenTextProps
     void selectionAsync();
     add({ text: sitting.text, place, excerpt: excerptAt(blocks, place.blockId) });
   }
+
+  const sheet = { blockId: blockBeingRead, onClose: () => setShowsContents(false) };
 
   return (
     <>
@@ -105,9 +109,7 @@ export function OpenText({ sitting, blocks, renderAfter, footer }: OpenTextProps
         onContents={() => setShowsContents(true)}
         onBookmark={bookmark}
       />
-      {showsContents && (
-        <Contents shown={shown} blockId={blockBeingRead} onChoose={goTo} onClose={() => setShowsContents(false)} />
-      )}
+      {showsContents && (renderContents?.(sheet) ?? <Contents {...sheet} shown={shown} onChoose={goTo} />)}
     </>
   );
 }

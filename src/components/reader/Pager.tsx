@@ -8,14 +8,17 @@ import { SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
 import { useNameText } from '../../hooks/useNameText';
 import type { Sitting } from '../../hooks/useSitting';
+import type { Place } from '../../liturgy/place';
 import { formatTextRef, type TextKind, type TextRef } from '../../liturgy/textRef';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { pageStyles } from '../ui/Page';
 import { SafeArea } from '../ui/SafeArea';
+import type { OpenTextProps } from './OpenText';
+import { PagerContents } from './PagerContents';
 import { Reader } from './Reader';
 
-interface PagerProps<Kind extends TextKind> {
+interface PagerProps<Kind extends TextKind> extends Pick<OpenTextProps, 'renderAfter'> {
   sitting: Sitting<Kind>;
   /** In order. The sitting's text is one of them. */
   pages: readonly TextRef<Kind>[];
@@ -29,7 +32,7 @@ const TURN = 60;
 const EDGE = 24;
 
 /** A devotion that is read a page at a time. Each page is a text of its own, so a bookmark opens that page. */
-export function Pager<Kind extends TextKind>({ sitting, pages }: PagerProps<Kind>) {
+export function Pager<Kind extends TextKind>({ sitting, pages, renderAfter }: PagerProps<Kind>) {
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
@@ -42,9 +45,9 @@ export function Pager<Kind extends TextKind>({ sitting, pages }: PagerProps<Kind
   const previous = pages[index - 1];
   const next = pages[index + 1];
 
-  const turnTo = (page: TextRef<Kind> | undefined): void => {
+  const turnTo = (page: TextRef<Kind> | undefined, place?: Place): void => {
     if (!page) return;
-    sitting.turnTo(page);
+    sitting.turnTo(page, place);
     const { title, detail = title } = nameText(page);
     AccessibilityInfo.announceForAccessibility(detail);
   };
@@ -87,7 +90,12 @@ export function Pager<Kind extends TextKind>({ sitting, pages }: PagerProps<Kind
   return (
     <GestureDetector gesture={swipe}>
       <View collapsable={false} style={pageStyles.fill}>
-        <Reader sitting={sitting} footer={footer} />
+        <Reader
+          sitting={sitting}
+          footer={footer}
+          renderAfter={renderAfter}
+          renderContents={(props) => <PagerContents {...props} pages={pages} text={sitting.text} onChoose={turnTo} />}
+        />
       </View>
     </GestureDetector>
   );

@@ -46,11 +46,12 @@ interface ChooserProps<Value> extends Choice<Value> {
 export function Chooser<Value extends string>({ title, options, value, onChoose, children }: ChooserProps<Value>) {
   const [isOpen, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
+  const optionAbove = chosen ? Math.max(0, options.indexOf(chosen) - 1) : 0;
   return (
     <>
       {children(() => setOpen(true), chosen?.label ?? title)}
       {isOpen && (
-        <Sheet title={title} onClose={() => setOpen(false)}>
+        <Sheet title={title} onClose={() => setOpen(false)} opensAt={optionAbove / options.length}>
           <Options
             options={options}
             value={value}

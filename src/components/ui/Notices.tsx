@@ -10,8 +10,8 @@ import { Touchable } from './Touchable';
 
 type NoticeProps = ToastConfigParams<{ action?: NoticeAction }>;
 
-/** Clears the tab bar and the reader's toolbar. */
-const ABOVE_BARS = 72;
+/** Clears the tallest bars: a pager's arrows, over a toolbar whose labels take two lines. */
+const ABOVE_BARS = 128;
 
 function Notice({ text1, isVisible, hide, props: { action } }: NoticeProps) {
   const palette = usePalette();

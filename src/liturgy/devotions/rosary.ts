@@ -16,3 +16,5 @@ export function outlineOfRosaryPage(page: RosaryPage): Step[] {
   if (page === 'opening' || page === 'closing') return [passageStep(page, `rosary/${page}`)];
   return [passageStep('mystery', `rosary/mystery/${page}`), passageStep('decade', 'rosary/decade')];
 }
+
+export const isMeditation = (blockId: string): boolean => blockId.startsWith('mystery/meditation-');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { comeBackAt, kill, launch, scrollTo, tap, textOpens, topBlock } from '../../../../test/app';
+import { contentOf } from '../../../../test/echoContent';
 
 it('opens today’s set from Home, at its opening prayers', async () => {
   await launch({ at: '2027-01-08T09:00' });
@@ -52,4 +53,12 @@ it('begins the next day’s mysteries when it was left open', async () => {
   await comeBackAt(clock, '2027-01-09T21:00');
   expect(await screen.findByRole('heading', { name: 'Joyful Mysteries' })).toBeOnTheScreen();
   expect(screen.getByText('Opening prayers')).toBeOnTheScreen();
+});
+
+it('sets each meditation apart', async () => {
+  const rows = ['citation', 'meditation-1', 'meditation-2'].map((id) => ({ id, style: 'priest', en: id }));
+  await launch({ content: contentOf({ 'rosary/mystery/resurrection': rows }) });
+  await tap(/^Today’s Rosary/);
+  await tap('Next page');
+  expect(await screen.findAllByTestId('pause')).toHaveLength(2);
 });
