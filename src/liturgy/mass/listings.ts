@@ -19,6 +19,8 @@ import { properKey } from './propersKeys';
 
 /** What lets someone in the pew tell one Mass from another. */
 export interface MassListing {
+  /** The date asked for, unless the Mass cannot leave its own day. */
+  date: CivilDate;
   id: string;
   title: Wording;
   colour: Colour;
@@ -34,6 +36,7 @@ function listingOf(mass: Mass): MassListing {
   const ordo = ordoOfMass(mass, 'low');
   const hasIntroit = ordo.rite !== 'good-friday' && ordo.rite !== 'easter-vigil';
   return {
+    date: mass.day.date,
     id: mass.choice.id,
     title: mass.choice.label,
     colour: ordo.colour,
@@ -53,6 +56,10 @@ const listed =
   (massesOf: (day: LiturgicalDay) => Mass[]) =>
   (date: CivilDate, calendar: CalendarId): MassListing[] =>
     massesOf(dayOf(date, calendar)).map(listingOf);
+
+/** Any Masses, by their ids. */
+export const listingsOf = (ids: readonly string[], date: CivilDate, calendar: CalendarId): MassListing[] =>
+  named(dayOf(date, calendar), ids).map(listingOf);
 
 /** Leave for these is so common that they are worth a glance: a saint's feast in Lent, and the Rorate Mass. */
 function oftenGranted(day: LiturgicalDay): Mass[] {
