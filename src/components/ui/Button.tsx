@@ -10,6 +10,7 @@ const KINDS = {
   primary: { fill: 'primary', border: 'primary', text: 'onPrimary' },
   secondary: { fill: 'card', border: 'line', text: 'primary' },
   gold: { fill: 'accent', border: 'accent', text: 'hero' },
+  goldOutline: { fill: 'hero', border: 'accent', text: 'accent' },
 } satisfies Record<string, Record<string, Tone>>;
 
 interface ButtonProps {

@@ -19,6 +19,7 @@ interface ListRowProps extends Omit<TouchableProps, 'style' | 'children'> {
   /** Sets the row on the tint: today's, the current or the chosen one. Say so in words too. */
   highlighted?: boolean;
   endIcon?: IconName | null;
+  compact?: boolean;
 }
 
 export function ListRow({
@@ -29,6 +30,7 @@ export function ListRow({
   icon,
   highlighted,
   endIcon = 'chevron-forward',
+  compact,
   ...props
 }: ListRowProps) {
   const palette = usePalette();
@@ -36,7 +38,7 @@ export function ListRow({
     <Touchable
       aria-label={[overline, title, quote, detail].filter(Boolean).join(', ')}
       aria-selected={highlighted}
-      style={[styles.row, { backgroundColor: highlighted ? palette.tint : palette.card }]}
+      style={[styles.row, compact && styles.compact, { backgroundColor: highlighted ? palette.tint : palette.card }]}
       {...props}
     >
       {icon && <IconSquare name={icon} />}
@@ -68,5 +70,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
+  compact: { minHeight: 48, paddingVertical: SPACE.xs },
   words: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import { useSettings } from '../../../contexts/SettingsContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 import { useDescribeDay } from '../../../hooks/useDescribeDay';
 import { useFormatDate } from '../../../hooks/useFormatDate';
-import { dayOf } from '../../../liturgy/calendar';
+import { dayOf, isChangedByNation } from '../../../liturgy/calendar';
 import type { CivilDate } from '../../../liturgy/dates';
 
 export function TodayCard({ today }: { today: CivilDate }) {
@@ -20,39 +20,52 @@ export function TodayCard({ today }: { today: CivilDate }) {
   const navigation = useNavigation();
   const formatDate = useFormatDate();
   const describeDay = useDescribeDay();
-  const { celebration } = dayOf(today, calendar);
+  const day = dayOf(today, calendar);
+  const { celebration } = day;
   const hasMass = celebration.id !== 'good-friday';
 
   return (
     <View style={[styles.card, { backgroundColor: palette.hero }]}>
       <AppText variant="capitals" tone="accent">
-        {formatDate(today, 'weekdayAndDay')}
+        {formatDate(today, 'weekdayAndDay')} · {t('home.missal')}
       </AppText>
-      <View>
-        <AppText role="heading" variant="display" tone="onHero">
-          {celebration.name[language]}
-        </AppText>
-        <AppText variant="latin" tone="onHero">
-          {celebration.name.la}
-        </AppText>
-      </View>
+      <AppText role="heading" variant="display" tone="onHero">
+        {celebration.name[language]}
+      </AppText>
       <View style={styles.rank}>
         <ColourDot colour={celebration.colour} />
         <AppText variant="small" tone="onHero">
           {describeDay(celebration)}
+          {isChangedByNation(day) && ` · ${t(`calendars.${calendar}`)}`}
         </AppText>
       </View>
-      <Button
-        kind="gold"
-        icon="book"
-        label={t(hasMass ? 'home.openMass' : 'home.openService')}
-        onPress={() => navigation.navigate('latin-mass')}
-      />
+      <View style={styles.buttons}>
+        <View style={styles.mass}>
+          <Button
+            kind="gold"
+            label={t(hasMass ? 'home.openMass' : 'home.openService')}
+            onPress={() => navigation.navigate('latin-mass')}
+          />
+        </View>
+        {hasMass && (
+          <View style={styles.propers}>
+            <Button
+              kind="goldOutline"
+              label={t('home.propers')}
+              onPress={() => navigation.navigate('latin-mass', { only: 'propers' })}
+            />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm, padding: SPACE.lg + SPACE.xs, borderRadius: RADIUS.xl },
-  rank: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginBottom: SPACE.xs },
+  card: { gap: 6, padding: SPACE.lg, borderRadius: RADIUS.xl },
+  rank: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // Side by side the Mass takes the spare width. One under the other, each takes it all.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: 6 },
+  mass: { flexGrow: 100, maxWidth: '100%' },
+  propers: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
 
-import { launch, moveApp, tap } from '../../../../test/app';
+import { launch, moveApp, tap, textOpens } from '../../../../test/app';
 import { inTimeZone } from '../../../../test/timeZone';
 
 it('shows the day with its colour and class', async () => {
@@ -74,4 +74,39 @@ it('puts the Vigil one tap away in the first hours of Easter', async () => {
   await launch({ at: '2027-03-28T00:20' });
   await tap(/^Tonight/);
   expect(await screen.findByText(/^27 March/)).toBeOnTheScreen();
+});
+
+it('says which Missal its day is of', async () => {
+  await launch();
+  expect(screen.getByText('Sunday 28 March · 1962 Missal')).toBeOnTheScreen();
+});
+
+it('offers no Propers on Good Friday', async () => {
+  await launch({ at: '2027-03-26T15:00' });
+  expect(screen.queryByText('Propers')).toBeNull();
+});
+
+it.each([
+  ['2027-11-05', 'First Friday', 'The Sacred Heart'],
+  ['2027-11-06', 'First Saturday', 'The Immaculate Heart'],
+  ['2027-10-03', 'External solemnity', 'Our Lady of the Rosary'],
+])('puts the Mass of %s one tap away (%s)', async (date, reason, name) => {
+  await launch({ at: `${date}T07:00` });
+  await tap(`${name}, ${reason}: the priest may say this Mass`);
+  await textOpens();
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+});
+
+it('offers no other Mass on a second Friday', async () => {
+  await launch({ at: '2027-11-12T07:00' });
+  expect(screen.queryByText(/may say this Mass/)).toBeNull();
+});
+
+it('opens another day through the calendar, and is one step back from it', async () => {
+  await launch();
+  await tap('Open the calendar');
+  await tap(/^Friday 19 March/);
+  expect(await screen.findByText('19 March · Low Mass')).toBeOnTheScreen();
+  await tap('Back');
+  expect(screen.getByRole('button', { name: 'Open today’s Mass' })).toBeOnTheScreen();
 });

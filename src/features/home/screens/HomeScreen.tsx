@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/ui/Card';
 import { DateOutOfRange } from '../../../components/ui/DateOutOfRange';
-import { Group } from '../../../components/ui/Group';
 import { Page } from '../../../components/ui/Page';
 import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
 import { SECTIONS } from '../../../constants/sections';
 import { useNow } from '../../../hooks/useNow';
 import { isCalendarDate } from '../../../liturgy/dates';
+import { Finders } from '../components/Finders';
 import { Tile } from '../components/Tile';
 import { TileGrid } from '../components/TileGrid';
-import { Today } from '../components/Today';
+import { TodayCard } from '../components/TodayCard';
+import { TodayRows } from '../components/TodayRows';
 
 export function HomeScreen() {
   const { t } = useTranslation();
@@ -21,29 +22,32 @@ export function HomeScreen() {
   return (
     <Page>
       {isCalendarDate(now.today) ? (
-        <Today {...now} />
+        <>
+          <TodayCard today={now.today} />
+          <TodayRows {...now} />
+          <Finders today={now.today} />
+        </>
       ) : (
         <Card>
           <DateOutOfRange today={now.today} />
         </Card>
       )}
-      <Group title={t('home.pray')}>
-        <TileGrid>
-          {SECTIONS.map((section) => (
-            <Tile
-              key={section}
-              icon={SECTION_ICONS[section]}
-              label={t(`sections.${section}`)}
-              onPress={() => navigation.navigate(section)}
-            />
-          ))}
+
+      <TileGrid>
+        {SECTIONS.map((section) => (
           <Tile
-            icon="bookmark-outline"
-            label={t('tabs.bookmarks')}
-            onPress={() => navigation.navigate('tabs', { screen: 'bookmarks' })}
+            key={section}
+            icon={SECTION_ICONS[section]}
+            label={t(`sections.${section}`)}
+            onPress={() => navigation.navigate(section)}
           />
-        </TileGrid>
-      </Group>
+        ))}
+        <Tile
+          icon="bookmark-outline"
+          label={t('tabs.bookmarks')}
+          onPress={() => navigation.navigate('tabs', { screen: 'bookmarks' })}
+        />
+      </TileGrid>
     </Page>
   );
 }

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Touchable } from '../../../components/ui/Touchable';
-import { RADIUS, SPACE, VESTMENTS } from '../../../constants/theme';
+import { FONTS, RADIUS, SPACE, VESTMENTS } from '../../../constants/theme';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 import { useDescribeDay } from '../../../hooks/useDescribeDay';
 import { useFormatDate } from '../../../hooks/useFormatDate';
 import type { LiturgicalDay } from '../../../liturgy/calendar/types';
+import { SUNDAY } from '../../../liturgy/calendar/weekdays';
 import { partsOf } from '../../../liturgy/dates';
 
 interface DayRowProps {
@@ -17,7 +18,8 @@ interface DayRowProps {
   onPress(): void;
 }
 
-export function DayRow({ day: { date, celebration, commemorations }, selected, onPress }: DayRowProps) {
+/** Sundays and I class days have a filled date and a bold name, and the I class are red-letter days. */
+export function DayRow({ day: { date, weekday, celebration, commemorations }, selected, onPress }: DayRowProps) {
   const { t } = useTranslation();
   const { language } = useSettings();
   const palette = usePalette();
@@ -27,6 +29,9 @@ export function DayRow({ day: { date, celebration, commemorations }, selected, o
   const title = celebration.name[language];
   const names = commemorations.map(({ name }) => name[language]).join('; ');
   const detail = describeDay(celebration) + (names && ` · ${t('day.commemorating', { names })}`);
+  const isFirstClass = celebration.rank === 1;
+  const standsOut = isFirstClass || weekday === SUNDAY;
+  const fill = isFirstClass ? palette.rubric : palette.primary;
 
   return (
     <Touchable
@@ -35,15 +40,19 @@ export function DayRow({ day: { date, celebration, commemorations }, selected, o
       onPress={onPress}
       style={[styles.row, { backgroundColor: selected ? palette.tint : palette.card }]}
     >
-      <View style={styles.date}>
-        <AppText variant="tab" tone="muted">
+      <View style={[styles.date, standsOut && { backgroundColor: fill }]}>
+        <AppText variant="tab" tone={standsOut ? 'onPrimary' : 'muted'}>
           {formatDate(date, 'shortWeekday')}
         </AppText>
-        <AppText variant="name">{partsOf(date).day}</AppText>
+        <AppText variant="name" tone={standsOut ? 'onPrimary' : 'ink'}>
+          {partsOf(date).day}
+        </AppText>
       </View>
       <View style={[styles.stole, { backgroundColor: VESTMENTS[celebration.colour], borderColor: palette.muted }]} />
       <View style={styles.words}>
-        <AppText variant="name">{title}</AppText>
+        <AppText variant="name" tone={isFirstClass ? 'rubric' : 'ink'} style={!standsOut && styles.plain}>
+          {title}
+        </AppText>
         <AppText variant="caption" tone="muted">
           {detail}
         </AppText>
@@ -56,11 +65,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
+    gap: SPACE.sm + 2,
+    padding: SPACE.sm,
   },
-  date: { minWidth: 32, alignItems: 'center' },
+  date: { minWidth: 40, alignItems: 'center', padding: SPACE.xs, borderRadius: RADIUS.sm },
+  plain: { fontFamily: FONTS.serif },
   stole: { width: 6, height: 34, borderRadius: RADIUS.pill, borderWidth: StyleSheet.hairlineWidth },
   words: { flex: 1 },
 });

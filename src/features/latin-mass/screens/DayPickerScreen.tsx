@@ -6,6 +6,7 @@ import { Header } from '../../../components/ui/Header';
 import { pageStyles } from '../../../components/ui/Page';
 import { SafeArea } from '../../../components/ui/SafeArea';
 import { TextButton } from '../../../components/ui/TextButton';
+import { useSettings } from '../../../contexts/SettingsContext';
 import { useNow } from '../../../hooks/useNow';
 import { partsOf, type CivilDate } from '../../../liturgy/dates';
 import type { ScreenProps } from '../../../routes';
@@ -15,6 +16,7 @@ import { firstDayOf, type Month } from '../months';
 
 export function DayPickerScreen({ navigation, route }: ScreenProps<'day-picker'>) {
   const { t } = useTranslation();
+  const { calendar } = useSettings();
   const { today } = useNow();
   const [month, setMonth] = useState<Month>(partsOf(route.params.date));
   const open = (date: CivilDate): void => navigation.popTo('latin-mass', { date });
@@ -24,6 +26,7 @@ export function DayPickerScreen({ navigation, route }: ScreenProps<'day-picker'>
       <Header
         closes
         title={t('dayPicker.title')}
+        subtitle={t(`calendars.${calendar}`)}
         action={<TextButton label={t('dayPicker.today')} onPress={() => open(today)} />}
       />
       <SafeArea edges={['bottom', 'left', 'right']} style={pageStyles.fill}>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { kill, launch, tap, textOpens } from '../../../../test/app';
+import { FONTS, PALETTES } from '../../../constants/theme';
 
 async function openMass(at) {
   const app = await launch({ at });
@@ -56,6 +57,15 @@ describe('the day picker', () => {
   it('gives each day its title, colour and class', async () => {
     await openPicker();
     expect(screen.getByLabelText('Saturday 27 March, Holy Saturday, Violet, then white · I class')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a Sunday in bold', '11th Sunday after Pentecost', FONTS.serifBold, PALETTES.light.ink],
+    ['a I class day in bold red', /^The Assumption/, FONTS.serifBold, PALETTES.light.rubric],
+    ['any other day plain', 'St Lawrence', FONTS.serif, PALETTES.light.ink],
+  ])('sets %s', async (_, name, fontFamily, color) => {
+    await openPicker('2027-08-03T09:00');
+    expect(screen.getByText(name)).toHaveStyle({ fontFamily, color });
   });
 
   it('opens the Mass of a day in the next month', async () => {

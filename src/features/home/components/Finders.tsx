@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../../components/ui/Icon';
+import { Touchable } from '../../../components/ui/Touchable';
+import { RADIUS, SPACE } from '../../../constants/theme';
+import { usePalette } from '../../../contexts/ThemeContext';
+import type { CivilDate } from '../../../liturgy/dates';
+
+/** The ways to whatever is not today's. */
+export function Finders({ today }: { today: CivilDate }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.finders}>
+      <Touchable
+        aria-label={t('home.calendar')}
+        onPress={() => navigation.navigate('day-picker', { date: today })}
+        style={[styles.calendar, { backgroundColor: palette.card, borderColor: palette.line }]}
+      >
+        <Icon name="calendar-outline" />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  finders: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACE.sm },
+  calendar: { width: 50, minHeight: 48, alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.lg },
+});
