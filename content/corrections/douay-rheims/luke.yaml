@@ -1,0 +1,4 @@
+- { in: bible:Luc 22:66, language: en, reason: Misprint., find: cane, replace: came }
+- { in: bible:Luc 23:1, language: en, reason: Misprint., find: AND, replace: And }
+- { in: bible:Luc 23:6, language: en, reason: Misprint., find: Galilee?, replace: Galilee. }
+- { in: bible:Luc 23:40, language: en, reason: Misprint., find: art condemned, replace: art }
