@@ -1,4 +1,919 @@
-- { in: gospel:Luc 22:39, language: es, reason: A gloss., find: ', acabada la cena,', replace: ',' }
+- { in: gospel:Luc 1:5, language: es, reason: A gloss., find: ' sacerdotal', replace: '' }
+- in: gospel:Luc 1:5
+  language: es
+  reason: A gloss.
+  find: ' una de aquellas que servían por turno en el Templo,'
+  replace: ''
+- { in: gospel:Luc 1:5, language: es, reason: A gloss., find: ' igualmente', replace: '' }
+- { in: gospel:Luc 1:6, language: es, reason: A gloss., find: ', como guardaban,', replace: '' }
+- { in: gospel:Luc 1:8, language: es, reason: A gloss., find: ' que era el de Abías,', replace: '' }
+- in: gospel:Luc 1:8
+  language: es
+  reason: A gloss.
+  find: en orden al culto divino
+  replace: delante de Dios
+- in: gospel:Luc 1:9
+  language: es
+  reason: A gloss.
+  find: ' o lugar llamado Santo,'
+  replace: ''
+- in: gospel:Luc 1:10
+  language: es
+  reason: A gloss.
+  find: de parte de a fuera en el atrio
+  replace: de la parte de afuera
+- { in: gospel:Luc 1:11, language: es, reason: A gloss., find: ' a Zacarías', replace: '' }
+- { in: gospel:Luc 1:13, language: es, reason: A gloss., find: ': tú verás al Mesías', replace: '' }
+- in: gospel:Luc 1:13
+  language: es
+  reason: A gloss.
+  find: ' que será su precursor,'
+  replace: ''
+- in: gospel:Luc 1:15
+  language: es
+  reason: Old spelling.
+  find: Espíritu santo
+  replace: Espíritu Santo
+- { in: gospel:Luc 1:17, language: es, reason: A gloss., find: ' o celo', replace: '' }
+- { in: gospel:Luc 1:17, language: es, reason: A gloss., find: ' o patriarcas', replace: '' }
+- in: gospel:Luc 1:17
+  language: es
+  reason: A gloss.
+  find: y fe de los antiguos
+  replace: de los
+- { in: gospel:Luc 1:28, language: es, reason: A gloss., find: ' todas', replace: '' }
+- { in: gospel:Luc 1:28, language: es, reason: Misprint., find: salve ¡oh, replace: 'salve, ¡oh' }
+- { in: gospel:Luc 1:29, language: es, reason: A gloss., find: ' la virgen', replace: '' }
+- { in: gospel:Luc 1:34, language: es, reason: A gloss., find: ' ni jamás conoceré', replace: '' }
+- in: gospel:Luc 1:35
+  language: es
+  reason: Old spelling.
+  find: Espíritu santo
+  replace: Espíritu Santo
+- { in: gospel:Luc 1:35, language: es, reason: A gloss., find: ', o fecundará', replace: '' }
+- in: gospel:Luc 1:35
+  language: es
+  reason: A gloss.
+  find: el fruto santo
+  replace: el Santo
+- in: gospel:Luc 1:39
+  language: es
+  reason: A gloss.
+  find: montañas de Judea
+  replace: montañas,
+- { in: gospel:Luc 1:39, language: es, reason: A gloss., find: ' de la tribu', replace: '' }
+- { in: gospel:Luc 1:41, language: es, reason: A gloss., find: ', o el niño Juan,', replace: '' }
+- in: gospel:Luc 1:41
+  language: es
+  reason: Old spelling.
+  find: y Isabel
+  replace: e Isabel
+- in: gospel:Luc 1:41
+  language: es
+  reason: Old spelling.
+  find: Espíritu santo
+  replace: Espíritu Santo
+- { in: gospel:Luc 1:41, language: es, reason: Misprint., find: María que, replace: 'María, que' }
+- { in: gospel:Luc 1:42, language: es, reason: A gloss., find: ' a María', replace: '' }
+- { in: gospel:Luc 1:42, language: es, reason: A gloss., find: ' todas', replace: '' }
+- { in: gospel:Luc 1:43, language: es, reason: A gloss., find: tanto bien, replace: 'esto,' }
+- { in: gospel:Luc 1:45, language: es, reason: A gloss., find: ' sin falta', replace: '' }
+- { in: gospel:Luc 1:60, language: es, reason: A gloss., find: ', oponiéndose,', replace: '' }
+- in: gospel:Luc 1:61
+  language: es
+  reason: A gloss.
+  find: ¿No ves que nadie
+  replace: Nadie
+- { in: gospel:Luc 1:61, language: es, reason: A gloss., find: nombre?, replace: nombre. }
+- { in: gospel:Luc 1:63, language: es, reason: A gloss., find: ' o recado', replace: '' }
+- { in: gospel:Luc 1:65, language: es, reason: A gloss., find: un santo, replace: el }
+- in: gospel:Luc 1:66
+  language: es
+  reason: A gloss.
+  find: diciéndose unos a otros
+  replace: diciendo
+- { in: gospel:Luc 1:66, language: es, reason: A gloss., find: ' verdaderamente', replace: '' }
+- { in: gospel:Luc 1:67, language: es, reason: A gloss., find: Además de que, replace: Y }
+- in: gospel:Luc 1:67
+  language: es
+  reason: Old spelling.
+  find: Espíritu santo
+  replace: Espíritu Santo
+- { in: gospel:Luc 2:2, language: es, reason: A gloss., find: ' que después fue', replace: '' }
+- in: gospel:Luc 2:3
+  language: es
+  reason: A gloss.
+  find: la ciudad de su estirpe
+  replace: su ciudad
+- in: gospel:Luc 2:4
+  language: es
+  reason: Misprint.
+  find: Nazaret ciudad
+  replace: Nazaret, ciudad
+- { in: gospel:Luc 2:5, language: es, reason: Old spelling., find: en cinta, replace: encinta }
+- { in: gospel:Luc 2:11, language: es, reason: A gloss., find: ' o Mesías', replace: '' }
+- { in: gospel:Luc 2:11, language: es, reason: A gloss., find: ' nuestro', replace: '' }
+- in: gospel:Luc 2:14
+  language: es
+  reason: Old spelling.
+  find: mas alto
+  replace: más alto
+- in: gospel:Luc 2:15
+  language: es
+  reason: A gloss.
+  find: este suceso prodigioso
+  replace: esto
+- in: gospel:Luc 2:18
+  language: es
+  reason: Misprint.
+  find: 'maravillaron:'
+  replace: maravillaron, e
+- { in: gospel:Luc 2:19, language: es, reason: A gloss., find: ' dentro de sí', replace: '' }
+- { in: gospel:Luc 2:20, language: es, reason: A gloss., find: ' por el ángel', replace: '' }
+- in: gospel:Luc 2:20
+  language: es
+  reason: A gloss.
+  find: no cesando de alabar y glorificar
+  replace: alabando y glorificando
+- { in: gospel:Luc 2:24, language: es, reason: A gloss., find: ' también', replace: '' }
+- { in: gospel:Luc 2:25, language: es, reason: A gloss., find: ' de día en día', replace: '' }
+- in: gospel:Luc 2:25
+  language: es
+  reason: A gloss.
+  find: ' o la venida del Mesías'
+  replace: ''
+- in: gospel:Luc 2:25
+  language: es
+  reason: Old spelling.
+  find: Espíritu santo
+  replace: Espíritu Santo
+- in: gospel:Luc 2:26
+  language: es
+  reason: A gloss.
+  find: mismo Espíritu santo
+  replace: Espíritu Santo
+- { in: gospel:Luc 2:26, language: es, reason: A gloss., find: ' o ungido', replace: '' }
+- { in: gospel:Luc 2:27, language: es, reason: Misprint., find: Ley;, replace: 'Ley,' }
+- { in: gospel:Luc 2:29, language: es, reason: A gloss., find: ' ahora sí que', replace: '' }
+- { in: gospel:Luc 2:29, language: es, reason: A gloss., find: ' de este mundo', replace: '' }
+- in: gospel:Luc 2:30
+  language: es
+  reason: A gloss.
+  find: al Salvador que nos has dado
+  replace: a tu Salvador
+- { in: gospel:Luc 2:31, language: es, reason: A gloss., find: ' para que, expuesto', replace: '' }
+- { in: gospel:Luc 2:32, language: es, reason: A gloss., find: sea luz brillante, replace: luz }
+- { in: gospel:Luc 2:34, language: es, reason: A gloss., find: ' que ves,', replace: '' }
+- { in: gospel:Luc 2:34, language: es, reason: A gloss., find: ' de los hombres', replace: '' }
+- in: gospel:Luc 2:35
+  language: es
+  reason: A gloss.
+  find: lo que será para ti misma una espada que traspasará tu alma
+  replace: y una espada traspasará tu misma alma
+- { in: gospel:Luc 2:35, language: es, reason: A gloss., find: ocultos en, replace: de }
+- in: gospel:Luc 2:36
+  language: es
+  reason: A gloss.
+  find: casada desde la flor de ella
+  replace: desde su virginidad
+- { in: gospel:Luc 2:37, language: es, reason: A gloss., find: ' en él a Dios', replace: '' }
+- { in: gospel:Luc 2:38, language: es, reason: A gloss., find: ' igualmente', replace: '' }
+- in: gospel:Luc 2:39
+  language: es
+  reason: A gloss.
+  find: ' María y José con el niño Jesús,'
+  replace: ''
+- { in: gospel:Luc 2:42, language: es, reason: A gloss., find: ' cumplidos', replace: '' }
+- { in: gospel:Luc 2:44, language: es, reason: Old spelling., find: venia, replace: venía }
+- { in: gospel:Luc 2:44, language: es, reason: A gloss., find: ' alguno de', replace: '' }
+- { in: gospel:Luc 2:46, language: es, reason: A gloss., find: ' de haberle perdido', replace: '' }
+- { in: gospel:Luc 2:48, language: es, reason: A gloss., find: ' sus padres', replace: '' }
+- in: gospel:Luc 2:48
+  language: es
+  reason: Misprint.
+  find: padre, y yo
+  replace: padre y yo
+- in: gospel:Luc 2:49
+  language: es
+  reason: A gloss.
+  find: ' que miran al servicio'
+  replace: ''
+- { in: gospel:Luc 2:50, language: es, reason: A gloss., find: ' por entonces', replace: '' }
+- { in: gospel:Luc 3:2, language: es, reason: Misprint., find: Caifás;, replace: 'Caifás,' }
+- in: gospel:Luc 3:3
+  language: es
+  reason: A gloss.
+  find: ', obedeciendo al instante,'
+  replace: ''
+- { in: gospel:Luc 3:4, language: es, reason: A gloss., find: ' o vaticinios', replace: '' }
+- { in: gospel:Luc 3:4, language: es, reason: Old spelling., find: Profeta, replace: profeta }
+- { in: gospel:Luc 3:4, language: es, reason: A gloss., find: Se oirá la voz, replace: Voz }
+- { in: gospel:Luc 3:5, language: es, reason: Misprint., find: valle sea, replace: valle será }
+- { in: gospel:Luc 3:5, language: es, reason: A gloss., find: y así, replace: y }
+- { in: gospel:Luc 3:6, language: es, reason: A gloss., find: ' enviado', replace: '' }
+- { in: gospel:Luc 4:24, language: es, reason: A gloss., find: ' luego', replace: '' }
+- { in: gospel:Luc 4:24, language: es, reason: Old spelling., find: Profeta, replace: profeta }
+- in: gospel:Luc 4:25
+  language: es
+  reason: Old spelling.
+  find: la hambre
+  replace: el hambre
+- in: gospel:Luc 4:26
+  language: es
+  reason: A gloss.
+  find: ', ciudad gentil del territorio'
+  replace: ''
+- in: gospel:Luc 4:27
+  language: es
+  reason: Old spelling.
+  find: Profeta Eliseo
+  replace: profeta Eliseo
+- { in: gospel:Luc 4:27, language: es, reason: A gloss., find: ' por este Profeta', replace: '' }
+- { in: gospel:Luc 4:29, language: es, reason: A gloss., find: ' alborotados', replace: '' }
+- in: gospel:Luc 4:30
+  language: es
+  reason: A gloss.
+  find: ', o se iba, retirando'
+  replace: ''
+- in: gospel:Luc 4:38
+  language: es
+  reason: A gloss.
+  find: por su alivio
+  replace: por ella
+- { in: gospel:Luc 4:39, language: es, reason: A gloss., find: ' que la dejase', replace: '' }
+- { in: gospel:Luc 4:39, language: es, reason: A gloss., find: ' de la cama', replace: '' }
+- { in: gospel:Luc 4:41, language: es, reason: A gloss., find: ' el Mesías,', replace: '' }
+- { in: gospel:Luc 4:44, language: es, reason: A gloss., find: Y así, replace: Y }
+- { in: gospel:Luc 5:3, language: es, reason: A gloss., find: ' dentro', replace: '' }
+- { in: gospel:Luc 5:3, language: es, reason: A gloss., find: ' numeroso', replace: '' }
+- { in: gospel:Luc 5:7, language: es, reason: A gloss., find: ' luego', replace: '' }
+- { in: gospel:Luc 5:7, language: es, reason: A gloss., find: ' de peces', replace: '' }
+- in: gospel:Luc 5:10
+  language: es
+  reason: A gloss.
+  find: ', para darles la vida'
+  replace: ''
+- in: gospel:Luc 5:17
+  language: es
+  reason: A gloss.
+  find: varios Fariseos
+  replace: fariseos
+- in: gospel:Luc 5:17
+  language: es
+  reason: A gloss.
+  find: la ciudad de Jerusalén para espiarle
+  replace: Jerusalén
+- in: gospel:Luc 5:18
+  language: es
+  reason: A gloss.
+  find: ' de la casa en que estaba Jesús'
+  replace: ''
+- in: gospel:Luc 5:19
+  language: es
+  reason: Old spelling.
+  find: por donde
+  replace: por dónde
+- in: gospel:Luc 5:21
+  language: es
+  reason: Old spelling.
+  find: Escribas y Fariseos
+  replace: escribas y fariseos
+- in: gospel:Luc 5:21
+  language: es
+  reason: A gloss.
+  find: pensar mal, diciendo para consigo
+  replace: pensar, diciendo
+- { in: gospel:Luc 5:21, language: es, reason: A gloss., find: ' así', replace: '' }
+- in: gospel:Luc 5:23
+  language: es
+  reason: Old spelling.
+  find: mas fácil
+  replace: más fácil
+- in: gospel:Luc 5:24
+  language: es
+  reason: Misprint.
+  find: Levántate, (dijo al paralítico)
+  replace: Levántate (dijo al paralítico),
+- { in: gospel:Luc 5:26, language: es, reason: A gloss., find: ' un santo', replace: '' }
+- { in: gospel:Luc 5:26, language: es, reason: A gloss., find: ' sí que', replace: '' }
+- in: gospel:Luc 6:7
+  language: es
+  reason: Old spelling.
+  find: Escribas y Fariseos
+  replace: escribas y fariseos
+- { in: gospel:Luc 6:13, language: es, reason: Misprint., find: 'ellos, (a', replace: ellos (a }
+- in: gospel:Luc 6:13
+  language: es
+  reason: A gloss.
+  find: 'apóstoles) a saber:'
+  replace: 'apóstoles):'
+- { in: gospel:Luc 6:17, language: es, reason: A gloss., find: ' en especial', replace: '' }
+- { in: gospel:Luc 6:22, language: es, reason: A gloss., find: ' de sus sinagogas', replace: '' }
+- in: gospel:Luc 6:38
+  language: es
+  reason: A gloss.
+  find: ' dad abundantemente, y'
+  replace: ''
+- { in: gospel:Luc 6:38, language: es, reason: A gloss., find: ' a los demás', replace: '' }
+- in: gospel:Luc 6:42
+  language: es
+  reason: Misprint.
+  find: Hermano deja
+  replace: Hermano, deja
+- { in: gospel:Luc 7:12, language: es, reason: A gloss., find: ' a enterrar', replace: '' }
+- { in: gospel:Luc 7:12, language: es, reason: A gloss., find: ' de personas', replace: '' }
+- { in: gospel:Luc 7:15, language: es, reason: A gloss., find: ' luego', replace: '' }
+- { in: gospel:Luc 7:16, language: es, reason: A gloss., find: ' un santo', replace: '' }
+- { in: gospel:Luc 7:16, language: es, reason: Old spelling., find: Profeta, replace: profeta }
+- in: gospel:Luc 7:36
+  language: es
+  reason: Old spelling.
+  find: los Fariseos
+  replace: los fariseos
+- in: gospel:Luc 7:36
+  language: es
+  reason: Old spelling.
+  find: del Fariseo
+  replace: del fariseo
+- { in: gospel:Luc 7:37, language: es, reason: A gloss., find: ' o había sido', replace: '' }
+- { in: gospel:Luc 7:37, language: es, reason: Old spelling., find: Fariseo, replace: fariseo }
+- { in: gospel:Luc 7:37, language: es, reason: A gloss., find: ' o perfume', replace: '' }
+- { in: gospel:Luc 7:39, language: es, reason: Old spelling., find: Fariseo, replace: fariseo }
+- { in: gospel:Luc 7:39, language: es, reason: Old spelling., find: Profeta, replace: profeta }
+- in: gospel:Luc 7:39
+  language: es
+  reason: A gloss.
+  find: tocando; o que
+  replace: 'tocando: que'
+- { in: gospel:Luc 7:40, language: es, reason: A gloss., find: ' a su pensamiento', replace: '' }
+- { in: gospel:Luc 7:42, language: es, reason: A gloss., find: ' a tu parecer', replace: '' }
+- { in: gospel:Luc 7:42, language: es, reason: Old spelling., find: mas?, replace: más? }
+- { in: gospel:Luc 7:43, language: es, reason: Old spelling., find: mas., replace: más. }
+- in: gospel:Luc 7:44
+  language: es
+  reason: A gloss.
+  find: con que se lavaran
+  replace: para
+- { in: gospel:Luc 7:45, language: es, reason: A gloss., find: ' de paz', replace: '' }
+- { in: gospel:Luc 7:46, language: es, reason: A gloss., find: o perfume mi, replace: mi }
+- { in: gospel:Luc 7:49, language: es, reason: A gloss., find: ' luego', replace: '' }
+- { in: gospel:Luc 8:8, language: es, reason: A gloss., find: ' finalmente', replace: '' }
+- { in: gospel:Luc 8:8, language: es, reason: A gloss., find: ' bien a lo que digo', replace: '' }
+- in: gospel:Luc 8:10
+  language: es
+  reason: A gloss.
+  find: ' en castigo de su malicia,'
+  replace: ''
+- in: gospel:Luc 8:10
+  language: es
+  reason: A gloss.
+  find: respondió así
+  replace: respondió
+- { in: gospel:Luc 8:12, language: es, reason: A gloss., find: ' granos', replace: '' }
+- { in: gospel:Luc 8:12, language: es, reason: A gloss., find: ' sí,', replace: '' }
+- { in: gospel:Luc 8:13, language: es, reason: A gloss., find: ', sí,', replace: '' }
+- { in: gospel:Luc 8:14, language: es, reason: A gloss., find: ' al cabo', replace: '' }
+- { in: gospel:Luc 8:15, language: es, reason: A gloss., find: ' de Dios', replace: '' }
+- { in: gospel:Luc 8:15, language: es, reason: A gloss., find: ' con cuidado', replace: '' }
+- { in: gospel:Luc 8:15, language: es, reason: A gloss., find: ' sazonado', replace: '' }
+- in: gospel:Luc 9:1
+  language: es
+  reason: A gloss.
+  find: Algún tiempo después habiendo
+  replace: Habiendo
+- { in: gospel:Luc 9:3, language: es, reason: A gloss., find: ' para defenderos', replace: '' }
+- { in: gospel:Luc 9:3, language: es, reason: A gloss., find: ' para provisiones', replace: '' }
+- { in: gospel:Luc 9:4, language: es, reason: A gloss., find: ' hasta la partida', replace: '' }
+- in: gospel:Luc 9:4
+  language: es
+  reason: Old spelling.
+  find: cualquiera casa
+  replace: cualquier casa en
+- { in: gospel:Luc 9:6, language: es, reason: A gloss., find: ' enfermos', replace: '' }
+- { in: gospel:Luc 10:1, language: es, reason: A gloss., find: ' discípulos', replace: '' }
+- { in: gospel:Luc 10:3, language: es, reason: A gloss., find: ' a predicar', replace: '' }
+- { in: gospel:Luc 10:3, language: es, reason: Misprint., find: He aquí, replace: he aquí }
+- in: gospel:Luc 10:4
+  language: es
+  reason: A gloss.
+  find: os paréis a saludar
+  replace: saludéis
+- in: gospel:Luc 10:5
+  language: es
+  reason: Old spelling.
+  find: cualquiera
+  replace: cualquier
+- in: gospel:Luc 10:8
+  language: es
+  reason: Old spelling.
+  find: cualquiera ciudad
+  replace: cualquier ciudad en
+- { in: gospel:Luc 10:17, language: es, reason: A gloss., find: ' discípulos', replace: '' }
+- { in: gospel:Luc 10:17, language: es, reason: A gloss., find: ' la virtud de', replace: '' }
+- in: gospel:Luc 10:18
+  language: es
+  reason: A gloss.
+  find: ' desde el principio del mundo'
+  replace: ''
+- { in: gospel:Luc 10:20, language: es, reason: A gloss., find: ' inmundos', replace: '' }
+- in: gospel:Luc 10:24
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
+- { in: gospel:Luc 10:30, language: es, reason: A gloss., find: ' de todo', replace: '' }
+- { in: gospel:Luc 10:33, language: es, reason: A gloss., find: ' de nación', replace: '' }
+- { in: gospel:Luc 10:34, language: es, reason: A gloss., find: ' en un todo', replace: '' }
+- { in: gospel:Luc 10:35, language: es, reason: A gloss., find: ' de plata', replace: '' }
+- { in: gospel:Luc 10:35, language: es, reason: Old spelling., find: de mas, replace: de más }
+- { in: gospel:Luc 10:39, language: es, reason: A gloss., find: ' divina', replace: '' }
+- { in: gospel:Luc 10:40, language: es, reason: A gloss., find: ' a Jesús', replace: '' }
+- { in: gospel:Luc 10:41, language: es, reason: A gloss., find: ' distraída', replace: '' }
+- in: gospel:Luc 10:42
+  language: es
+  reason: A gloss.
+  find: ' que es la salvación eterna'
+  replace: ''
+- in: gospel:Luc 11:14
+  language: es
+  reason: A gloss.
+  find: Otro día estaba
+  replace: Estaba
+- { in: gospel:Luc 11:14, language: es, reason: A gloss., find: ' todas', replace: '' }
+- { in: gospel:Luc 11:14, language: es, reason: A gloss., find: ' muy', replace: '' }
+- in: gospel:Luc 11:16
+  language: es
+  reason: A gloss.
+  find: ' que les hiciese ver'
+  replace: ''
+- in: gospel:Luc 11:17
+  language: es
+  reason: A gloss.
+  find: en partidos contrarios
+  replace: contra sí mismo
+- in: gospel:Luc 11:17
+  language: es
+  reason: A gloss.
+  find: dividida en facciones camina a su ruina
+  replace: caerá sobre otra
+- { in: gospel:Luc 11:20, language: es, reason: A gloss., find: ' o virtud', replace: '' }
+- in: gospel:Luc 11:21
+  language: es
+  reason: A gloss.
+  find: ', bien armado,'
+  replace: ', armado,'
+- in: gospel:Luc 11:22
+  language: es
+  reason: Old spelling.
+  find: mas valiente
+  replace: más valiente
+- { in: gospel:Luc 11:22, language: es, reason: A gloss., find: ' tanto', replace: '' }
+- { in: gospel:Luc 11:25, language: es, reason: A gloss., find: ' bien', replace: '' }
+- in: gospel:Luc 11:28
+  language: es
+  reason: Old spelling.
+  find: mas bien
+  replace: más bien
+- { in: gospel:Luc 11:34, language: es, reason: A gloss., find: ' y sano', replace: '' }
+- in: gospel:Luc 11:35
+  language: es
+  reason: A gloss.
+  find: ' o no se convierta en'
+  replace: ''
+- in: gospel:Luc 11:47
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
+- { in: gospel:Luc 11:47, language: es, reason: A gloss., find: ' mismos', replace: '' }
+- in: gospel:Luc 11:49
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
+- in: gospel:Luc 11:50
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
+- { in: gospel:Luc 11:51, language: es, reason: A gloss., find: ' de hombres', replace: '' }
+- { in: gospel:Luc 11:51, language: es, reason: A gloss., find: ' rigorosa', replace: '' }
+- in: gospel:Luc 12:1
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
+- { in: gospel:Luc 12:2, language: es, reason: A gloss., find: ' al fin', replace: '' }
+- { in: gospel:Luc 12:3, language: es, reason: A gloss., find: ' del día', replace: '' }
+- { in: gospel:Luc 12:4, language: es, reason: A gloss., find: ' yo ahora', replace: '' }
+- in: gospel:Luc 12:4
+  language: es
+  reason: Old spelling.
+  find: hacer mas
+  replace: hacer más
+- in: gospel:Luc 12:5
+  language: es
+  reason: Old spelling.
+  find: mostraros a quien
+  replace: mostraros a quién
+- { in: gospel:Luc 12:7, language: es, reason: A gloss., find: ' que Dios os olvide', replace: '' }
+- in: gospel:Luc 12:8
+  language: es
+  reason: A gloss.
+  find: ' o reconocerá por suyo'
+  replace: ''
+- in: gospel:Luc 12:32
+  language: es
+  reason: A gloss.
+  find: mi pequeñito
+  replace: pequeñito
+- { in: gospel:Luc 12:32, language: es, reason: A gloss., find: ' celestial', replace: '' }
+- { in: gospel:Luc 12:32, language: es, reason: A gloss., find: ' eterno', replace: '' }
+- { in: gospel:Luc 12:33, language: es, reason: A gloss., find: ', si es necesario,', replace: '' }
+- in: gospel:Luc 12:35
+  language: es
+  reason: A gloss.
+  find: ya encendidas prontos a servir a vuestro Señor,
+  replace: encendidas;
+- { in: gospel:Luc 12:36, language: es, reason: A gloss., find: ' a la puerta', replace: '' }
+- { in: gospel:Luc 12:37, language: es, reason: A gloss., find: ' así', replace: '' }
+- { in: gospel:Luc 12:38, language: es, reason: A gloss., find: ' prontos', replace: '' }
+- { in: gospel:Luc 12:39, language: es, reason: A gloss., find: ' y forzasen', replace: '' }
+- in: gospel:Luc 12:39
+  language: es
+  reason: Old spelling.
+  find: familias
+  replace: familia
+- { in: gospel:Luc 12:40, language: es, reason: A gloss., find: ' siempre', replace: '' }
+- { in: gospel:Luc 13:7, language: es, reason: A gloss., find: ' seguidos', replace: '' }
+- { in: gospel:Luc 13:7, language: es, reason: A gloss., find: ' en balde', replace: '' }
+- in: gospel:Luc 13:11
+  language: es
+  reason: A gloss.
+  find: causada de un maligno espíritu
+  replace: causada de un espíritu
+- in: gospel:Luc 13:11
+  language: es
+  reason: Old spelling.
+  find: diez y ocho
+  replace: dieciocho
+- { in: gospel:Luc 13:13, language: es, reason: A gloss., find: ' gracias y', replace: '' }
+- in: gospel:Luc 13:16
+  language: es
+  reason: Old spelling.
+  find: diez y ocho
+  replace: dieciocho
+- in: gospel:Luc 14:1
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
+- in: gospel:Luc 14:3
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
+- { in: gospel:Luc 14:4, language: es, reason: A gloss., find: ' con solo tocarle', replace: '' }
+- { in: gospel:Luc 14:5, language: es, reason: A gloss., find: ' o pantano', replace: '' }
+- { in: gospel:Luc 14:8, language: es, reason: Old spelling., find: de mas, replace: de más }
+- in: gospel:Luc 14:10
+  language: es
+  reason: Old spelling.
+  find: mas arriba
+  replace: más arriba
+- in: gospel:Luc 14:21
+  language: es
+  reason: Old spelling.
+  find: familias
+  replace: familia
+- { in: gospel:Luc 14:22, language: es, reason: Old spelling., find: aun, replace: aún }
+- in: gospel:Luc 14:23
+  language: es
+  reason: A gloss.
+  find: impele a los que halles
+  replace: impélelos
+- { in: gospel:Luc 14:24, language: es, reason: A gloss., find: ' antes', replace: '' }
+- in: gospel:Luc 14:26
+  language: es
+  reason: A gloss.
+  find: ', o no ama menos que a mí,'
+  replace: ''
+- in: gospel:Luc 14:30
+  language: es
+  reason: A gloss.
+  find: Ved ahí un hombre que
+  replace: Este hombre
+- in: gospel:Luc 14:33
+  language: es
+  reason: Old spelling.
+  find: renuncia todo
+  replace: renuncia a todo
+- { in: gospel:Luc 14:35, language: es, reason: A gloss., find: ' como inútil', replace: '' }
+- { in: gospel:Luc 14:35, language: es, reason: A gloss., find: ' bien a esto', replace: '' }
+- in: gospel:Luc 15:1
+  language: es
+  reason: Misprint.
+  find: publicanos,
+  replace: publicanos
+- in: gospel:Luc 15:2
+  language: es
+  reason: Old spelling.
+  find: Fariseos y Escribas
+  replace: fariseos y escribas
+- { in: gospel:Luc 15:2, language: es, reason: A gloss., find: ' de eso', replace: '' }
+- { in: gospel:Luc 15:5, language: es, reason: A gloss., find: ' muy', replace: '' }
+- in: gospel:Luc 15:7
+  language: es
+  reason: Old spelling.
+  find: mas fiesta
+  replace: más fiesta
+- { in: gospel:Luc 15:8, language: es, reason: A gloss., find: ' o reales de plata', replace: '' }
+- { in: gospel:Luc 15:8, language: es, reason: A gloss., find: barre bien, replace: barre }
+- in: gospel:Luc 15:12
+  language: es
+  reason: Old spelling.
+  find: mas mozo
+  replace: más mozo
+- in: gospel:Luc 15:13
+  language: es
+  reason: Old spelling.
+  find: mas mozo
+  replace: más mozo
+- { in: gospel:Luc 15:16, language: es, reason: A gloss., find: ' con ansia', replace: '' }
+- { in: gospel:Luc 15:16, language: es, reason: A gloss., find: ' y mondaduras', replace: '' }
+- in: gospel:Luc 15:17
+  language: es
+  reason: A gloss.
+  find: ¡Ay cuántos
+  replace: ¡Cuántos
+- { in: gospel:Luc 15:18, language: es, reason: A gloss., find: 'No: yo iré', replace: Yo iré }
+- { in: gospel:Luc 15:18, language: es, reason: A gloss., find: Padre mío, replace: Padre }
+- in: gospel:Luc 15:20
+  language: es
+  reason: A gloss.
+  find: Con esta resolución se
+  replace: Y se
+- in: gospel:Luc 15:20
+  language: es
+  reason: A gloss.
+  find: para la casa de
+  replace: hacia
+- in: gospel:Luc 15:20
+  language: es
+  reason: A gloss.
+  find: le dio mil besos
+  replace: le besó
+- { in: gospel:Luc 15:21, language: es, reason: A gloss., find: Padre mío, replace: Padre }
+- { in: gospel:Luc 15:22, language: es, reason: A gloss., find: ' por respuesta', replace: '' }
+- { in: gospel:Luc 15:22, language: es, reason: A gloss., find: ' aquí luego', replace: '' }
+- in: gospel:Luc 15:22
+  language: es
+  reason: A gloss.
+  find: mas precioso que hay en casa
+  replace: más precioso
+- { in: gospel:Luc 15:24, language: es, reason: A gloss., find: ' con eso', replace: '' }
+- { in: gospel:Luc 15:26, language: es, reason: Old spelling., find: venia, replace: venía }
+- in: gospel:Luc 15:28
+  language: es
+  reason: A gloss.
+  find: Al oír esto, indignose
+  replace: Indignose
+- { in: gospel:Luc 15:28, language: es, reason: Old spelling., find: a fuera, replace: afuera }
+- in: gospel:Luc 15:29
+  language: es
+  reason: A gloss.
+  find: Es bueno que tantos
+  replace: Tantos
+- { in: gospel:Luc 15:30, language: es, reason: A gloss., find: ' luego', replace: '' }
+- { in: gospel:Luc 15:31, language: es, reason: A gloss., find: Hijo mío, replace: Hijo }
+- in: gospel:Luc 15:32
+  language: es
+  reason: A gloss.
+  find: ya ves que era muy
+  replace: era
+- { in: gospel:Luc 16:1, language: es, reason: A gloss., find: ' por la voz común', replace: '' }
+- { in: gospel:Luc 16:3, language: es, reason: A gloss., find: ' de sus bienes', replace: '' }
+- in: gospel:Luc 16:4
+  language: es
+  reason: A gloss.
+  find: ' halle yo personas que'
+  replace: ''
+- { in: gospel:Luc 16:7, language: es, reason: A gloss., find: ' o cargas', replace: '' }
+- in: gospel:Luc 16:8
+  language: es
+  reason: A gloss.
+  find: Habiéndolo sabido el amo,
+  replace: El amo
+- in: gospel:Luc 16:8
+  language: es
+  reason: A gloss.
+  find: ', o amadores del mundo,'
+  replace: ''
+- in: gospel:Luc 16:8
+  language: es
+  reason: Old spelling.
+  find: mas sagaces
+  replace: más sagaces
+- in: gospel:Luc 16:8
+  language: es
+  reason: A gloss.
+  find: ' o del Evangelio, en el negocio de su eterna salud'
+  replace: ''
+- in: gospel:Luc 16:8
+  language: es
+  reason: A gloss.
+  find: infiel, no por su infidelidad, sino de que hubiese
+  replace: infiel por haber
+- { in: gospel:Luc 16:9, language: es, reason: A gloss., find: ', manantial', replace: '' }
+- { in: gospel:Luc 16:19, language: es, reason: A gloss., find: ' muy', replace: '' }
+- { in: gospel:Luc 16:24, language: es, reason: A gloss., find: Padre mío, replace: Padre }
+- in: gospel:Luc 16:28
+  language: es
+  reason: A gloss.
+  find: ', por seguir mi mal ejemplo,'
+  replace: ''
+- in: gospel:Luc 16:29
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
+- { in: gospel:Luc 16:30, language: es, reason: A gloss., find: No basta esto, replace: No }
+- in: gospel:Luc 16:31
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
+- in: gospel:Luc 17:11
+  language: es
+  reason: A gloss.
+  find: las provincias de Samaria y de
+  replace: Samaria y
+- in: gospel:Luc 17:12
+  language: es
+  reason: Misprint.
+  find: a los lejos
+  replace: a lo lejos
+- { in: gospel:Luc 17:13, language: es, reason: A gloss., find: ' nuestro', replace: '' }
+- { in: gospel:Luc 17:17, language: es, reason: A gloss., find: '¿Pues qué, no', replace: ¿No }
+- in: gospel:Luc 18:10
+  language: es
+  reason: Old spelling.
+  find: Fariseo
+  replace: fariseo
+- { in: gospel:Luc 18:10, language: es, reason: A gloss., find: ' o alcabalero', replace: '' }
+- in: gospel:Luc 18:11
+  language: es
+  reason: Old spelling.
+  find: Fariseo
+  replace: fariseo
+- { in: gospel:Luc 18:13, language: es, reason: A gloss., find: Dios mío, replace: Oh Dios }
+- in: gospel:Luc 18:14
+  language: es
+  reason: A gloss.
+  find: declaro pues,
+  replace: declaro
+- { in: gospel:Luc 18:31, language: es, reason: Old spelling., find: a parte, replace: aparte }
+- { in: gospel:Luc 18:31, language: es, reason: A gloss., find: ' apóstoles', replace: '' }
+- in: gospel:Luc 18:31
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
+- in: gospel:Luc 18:36
+  language: es
+  reason: A gloss.
+  find: novedad era aquella
+  replace: era aquello
+- in: gospel:Luc 18:37
+  language: es
+  reason: A gloss.
+  find: ' por allí de camino'
+  replace: ''
+- { in: gospel:Luc 18:38, language: es, reason: A gloss., find: ' al punto', replace: '' }
+- in: gospel:Luc 18:39
+  language: es
+  reason: Old spelling.
+  find: mucho mas
+  replace: mucho más
+- in: gospel:Luc 18:42
+  language: es
+  reason: A gloss.
+  find: Tenla, y sábete que
+  replace: Tenla;
+- { in: gospel:Luc 19:2, language: es, reason: A gloss., find: ' muy', replace: '' }
+- { in: gospel:Luc 19:2, language: es, reason: A gloss., find: ' o jefe', replace: '' }
+- { in: gospel:Luc 19:3, language: es, reason: Old spelling., find: hacia, replace: hacía }
+- { in: gospel:Luc 19:3, language: es, reason: A gloss., find: ' muy', replace: '' }
+- in: gospel:Luc 19:4
+  language: es
+  reason: A gloss.
+  find: ' o higuera silvestre'
+  replace: ''
+- { in: gospel:Luc 19:8, language: es, reason: A gloss., find: ' desde ahora', replace: '' }
+- { in: gospel:Luc 19:8, language: es, reason: A gloss., find: tantos mas, replace: tantos }
+- { in: gospel:Luc 19:9, language: es, reason: A gloss., find: ' de la fe', replace: '' }
+- in: gospel:Luc 19:9
+  language: es
+  reason: A gloss.
+  find: Ciertamente que el
+  replace: El
+- { in: gospel:Luc 19:12, language: es, reason: A gloss., find: ' la investidura de', replace: '' }
+- { in: gospel:Luc 19:12, language: es, reason: A gloss., find: ' con ella', replace: '' }
+- { in: gospel:Luc 19:13, language: es, reason: A gloss., find: 'Con cuyo motivo,', replace: Y }
+- in: gospel:Luc 19:13
+  language: es
+  reason: A gloss.
+  find: minas o marcos de plata
+  replace: marcos
+- { in: gospel:Luc 19:13, language: es, reason: A gloss., find: ' con ellas', replace: '' }
+- { in: gospel:Luc 19:14, language: es, reason: A gloss., find: Es de saber que, replace: Mas }
+- in: gospel:Luc 19:15
+  language: es
+  reason: A gloss.
+  find: vuelto recibida la investidura del
+  replace: vuelto, recibido el
+- { in: gospel:Luc 19:15, language: es, reason: A gloss., find: ' luego', replace: '' }
+- { in: gospel:Luc 19:20, language: es, reason: A gloss., find: ' de plata', replace: '' }
+- { in: gospel:Luc 19:21, language: es, reason: A gloss., find: ' de un natural', replace: '' }
+- { in: gospel:Luc 19:22, language: es, reason: Old spelling., find: sabias, replace: sabías }
+- { in: gospel:Luc 19:22, language: es, reason: A gloss., find: ' duro y', replace: '' }
+- { in: gospel:Luc 19:26, language: es, reason: A gloss., find: ', respondió Jesús,', replace: '' }
+- { in: gospel:Luc 19:26, language: es, reason: A gloss., find: ' parece que', replace: '' }
+- { in: gospel:Luc 19:42, language: es, reason: A gloss., find: ' o felicidad', replace: '' }
+- in: gospel:Luc 19:42
+  language: es
+  reason: A gloss.
+  find: este día que se te ha dado
+  replace: este tu día
+- in: gospel:Luc 19:43
+  language: es
+  reason: A gloss.
+  find: La lástima es que
+  replace: Porque
+- { in: gospel:Luc 19:43, language: es, reason: A gloss., find: ' de contramuro', replace: '' }
+- in: gospel:Luc 19:44
+  language: es
+  reason: A gloss.
+  find: tendrás encerrados
+  replace: están
+- in: gospel:Luc 19:44
+  language: es
+  reason: A gloss.
+  find: en que Dios te ha visitado
+  replace: de tu visitación
+- in: gospel:Luc 19:46
+  language: es
+  reason: Old spelling.
+  find: Mi Casa
+  replace: Mi casa
+- { in: gospel:Luc 21:9, language: es, reason: A gloss., find: ' es verdad que', replace: '' }
+- { in: gospel:Luc 21:9, language: es, reason: A gloss., find: ' por eso', replace: '' }
+- in: gospel:Luc 21:12
+  language: es
+  reason: A gloss.
+  find: a el tribunal de
+  replace: ante
+- { in: gospel:Luc 21:13, language: es, reason: A gloss., find: ' de mí', replace: '' }
+- { in: gospel:Luc 21:14, language: es, reason: A gloss., find: ' la máxima de', replace: '' }
+- { in: gospel:Luc 21:16, language: es, reason: A gloss., find: ' lo que es mas,', replace: '' }
+- { in: gospel:Luc 21:16, language: es, reason: A gloss., find: ' a los magistrados', replace: '' }
+- { in: gospel:Luc 21:16, language: es, reason: A gloss., find: ' mismos', replace: '' }
+- { in: gospel:Luc 21:25, language: es, reason: A gloss., find: ' empero antes', replace: '' }
+- { in: gospel:Luc 21:25, language: es, reason: A gloss., find: ' y atónitas', replace: '' }
+- in: gospel:Luc 21:26
+  language: es
+  reason: A gloss.
+  find: ', o esferas celestes,'
+  replace: ''
+- { in: gospel:Luc 21:27, language: es, reason: A gloss., find: ' será cuando', replace: '' }
+- in: gospel:Luc 21:28
+  language: es
+  reason: A gloss.
+  find: Como quiera, vosotros fieles discípulos míos,
+  replace: Mas vosotros,
+- in: gospel:Luc 21:28
+  language: es
+  reason: A gloss.
+  find: ' estad de buen ánimo,'
+  replace: ''
+- { in: gospel:Luc 21:32, language: es, reason: A gloss., find: ' lo dicho', replace: '' }
+- { in: gospel:Luc 22:24, language: es, reason: Old spelling., find: seria, replace: sería }
+- in: gospel:Luc 22:24
+  language: es
+  reason: A gloss.
+  find: ', al establecerse el reino del Mesías'
+  replace: ''
+- { in: gospel:Luc 22:27, language: es, reason: A gloss., find: ' comiendo', replace: '' }
+- { in: gospel:Luc 22:27, language: es, reason: A gloss., find: ' claro que', replace: '' }
+- { in: gospel:Luc 22:28, language: es, reason: A gloss., find: ' constantemente', replace: '' }
+- { in: gospel:Luc 22:29, language: es, reason: A gloss., find: ' celestial', replace: '' }
+- { in: gospel:Luc 22:29, language: es, reason: Misprint., find: a mí., replace: 'a mí,' }
+- { in: gospel:Luc 22:30, language: es, reason: Misprint., find: Para que, replace: para que }
+- in: gospel:Luc 22:39
+  language: es
+  reason: A gloss.
+  find: ', acabada la cena,'
+  replace: ','
 - { in: gospel:Luc 22:39, language: es, reason: A gloss., find: ' para orar', replace: '' }
 - in: gospel:Luc 22:39
   language: es
@@ -84,7 +999,11 @@
   reason: A gloss.
   find: lo estaba mirando todo
   replace: estaba mirando
-- { in: gospel:Luc 23:35, language: es, reason: A gloss., find: sálvese pues, replace: sálvese }
+- in: gospel:Luc 23:35
+  language: es
+  reason: A gloss.
+  find: sálvese pues
+  replace: sálvese
 - { in: gospel:Luc 23:35, language: es, reason: A gloss., find: ' o Mesías', replace: '' }
 - in: gospel:Luc 23:38
   language: es
@@ -98,3 +1017,38 @@
 - { in: gospel:Luc 23:46, language: es, reason: A gloss., find: Padre mío, replace: Padre }
 - { in: gospel:Luc 23:46, language: es, reason: A gloss., find: muy grande, replace: grande }
 - { in: gospel:Luc 23:49, language: es, reason: A gloss., find: ' al mismo tiempo', replace: '' }
+- { in: gospel:Luc 24:15, language: es, reason: Misprint., find: él mismo, replace: el mismo }
+- { in: gospel:Luc 24:16, language: es, reason: A gloss., find: ' como', replace: '' }
+- { in: gospel:Luc 24:17, language: es, reason: A gloss., find: ' tan', replace: '' }
+- in: gospel:Luc 24:19
+  language: es
+  reason: Old spelling.
+  find: Profeta
+  replace: profeta
+- { in: gospel:Luc 24:20, language: es, reason: A gloss., find: ' a Pilato', replace: '' }
+- { in: gospel:Luc 24:21, language: es, reason: A gloss., find: ' no obstante,', replace: '' }
+- in: gospel:Luc 24:25
+  language: es
+  reason: A gloss.
+  find: ya los Profetas
+  replace: los profetas
+- { in: gospel:Luc 24:26, language: es, reason: A gloss., find: 'Pues que, ¿por', replace: ¿Por }
+- { in: gospel:Luc 24:26, language: es, reason: A gloss., find: ' todas', replace: '' }
+- { in: gospel:Luc 24:27, language: es, reason: A gloss., find: ' discurriendo', replace: '' }
+- in: gospel:Luc 24:27
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
+- { in: gospel:Luc 24:31, language: es, reason: A gloss., find: ' de repente', replace: '' }
+- { in: gospel:Luc 24:33, language: es, reason: A gloss., find: ' apóstoles', replace: '' }
+- { in: gospel:Luc 24:36, language: es, reason: A gloss., find: ' de repente', replace: '' }
+- { in: gospel:Luc 24:41, language: es, reason: Old spelling., find: aun no, replace: aún no }
+- { in: gospel:Luc 24:41, language: es, reason: A gloss., find: ' como estaban', replace: '' }
+- in: gospel:Luc 24:44
+  language: es
+  reason: Old spelling.
+  find: aun con
+  replace: aún con
+- { in: gospel:Luc 24:46, language: es, reason: A gloss., find: estaba ya, replace: estaba }
+- { in: gospel:Luc 24:46, language: es, reason: Old spelling., find: tercero, replace: tercer }

@@ -5,15 +5,23 @@ luc-21-25-33:
   citation: Luc 21:25-33
   opening: dixit-iesus-discipulis-suis
   rows:
-    erunt-signa: { verse: Luc 21:25 }
+    erunt-signa:
+      verse: Luc 21:25
+      en: { starts: there shall }
+      es: { reword: { fenómenos prodigiosos: señales } }
+      pt: { starts: haverá }
     arescentibus-hominibus: { verse: Luc 21:26 }
     et-tunc: { verse: Luc 21:27 }
     his-autem: { verse: Luc 21:28 }
     et-dixit: { verse: Luc 21:29 }
     cum-producunt: { verse: Luc 21:30 }
     ita-et: { verse: Luc 21:31 }
-    amen-dico: { verse: Luc 21:32 }
-    caelum-et: { verse: Luc 21:33 }
+    amen-dico:
+      verse: Luc 21:32
+      es: { reword: { Os empeño mi palabra: En verdad os digo } }
+    caelum-et:
+      verse: Luc 21:33
+      es: { reword: { se mudarán: pasarán, fallarán: pasarán } }
 
 luc-1-26-38:
   from: do:missa/Tempora/Adv3-3:Evangelium
@@ -22,7 +30,11 @@ luc-1-26-38:
   citation: Luc 1:26-38
   opening: in-illo-tempore
   rows:
-    missus-est: { verse: Luc 1:26 }
+    missus-est:
+      verse: Luc 1:26
+      en: { starts: the angel }
+      es: { starts: envió }
+      pt: { starts: foi enviado }
     ad-virginem: { verse: Luc 1:27 }
     et-ingressus: { verse: Luc 1:28 }
     quae-cum: { verse: Luc 1:29 }
@@ -34,7 +46,11 @@ luc-1-26-38:
     et-respondens: { verse: Luc 1:35 }
     et-ecce: { verse: Luc 1:36 }
     quia-non: { verse: Luc 1:37 }
-    dixit-autem-maria: { verse: Luc 1:38 }
+    dixit-autem-maria:
+      verse: Luc 1:38
+      en: { before: And the angel }
+      es: { before: Y en seguida }
+      pt: { before: E o anjo }
 
 luc-1-39-47:
   from: do:missa/Tempora/Adv3-5:Evangelium
@@ -43,7 +59,11 @@ luc-1-39-47:
   citation: Luc 1:39-47
   opening: in-illo-tempore
   rows:
-    exsurgens-maria: { verse: Luc 1:39 }
+    exsurgens-maria:
+      verse: Luc 1:39
+      en: { starts: Mary, reword: { up in those days: up } }
+      es: { starts: partió }
+      pt: { starts: levantando-se }
     et-intravit: { verse: Luc 1:40 }
     et-factum: { verse: Luc 1:41 }
     et-exclamavit: { verse: Luc 1:42 }
@@ -59,12 +79,17 @@ luc-3-1-6:
   title: sequentia-lucam
   citation: Luc 3:1-6
   rows:
-    anno-quintodecimo: { verse: Luc 3:1 }
+    anno-quintodecimo:
+      verse: Luc 3:1
+      en: { starts: in the fifteenth }
+      pt: { starts: no ano }
     sub-principibus: { verse: Luc 3:2 }
     et-venit: { verse: Luc 3:3 }
     sicut-scriptum: { verse: Luc 3:4 }
     omnis-vallis: { verse: Luc 3:5 }
-    et-videbit: { verse: Luc 3:6 }
+    et-videbit:
+      verse: Luc 3:6
+      es: { reword: { al Salvador: la salvación } }
 
 luc-2-33-40:
   from: do:missa/Tempora/Nat1-0:Evangelium
@@ -73,8 +98,14 @@ luc-2-33-40:
   citation: Luc 2:33-40
   opening: in-illo-tempore
   rows:
-    erat-ioseph: { verse: Luc 2:33 }
-    et-benedixit: { verse: Luc 2:34 }
+    erat-ioseph:
+      verse: Luc 2:33
+      en: { reword: { And his father and mother: 'Joseph and Mary, the mother of Jesus,' } }
+      es: { reword: { Su padre y su madre: 'José y María, la madre de Jesús,' } }
+      pt: { reword: { 'E seu pai, e mãe': 'José e Maria, mãe de Jesus,' } }
+    et-benedixit:
+      verse: Luc 2:34
+      pt: { reword: { salvação: ressurreição } }
     et-tuam: { verse: Luc 2:35 }
     et-erat: { verse: Luc 2:36 }
     et-haec: { verse: Luc 2:37 }
@@ -89,7 +120,10 @@ luc-2-21:
   citation: Luc 2:21
   opening: in-illo-tempore
   rows:
-    postquam-consummati: { verse: Luc 2:21 }
+    postquam-consummati:
+      verse: Luc 2:21
+      en: { starts: after eight }
+      pt: { starts: depois que }
 
 luc-2-42-52:
   from: do:missa/Tempora/Epi1-0:Evangelium
@@ -97,7 +131,11 @@ luc-2-42-52:
   title: sequentia-lucam
   citation: Luc 2:42-52
   rows:
-    cum-factus: { verse: Luc 2:42 }
+    cum-factus:
+      verse: Luc 2:42
+      en: { reword: { And when he: When Jesus } }
+      es: { reword: { Y siendo el niño: Siendo Jesús } }
+      pt: { reword: { E quando teve: Quando Jesus teve } }
     consummatisque-diebus: { verse: Luc 2:43 }
     existimantes-autem: { verse: Luc 2:44 }
     et-non: { verse: Luc 2:45 }
@@ -116,7 +154,11 @@ luc-8-4-15:
   citation: Luc 8:4-15
   opening: in-illo-tempore
   rows:
-    cum-turba: { verse: Luc 8:4 }
+    cum-turba:
+      verse: Luc 8:4
+      en: { starts: when a very, reword: { unto him: unto Jesus } }
+      es: { reword: { a él: a Jesús } }
+      pt: { starts: como houvesse, reword: { a ele: a Jesus, disse Jesus: disse } }
     exiit-qui: { verse: Luc 8:5 }
     et-aliud: { verse: Luc 8:6 }
     et-aliud-cecidit: { verse: Luc 8:7 }
@@ -136,7 +178,11 @@ luc-18-31-43:
   citation: Luc 18:31-43
   opening: in-illo-tempore
   rows:
-    assumpsit-iesus: { verse: Luc 18:31 }
+    assumpsit-iesus:
+      verse: Luc 18:31
+      en: { starts: Jesus }
+      es: { starts: tomando }
+      pt: { starts: tomou }
     tradetur-enim: { verse: Luc 18:32 }
     et-postquam: { verse: Luc 18:33 }
     et-ipsi: { verse: Luc 18:34 }
@@ -165,8 +211,14 @@ luc-16-19-31:
     et-ipse: { verse: Luc 16:24 }
     et-dixit: { verse: Luc 16:25 }
     et-in: { verse: Luc 16:26 }
-    et-ait: { verse: Luc 16:27 }
-    habeo-enim: { verse: Luc 16:28 }
+    et-ait:
+      verse: Luc 16:27
+      en: { before: for I have }
+    habeo-enim:
+      verse: Luc 16:28
+      en:
+        - { from: bible:Luc 16:27, starts: for I have }
+        - { from: bible:Luc 16:28, reword: { That he: that he } }
     et-ait-illi: { verse: Luc 16:29 }
     at-ille: { verse: Luc 16:30 }
     ait-autem: { verse: Luc 16:31 }
@@ -178,15 +230,23 @@ luc-15-11-32:
   citation: Luc 15:11-32
   opening: dixit-iesus-pharisaeis-et-scribis-parabolam-istam
   rows:
-    homo-quidam: { verse: Luc 15:11 }
+    homo-quidam:
+      verse: Luc 15:11
+      en: { starts: A certain }
+      es: { starts: Un hombre }
+      pt: { starts: Um homem }
     et-dixit: { verse: Luc 15:12 }
     et-non: { verse: Luc 15:13 }
     et-postquam: { verse: Luc 15:14 }
     et-abiit: { verse: Luc 15:15 }
     et-cupiebat: { verse: Luc 15:16 }
     in-se: { verse: Luc 15:17 }
-    surgam-et: { verse: Luc 15:18 }
-    iam-non: { verse: Luc 15:19 }
+    surgam-et:
+      verse: Luc 15:18
+      es: { reword: { Yo iré: 'Me levantaré, e iré' } }
+    iam-non:
+      verse: Luc 15:19
+      en: { reword: { I am not worthy: I am not now worthy } }
     et-surgens: { verse: Luc 15:20 }
     dixitque-ei: { verse: Luc 15:21 }
     dixit-autem: { verse: Luc 15:22 }
@@ -208,14 +268,21 @@ luc-11-14-28:
   citation: Luc 11:14-28
   opening: in-illo-tempore
   rows:
-    erat-iesus: { verse: Luc 11:14 }
+    erat-iesus:
+      verse: Luc 11:14
+      en: { reword: { And he was: Jesus was } }
+      pt: { starts: estava }
     quidam-autem: { verse: Luc 11:15 }
-    et-alii: { verse: Luc 11:16 }
+    et-alii:
+      verse: Luc 11:16
+      es: { reword: { en el cielo: del cielo } }
     ipse-autem: { verse: Luc 11:17 }
     si-autem: { verse: Luc 11:18 }
     si-autem-ego: { verse: Luc 11:19 }
     porro-si: { verse: Luc 11:20 }
-    cum-fortis: { verse: Luc 11:21 }
+    cum-fortis:
+      verse: Luc 11:21
+      es: { reword: { todas las cosas: todas sus cosas } }
     si-autem-fortior: { verse: Luc 11:22 }
     qui-non: { verse: Luc 11:23 }
     cum-immundus: { verse: Luc 11:24 }
@@ -231,7 +298,11 @@ luc-4-23-30:
   citation: Luc 4:23-30
   opening: dixit-iesus-pharisaeis
   rows:
-    utique-dicetis: { verse: Luc 4:23 }
+    utique-dicetis:
+      verse: Luc 4:23
+      en: { starts: Doubtless }
+      es: { starts: Sin duda }
+      pt: { starts: Sem dúvida }
     ait-autem: { verse: Luc 4:24 }
     in-veritate: { verse: Luc 4:25 }
     et-ad: { verse: Luc 4:26 }
@@ -247,10 +318,16 @@ luc-4-38-44:
   citation: Luc 4:38-44
   opening: in-illo-tempore
   rows:
-    surgens-iesus: { verse: Luc 4:38 }
+    surgens-iesus:
+      verse: Luc 4:38
+      en: { starts: Jesus }
+      es: { starts: saliendo }
+      pt: { starts: saindo }
     et-stans: { verse: Luc 4:39 }
     cum-autem: { verse: Luc 4:40 }
-    exibant-autem: { verse: Luc 4:41 }
+    exibant-autem:
+      verse: Luc 4:41
+      es: { reword: { decir que sabían: 'hablar, porque sabían' } }
     facta-autem: { verse: Luc 4:42 }
     quibus-ille: { verse: Luc 4:43 }
     et-erat: { verse: Luc 4:44 }
@@ -262,7 +339,11 @@ luc-7-11-16:
   citation: Luc 7:11-16
   opening: in-illo-tempore
   rows:
-    ibat-iesus: { verse: Luc 7:11 }
+    ibat-iesus:
+      verse: Luc 7:11
+      en: { starts: he went into, reword: { he went into: Jesus went into } }
+      es: { starts: iba Jesús }
+      pt: { starts: caminhava }
     cum-autem: { verse: Luc 7:12 }
     quam-cum: { verse: Luc 7:13 }
     et-accessit: { verse: Luc 7:14 }
@@ -276,7 +357,11 @@ luc-24-13-35:
   citation: Luc 24:13-35
   opening: in-illo-tempore
   rows:
-    duo-ex: { verse: Luc 24:13 }
+    duo-ex:
+      verse: Luc 24:13
+      en: { starts: two of, reword: { of them: of the disciples of Jesus } }
+      es: { reword: { de ellos: de los discípulos de Jesús } }
+      pt: { starts: no mesmo, reword: { deles: dos discípulos de Jesus } }
     et-ipsi: { verse: Luc 24:14 }
     et-factum: { verse: Luc 24:15 }
     oculi-autem: { verse: Luc 24:16 }
@@ -293,10 +378,16 @@ luc-24-13-35:
     et-incipiens: { verse: Luc 24:27 }
     et-appropinquaverunt: { verse: Luc 24:28 }
     et-coegerunt: { verse: Luc 24:29 }
-    et-factum-est: { verse: Luc 24:30 }
+    et-factum-est:
+      verse: Luc 24:30
+      es:
+        reword:
+          le bendijo, y habiéndole partido, se le dio: lo bendijo, y habiéndolo partido, se lo dio
     et-aperti: { verse: Luc 24:31 }
     et-dixerunt: { verse: Luc 24:32 }
-    et-surgentes: { verse: Luc 24:33 }
+    et-surgentes:
+      verse: Luc 24:33
+      es: { reword: { a otros de su séquito: a los que estaban con ellos } }
     dicentes-quod: { verse: Luc 24:34 }
     et-ipsi-narrabant: { verse: Luc 24:35 }
 
@@ -307,7 +398,11 @@ luc-24-36-47:
   citation: Luc 24:36-47
   opening: in-illo-tempore
   rows:
-    stetit-iesus: { verse: Luc 24:36 }
+    stetit-iesus:
+      verse: Luc 24:36
+      en: { starts: Jesus, reword: { of them: of his disciples } }
+      es: { starts: se presentó, reword: { de ellos: de sus discípulos } }
+      pt: { starts: apresentou-se, reword: { deles: de seus discípulos } }
     conturbati-vero: { verse: Luc 24:37 }
     et-dixit: { verse: Luc 24:38 }
     videte-manus: { verse: Luc 24:39 }
@@ -318,7 +413,11 @@ luc-24-36-47:
     et-dixit-ad: { verse: Luc 24:44 }
     tunc-aperuit: { verse: Luc 24:45 }
     et-dixit-eis: { verse: Luc 24:46 }
-    et-praedicari: { verse: Luc 24:47 }
+    et-praedicari:
+      verse: Luc 24:47
+      en: { before: beginning }
+      es: { before: empezando }
+      pt: { before: começando }
 
 luc-9-1-6:
   from: do:missa/Tempora/Pasc7-4:Evangelium
@@ -327,9 +426,15 @@ luc-9-1-6:
   citation: Luc 9:1-6
   opening: in-illo-tempore
   rows:
-    convocatis-iesus: { verse: Luc 9:1 }
+    convocatis-iesus:
+      verse: Luc 9:1
+      en: { reword: { THEN calling: 'Jesus, calling', he gave: gave } }
+      es: { reword: { Habiendo: Habiendo Jesús } }
+      pt: { reword: { Tendo porém: Tendo } }
     et-misit: { verse: Luc 9:2 }
-    et-ait: { verse: Luc 9:3 }
+    et-ait:
+      verse: Luc 9:3
+      es: { reword: { mudas de ropa: tengáis dos túnicas } }
     et-in: { verse: Luc 9:4 }
     et-quicumque: { verse: Luc 9:5 }
     egressi-autem: { verse: Luc 9:6 }
@@ -341,7 +446,10 @@ luc-5-17-26:
   citation: Luc 5:17-26
   opening: in-illo-tempore
   rows:
-    factum-est: { verse: Luc 5:17 }
+    factum-est:
+      verse: Luc 5:17
+      en: { starts: it came, reword: { as he sat: as Jesus sat } }
+      pt: { starts: aconteceu, reword: { também ele: Jesus } }
     et-ecce: { verse: Luc 5:18 }
     et-non: { verse: Luc 5:19 }
     quorum-fidem: { verse: Luc 5:20 }
@@ -359,7 +467,11 @@ luc-13-6-17:
   citation: Luc 13:6-17
   opening: in-illo-tempore
   rows:
-    dicebat-iesus: { verse: Luc 13:6 }
+    dicebat-iesus:
+      verse: Luc 13:6
+      en: { reword: { He spoke also: Jesus spoke to the multitudes } }
+      es: { reword: { Y añadioles: Decía Jesús a las gentes } }
+      pt: { reword: { E dizia também: Dizia Jesus às turbas } }
     dixit-autem: { verse: Luc 13:7 }
     at-ille: { verse: Luc 13:8 }
     et-si: { verse: Luc 13:9 }
@@ -379,7 +491,11 @@ luc-6-36-42:
   citation: Luc 6:36-42
   opening: dixit-iesus-discipulis-suis
   rows:
-    estote-misericordes: { verse: Luc 6:36 }
+    estote-misericordes:
+      verse: Luc 6:36
+      en: { reword: { ye therefore: ye } }
+      es: { reword: { Sed pues: Sed } }
+      pt: { reword: { Sede pois: Sede } }
     nolite-iudicare: { verse: Luc 6:37 }
     date-et: { verse: Luc 6:38 }
     dicebat-autem: { verse: Luc 6:39 }
@@ -394,7 +510,11 @@ luc-14-16-24:
   citation: Luc 14:16-24
   opening: dixit-iesus-pharisaeis-parabolam-hanc
   rows:
-    homo-quidam: { verse: Luc 14:16 }
+    homo-quidam:
+      verse: Luc 14:16
+      en: { starts: A certain }
+      es: { starts: Un hombre }
+      pt: { starts: Um homem }
     et-misit: { verse: Luc 14:17 }
     et-coeperunt: { verse: Luc 14:18 }
     et-alter: { verse: Luc 14:19 }
@@ -411,10 +531,17 @@ luc-15-1-10:
   citation: Luc 15:1-10
   opening: in-illo-tempore
   rows:
-    erant-appropinquantes: { verse: Luc 15:1 }
-    et-murmurabant: { verse: Luc 15:2 }
+    erant-appropinquantes:
+      verse: Luc 15:1
+      en: { starts: the publicans, reword: { unto him: unto Jesus } }
+      pt: { reword: { Chegavam-se pois: Chegavam-se } }
+    et-murmurabant:
+      verse: Luc 15:2
+      es: { reword: { Mirad cómo se familiariza con: Este recibe a } }
     et-ait: { verse: Luc 15:3 }
-    quis-ex: { verse: Luc 15:4 }
+    quis-ex:
+      verse: Luc 15:4
+      es: { reword: { la dehesa: el desierto } }
     et-cum: { verse: Luc 15:5 }
     et-veniens: { verse: Luc 15:6 }
     dico-vobis: { verse: Luc 15:7 }
@@ -429,11 +556,19 @@ luc-5-1-11:
   citation: Luc 5:1-11
   opening: in-illo-tempore
   rows:
-    cum-turbae: { verse: Luc 5:1 }
+    cum-turbae:
+      verse: Luc 5:1
+      en: { starts: when the, reword: { upon him: upon Jesus } }
+      es: { starts: hallándose }
+      pt:
+        starts: atropelando-o
+        reword: { 'atropelando-o a gente, acudia a ele': 'atropelando-se a gente, acudia a Jesus' }
     et-vidit: { verse: Luc 5:2 }
     ascendens-autem: { verse: Luc 5:3 }
     ut-cessavit: { verse: Luc 5:4 }
-    et-respondens: { verse: Luc 5:5 }
+    et-respondens:
+      verse: Luc 5:5
+      es: { reword: { cogido: pescado } }
     et-cum: { verse: Luc 5:6 }
     et-annuerunt: { verse: Luc 5:7 }
     quod-cum: { verse: Luc 5:8 }
@@ -448,8 +583,14 @@ luc-16-1-9:
   citation: Luc 16:1-9
   opening: dixit-iesus-discipulis-suis-parabolam-hanc
   rows:
-    homo-quidam: { verse: Luc 16:1 }
-    et-vocavit: { verse: Luc 16:2 }
+    homo-quidam:
+      verse: Luc 16:1
+      en: { starts: There was }
+      es: { starts: Érase }
+      pt: { starts: Havia }
+    et-vocavit:
+      verse: Luc 16:2
+      es: { reword: { no quiero que en adelante cuides de mi hacienda: ya no podrás administrar } }
     ait-autem: { verse: Luc 16:3 }
     scio-quid: { verse: Luc 16:4 }
     convocatis-itaque: { verse: Luc 16:5 }
@@ -465,13 +606,24 @@ luc-19-41-47:
   citation: Luc 19:41-47
   opening: in-illo-tempore
   rows:
-    cum-appropinquaret: { verse: Luc 19:41 }
+    cum-appropinquaret:
+      verse: Luc 19:41
+      en: { reword: { And when he drew near: When Jesus drew near to Jerusalem } }
+      es: { reword: { Al llegar: Al llegar Jesús } }
+      pt:
+        reword: { E quando chegou perto: Quando Jesus chegou perto de Jerusalém, chorou Jesus: chorou }
     quia-si: { verse: Luc 19:42 }
     quia-venient: { verse: Luc 19:43 }
-    et-ad: { verse: Luc 19:44 }
+    et-ad:
+      verse: Luc 19:44
+      pt: { reword: { estavam: estão } }
     et-ingressus: { verse: Luc 19:45 }
     dicens-illis: { verse: Luc 19:46 }
-    et-erat: { verse: Luc 19:47 }
+    et-erat:
+      verse: Luc 19:47
+      en: { before: And the chief }
+      es: { before: Pero los }
+      pt: { before: Mas os }
 
 luc-18-9-14:
   from: do:missa/Tempora/Pent10-0:Evangelium
@@ -480,7 +632,11 @@ luc-18-9-14:
   citation: Luc 18:9-14
   opening: in-illo-tempore
   rows:
-    dixit-iesus: { verse: Luc 18:9 }
+    dixit-iesus:
+      verse: Luc 18:9
+      en: { starts: to some, reword: { he spoke also: Jesus spoke } }
+      es: { reword: { asimismo: Jesús } }
+      pt: { reword: { E propôs também: Propôs Jesus } }
     duo-homines: { verse: Luc 18:10 }
     pharisaeus-stans: { verse: Luc 18:11 }
     ieiuno-bis: { verse: Luc 18:12 }
@@ -494,7 +650,11 @@ luc-10-23-37:
   citation: Luc 10:23-37
   opening: dixit-iesus-discipulis-suis
   rows:
-    beati-oculi: { verse: Luc 10:23 }
+    beati-oculi:
+      verse: Luc 10:23
+      en: { starts: Blessed }
+      es: { starts: Bienaventurados }
+      pt: { starts: Ditosos }
     dico-enim: { verse: Luc 10:24 }
     et-ecce: { verse: Luc 10:25 }
     at-ille: { verse: Luc 10:26 }
@@ -517,7 +677,10 @@ luc-17-11-19:
   citation: Luc 17:11-19
   opening: in-illo-tempore
   rows:
-    dum-iret: { verse: Luc 17:11 }
+    dum-iret:
+      verse: Luc 17:11
+      en: { starts: as he was, reword: { as he was: as Jesus was } }
+      pt: { starts: indo }
     et-cum: { verse: Luc 17:12 }
     et-levaverunt: { verse: Luc 17:13 }
     quos-ut: { verse: Luc 17:14 }
@@ -534,7 +697,11 @@ luc-14-1-11:
   citation: Luc 14:1-11
   opening: in-illo-tempore
   rows:
-    cum-intraret: { verse: Luc 14:1 }
+    cum-intraret:
+      verse: Luc 14:1
+      en: { starts: when Jesus, reword: { that they: they } }
+      es: { starts: habiendo }
+      pt: { starts: entrando }
     et-ecce: { verse: Luc 14:2 }
     et-respondens: { verse: Luc 14:3 }
     at-illi: { verse: Luc 14:4 }
@@ -553,7 +720,11 @@ luc-11-27-28:
   citation: Luc 11:27-28
   opening: in-illo-tempore
   rows:
-    loquente-iesu: { verse: Luc 11:27 }
+    loquente-iesu:
+      verse: Luc 11:27
+      en: { starts: as he spoke, reword: { he spoke these things: Jesus spoke to the multitudes } }
+      es: { reword: { 'diciendo estas cosas, he aquí que': 'Jesús hablando a las gentes,' } }
+      pt: { starts: dizendo, reword: { dizendo ele estas palavras: falando Jesus às turbas } }
     at-ille: { verse: Luc 11:28 }
 
 luc-12-35-40:
@@ -577,13 +748,21 @@ luc-6-17-23:
   citation: Luc 6:17-23
   opening: in-illo-tempore
   rows:
-    descendens-iesus: { verse: Luc 6:17 }
+    descendens-iesus:
+      verse: Luc 6:17
+      en: { reword: { 'And coming down with them, he': 'Jesus, coming down from the mountain,' } }
+      es: { reword: { Y al bajar con ellos: Al bajar Jesús del monte } }
+      pt: { reword: { depois com eles: Jesus do monte } }
     qui-venerant: { verse: Luc 6:18 }
     et-omnis: { verse: Luc 6:19 }
     et-ipse: { verse: Luc 6:20 }
     beati-qui: { verse: Luc 6:21 }
     beati-eritis: { verse: Luc 6:22 }
-    gaudete-in: { verse: Luc 6:23 }
+    gaudete-in:
+      verse: Luc 6:23
+      en: { before: For according }
+      es: { before: tal era }
+      pt: { before: porque desta }
 
 luc-21-9-19:
   from: do:missa/Commune/C3:Evangelium
@@ -592,14 +771,20 @@ luc-21-9-19:
   citation: Luc 21:9-19
   opening: dixit-iesus-discipulis-suis
   rows:
-    cum-audieritis: { verse: Luc 21:9 }
+    cum-audieritis:
+      verse: Luc 21:9
+      en: { starts: when you }
+      es: { starts: cuando }
+      pt: { starts: quando }
     tunc-dicebat: { verse: Luc 21:10 }
     et-terraemotus: { verse: Luc 21:11 }
     sed-ante: { verse: Luc 21:12 }
     continget-autem: { verse: Luc 21:13 }
     ponite-ergo: { verse: Luc 21:14 }
     ego-enim: { verse: Luc 21:15 }
-    trademini-autem: { verse: Luc 21:16 }
+    trademini-autem:
+      verse: Luc 21:16
+      es: { reword: { a muchos: a algunos } }
     et-eritis: { verse: Luc 21:17 }
     et-capillus: { verse: Luc 21:18 }
     in-patientia: { verse: Luc 21:19 }
@@ -611,13 +796,17 @@ luc-14-26-33:
   citation: Luc 14:26-33
   opening: dixit-iesus-turbis
   rows:
-    si-quis: { verse: Luc 14:26 }
+    si-quis:
+      verse: Luc 14:26
+      es: { reword: { 'de los que me siguen,': 'viene a mí, y' } }
     et-qui: { verse: Luc 14:27 }
     quis-enim: { verse: Luc 14:28 }
     ne-posteaquam: { verse: Luc 14:29 }
     dicentes-quia: { verse: Luc 14:30 }
     aut-quis: { verse: Luc 14:31 }
-    alioquin-adhuc: { verse: Luc 14:32 }
+    alioquin-adhuc:
+      verse: Luc 14:32
+      es: { reword: { le ruega con la paz: le pide la paz } }
     sic-ergo: { verse: Luc 14:33 }
 
 luc-12-32-34:
@@ -638,7 +827,11 @@ luc-12-1-8:
   citation: Luc 12:1-8
   opening: dixit-iesus-discipulis-suis
   rows:
-    attendite-a: { verse: Luc 12:1 }
+    attendite-a:
+      verse: Luc 12:1
+      en: { starts: Beware }
+      es: { starts: Guardaos }
+      pt: { starts: Guardai-vos }
     nihil-autem: { verse: Luc 12:2 }
     quoniam-quae: { verse: Luc 12:3 }
     dico-autem: { verse: Luc 12:4 }
@@ -654,12 +847,19 @@ luc-19-1-10:
   citation: Luc 19:1-10
   opening: in-illo-tempore
   rows:
-    ingressus-iesus: { verse: Luc 19:1 }
+    ingressus-iesus:
+      verse: Luc 19:1
+      en: { reword: { 'AND entering in, he': 'Jesus, entering in,' } }
+      pt: { starts: tendo }
     et-ecce: { verse: Luc 19:2 }
     et-quaerebat: { verse: Luc 19:3 }
-    et-praecurrens: { verse: Luc 19:4 }
+    et-praecurrens:
+      verse: Luc 19:4
+      es: { reword: { cabrahígo: sicómoro } }
     et-cum: { verse: Luc 19:5 }
-    et-festinans: { verse: Luc 19:6 }
+    et-festinans:
+      verse: Luc 19:6
+      pt: { reword: { gostoso: com alegria } }
     et-cum-viderent: { verse: Luc 19:7 }
     stans-autem: { verse: Luc 19:8 }
     ait-iesus: { verse: Luc 19:9 }
@@ -672,7 +872,11 @@ luc-2-1-14:
   citation: Luc 2:1-14
   opening: in-illo-tempore
   rows:
-    exiit-edictum: { verse: Luc 2:1 }
+    exiit-edictum:
+      verse: Luc 2:1
+      en: { starts: there went }
+      es: { starts: se promulgó }
+      pt: { starts: saiu }
     haec-descriptio: { verse: Luc 2:2 }
     et-ibant: { verse: Luc 2:3 }
     ascendit-autem: { verse: Luc 2:4 }
@@ -694,7 +898,11 @@ luc-2-15-20:
   citation: Luc 2:15-20
   opening: in-illo-tempore
   rows:
-    pastores-loquebantur: { verse: Luc 2:15 }
+    pastores-loquebantur:
+      verse: Luc 2:15
+      en: { starts: the shepherds }
+      es: { starts: los pastores }
+      pt: { starts: falavam }
     et-venerunt: { verse: Luc 2:16 }
     videntes-autem: { verse: Luc 2:17 }
     et-omnes: { verse: Luc 2:18 }
@@ -708,7 +916,11 @@ luc-7-36-50:
   citation: Luc 7:36-50
   opening: in-illo-tempore
   rows:
-    rogabat-iesum: { verse: Luc 7:36 }
+    rogabat-iesum:
+      verse: Luc 7:36
+      en: { starts: one of, reword: { desired him: desired Jesus } }
+      es: { reword: { Rogole: Rogó a Jesús } }
+      pt: { reword: { E lhe rogava: Rogava a Jesus } }
     et-ecce: { verse: Luc 7:37 }
     et-stans: { verse: Luc 7:38 }
     videns-autem: { verse: Luc 7:39 }
@@ -716,9 +928,13 @@ luc-7-36-50:
     duo-debitores: { verse: Luc 7:41 }
     non-habentibus: { verse: Luc 7:42 }
     respondens-simon: { verse: Luc 7:43 }
-    et-conversus: { verse: Luc 7:44 }
+    et-conversus:
+      verse: Luc 7:44
+      pt: { reword: { voltando para: voltando-se para } }
     osculum-mihi: { verse: Luc 7:45 }
-    oleo-caput: { verse: Luc 7:46 }
+    oleo-caput:
+      verse: Luc 7:46
+      pt: { reword: { cabeça com bálsamo: cabeça com óleo } }
     propter-quod: { verse: Luc 7:47 }
     dixit-autem: { verse: Luc 7:48 }
     et-coeperunt: { verse: Luc 7:49 }
@@ -731,14 +947,22 @@ luc-2-22-32:
   citation: Luc 2:22-32
   opening: in-illo-tempore
   rows:
-    postquam-impleti: { verse: Luc 2:22 }
+    postquam-impleti:
+      verse: Luc 2:22
+      en:
+        starts: after the
+        reword: { her purification: Mary’s purification, carried him: carried Jesus }
+      es: { reword: { Cumplido asimismo: Cumplido, la madre: María, al niño: a Jesús } }
+      pt: { starts: depois que, reword: { o levaram: levaram Jesus } }
     sicut-scriptum: { verse: Luc 2:23 }
     et-ut: { verse: Luc 2:24 }
     et-ecce: { verse: Luc 2:25 }
     et-responsum: { verse: Luc 2:26 }
     et-venit: { verse: Luc 2:27 }
     et-ipse: { verse: Luc 2:28 }
-    nunc-dimittis: { verse: Luc 2:29 }
+    nunc-dimittis:
+      verse: Luc 2:29
+      es: { reword: { sacas: despides } }
     quia-viderunt: { verse: Luc 2:30 }
     quod-parasti: { verse: Luc 2:31 }
     lumen-ad: { verse: Luc 2:32 }
@@ -750,7 +974,11 @@ luc-10-1-9:
   citation: Luc 10:1-9
   opening: in-illo-tempore
   rows:
-    designavit-dominus: { verse: Luc 10:1 }
+    designavit-dominus:
+      verse: Luc 10:1
+      en: { starts: the Lord }
+      es: { starts: eligió }
+      pt: { starts: designou }
     et-dicebat: { verse: Luc 10:2 }
     ite-ecce: { verse: Luc 10:3 }
     nolite-portare: { verse: Luc 10:4 }
@@ -767,7 +995,11 @@ luc-1-26-31:
   citation: Luc 1:26-31
   opening: in-illo-tempore
   rows:
-    missus-est: { verse: Luc 1:26 }
+    missus-est:
+      verse: Luc 1:26
+      en: { starts: the angel }
+      es: { starts: envió }
+      pt: { starts: foi enviado }
     ad-virginem: { verse: Luc 1:27 }
     et-ingressus: { verse: Luc 1:28 }
     quae-cum: { verse: Luc 1:29 }
@@ -781,7 +1013,11 @@ luc-6-6-11:
   citation: Luc 6:6-11
   opening: in-illo-tempore
   rows:
-    factum-est: { verse: Luc 6:6 }
+    factum-est:
+      verse: Luc 6:6
+      en: { starts: it came, reword: { that he entered: that Jesus entered } }
+      es: { reword: { entró: entró Jesús } }
+      pt: { starts: aconteceu }
     observabant-autem: { verse: Luc 6:7 }
     ipse-vero: { verse: Luc 6:8 }
     ait-autem: { verse: Luc 6:9 }
@@ -795,7 +1031,11 @@ luc-12-2-8:
   citation: Luc 12:2-8
   opening: dixit-iesus-discipulis-suis
   rows:
-    nihil-opertum: { verse: Luc 12:2 }
+    nihil-opertum:
+      verse: Luc 12:2
+      en: { starts: there is }
+      es: { starts: nada }
+      pt: { starts: nenhuma }
     quoniam-quae: { verse: Luc 12:3 }
     dico-autem: { verse: Luc 12:4 }
     ostendam-autem: { verse: Luc 12:5 }
@@ -810,7 +1050,11 @@ luc-1-26-33:
   citation: Luc 1:26-33
   opening: in-illo-tempore
   rows:
-    missus-est: { verse: Luc 1:26 }
+    missus-est:
+      verse: Luc 1:26
+      en: { starts: the angel }
+      es: { starts: envió }
+      pt: { starts: foi enviado }
     ad-virginem: { verse: Luc 1:27 }
     et-ingressus: { verse: Luc 1:28 }
     quae-cum: { verse: Luc 1:29 }
@@ -826,13 +1070,17 @@ luc-14-26-35:
   citation: Luc 14:26-35
   opening: dixit-iesus-turbis
   rows:
-    si-quis: { verse: Luc 14:26 }
+    si-quis:
+      verse: Luc 14:26
+      es: { reword: { 'de los que me siguen,': 'viene a mí, y' } }
     et-qui: { verse: Luc 14:27 }
     quis-enim: { verse: Luc 14:28 }
     ne-posteaquam: { verse: Luc 14:29 }
     dicentes-quia: { verse: Luc 14:30 }
     aut-quis: { verse: Luc 14:31 }
-    alioquin-adhuc: { verse: Luc 14:32 }
+    alioquin-adhuc:
+      verse: Luc 14:32
+      es: { reword: { le ruega con la paz: le pide la paz } }
     sic-ergo: { verse: Luc 14:33 }
     bonum-est: { verse: Luc 14:34 }
     neque-in: { verse: Luc 14:35 }
@@ -860,8 +1108,14 @@ luc-11-47-51:
     vae-vobis: { verse: Luc 11:47 }
     profecto-testificamini: { verse: Luc 11:48 }
     propterea-et: { verse: Luc 11:49 }
-    ut-inquiratur: { verse: Luc 11:50 }
-    a-sanguine: { verse: Luc 11:51 }
+    ut-inquiratur:
+      verse: Luc 11:50
+      es: { reword: { nación: generación } }
+      pt: { reword: { nação: geração } }
+    a-sanguine:
+      verse: Luc 11:51
+      es: { reword: { raza: generación } }
+      pt: { reword: { nação: geração } }
 
 luc-1-5-17:
   from: do:missa/Sancti/06-23:Evangelium
@@ -872,12 +1126,23 @@ luc-1-5-17:
     fuit-in: { verse: Luc 1:5 }
     erant-autem: { verse: Luc 1:6 }
     et-non: { verse: Luc 1:7 }
-    factum-est: { verse: Luc 1:8 }
-    secundum-consuetudinem: { verse: Luc 1:9 }
-    et-omnis: { verse: Luc 1:10 }
+    factum-est:
+      verse: Luc 1:8
+      es: { before: le cupo }
+    secundum-consuetudinem:
+      verse: Luc 1:9
+      es:
+        - { from: gospel:Luc 1:8, starts: le cupo }
+        - { from: gospel:Luc 1:9 }
+        - { from: gospel:Luc 1:10, before: y todo el }
+    et-omnis:
+      verse: Luc 1:10
+      es: { starts: y todo el }
     apparuit-autem: { verse: Luc 1:11 }
     et-zacharias: { verse: Luc 1:12 }
-    ait-autem: { verse: Luc 1:13 }
+    ait-autem:
+      verse: Luc 1:13
+      es: { reword: { bien despachada: oída } }
     et-erit: { verse: Luc 1:14 }
     erit-enim: { verse: Luc 1:15 }
     et-multos: { verse: Luc 1:16 }
@@ -889,7 +1154,11 @@ luc-1-57-68:
   title: sequentia-lucam
   citation: Luc 1:57-68
   rows:
-    elisabeth-impletum: { verse: Luc 1:57 }
+    elisabeth-impletum:
+      verse: Luc 1:57
+      en: { starts: Elizabeth }
+      es: { starts: le llegó }
+      pt: { starts: a Isabel }
     et-audierunt: { verse: Luc 1:58 }
     et-factum: { verse: Luc 1:59 }
     et-respondens: { verse: Luc 1:60 }
@@ -909,8 +1178,14 @@ luc-22-24-30:
   citation: Luc 22:24-30
   opening: in-illo-tempore
   rows:
-    facta-est: { verse: Luc 22:24 }
-    dixit-autem: { verse: Luc 22:25 }
+    facta-est:
+      verse: Luc 22:24
+      en: { starts: there was, reword: { was also: was, amongst them: amongst the disciples } }
+      es: { reword: { además entre los mismos: entre los discípulos } }
+      pt: { starts: excitou-se, reword: { também entre eles: entre os discípulos } }
+    dixit-autem:
+      verse: Luc 22:25
+      en: { reword: { And he said: And Jesus said } }
     vos-autem: { verse: Luc 22:26 }
     nam-quis: { verse: Luc 22:27 }
     vos-autem-estis: { verse: Luc 22:28 }
@@ -924,11 +1199,17 @@ luc-10-38-42:
   citation: Luc 10:38-42
   opening: in-illo-tempore
   rows:
-    intravit-iesus: { verse: Luc 10:38 }
+    intravit-iesus:
+      verse: Luc 10:38
+      en: { starts: he entered, reword: { he entered: Jesus entered } }
+      es: { starts: entró, reword: { entró: entró Jesús } }
+      pt: { starts: entrou, reword: { entrou depois: entrou } }
     et-huic: { verse: Luc 10:39 }
     martha-autem: { verse: Luc 10:40 }
     et-respondens: { verse: Luc 10:41 }
-    porro-unum: { verse: Luc 10:42 }
+    porro-unum:
+      verse: Luc 10:42
+      es: { reword: { suerte: parte } }
 
 luc-1-41-50:
   from: do:missa/Sancti/08-15:Evangelium
@@ -937,7 +1218,11 @@ luc-1-41-50:
   citation: Luc 1:41-50
   opening: in-illo-tempore
   rows:
-    repleta-est: { verse: Luc 1:41 }
+    repleta-est:
+      verse: Luc 1:41
+      en: { starts: Elizabeth was }
+      es: { starts: Isabel se sintió }
+      pt: { starts: Isabel ficou }
     et-exclamavit: { verse: Luc 1:42 }
     et-unde: { verse: Luc 1:43 }
     ecce-enim: { verse: Luc 1:44 }
@@ -955,7 +1240,11 @@ luc-6-12-19:
   citation: Luc 6:12-19
   opening: in-illo-tempore
   rows:
-    exiit-iesus: { verse: Luc 6:12 }
+    exiit-iesus:
+      verse: Luc 6:12
+      en: { starts: he went out, reword: { he went out: Jesus went out } }
+      es: { starts: se retiró, reword: { se retiró: se retiró Jesús } }
+      pt: { starts: saiu, reword: { saiu: saiu Jesus } }
     et-cum: { verse: Luc 6:13 }
     simonem-quem: { verse: Luc 6:14 }
     matthaeum-et: { verse: Luc 6:15 }
@@ -971,7 +1260,11 @@ luc-19-12-26:
   citation: Luc 19:12-26
   opening: dixit-iesus-discipulis-suis-parabolam-hanc
   rows:
-    homo-quidam: { verse: Luc 19:12 }
+    homo-quidam:
+      verse: Luc 19:12
+      en: { starts: A certain }
+      es: { starts: Un hombre }
+      pt: { starts: Um homem }
     vocatis-autem: { verse: Luc 19:13 }
     cives-autem: { verse: Luc 19:14 }
     et-factum: { verse: Luc 19:15 }
@@ -994,7 +1287,11 @@ luc-2-43-51:
   citation: Luc 2:43-51
   opening: in-illo-tempore
   rows:
-    cum-redirent: { verse: Luc 2:43 }
+    cum-redirent:
+      verse: Luc 2:43
+      en: { starts: when they }
+      es: { starts: cuando ya }
+      pt: { starts: quando voltaram }
     existimantes-autem: { verse: Luc 2:44 }
     et-non: { verse: Luc 2:45 }
     et-factum: { verse: Luc 2:46 }
@@ -1002,7 +1299,11 @@ luc-2-43-51:
     et-videntes: { verse: Luc 2:48 }
     et-ait: { verse: Luc 2:49 }
     et-ipsi: { verse: Luc 2:50 }
-    et-descendit: { verse: Luc 2:51 }
+    et-descendit:
+      verse: Luc 2:51
+      en: { before: And his mother }
+      es: { before: Y su madre }
+      pt: { before: E sua mãe }
 
 luc-11-33-36:
   from: do:missa/Sancti/11-11:Evangelium
@@ -1023,7 +1324,11 @@ luc-1-26-28:
   citation: Luc 1:26-28
   opening: in-illo-tempore
   rows:
-    missus-est: { verse: Luc 1:26 }
+    missus-est:
+      verse: Luc 1:26
+      en: { starts: the angel }
+      es: { starts: envió }
+      pt: { starts: foi enviado }
     ad-virginem: { verse: Luc 1:27 }
     et-ingressus: { verse: Luc 1:28 }
 
@@ -1033,16 +1338,20 @@ luc-2-51:
   citation: Luc 2:51
   rows:
     descendit-iesus:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Jesus went down with Mary and Joseph, and came to Nazareth, and was subject to them.
+      es: Bajó Jesús con María y José, y vino a Nazaret; y les estaba sujeto.
+      pt: Desceu Jesus com Maria e José, e veio a Nazaré, e era-lhes submisso.
 
 luc-1-26-28-mulieribus:
   from: do:horas/Commune/C12A:Lectio1
   checksum: lggmuwru
   citation: Luc 1:26-28
   rows:
-    missus-est: { verse: Luc 1:26 }
+    missus-est:
+      verse: Luc 1:26
+      en: { starts: the angel }
+      es: { starts: envió }
+      pt: { starts: foi enviado }
     ad-virginem: { verse: Luc 1:27 }
     et-ingressus: { verse: Luc 1:28 }
 
@@ -1066,12 +1375,20 @@ luc-1-34-38:
     et-respondens: { verse: Luc 1:35 }
     et-ecce: { verse: Luc 1:36 }
     quia-non: { verse: Luc 1:37 }
-    dixit-autem-maria: { verse: Luc 1:38 }
+    dixit-autem-maria:
+      verse: Luc 1:38
+      en: { before: And the angel }
+      es: { before: Y en seguida }
+      pt: { before: E o anjo }
 
 luc-1-32-33:
   from: do:horas/Sancti/03-25:Capitulum Sexta
   checksum: uliscmlw
   citation: Luc 1:32-33
   rows:
-    dabit-illi: { verse: Luc 1:32 }
+    dabit-illi:
+      verse: Luc 1:32
+      en: { starts: the Lord God }
+      es: { starts: el Señor Dios, reword: { dará: le dará } }
+      pt: { starts: o Senhor Deus }
     et-regni: { verse: Luc 1:33 }
