@@ -56,6 +56,7 @@ export function rowsOfEntry(entry: Entry, read: ReadUpstream): Row[] {
       mark,
       silent: entry.silent,
       consecration: line.consecration,
+      bell: entry.bell,
       only: entry.only,
       ...inEachLanguage((language) => columns[language]?.[index]?.text),
     };

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { TEXT_LANGUAGES } from '../../src/liturgy/languages';
-import { MARKS, POSTURES, STYLES } from '../../src/liturgy/text';
+import { BELLS, MARKS, POSTURES, STYLES } from '../../src/liturgy/text';
 
 export const Words = v.pipe(v.string(), v.trim(), v.nonEmpty());
 export const Id = v.pipe(Words, v.regex(/^[a-z0-9-]+$/, 'An id has only small letters, digits and hyphens'));
@@ -48,6 +48,8 @@ export const PassageEntry = v.strictObject({
   /** Without it, each row has the mark of its text or of its upstream line. */
   mark: v.optional(v.picklist([...MARKS, 'none'])),
   silent: v.optional(v.boolean()),
+  /** Of a rubric that tells of a bell. */
+  bell: v.optional(v.picklist(BELLS)),
   only: v.optional(v.picklist(TEXT_LANGUAGES)),
   /** A posture, in place of words. */
   posture: v.optional(v.picklist(POSTURES)),

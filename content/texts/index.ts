@@ -9,7 +9,7 @@ import { TextEntry, type RowEntry } from './schema';
 import { isPickedByNumber, translate } from './translate';
 import { checkOurWords } from './voice';
 
-export interface TextRow extends Partial<Wording>, Pick<RowEntry, 'mark' | 'cue' | 'cueAfter' | 'feminine'> {
+export interface TextRow extends Partial<Wording>, Pick<RowEntry, 'mark' | 'cue' | 'cueAfter' | 'bowAt' | 'feminine'> {
   id: string;
 }
 
@@ -28,8 +28,8 @@ function fillIn(entry: TextEntry, read: ReadUpstream): TextRow[] {
   const rows = Object.entries(entry.rows).map(([id, row], index) =>
     within(id, () => {
       checkOurWords(row, entry);
-      const { mark, cue, cueAfter, feminine } = row;
-      const filled: TextRow = { id, mark, cue, cueAfter, feminine, la: latin?.[index] };
+      const { mark, cue, cueAfter, bowAt, feminine } = row;
+      const filled: TextRow = { id, mark, cue, cueAfter, bowAt, feminine, la: latin?.[index] };
       for (const language of LANGUAGES) {
         filled[language] = translate(row, entry, language, read);
         if (isPickedByNumber(row, language)) picked.push(filled[language]);

@@ -22,6 +22,17 @@ const KNEELING_STANZA: Row = {
   pt: 'Esta estrofe é dita de joelhos.',
 };
 
+function rowsOfBow({ id, bowAt }: TextRow): Row[] {
+  if (!bowAt) return [];
+  const rubric = {
+    la: `Ad «${bowAt}» caput inclinátur.`,
+    en: `Bow at “${bowAt}”.`,
+    es: `Inclinación a «${bowAt}».`,
+    pt: `Inclinação a “${bowAt}”.`,
+  };
+  return [{ id: `bow-in-${id}`, style: 'rubric', ...rubric }];
+}
+
 function rowsOfCue(cue: Cue | undefined): Row[] {
   if (cue === 'pause') return [postureRow('kneel'), SILENCE, postureRow('stand')];
   if (cue === 'kneeling-stanza') return [KNEELING_STANZA];
@@ -40,6 +51,6 @@ export function placeRows(id: string, rows: readonly TextRow[], look: Look): Row
     const mark = index === 0 ? (look.mark ?? row.mark) : row.mark;
     speaker = mark ?? speaker;
     const placed = { id: index === 0 ? id : `${id}:${row.id}`, ...look, style: look.style ?? styleOf(speaker), mark };
-    return [...rowsOfCue(row.cue), { ...placed, la, en, es, pt }, ...rowsOfCue(row.cueAfter)];
+    return [...rowsOfCue(row.cue), ...rowsOfBow(row), { ...placed, la, en, es, pt }, ...rowsOfCue(row.cueAfter)];
   });
 }

@@ -26,6 +26,8 @@ const RowEntry = v.strictObject({
   mark: v.optional(v.picklist(MARKS)),
   cue: v.optional(v.picklist(CUES)),
   cueAfter: v.optional(v.picklist(CUES)),
+  /** The Latin words at which all bow the head. */
+  bowAt: v.optional(Words),
   en: Translation,
   es: Translation,
   pt: Translation,

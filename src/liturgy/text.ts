@@ -13,6 +13,9 @@ export type Posture = (typeof POSTURES)[number];
 export const MARKS = ['versicle', 'response', 'antiphon', 'christ', 'narrator', 'others'] as const;
 export type Mark = (typeof MARKS)[number];
 
+export const BELLS = ['once', 'thrice'] as const;
+export type Bell = (typeof BELLS)[number];
+
 /** One line of the book: a passage of Latin with its own translations. A language that lacks the row is absent. */
 export interface Row extends Partial<Wording> {
   /** Unique within its passage. */
@@ -22,6 +25,8 @@ export interface Row extends Partial<Wording> {
   posture?: Posture;
   /** The priest says it too quietly for the people to hear. */
   silent?: boolean;
+  /** The server rings here. */
+  bell?: Bell;
   /** The words of consecration, which are set apart. */
   consecration?: boolean;
   /** The row belongs to one language's edition alone, and is hidden in the others. */
@@ -38,6 +43,8 @@ interface StepBase {
   tinted?: boolean;
   /** Marks every spoken row as said in silence. */
   silent?: boolean;
+  /** Gives the people every spoken row, or all but the first, which the priest intones. */
+  sungByAll?: 'throughout' | 'once-intoned';
 }
 
 /** One entry of a text's outline: the key of a passage in the content database, or rows made on the spot. */

@@ -1,7 +1,7 @@
 import type { MassOrdo } from '../ordo/types';
 import type { Step } from '../text';
 import { postureAt } from './postures';
-import { heading, part, proper, properPart, rubric, words } from './steps';
+import { heading, part, proper, properPart, rubric, sungByAll, words } from './steps';
 
 function preface(ordo: MassOrdo): Step[] {
   return properPart('preface', [
@@ -17,7 +17,7 @@ function sanctus(ordo: MassOrdo): Step[] {
     heading('sanctus'),
     postureAt('sanctus', ordo),
     rubric('sanctus', ordo.form),
-    words('sanctus'),
+    sungByAll(words('sanctus'), ordo),
   ]);
 }
 
@@ -47,7 +47,7 @@ export function canon(ordo: MassOrdo): Step[] {
     ...communicantes(ordo),
     ...hancIgitur(ordo),
     ...part('quam-oblationem', [words('quam-oblationem')]),
-    ...part('qui-pridie', [heading('qui-pridie'), words('qui-pridie')]),
+    ...part('qui-pridie', [heading('qui-pridie'), rubric('qui-pridie'), words('qui-pridie')]),
     ...part('consecration', [words('consecration')]),
     ...part('after-consecration', [heading('after-consecration'), words('after-consecration')]),
   ];

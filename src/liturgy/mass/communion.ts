@@ -2,7 +2,7 @@ import type { MassOrdo } from '../ordo/types';
 import type { Step } from '../text';
 import { postureAt } from './postures';
 import { properSteps } from './propers';
-import { greeting, heading, part, properPart, rubric, words } from './steps';
+import { greeting, heading, part, properPart, rubric, sungByAll, words } from './steps';
 
 function agnusDei(ordo: MassOrdo): Step[] {
   return part('agnus-dei', [
@@ -10,7 +10,7 @@ function agnusDei(ordo: MassOrdo): Step[] {
     postureAt('agnus-dei', ordo),
     // At a Requiem the petitions are for the dead, so nobody strikes the breast.
     !ordo.requiem && rubric('agnus-dei'),
-    words('agnus-dei', ordo.requiem ? 'requiem' : 'common'),
+    sungByAll(words('agnus-dei', ordo.requiem ? 'requiem' : 'common'), ordo),
   ]);
 }
 
@@ -19,6 +19,14 @@ function priestCommunion(ordo: MassOrdo): Step[] {
     heading('priest-communion'),
     postureAt('priest-communion', ordo),
     words('priest-communion'),
+  ]);
+}
+
+function peopleCommunion(): Step[] {
+  return part('people-communion', [
+    heading('people-communion'),
+    words('communion-confiteor'),
+    words('people-communion'),
   ]);
 }
 
@@ -39,17 +47,19 @@ function postcommunion(ordo: MassOrdo): Step[] {
   ]);
 }
 
-/** From the Our Father to the last prayer before the dismissal. */
+/** From the Our Father to the last prayer before the dismissal. A choir sings the antiphon before the priest reads it. */
 export function communion(ordo: MassOrdo): Step[] {
+  const isSung = ordo.form === 'sung';
   return [
     ...part('pater-noster', [heading('pater-noster'), postureAt('pater-noster', ordo), words('pater-noster')]),
     ...part('fraction', [heading('fraction'), words('fraction')]),
     ...agnusDei(ordo),
     ...part('peace', [!ordo.requiem && words('peace')]),
     ...priestCommunion(ordo),
-    ...part('people-communion', [heading('people-communion'), words('people-communion')]),
+    ...peopleCommunion(),
+    ...(isSung ? antiphon(ordo) : []),
     ...part('ablutions', [heading('ablutions'), postureAt('ablutions', ordo), words('ablutions')]),
-    ...antiphon(ordo),
+    ...(isSung ? part('communion-read', [rubric('communion-read')]) : antiphon(ordo)),
     ...postcommunion(ordo),
     ...properSteps(ordo, 'prayer-over-people'),
   ];

@@ -12,8 +12,11 @@ const parts = (changes = {}) => uniq(outline(changes).map(({ part }) => part));
 const step = (id, changes = {}) => outline(changes).find((each) => each.id === id);
 
 describe('the order of Mass', () => {
-  it.each(['low', 'sung'])('puts the parts of %s Mass in order', (form) => {
-    const said = parts({ form });
+  it.each([
+    ['low', []],
+    ['sung', ['introit', 'communion']],
+  ])('puts the priest’s parts of %s Mass in order', (form, ofChoir) => {
+    const said = parts({ form }).filter((part) => !ofChoir.includes(part));
     expect(said).toEqual(MASS_PARTS.filter((part) => said.includes(part)));
   });
 
@@ -42,6 +45,22 @@ describe('Low and Sung Mass', () => {
   it.each(['altar-incense', 'offering-incense'])('has %s only when sung', (part) => {
     expect(parts({ form: 'sung' })).toContain(part);
     expect(parts({ form: 'low' })).not.toContain(part);
+  });
+
+  it.each([
+    ['the Introit before the prayers at the foot of the altar', 'entrance introit foot-of-altar'],
+    ['the Communion antiphon at the people’s Communion', 'people-communion communion ablutions'],
+  ])('sings %s', (_, order) => {
+    expect(parts({ form: 'sung' }).join(' ')).toContain(order);
+  });
+
+  it.each([
+    [{ form: 'sung' }, true],
+    [{ form: 'low' }, false],
+    [{ form: 'sung', requiem: true }, false],
+    [{ form: 'sung', passion: true }, false],
+  ])('blesses incense before the Gospel of %j: %s', (changes, blesses) => {
+    expect(ids(changes).includes('gospel-incense')).toBe(blesses);
   });
 
   it('has the prayers after Mass only when low', () => {

@@ -3,16 +3,7 @@ import type { Step } from '../text';
 import { postureAt } from './postures';
 import { hasIncenseBeforeOffertory } from './preparation';
 import { properSteps } from './propers';
-import { greeting, heading, part, posture, properPart, rubric, words } from './steps';
-
-function introit(ordo: MassOrdo): Step[] {
-  return properPart('introit', [
-    heading('introit'),
-    postureAt('introit', ordo),
-    rubric('introit', ordo.form),
-    ...properSteps(ordo, 'introit'),
-  ]);
-}
+import { greeting, heading, part, posture, properPart, rubric, sungByAll, words } from './steps';
 
 function kyrie(ordo: MassOrdo): Step[] {
   return part('kyrie', [heading('kyrie'), postureAt('kyrie', ordo), rubric('kyrie', ordo.form), words('kyrie')]);
@@ -24,7 +15,7 @@ function gloria(ordo: MassOrdo): Step[] {
     heading('gloria'),
     postureAt('gloria', ordo),
     ordo.form === 'sung' && rubric('gloria'),
-    words('gloria'),
+    sungByAll(words('gloria'), ordo, 'once-intoned'),
   ]);
 }
 
@@ -43,7 +34,12 @@ function epistle(ordo: MassOrdo): Step[] {
 }
 
 function mundaCor(ordo: MassOrdo): Step[] {
-  return part('munda-cor', [heading('munda-cor'), words('munda-cor'), !ordo.requiem && words('iube-domine')]);
+  return part('munda-cor', [
+    heading('munda-cor'),
+    hasIncenseBeforeOffertory(ordo) && !ordo.passion && words('gospel-incense'),
+    words('munda-cor'),
+    !ordo.requiem && words('iube-domine'),
+  ]);
 }
 
 function gospel(ordo: MassOrdo): Step[] {
@@ -52,7 +48,7 @@ function gospel(ordo: MassOrdo): Step[] {
     ? []
     : [rubric('gospel', hasIncenseBeforeOffertory(ordo) ? 'incense' : 'plain'), greeting('gospel')];
   return properPart('gospel', [
-    heading('gospel'),
+    { ...heading(ordo.passion ? 'passion' : 'gospel'), id: 'gospel-heading' },
     postureAt('gospel', ordo),
     ...announcement,
     ...properSteps(ordo, 'gospel'),
@@ -66,18 +62,17 @@ function creed(ordo: MassOrdo): Step[] {
     heading('creed'),
     postureAt('creed', ordo),
     rubric('creed', ordo.form),
-    words('creed'),
+    sungByAll(words('creed'), ordo, 'once-intoned'),
     posture('et-incarnatus', kneels ? 'kneel' : 'genuflect'),
-    words('et-incarnatus'),
+    sungByAll(words('et-incarnatus'), ordo),
     posture('crucifixus', 'stand'),
-    words('crucifixus'),
+    sungByAll(words('crucifixus'), ordo),
   ]);
 }
 
-/** From the Introit to the Creed. */
+/** From the Kyrie to the Creed. */
 export function instruction(ordo: MassOrdo): Step[] {
   return [
-    ...introit(ordo),
     ...kyrie(ordo),
     ...properSteps(ordo, 'lessons'),
     ...gloria(ordo),

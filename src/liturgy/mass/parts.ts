@@ -1,4 +1,7 @@
-/** The parts of the Mass, in order. Each step of a Mass's outline names one; a rite adds parts of its own. */
+/**
+ * The parts of the Mass, in the order in which the priest comes to them. Each step of a Mass's outline names one; a rite
+ * adds parts of its own.
+ */
 export const MASS_PARTS = [
   'note',
   'entrance',
@@ -7,6 +10,7 @@ export const MASS_PARTS = [
   'ascent',
   'altar-incense',
   'introit',
+  'introit-read',
   'kyrie',
   'gloria',
   'collect',
@@ -43,6 +47,7 @@ export const MASS_PARTS = [
   'people-communion',
   'ablutions',
   'communion',
+  'communion-read',
   'postcommunion',
   'prayer-over-people',
   'dismissal',

@@ -8,7 +8,7 @@ const CUSTOM = {
   entrance: { low: 'stand', sung: 'stand' },
   sprinkling: { low: 'stand', sung: 'stand' },
   'foot-of-altar': { low: 'kneel', sung: 'kneel' },
-  introit: { low: 'kneel', sung: 'kneel' },
+  introit: { low: 'kneel', sung: 'stand' },
   kyrie: { low: 'kneel', sung: 'stand' },
   gloria: { low: 'kneel', sung: 'stand' },
   collect: { low: 'kneel', sung: 'stand' },

@@ -1,7 +1,8 @@
 import type { MassOrdo } from '../ordo/types';
 import type { Step } from '../text';
 import { postureAt } from './postures';
-import { heading, part, posture, rubric, words } from './steps';
+import { properSteps } from './propers';
+import { heading, part, posture, properPart, rubric, words } from './steps';
 
 function sprinkling(ordo: MassOrdo): Step[] {
   const chant = ordo.sprinkling;
@@ -41,13 +42,25 @@ function altarIncense(ordo: MassOrdo): Step[] {
   return part('altar-incense', [heading('altar-incense'), words('altar-incense')]);
 }
 
-/** From the entrance until the priest goes to the missal. */
+function introit(ordo: MassOrdo): Step[] {
+  return properPart('introit', [
+    heading('introit'),
+    postureAt('introit', ordo),
+    rubric('introit', ordo.form),
+    ...properSteps(ordo, 'introit'),
+  ]);
+}
+
+/** From the entrance to the Introit, which a choir has sung well before the priest reads it. */
 export function preparation(ordo: MassOrdo): Step[] {
+  const isSung = ordo.form === 'sung';
   return [
     ...part('entrance', [postureAt('entrance', ordo), rubric('entrance')]),
     ...sprinkling(ordo),
+    ...(isSung ? introit(ordo) : []),
     ...footOfAltar(ordo),
     ...part('ascent', [words('ascent')]),
     ...altarIncense(ordo),
+    ...(isSung ? part('introit-read', [rubric('introit-read')]) : introit(ordo)),
   ];
 }

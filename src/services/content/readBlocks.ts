@@ -27,6 +27,13 @@ function place(row: Row, step: Step): Block {
   return block;
 }
 
+function placeAll(rows: readonly Row[], step: Step): Block[] {
+  const blocks = rows.map((row) => place(row, step));
+  if (!step.sungByAll) return blocks;
+  for (const block of blocks.filter(isSpoken).slice(step.sungByAll === 'once-intoned' ? 1 : 0)) block.style = 'people';
+  return blocks;
+}
+
 /** Each part of a text may state its posture, whatever comes before it. The people are told only of a change. */
 function withoutRepeatedPostures(blocks: readonly Block[]): Block[] {
   let held: Posture | undefined;
@@ -44,10 +51,10 @@ export async function readBlocks(database: ContentDatabase, outline: readonly St
   const passages = await readPassages(database, [...keys]);
 
   const blocks = outline.flatMap((step) => {
-    if ('rows' in step) return step.rows.map((row) => place(row, step));
+    if ('rows' in step) return placeAll(step.rows, step);
     const rows = passages.get(step.passage);
     if (!rows) throw new Error(`The content database has no passage "${step.passage}"`);
-    return rows.map((row) => place(row, step));
+    return placeAll(rows, step);
   });
   return withoutRepeatedPostures(blocks);
 }

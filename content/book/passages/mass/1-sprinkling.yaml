@@ -3,10 +3,11 @@
 mass/entrance-rubric:
   - id: rubric
     style: rubric
-    la: Sacérdos cum minístris ad altáre accédit.
-    en: The priest comes to the altar with the servers.
-    es: El sacerdote se dirige al altar con los acólitos.
-    pt: O sacerdote dirige-se ao altar com os acólitos.
+    bell: once
+    la: Dato campánæ signo, sacérdos cum minístris ad altáre accédit.
+    en: A bell rings, and the priest comes to the altar with the servers.
+    es: Suena una campana, y el sacerdote se dirige al altar con los acólitos.
+    pt: Toca uma sineta, e o sacerdote dirige-se ao altar com os acólitos.
 
 mass/sprinkling-heading/asperges:
   - { id: heading, style: heading, la: Aspérges, en: Asperges, es: Asperges, pt: Asperges }

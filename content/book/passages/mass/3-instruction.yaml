@@ -14,10 +14,18 @@ mass/introit-rubric/low:
 mass/introit-rubric/sung:
   - id: rubric
     style: rubric
-    la: Sacérdos Intróitum, quem schola cantat, submíssa voce legit.
-    en: The choir sings the Introit, and the priest reads it quietly at the missal.
-    es: El coro canta el Introito, y el sacerdote lo lee en voz baja en el misal.
-    pt: O coro canta o Introito, e o sacerdote o lê em voz baixa no missal.
+    la: Dum sacérdos ad altáre accédit et Missam íncipit, schola cantat.
+    en: The choir sings while the priest comes to the altar and begins the Mass.
+    es: El coro canta mientras el sacerdote llega al altar y comienza la Misa.
+    pt: O coro canta enquanto o sacerdote chega ao altar e começa a Missa.
+
+mass/introit-read-rubric:
+  - id: rubric
+    style: rubric
+    la: Sacérdos in látere Epístolæ Intróitum submíssa voce legit.
+    en: The priest reads the Introit quietly, at the right of the altar.
+    es: El sacerdote lee el Introito en voz baja, a la derecha del altar.
+    pt: O sacerdote lê o Introito em voz baixa, à direita do altar.
 
 mass/kyrie-heading:
   - { id: heading, style: heading, la: Kýrie, en: Kyrie, es: Kyrie, pt: Kyrie }
@@ -85,6 +93,15 @@ mass/munda-cor-heading:
     es: Antes del Evangelio
     pt: Antes do Evangelho
 
+mass/gospel-incense:
+  - id: rubric
+    style: rubric
+    la: Ubi thus adhibétur, sacérdos illud impónit et benedícit.
+    en: Where incense is used, the priest puts it into the thurible and blesses it.
+    es: Donde se usa incienso, el sacerdote lo pone en el incensario y lo bendice.
+    pt: Onde se usa incenso, o sacerdote o põe no turíbulo e o abençoa.
+  - { id: ab-illo, text: ab-illo-bene, silent: true }
+
 mass/munda-cor:
   - id: rubric
     style: rubric
@@ -100,6 +117,9 @@ mass/iube-domine:
 
 mass/gospel-heading:
   - { id: heading, style: heading, la: Evangélium, en: Gospel, es: Evangelio, pt: Evangelho }
+
+mass/passion-heading:
+  - { id: heading, style: heading, la: Pássio, en: Passion, es: Pasión, pt: Paixão }
 
 mass/gospel-rubric/plain:
   - id: rubric
@@ -119,7 +139,7 @@ mass/gospel-rubric/incense:
     pt: O sacerdote incensa o livro e canta o Evangelho.
 
 mass/sermon-heading:
-  - { id: heading, style: subheading, la: Homilía, en: Sermon, es: Sermón, pt: Sermão }
+  - { id: heading, style: heading, la: Homilía, en: Sermon, es: Sermón, pt: Sermão }
 
 mass/sermon-rubric:
   - id: rubric

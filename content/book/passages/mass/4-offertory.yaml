@@ -14,10 +14,11 @@ mass/offering-heading:
 mass/host-offering:
   - id: rubric
     style: rubric
-    la: Sacérdos cálicem détegit et hóstiam super paténam offert.
-    en: The priest unveils the chalice and offers the host on the paten.
-    es: El sacerdote descubre el cáliz y ofrece la hostia sobre la patena.
-    pt: O sacerdote descobre o cálice e oferece a hóstia sobre a patena.
+    bell: once
+    la: Sacérdos cálicem détegit, et, ubi mos est, campánula pulsátur. Hóstiam super paténam offert.
+    en: A bell may ring as the priest unveils the chalice. He offers the host on the paten.
+    es: Puede sonar la campanilla cuando el sacerdote descubre el cáliz. Ofrece la hostia sobre la patena.
+    pt: A campainha pode tocar quando o sacerdote descobre o cálice. Ele oferece a hóstia sobre a patena.
   - { id: suscipe, text: suscipe-sancte-pater, silent: true }
 
 mass/water-rubric:
@@ -120,7 +121,7 @@ mass/suscipe-sancta-trinitas:
 
 mass/orate-fratres-heading:
   - id: heading
-    style: subheading
+    style: heading
     la: Oráte, fratres
     en: Orate, fratres
     es: Orate, fratres

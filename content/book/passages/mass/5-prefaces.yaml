@@ -272,6 +272,7 @@ mass/sanctus-heading:
 mass/sanctus-rubric/low:
   - id: rubric
     style: rubric
+    bell: thrice
     la: Campánula ter pulsátur.
     en: The bell is rung three times.
     es: La campanilla suena tres veces.
@@ -280,6 +281,7 @@ mass/sanctus-rubric/low:
 mass/sanctus-rubric/sung:
   - id: rubric
     style: rubric
+    bell: thrice
     la: Campánula ter pulsátur. Dum schola cantat, sacérdos Cánonem íncipit.
     en: The bell is rung three times. While the choir sings, the priest begins the Canon.
     es: La campanilla suena tres veces. Mientras el coro canta, el sacerdote comienza el Canon.
@@ -287,4 +289,10 @@ mass/sanctus-rubric/sung:
 
 mass/sanctus:
   - { id: sanctus, text: sanctus-sanctus-sanctus }
-  - { id: sanctus-2, text: pleni-sunt-caeli }
+  - id: sanctus-2
+    text: pleni-sunt-caeli
+    reword:
+      la: { qui venit: ✠ qui venit }
+      en: { who cometh: ✠ who cometh }
+      es: { el que viene: ✠ el que viene }
+      pt: { o que vem: ✠ o que vem }

@@ -71,20 +71,16 @@ mass/communicantes-saints:
   - { id: apostles-and-martyrs, text: et-beatorum-apostolorum, silent: true }
 
 mass/hanc-igitur-heading:
-  - id: heading
-    style: subheading
-    la: Hanc ígitur
-    en: Prayers over the Offering
-    es: Oraciones sobre la ofrenda
-    pt: Orações sobre a oblação
+  - { id: heading, style: heading, la: Hanc ígitur, en: Hanc igitur, es: Hanc igitur, pt: Hanc igitur }
 
 mass/hanc-igitur-rubric:
   - id: rubric
     style: rubric
-    la: Sacérdos manus super obláta expándit. Campánula semel pulsátur.
-    en: The priest spreads his hands over the offerings. The bell is rung once.
-    es: El sacerdote extiende las manos sobre las ofrendas. La campanilla suena una vez.
-    pt: O sacerdote estende as mãos sobre as oferendas. A campainha toca uma vez.
+    bell: once
+    la: Campánula semel pulsátur. Sacérdos manus super hóstiam et cálicem expándit.
+    en: A bell rings once. The priest spreads his hands over the host and chalice.
+    es: La campanilla suena una vez. El sacerdote extiende las manos sobre la hostia y el cáliz.
+    pt: A campainha toca uma vez. O sacerdote estende as mãos sobre a hóstia e o cálice.
 
 mass/hanc-igitur/common:
   - { id: hanc-igitur, text: hanc-igitur-oblationem, silent: true }
@@ -102,6 +98,14 @@ mass/quam-oblationem:
 mass/qui-pridie-heading:
   - { id: heading, style: heading, la: Consecrátio, en: Consecration, es: Consagración, pt: Consagração }
 
+mass/qui-pridie-rubric:
+  - id: rubric
+    style: rubric
+    la: Sacérdos hóstiam áccipit et super altáre inclinátur.
+    en: The priest takes the host, and bends low over the altar.
+    es: El sacerdote toma la hostia y se inclina sobre el altar.
+    pt: O sacerdote toma a hóstia e inclina-se sobre o altar.
+
 mass/qui-pridie:
   - { id: qui-pridie, text: qui-pridie-quam, silent: true }
 
@@ -109,6 +113,7 @@ mass/consecration:
   - { id: body, text: hoc-est-enim, silent: true, consecration: true }
   - id: host-rubric
     style: rubric
+    bell: thrice
     la: Sacérdos genufléctit et Hóstiam adorándam élevat. Campánula pulsátur.
     en: The bell is rung as the priest genuflects and lifts up the Host for all to adore.
     es: 'Suena la campanilla: el sacerdote hace genuflexión y eleva la Hostia para que todos la adoren.'
@@ -118,6 +123,7 @@ mass/consecration:
   - { id: haec-quotiescumque, text: haec-quotiescumque-feceritis, silent: true }
   - id: chalice-rubric
     style: rubric
+    bell: thrice
     la: Genufléctit et Cálicem élevat. Campánula íterum pulsátur.
     en: The bell is rung again as he genuflects and lifts up the Chalice.
     es: 'Suena de nuevo la campanilla: hace genuflexión y eleva el Cáliz.'
@@ -148,6 +154,12 @@ mass/after-consecration:
     es: Memento de los difuntos
     pt: Memento dos defuntos
   - { id: memento, text: memento-etiam-domine, silent: true }
+  - id: nobis-quoque-heading
+    style: heading
+    la: Nobis quoque
+    en: Nobis quoque
+    es: Nobis quoque
+    pt: Nobis quoque
   - id: nobis-quoque-rubric
     style: rubric
     la: Pectus pércutit, voce paulum eláta.

@@ -97,8 +97,15 @@ mass/priest-communion:
     es: Hace genuflexión y toma la Hostia.
     pt: Faz genuflexão e toma a Hóstia.
   - { id: panem-caelestem, text: panem-caelestem-accipiam, silent: true }
+  - id: non-sum-dignus-heading
+    style: heading
+    la: Dómine, non sum dignus
+    en: Domine, non sum dignus
+    es: Domine, non sum dignus
+    pt: Domine, non sum dignus
   - id: non-sum-dignus-rubric
     style: rubric
+    bell: thrice
     la: Ter pectus pércutit, et ter campánula pulsátur.
     en: He strikes his breast three times, and each time the bell is rung.
     es: Se golpea el pecho tres veces, y cada vez suena la campanilla.
@@ -137,7 +144,20 @@ mass/people-communion-heading:
     es: Comunión de los fieles
     pt: Comunhão dos fiéis
 
-# The Confiteor and absolution are no longer said here (n. 503).
+# The rubrics no longer have it (n. 503), so it is marked as a custom.
+mass/communion-confiteor:
+  - id: rubric
+    style: rubric
+    la: Ex consuetúdine multárum ecclesiárum minístri hic confessiónem íterant, quam Missále anni 1962 omíttit.
+    en: By a custom of many churches, the servers repeat the Confiteor here. The Missal of 1962 leaves it out.
+    es: Por costumbre de muchas iglesias, los acólitos repiten aquí el Confíteor. El Misal de 1962 lo omite.
+    pt: Por costume de muitas igrejas, os acólitos repetem aqui o Confiteor. O Missal de 1962 o omite.
+  - { id: servers, use: mass/servers-confiteor }
+  - { id: misereatur-vestri, text: misereatur-vestri-omnipotens, mark: versicle }
+  - { id: misereatur-vestri-2, text: amen, mark: response }
+  - { id: indulgentiam, text: indulgentiam-absolutionem-et-remissionem-vestrorum, mark: versicle }
+  - { id: indulgentiam-2, text: amen, mark: response }
+
 mass/people-communion:
   - id: rubric
     style: rubric
@@ -161,7 +181,7 @@ mass/ecce-agnus-dei:
   - { id: non-sum-dignus-3, text: domine-non-sum-dignus-intres, style: people }
 
 mass/ablutions-heading:
-  - { id: heading, style: subheading, la: Ablutiónes, en: Ablutions, es: Abluciones, pt: Abluções }
+  - { id: heading, style: heading, la: Ablutiónes, en: Ablutions, es: Abluciones, pt: Abluções }
 
 mass/ablutions:
   - id: rubric
@@ -190,6 +210,14 @@ mass/communion-rubric/low:
     pt: O sacerdote lê no missal, de novo à direita do altar.
 
 mass/communion-rubric/sung:
+  - id: rubric
+    style: rubric
+    la: Dum Commúnio distribúitur, schola cantat.
+    en: The choir sings while Communion is given.
+    es: El coro canta mientras se da la Comunión.
+    pt: O coro canta enquanto se distribui a Comunhão.
+
+mass/communion-read-rubric:
   - id: rubric
     style: rubric
     la: Sacérdos antíphonam legit, quam schola inter Communiónem cantávit.

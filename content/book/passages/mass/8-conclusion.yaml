@@ -29,7 +29,7 @@ mass/placeat:
   - { id: placeat, text: placeat-tibi-sancta, silent: true }
 
 mass/blessing-heading:
-  - { id: heading, style: subheading, la: Benedíctio, en: Blessing, es: Bendición, pt: Bênção }
+  - { id: heading, style: heading, la: Benedíctio, en: Blessing, es: Bendición, pt: Bênção }
 
 mass/blessing:
   - { id: benedicat, text: benedicat-vos-omnipotens, mark: versicle }

@@ -21,6 +21,7 @@ gloria-in-excelsis-deo:
   checksum: kbaghfpy
   rows:
     gloria-in:
+      bowAt: Deo
       en: Glory to God in the highest.
       es: Gloria a Dios en las alturas.
       pt: Glória a Deus nas alturas.
@@ -33,10 +34,12 @@ gloria-in-excelsis-deo:
       es: Te alabamos. Te bendecimos.
       pt: Nós Vos louvamos. Nós Vos bendizemos.
     adoramus-te:
+      bowAt: Adorámus te
       en: We adore Thee. We glorify Thee.
       es: Te adoramos. Te glorificamos.
       pt: Nós Vos adoramos. Nós Vos glorificamos.
     gratias-agimus:
+      bowAt: Grátias ágimus tibi
       en: We give Thee thanks for Thy great glory.
       es: Te damos gracias por tu gran gloria.
       pt: Nós Vos damos graças pela vossa grande glória.
@@ -45,6 +48,7 @@ gloria-in-excelsis-deo:
       es: Señor Dios, Rey celestial, Dios Padre todopoderoso.
       pt: Senhor Deus, Rei celeste, Deus Pai onipotente.
     domine-fili:
+      bowAt: Iesu Christe
       en: O Lord, the only-begotten Son, Jesus Christ.
       es: Señor, Hijo unigénito, Jesucristo.
       pt: Senhor, Filho unigênito, Jesus Cristo.
@@ -57,6 +61,7 @@ gloria-in-excelsis-deo:
       es: Tú que quitas los pecados del mundo, ten piedad de nosotros.
       pt: Vós que tirais os pecados do mundo, tende piedade de nós.
     qui-tollis-peccata:
+      bowAt: súscipe
       en: Thou who takest away the sins of the world, receive our entreaty.
       es: Tú que quitas los pecados del mundo, recibe nuestra súplica.
       pt: Vós que tirais os pecados do mundo, recebei a nossa súplica.
@@ -65,6 +70,7 @@ gloria-in-excelsis-deo:
       es: Tú que estás sentado a la diestra del Padre, ten piedad de nosotros.
       pt: Vós que estais sentado à direita do Pai, tende piedade de nós.
     quoniam-tu:
+      bowAt: Iesu Christe
       en: For Thou alone art holy. Thou alone art the Lord. Thou alone art the Most High, O Jesus Christ,
       es: Porque solo Tú eres santo. Solo Tú, el Señor. Solo Tú, el Altísimo, Jesucristo,
       pt: Porque só Vós sois santo. Só Vós, o Senhor. Só Vós, o Altíssimo, Jesus Cristo,
@@ -123,17 +129,23 @@ dominus-sit-in-corde:
 
 credo-in-unum:
   from: do:missa/Ordo/Ordo:17
-  checksum: umyjwcih
+  checksum: ezbliibs
   rows:
     credo-in:
-      en: I believe in one God, the Father almighty,
-      es: Creo en un solo Dios, Padre todopoderoso,
-      pt: Creio em um só Deus, Pai onipotente,
+      bowAt: Deum
+      en: I believe in one God,
+      es: Creo en un solo Dios,
+      pt: Creio em um só Deus,
+    patrem-omnipotentem:
+      en: the Father almighty,
+      es: Padre todopoderoso,
+      pt: Pai onipotente,
     factorem-caeli:
       en: maker of heaven and earth, of all things visible and invisible.
       es: hacedor del cielo y de la tierra, de todas las cosas visibles e invisibles.
       pt: criador do céu e da terra, de todas as coisas visíveis e invisíveis.
     et-in-unum:
+      bowAt: Iesum Christum
       en: And in one Lord, Jesus Christ, the only-begotten Son of God,
       es: Y en un solo Señor, Jesucristo, Hijo unigénito de Dios,
       pt: E em um só Senhor, Jesus Cristo, Filho unigênito de Deus,
@@ -202,6 +214,7 @@ crucifixus-etiam-pro-nobis:
       es: que procede del Padre y del Hijo;
       pt: que procede do Pai e do Filho;
     qui-cum:
+      bowAt: simul adorátur
       en: who together with the Father and the Son is adored and glorified;
       es: que juntamente con el Padre y el Hijo es adorado y glorificado;
       pt: que juntamente com o Pai e o Filho é adorado e glorificado;

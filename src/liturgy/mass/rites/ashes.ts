@@ -5,4 +5,4 @@ const step = stepsOfRite('ashes');
 const BEFORE_MASS = [step('blessing'), step('giving'), step('to-the-altar')];
 
 /** Ash Wednesday: ashes are blessed and given before Mass. */
-export const ashes: Weave = (mass, ordo) => withBlessing(mass, ordo, BEFORE_MASS);
+export const ashes: Weave = (mass) => withBlessing(mass, BEFORE_MASS);

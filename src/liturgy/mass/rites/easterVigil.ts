@@ -27,8 +27,11 @@ const OMITTED: MassPart[] = [
   'foot-of-altar', // n. 424
   'ascent',
   'introit',
+  'introit-read',
   'creed', // n. 476
   'peace',
+  'communion',
+  'communion-read',
   'last-gospel', // n. 510
   'leonine-prayers',
 ];
@@ -50,6 +53,6 @@ export const easterVigil: Weave = (ordinaryMass) => {
   mass = changeStep(mass, 'gloria', (gloria) => [step('bells', 'gloria'), gloria]);
   mass = changeStep(mass, 'epistle', (epistle) => [epistle, step('alleluia', 'alleluia'), step('tract', 'tract')]);
   mass = changePart(mass, 'agnus-dei', () => [step('no-agnus-dei', 'fraction')]);
-  mass = changePart(mass, 'communion', () => [step('lauds'), step('benedictus')]);
+  mass = changePart(mass, 'ablutions', (ablutions) => [...ablutions, step('lauds'), step('benedictus')]);
   return [...BEFORE_MASS.map((name) => step(name)), step('mass'), ...mass];
 };

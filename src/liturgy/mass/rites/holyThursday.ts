@@ -7,7 +7,7 @@ const step = stepsOfRite('holy-thursday');
 const REWORDED = ['communicantes', 'hanc-igitur', 'hanc-igitur-petition', 'qui-pridie', 'agnus-dei'];
 
 /** Keeps the id, so that a bookmark made on another day finds its place. */
-const inTodaysWords = ({ id, part }: Step): Step[] => [{ ...step(id), id, part, tinted: true }];
+const inTodaysWords = ({ id, part, sungByAll }: Step): Step[] => [{ ...step(id), id, part, sungByAll, tinted: true }];
 
 /** The evening Mass of the Lord's Supper, with the washing of feet, the procession and the stripping of the altars. */
 export const holyThursday: Weave = (mass) => {
@@ -17,6 +17,8 @@ export const holyThursday: Weave = (mass) => {
   service = changePart(service, 'sermon', (sermon) => [...sermon, step('washing')]);
   for (const id of REWORDED) service = changeStep(service, id, inTodaysWords);
   service = changePart(service, 'peace', () => [step('no-peace', 'peace')]);
-  service = changePart(service, 'people-communion', (communion) => [...communion, step('communion-psalms')]);
+  // The rubric of the day leaves it out expressly.
+  service = changeStep(service, 'communion-confiteor', () => []);
+  service = changePart(service, 'ablutions', (ablutions) => [step('communion-psalms'), ...ablutions]);
   return [...service, step('procession'), step('stripping')];
 };

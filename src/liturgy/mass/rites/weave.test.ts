@@ -52,10 +52,11 @@ describe('stepsOfRite', () => {
 
 describe('withBlessing', () => {
   it('puts the blessing in place of every prayer before the Introit', () => {
-    expect(ids(withBlessing(MASS, { form: 'low' }, [step('ashes')]))).toBe('entrance ashes introit-posture introit');
+    expect(ids(withBlessing(MASS, [step('ashes')]))).toBe('entrance ashes introit-posture introit');
   });
 
-  it('does not have the people kneel for the Introit of Sung Mass', () => {
-    expect(ids(withBlessing(MASS, { form: 'sung' }, [step('ashes')]))).toBe('entrance ashes introit');
+  it('puts the blessing before an Introit that is sung', () => {
+    const sung = [step('entrance'), step('introit'), step('foot-of-altar'), step('altar-incense')];
+    expect(ids(withBlessing(sung, [step('ashes')]))).toBe('entrance ashes introit altar-incense');
   });
 });

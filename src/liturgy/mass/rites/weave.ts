@@ -35,10 +35,9 @@ export function stepsOfRite(rite: Rite): (name: string, part?: MassPart) => Step
 }
 
 /** A blessing before Mass takes the place of all the prayers at the foot of the altar, and of those going up (n. 424). */
-export function withBlessing(mass: readonly Step[], { form }: MassOrdo, blessing: readonly Step[]): Step[] {
+export function withBlessing(mass: readonly Step[], blessing: readonly Step[]): Step[] {
   // On a Sunday the Asperges comes first, and the priest stays in his cope for the blessing.
   const inCope = mass.filter(({ id }) => !id.startsWith('vesting-'));
-  const service = changePart(withoutParts(inCope, ['ascent']), 'foot-of-altar', () => blessing);
-  // At Sung Mass the people kneel only for those prayers, so today they stay standing.
-  return form === 'sung' ? changeStep(service, 'introit-posture', () => []) : service;
+  const start = inCope.findIndex(({ part }) => part === 'introit' || part === 'foot-of-altar');
+  return [...inCope.slice(0, start), ...blessing, ...withoutParts(inCope.slice(start), ['foot-of-altar', 'ascent'])];
 }
