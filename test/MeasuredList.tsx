@@ -46,8 +46,8 @@ export function FlashList({ ref, ...props }) {
 
   return (
     <View testID={props.testID}>
-      {props.data.map((item) => (
-        <Fragment key={props.keyExtractor(item)}>{props.renderItem({ item })}</Fragment>
+      {props.data.map((item, index) => (
+        <Fragment key={props.keyExtractor(item)}>{props.renderItem({ item, index })}</Fragment>
       ))}
     </View>
   );

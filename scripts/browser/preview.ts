@@ -59,7 +59,7 @@ export async function startPreview(): Promise<Preview> {
     await prepare?.(page);
     await page.goto(`${origin}/?${new URLSearchParams({ now: '2027-03-28T09:30', store: 'subscribed', ...options })}`);
     await page.getByRole('tablist').waitFor();
-    if (fontScale) await scaleFonts(page, fontScale);
+    if (fontScale) await scaleFonts(page, fontScale, settings.fontStep);
     return page;
   }
 

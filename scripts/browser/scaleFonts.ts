@@ -1,11 +1,12 @@
 import type { Page } from 'playwright-core';
 
-import { BAR_FONT_SCALE } from '../../src/constants/theme';
+import { fontScalesOf } from '../../src/constants/theme';
+import { DEFAULT_SETTINGS } from '../../src/services/storage/settings';
 
 /** A browser has no system font scale, so this enlarges each text as a phone would: less in the bars, and no icon. */
-export async function scaleFonts(page: Page, fontScale: number): Promise<void> {
+export async function scaleFonts(page: Page, fontScale: number, fontStep = DEFAULT_SETTINGS.fontStep): Promise<void> {
   await page.evaluate(
-    ({ scale, barScale }) => {
+    ({ drawn, wanted }) => {
       const scaled = new WeakSet<Element>();
       new MutationObserver(() => {
         document.querySelectorAll<HTMLElement>('[dir=auto]').forEach((text) => {
@@ -13,7 +14,9 @@ export async function scaleFonts(page: Page, fontScale: number): Promise<void> {
           scaled.add(text);
           const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
           if (/icons|awesome/i.test(fontFamily)) return;
-          const times = text.closest('[data-testid=bar]') ? Math.min(scale, barScale) : scale;
+          const control = text.closest('[data-testid=bar]') ? 'bars' : 'controls';
+          const among = text.closest('[data-testid^="block:"]') && /garamond/i.test(fontFamily) ? 'prayers' : control;
+          const times = wanted[among] / drawn[among];
           text.style.fontSize = `${parseFloat(fontSize) * times}px`;
           text.style.lineHeight = `${parseFloat(lineHeight) * times}px`;
         });
@@ -21,6 +24,6 @@ export async function scaleFonts(page: Page, fontScale: number): Promise<void> {
       // Wakes the observer for the texts that are already there.
       document.body.append('');
     },
-    { scale: fontScale, barScale: BAR_FONT_SCALE },
+    { drawn: fontScalesOf(1, fontStep), wanted: fontScalesOf(fontScale, fontStep) },
   );
 }

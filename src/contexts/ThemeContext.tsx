@@ -11,7 +11,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, use, useEffect, type ReactNode } from 'react';
 import { Appearance, useColorScheme, useWindowDimensions } from 'react-native';
 
-import { FONTS, PALETTES, type Palette } from '../constants/theme';
+import { FONTS, fontScalesOf, PALETTES, type FontScales, type Palette } from '../constants/theme';
 import { useSettings } from './SettingsContext';
 
 const FONT_FILES = {
@@ -24,10 +24,10 @@ const FONT_FILES = {
 };
 
 const ThemeContext = createContext(PALETTES.light);
-const FontScaleContext = createContext(1);
+const FontScalesContext = createContext(fontScalesOf(1, 1));
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
-  const { appearance } = useSettings();
+  const { appearance, fontStep } = useSettings();
   const system = useColorScheme();
   const isDark = (appearance === 'system' ? system : appearance) === 'dark';
   const palette = isDark ? PALETTES.dark : PALETTES.light;
@@ -44,7 +44,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
     <ThemeContext value={palette}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <NavigationBar style={isDark ? 'light' : 'dark'} />
-      <FontScaleContext value={fontScale}>{children}</FontScaleContext>
+      <FontScalesContext value={fontScalesOf(fontScale, fontStep)}>{children}</FontScalesContext>
     </ThemeContext>
   );
 }
@@ -53,7 +53,7 @@ export function usePalette(): Palette {
   return use(ThemeContext);
 }
 
-/** The system's, without a listener for each text that asks. */
-export function useFontScale(): number {
-  return use(FontScaleContext);
+/** They follow the system's scale, without a listener for each text that asks. */
+export function useFontScales(): FontScales {
+  return use(FontScalesContext);
 }

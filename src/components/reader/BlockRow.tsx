@@ -6,7 +6,7 @@ import { useSettings } from '../../contexts/SettingsContext';
 import { usePalette } from '../../contexts/ThemeContext';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { PostureBadge } from './PostureBadge';
+import { PostureLine } from './PostureLine';
 import { PrayerText } from './PrayerText';
 import type { ShownBlock } from './present';
 
@@ -38,7 +38,7 @@ export function BlockRow({ shown, isFirst }: BlockRowProps) {
     >
       {block.posture && (
         <View style={styles.padded}>
-          <PostureBadge posture={block.posture} />
+          <PostureLine posture={block.posture} />
         </View>
       )}
       {lacksLatin && (

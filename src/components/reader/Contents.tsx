@@ -1,49 +1,35 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 
-import { headingOver, placeIn, type Place } from '../../liturgy/place';
 import { Card } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
-import { captionOf, type ShownBlock } from './present';
+import { PartRow } from './PartRow';
+import type { Part } from './useParts';
 
-/** The list opens with this many parts above the one being read. */
-const PARTS_ABOVE = 2;
-
-interface ContentsProps {
-  shown: readonly ShownBlock[];
-  /** The block that is being read. */
-  blockId: string;
-  onChoose(place: Place): void;
+export interface ContentsProps {
+  parts: readonly Part[];
+  /** The one that is being read. */
+  current: Part | undefined;
+  onChoose(part: Part): void;
   onClose(): void;
 }
 
-/** The parts of a text, with the day's Propers and the part being read marked. */
-export function Contents({ shown, blockId, onChoose, onClose }: ContentsProps) {
+/** The parts of a text, with the day's own and the one being read marked. */
+export function Contents({ parts, current, onChoose, onClose }: ContentsProps) {
   const { t } = useTranslation();
-  const entries = shown.filter(({ block }, index) => index === 0 || block.style === 'heading');
-  const blocks = shown.map(({ block }) => block);
-  const current = headingOver(blocks, blockId) ?? blocks[0];
-  const currentIndex = entries.findIndex(({ block }) => block === current);
-
+  const here = useRef<View>(null);
   return (
-    <Sheet
-      title={t('reader.contents')}
-      onClose={onClose}
-      opensAt={Math.max(0, currentIndex - PARTS_ABOVE) / Math.max(1, entries.length)}
-    >
+    <Sheet title={t('reader.contents')} onClose={onClose} opensAt={here}>
       <Card>
-        {entries.map((entry) => (
-          <ListRow
-            key={entry.block.id}
-            title={entry.block.style === 'heading' ? captionOf(entry) : t('reader.beginning')}
-            detail={entry.block.proper ? t('reader.proper') : undefined}
-            highlighted={entry.block.proper}
-            aria-selected={entry.block === current}
-            endIcon={entry.block === current ? 'book-outline' : null}
-            onPress={() => {
-              onClose();
-              onChoose(placeIn(entry.block));
-            }}
+        {parts.map((part) => (
+          <PartRow
+            key={part.block.id}
+            name={part.name}
+            isProper={part.block.proper}
+            isHere={part === current}
+            hereRef={here}
+            onPress={() => onChoose(part)}
           />
         ))}
       </Card>

@@ -7,21 +7,29 @@ import { SPACE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useBookmarkActions, useBookmarks } from '../../hooks/useBookmarks';
 import type { Sitting } from '../../hooks/useSitting';
+import { bearingsAt } from '../../liturgy/bearings';
 import { excerptAt } from '../../liturgy/excerpt';
 import { propersAmong } from '../../liturgy/mass/propersOnly';
+import { momentsOf } from '../../liturgy/mass/scenes';
+import { placeIn } from '../../liturgy/place';
 import type { Block } from '../../liturgy/text';
 import { formatTextRef } from '../../liturgy/textRef';
 import { isBookmarkAt } from '../../services/storage/bookmarks';
 import { Icon } from '../ui/Icon';
 import { SafeArea } from '../ui/SafeArea';
 import { BlockRow } from './BlockRow';
+import { BuildNotice } from './BuildNotice';
 import { Contents } from './Contents';
+import { KeyOffer } from './mass/KeyOffer';
+import { MassContents } from './mass/MassContents';
 import { present, type ShownBlock } from './present';
+import { RunningHead } from './RunningHead';
 import { Toolbar } from './Toolbar';
 import { useHeldPlace } from './useHeldPlace';
+import { useParts, type Part } from './useParts';
 
 export interface OpenTextProps {
-  sitting: Pick<Sitting, 'text' | 'start' | 'opening' | 'moveTo'>;
+  sitting: Pick<Sitting, 'text' | 'start' | 'opening' | 'change' | 'moveTo'>;
   blocks: readonly Block[];
   /** Draws a control inside the text, under a block. */
   renderAfter?(block: Block): ReactNode;
@@ -34,6 +42,9 @@ export interface OpenTextProps {
 /** A prayer is scrolled slowly, and every row drawn ahead delays opening and a change of language. */
 const DRAWN_AHEAD = 120;
 
+/** In rows: about three screens. */
+const LONG_TEXT = 30;
+
 const keyOf = ({ block }: ShownBlock): string => block.id;
 const typeOf = ({ block }: ShownBlock): string => block.style;
 
@@ -41,7 +52,8 @@ const typeOf = ({ block }: ShownBlock): string => block.style;
 export function OpenText({ sitting, blocks, renderAfter, footer, renderContents }: OpenTextProps) {
   const { language, displayMode, fontStep } = useSettings();
   const { width, fontScale } = useWindowDimensions();
-  const isPropersOnly = sitting.text.kind === 'latin-mass' && sitting.text.only === 'propers';
+  const mass = sitting.text.kind === 'latin-mass' ? sitting.text : undefined;
+  const isPropersOnly = mass?.only === 'propers';
   const shown = useMemo(
     () => present(isPropersOnly ? propersAmong(blocks) : blocks, language, displayMode),
     [blocks, isPropersOnly, language, displayMode],
@@ -60,6 +72,26 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
     onMove: sitting.moveTo,
   });
 
+  const parts = useParts(shown);
+  const form = mass?.form;
+  const moments = useMemo(() => form && momentsOf(blocks, form), [blocks, form]);
+  const indexBeingRead = Math.max(
+    0,
+    shown.findIndex(({ block }) => block.id === blockBeingRead),
+  );
+  const current = parts.findLast(({ index }) => index <= indexBeingRead);
+  const contents = {
+    parts,
+    current,
+    onClose: () => setShowsContents(false),
+    onChoose({ block }: Part) {
+      setShowsContents(false);
+      goTo(placeIn(block));
+    },
+  };
+  // A page of a devotion is named by its footer.
+  const isLong = mass !== undefined || (!footer && parts.length > 1 && shown.length >= LONG_TEXT);
+
   const textId = formatTextRef(sitting.text);
   const bookmarks = useBookmarks().data ?? [];
   const { add } = useBookmarkActions();
@@ -70,10 +102,24 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
     add({ text: sitting.text, place, excerpt: excerptAt(blocks, place.blockId) });
   }
 
-  const sheet = { blockId: blockBeingRead, onClose: () => setShowsContents(false) };
+  function contentsSheet(): ReactNode {
+    if (renderContents) return renderContents({ blockId: blockBeingRead, onClose: contents.onClose });
+    if (mass) return <MassContents {...contents} mass={mass} blocks={blocks} onChange={sitting.change} />;
+    return <Contents {...contents} />;
+  }
 
   return (
     <>
+      {isLong && current && (
+        <RunningHead
+          parts={parts}
+          current={current}
+          bearings={bearingsAt(blocks, blockBeingRead)}
+          moment={moments?.get(blockBeingRead)}
+          progress={(indexBeingRead + 1) / shown.length}
+          onStep={contents.onChoose}
+        />
+      )}
       <SafeArea
         edges={['left', 'right']}
         style={styles.text}
@@ -88,6 +134,8 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
           initialScrollIndex={startIndex > 0 ? startIndex : undefined}
           renderItem={({ item, index }) => (
             <>
+              {index === 0 && <BuildNotice />}
+              {index === 0 && mass && <KeyOffer />}
               <BlockRow shown={item} isFirst={index === 0} />
               {renderAfter?.(item.block)}
             </>
@@ -109,7 +157,7 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
         onContents={() => setShowsContents(true)}
         onBookmark={bookmark}
       />
-      {showsContents && (renderContents?.(sheet) ?? <Contents {...sheet} shown={shown} onChoose={goTo} />)}
+      {showsContents && contentsSheet()}
     </>
   );
 }

@@ -4,8 +4,10 @@ import { FONTS, type Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
 import { VOICES } from '../../i18n';
 import { plainWords, type Block, type Mark, type Style } from '../../liturgy/text';
+import { InlineIcon } from '../ui/Icon';
 import { ScaledText } from '../ui/ScaledText';
 import type { Column } from './present';
+import { Stanza } from './Stanza';
 
 interface Face {
   font: string;
@@ -41,7 +43,7 @@ const SIGNS: Record<Mark, string> = {
 };
 
 interface PrayerTextProps {
-  block: Pick<Block, 'style' | 'mark' | 'silent' | 'consecration'>;
+  block: Pick<Block, 'style' | 'mark' | 'silent' | 'bell' | 'consecration'>;
   column: Column;
   size: number;
   /** What a screen reader says in place of the block's mark. */
@@ -64,26 +66,33 @@ export function PrayerText({ block, column, size, spokenMark }: PrayerTextProps)
   const withSigns = (text: string) =>
     text.split(/([✠℣℟†*])/).map((piece, index) => (index % 2 === 1 ? sign(piece, index) : piece));
 
+  const spoken = {
+    accessibilityRole: block.style === 'heading' || block.style === 'subheading' ? 'header' : 'text',
+    accessibilityLabel: spokenMark ? `${spokenMark}: ${words}` : words,
+    accessibilityLanguage: VOICES[column.language],
+  } as const;
+  const style: TextStyle = {
+    fontFamily: face.font,
+    fontSize,
+    lineHeight: Math.round(fontSize * face.leading),
+    textAlign: block.consecration ? 'center' : face.align,
+    color: palette[isHushed ? 'hushed' : face.tone],
+  };
+
+  if (block.style === 'hymn' && column.text.includes('\n')) {
+    const stanza = block.mark ? `${SIGNS[block.mark]} ${column.text}` : column.text;
+    return <Stanza text={stanza} style={style} renderWord={withSigns} {...spoken} />;
+  }
+
   // A litany's row holds the people's answer as well.
   const [call = ''] = column.text.split('℟');
   const answer = column.text.slice(call.length);
 
   return (
-    <ScaledText
-      accessibilityRole={block.style === 'heading' || block.style === 'subheading' ? 'header' : 'text'}
-      accessibilityLabel={spokenMark ? `${spokenMark}: ${words}` : words}
-      accessibilityLanguage={VOICES[column.language]}
-      android_hyphenationFrequency="full"
-      style={{
-        fontFamily: face.font,
-        fontSize,
-        lineHeight: Math.round(fontSize * face.leading),
-        textAlign: block.consecration ? 'center' : face.align,
-        color: palette[isHushed ? 'hushed' : face.tone],
-      }}
-    >
+    <ScaledText among="prayers" android_hyphenationFrequency="full" style={style} {...spoken}>
+      {block.bell && <InlineIcon name="notifications-outline" />}
       {block.mark && sign(SIGNS[block.mark])}
-      {block.mark && ' '}
+      {(block.bell ?? block.mark) && ' '}
       {withSigns(call)}
       {answer ? <Text style={styles.answer}>{withSigns(answer)}</Text> : null}
     </ScaledText>

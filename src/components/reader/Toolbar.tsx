@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../../contexts/SettingsContext';
@@ -5,6 +6,7 @@ import { useLanguageChoice } from '../../hooks/useLanguageChoice';
 import type { DisplayMode } from '../../services/storage/settings';
 import { BarButton, BottomBar } from '../ui/BottomBar';
 import { Chooser } from '../ui/Chooser';
+import { TypeSheet } from './TypeSheet';
 
 const NEXT_MODE: Record<DisplayMode, DisplayMode> = { side: 'native', native: 'latin', latin: 'side' };
 
@@ -18,6 +20,7 @@ export function Toolbar({ isBookmarked, onContents, onBookmark }: ToolbarProps) 
   const { t } = useTranslation();
   const { displayMode, choose } = useSettings();
   const languageChoice = useLanguageChoice();
+  const [showsType, setShowsType] = useState(false);
   const mode = t(`modes.${displayMode}`);
 
   return (
@@ -26,6 +29,7 @@ export function Toolbar({ isBookmarked, onContents, onBookmark }: ToolbarProps) 
       <BarButton
         icon={displayMode === 'side' ? 'book-outline' : 'reader-outline'}
         label={mode}
+        wide
         aria-label={`${t('settings.displayMode')}: ${mode}`}
         onPress={() => choose('displayMode', NEXT_MODE[displayMode])}
       />
@@ -34,11 +38,19 @@ export function Toolbar({ isBookmarked, onContents, onBookmark }: ToolbarProps) 
           <BarButton
             icon="language-outline"
             label={chosen}
+            wide
             aria-label={`${languageChoice.title}: ${chosen}`}
             onPress={open}
           />
         )}
       </Chooser>
+      <BarButton
+        icon="text-outline"
+        label={t('reader.type')}
+        aria-label={t('reader.typeAndTheme')}
+        onPress={() => setShowsType(true)}
+      />
+      {showsType && <TypeSheet onClose={() => setShowsType(false)} />}
       <BarButton
         icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
         label={t('reader.bookmark')}

@@ -44,10 +44,9 @@ export function present(blocks: readonly Block[], language: Language, mode: Disp
   for (const block of blocks) {
     if (!isInEdition(block, language, mode)) continue;
     const item: ShownBlock = { block, columns: columnsOf(block, language, mode) };
+    if (item.columns.length === 0 && !block.posture) continue;
     shown.push(item);
 
-    // A reader may jump to any heading, so what holds under it is said again.
-    if (block.style === 'heading') lastSpoken = undefined;
     if (!isSpoken(block)) continue;
     if (Boolean(block.silent) !== Boolean(lastSpoken?.silent)) item.voice = block.silent ? 'silent' : 'aloud';
     if (mode === 'latin' && !block.la && (!lastSpoken || lastSpoken.la)) item.lacksLatin = true;

@@ -75,10 +75,13 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
   const place = useRef(opened.place);
   const beingRead = useRef(opened.place);
   const earlier = useRef(blocks);
+  /** A place that a change of the text took away. It is returned to if it comes back before the reader moves on. */
+  const displaced = useRef(start?.blockId === opened.place?.blockId ? undefined : start);
   const holding = useRef<ReturnType<typeof setTimeout>>(undefined);
   const scrolledTo = useRef(0);
 
   function move(top: Place, read = top): void {
+    if (top.blockId !== place.current?.blockId) displaced.current = undefined;
     place.current = top;
     beingRead.current = read;
     setBlockBeingRead(read.blockId);
@@ -127,7 +130,12 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
       ? indexOf(place.current, shown) === 0
       : [place.current, beingRead.current].every((each) => indexOf(each, shown) >= 0);
     const carried = !stands && findPlace(isAtTop ? undefined : beingRead.current, blocksOf(shown), earlier.current);
-    if (carried) move(carried);
+    const left = displaced.current ?? (isAtTop ? undefined : beingRead.current);
+    if (displaced.current && indexOf(displaced.current, shown) >= 0) move(displaced.current);
+    else if (carried) {
+      move(carried);
+      if (indexOf(left, shown) < 0) displaced.current = left;
+    }
     earlier.current = blocks;
     hold();
   });

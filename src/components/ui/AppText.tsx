@@ -1,6 +1,6 @@
 import { StyleSheet, type TextProps } from 'react-native';
 
-import { BAR_FONT_SCALE, FONTS, type Tone } from '../../constants/theme';
+import { FONTS, type Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
 import { ScaledText } from './ScaledText';
 
@@ -17,7 +17,7 @@ export function AppText({ variant = 'body', tone = 'ink', centred, inBar, style,
   return (
     <ScaledText
       android_hyphenationFrequency="normal"
-      maxFontSizeMultiplier={inBar ? BAR_FONT_SCALE : undefined}
+      among={inBar ? 'bars' : 'controls'}
       style={[variants[variant], { color: palette[tone] }, centred && styles.centred, styles.fitted, style]}
       {...props}
     />
@@ -29,6 +29,8 @@ const variants = StyleSheet.create({
   title: { fontFamily: FONTS.serifBold, fontSize: 21, lineHeight: 25 },
   longTitle: { fontFamily: FONTS.serifBold, fontSize: 17, lineHeight: 20 },
   name: { fontFamily: FONTS.serifBold, fontSize: 19, lineHeight: 23 },
+  head: { fontFamily: FONTS.serifBold, fontSize: 16.5, lineHeight: 20 },
+  tightHead: { fontFamily: FONTS.serifBold, fontSize: 15, lineHeight: 16.5 },
   latin: { fontFamily: FONTS.serifItalic, fontSize: 18, lineHeight: 23 },
   quote: { fontFamily: FONTS.serifItalic, fontSize: 16, lineHeight: 20 },
   body: { fontSize: 16, lineHeight: 22 },
@@ -36,6 +38,7 @@ const variants = StyleSheet.create({
   small: { fontSize: 14, lineHeight: 20 },
   caption: { fontSize: 12.5, lineHeight: 17 },
   capitals: { fontSize: 12, lineHeight: 17, fontWeight: '700', letterSpacing: 1.3, textTransform: 'uppercase' },
+  tag: { fontSize: 11, lineHeight: 15, fontWeight: '700', letterSpacing: 0.7, textTransform: 'uppercase' },
   tab: { fontSize: 11, lineHeight: 15 },
 });
 

@@ -37,9 +37,11 @@ interface BarButtonProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'o
   icon: IconName;
   label: string;
   selected?: boolean;
+  /** Gives more of the bar to a label that may be long. */
+  wide?: boolean;
 }
 
-export function BarButton({ icon, label, selected, ...props }: BarButtonProps) {
+export function BarButton({ icon, label, selected, wide, ...props }: BarButtonProps) {
   const tone = selected ? 'primary' : 'muted';
   return (
     <Touchable
@@ -47,7 +49,7 @@ export function BarButton({ icon, label, selected, ...props }: BarButtonProps) {
       aria-selected={selected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      style={styles.button}
+      style={[styles.button, wide && styles.wide]}
       {...props}
     >
       <Icon name={icon} tone={tone} />
@@ -62,5 +64,6 @@ const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   buttons: { flexDirection: 'row' },
   button: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', gap: 2, paddingVertical: SPACE.sm },
+  wide: { flex: 1.3 },
   selected: { fontWeight: '700' },
 });

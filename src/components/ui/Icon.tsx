@@ -1,6 +1,6 @@
 import FontAwesome5 from '@expo/vector-icons/FontAwesome5';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import type { Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
@@ -44,3 +44,12 @@ export function Icon({ name, size = 22, tone = 'primary' }: IconProps) {
     </View>
   );
 }
+
+/** An icon within a line of text, whose size and colour it takes. */
+export function InlineIcon({ name }: { name: keyof typeof Ionicons.glyphMap }) {
+  return <Text style={styles.inline}>{String.fromCodePoint(Number(Ionicons.glyphMap[name]))}</Text>;
+}
+
+const styles = StyleSheet.create({
+  inline: { fontFamily: Ionicons.getFontFamily() },
+});

@@ -6,8 +6,12 @@ import { AppText } from './AppText';
 import type { Choice } from './Chooser';
 import { Touchable } from './Touchable';
 
+interface SegmentsProps<Value> extends Choice<Value> {
+  inBar?: boolean;
+}
+
 /** Two or three options side by side, with the chosen one filled. In large type they stand one under another. */
-export function Segments<Value extends string>({ title, options, value, onChoose }: Choice<Value>) {
+export function Segments<Value extends string>({ title, options, value, onChoose, inBar }: SegmentsProps<Value>) {
   const palette = usePalette();
   return (
     <View
@@ -26,7 +30,7 @@ export function Segments<Value extends string>({ title, options, value, onChoose
             onPress={() => onChoose(option.value)}
             style={[styles.segment, isChosen && { backgroundColor: palette.primary }]}
           >
-            <AppText variant={isChosen ? 'action' : 'body'} tone={isChosen ? 'onPrimary' : 'ink'} centred>
+            <AppText variant={isChosen ? 'action' : 'body'} tone={isChosen ? 'onPrimary' : 'ink'} centred inBar={inBar}>
               {option.label}
             </AppText>
           </Touchable>

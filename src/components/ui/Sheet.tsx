@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,23 +9,32 @@ import { AppText } from './AppText';
 import { GuardedPressable } from './GuardedPressable';
 import { IconButton } from './IconButton';
 
+/** About two rows. */
+const SHOWN_ABOVE = 120;
+
 interface SheetProps {
   title: string;
   onClose(): void;
-  /** How far through a long body to open, from 0 to 1. */
-  opensAt?: number;
+  /** Stays under the title while the body scrolls. */
+  pinned?: ReactNode;
+  /** The row of a long body at which to open. */
+  opensAt?: RefObject<View | null>;
   children: ReactNode;
 }
 
 /** Stands at the foot of the screen for as long as it is rendered. */
-export function Sheet({ title, onClose, opensAt = 0, children }: SheetProps) {
+export function Sheet({ title, onClose, pinned, opensAt, children }: SheetProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const body = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
 
-  function reveal(_: number, height: number): void {
-    body.current?.scrollTo({ y: height * opensAt, animated: false });
+  function reveal(): void {
+    if (!content.current) return;
+    opensAt?.current?.measureLayout(content.current, (_, top) =>
+      body.current?.scrollTo({ y: Math.max(0, top - SHOWN_ABOVE), animated: false }),
+    );
   }
 
   return (
@@ -46,12 +55,15 @@ export function Sheet({ title, onClose, opensAt = 0, children }: SheetProps) {
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView
-            ref={body}
-            onContentSizeChange={reveal}
-            contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + SPACE.lg }]}
-          >
-            {children}
+          {pinned && (
+            <View testID="bar" style={styles.pinned}>
+              {pinned}
+            </View>
+          )}
+          <ScrollView ref={body} onContentSizeChange={reveal}>
+            <View ref={content} collapsable={false} style={[styles.body, { paddingBottom: insets.bottom + SPACE.lg }]}>
+              {children}
+            </View>
           </ScrollView>
         </View>
       </View>
@@ -64,7 +76,7 @@ const styles = StyleSheet.create({
   sheet: {
     width: '100%',
     maxWidth: COLUMN_WIDTH,
-    maxHeight: '85%',
+    maxHeight: '90%',
     borderTopLeftRadius: RADIUS.xl,
     borderTopRightRadius: RADIUS.xl,
   },
@@ -75,5 +87,6 @@ const styles = StyleSheet.create({
     padding: SPACE.sm,
     paddingLeft: SPACE.lg + SPACE.xs,
   },
+  pinned: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
   body: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
 });

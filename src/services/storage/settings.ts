@@ -19,6 +19,8 @@ const AllSettings = v.strictObject({
   fontStep: v.picklist(FONT_STEPS),
   epChoice: v.picklist(EUCHARISTIC_PRAYERS),
   massForm: v.picklist(MASS_FORMS),
+  /** The key to the signs of the Mass has been read or declined. */
+  knowsKey: v.boolean(),
 });
 const SomeSettings = v.partial(AllSettings);
 export type Settings = v.InferOutput<typeof AllSettings>;
@@ -30,6 +32,7 @@ export const DEFAULT_SETTINGS: Omit<Settings, 'language' | 'calendar'> = {
   fontStep: 1,
   epChoice: 'roman-canon',
   massForm: 'low',
+  knowsKey: false,
 };
 
 export interface SettingsStore {

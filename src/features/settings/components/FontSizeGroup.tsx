@@ -2,16 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BlockRow } from '../../../components/reader/BlockRow';
+import { FontSteps } from '../../../components/reader/FontSteps';
 import { present } from '../../../components/reader/present';
-import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Group } from '../../../components/ui/Group';
-import { Touchable } from '../../../components/ui/Touchable';
-import { PRAYER_SIZES, RADIUS, SPACE } from '../../../constants/theme';
+import { SPACE } from '../../../constants/theme';
 import { useSettings } from '../../../contexts/SettingsContext';
-import { usePalette } from '../../../contexts/ThemeContext';
 import type { Block } from '../../../liturgy/text';
-import { FONT_STEPS } from '../../../services/storage/settings';
 
 const SAMPLE: Block[] = [
   {
@@ -41,32 +38,12 @@ const SAMPLE: Block[] = [
 /** The four sizes, over a sample that is drawn as the reader would draw it. */
 export function FontSizeGroup() {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const { fontStep, language, displayMode, choose } = useSettings();
+  const { language, displayMode } = useSettings();
 
   return (
     <Group title={t('settings.fontSize')}>
       <Card>
-        <View role="radiogroup" aria-label={t('settings.fontSize')} style={styles.steps}>
-          {FONT_STEPS.map((step) => (
-            <Touchable
-              key={step}
-              role="radio"
-              aria-label={t(`settings.fontSteps.${step}`)}
-              aria-checked={step === fontStep}
-              onPress={() => choose('fontStep', step)}
-              style={[styles.step, step === fontStep && { backgroundColor: palette.primary }]}
-            >
-              <AppText
-                variant="display"
-                tone={step === fontStep ? 'onPrimary' : 'ink'}
-                style={{ fontSize: PRAYER_SIZES[step] }}
-              >
-                A
-              </AppText>
-            </Touchable>
-          ))}
-        </View>
+        <FontSteps />
         <View style={styles.sample}>
           {present(SAMPLE, language, displayMode).map((shown) => (
             <BlockRow key={shown.block.id} shown={shown} />
@@ -78,7 +55,5 @@ export function FontSizeGroup() {
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', padding: SPACE.xs },
-  step: { flex: 1, alignItems: 'center', borderRadius: RADIUS.md },
   sample: { paddingVertical: SPACE.sm },
 });

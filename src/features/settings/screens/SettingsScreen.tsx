@@ -7,8 +7,9 @@ import { Group } from '../../../components/ui/Group';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Page } from '../../../components/ui/Page';
 import { useSettings } from '../../../contexts/SettingsContext';
+import { useAppearanceChoice } from '../../../hooks/useAppearanceChoice';
 import { useLanguageChoice } from '../../../hooks/useLanguageChoice';
-import { APPEARANCES, DISPLAY_MODES } from '../../../services/storage/settings';
+import { DISPLAY_MODES } from '../../../services/storage/settings';
 import { CalendarGroup } from '../components/CalendarGroup';
 import { FontSizeGroup } from '../components/FontSizeGroup';
 import { SettingRow } from '../components/SettingRow';
@@ -17,7 +18,8 @@ import { SubscriptionGroup } from '../components/SubscriptionGroup';
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { displayMode, appearance, choose } = useSettings();
+  const { displayMode, choose } = useSettings();
+  const appearanceChoice = useAppearanceChoice();
   const languageChoice = useLanguageChoice();
 
   return (
@@ -35,13 +37,7 @@ export function SettingsScreen() {
             value={displayMode}
             onChoose={(value) => choose('displayMode', value)}
           />
-          <SettingRow
-            icon="contrast-outline"
-            title={t('settings.appearance')}
-            options={APPEARANCES.map((value) => ({ value, label: t(`settings.appearances.${value}`) }))}
-            value={appearance}
-            onChoose={(value) => choose('appearance', value)}
-          />
+          <SettingRow icon="contrast-outline" {...appearanceChoice} />
         </Card>
       </Group>
       <FontSizeGroup />

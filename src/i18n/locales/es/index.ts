@@ -1,8 +1,9 @@
 import app from './app.json';
 import devotions from './devotions.json';
+import guide from './guide.json';
 import hours from './hours.json';
 import legal from './legal.json';
 import ordinaryForm from './ordinaryForm.json';
 import subscription from './subscription.json';
 
-export const es = { ...app, devotions, hours, legal, ordinaryForm, subscription };
+export const es = { ...app, devotions, guide, hours, legal, ordinaryForm, subscription };

@@ -3,7 +3,7 @@ import { stepsOfRite, type Weave } from './weave';
 const step = stepsOfRite('good-friday');
 
 const LESSONS = ['prostration', 'first-lesson', 'second-lesson', 'passion'];
-const SOLEMN_PRAYERS = [
+export const SOLEMN_PRAYERS = [
   'solemn-prayers',
   'for-the-church',
   'for-the-pope',

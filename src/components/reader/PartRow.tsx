@@ -1,0 +1,77 @@
+import compact from 'lodash/compact';
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACE } from '../../constants/theme';
+import { usePalette } from '../../contexts/ThemeContext';
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+
+interface PartRowProps {
+  name: string;
+  /** What one sees or hears there. */
+  sign?: string;
+  drawing?: ReactNode;
+  isProper: boolean;
+  isHere: boolean;
+  /** Is given the row, if it is the one being read. */
+  hereRef: Ref<View>;
+  onPress(): void;
+}
+
+/** One line of Contents. */
+export function PartRow({ name, sign, drawing, isProper, isHere, hereRef, onPress }: PartRowProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <View ref={isHere ? hereRef : undefined} collapsable={false}>
+      <Touchable
+        aria-label={compact([name, sign, isProper && t('reader.proper')]).join(', ')}
+        aria-selected={isHere}
+        onPress={() => onPress()}
+        style={[styles.row, isHere && { backgroundColor: palette.tint }]}
+      >
+        {drawing}
+        <View style={styles.words}>
+          <View style={styles.firstLine}>
+            <AppText variant="name">{name}</AppText>
+            {(isHere || isProper) && (
+              <View style={isHere && [styles.here, { backgroundColor: palette.primary }]}>
+                <AppText variant="tag" tone={isHere ? 'onPrimary' : 'label'}>
+                  {t(isHere ? 'guide.here' : 'guide.proper')}
+                </AppText>
+              </View>
+            )}
+          </View>
+          {sign ? (
+            <AppText variant="caption" tone="muted">
+              {sign}
+            </AppText>
+          ) : null}
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 6,
+  },
+  words: { flex: 1 },
+  // In large type the tag drops under the name.
+  firstLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
+  here: { paddingHorizontal: 7, paddingVertical: 2, borderRadius: RADIUS.sm },
+});

@@ -1,0 +1,84 @@
+import groupBy from 'lodash/groupBy';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+
+import { useSettings } from '../../../contexts/SettingsContext';
+import { MENUS } from '../../../i18n/menus';
+import { landmarkAt, type Landmark } from '../../../liturgy/mass/landmarks';
+import { momentsOf } from '../../../liturgy/mass/scenes';
+import { plainWords, type Block } from '../../../liturgy/text';
+import type { TextRef } from '../../../liturgy/textRef';
+import { Card } from '../../ui/Card';
+import { Group } from '../../ui/Group';
+import { Segments } from '../../ui/Segments';
+import { Sheet } from '../../ui/Sheet';
+import type { ContentsProps } from '../Contents';
+import { PartRow } from '../PartRow';
+import { AltarDrawing } from './AltarDrawing';
+import { Key } from './Key';
+
+const isIn = <Table extends object>(table: Table, name: PropertyKey): name is keyof Table => name in table;
+
+interface MassContentsProps extends ContentsProps {
+  mass: TextRef<'latin-mass'>;
+  /** Of the whole Mass, also where only its Propers are shown. */
+  blocks: readonly Block[];
+  onChange(view: Pick<TextRef<'latin-mass'>, 'only'>): void;
+}
+
+/** The Contents of the Mass: each part with what is seen or heard in it, so that a look at the altar finds the place. */
+export function MassContents({ mass, blocks, parts, current, onChoose, onChange, onClose }: MassContentsProps) {
+  const { t } = useTranslation();
+  const { language } = useSettings();
+  const here = useRef<View>(null);
+  const moments = momentsOf(blocks, mass.form);
+  const entries = parts.map((part) => ({ part, ...landmarkAt(blocks, part.block) }));
+
+  function signOf({ name, rubric }: Landmark): string {
+    if (mass.form === 'sung' && isIn(MENUS.en.guide.signsWhenSung, name)) return t(`guide.signsWhenSung.${name}`);
+    if (isIn(MENUS.en.guide.signs, name)) return t(`guide.signs.${name}`);
+    // The rubrics of a rite already say what is seen.
+    return plainWords(rubric?.[language] ?? '');
+  }
+
+  const views = (
+    <Segments
+      inBar
+      title={t('guide.view')}
+      options={[
+        { value: 'whole', label: t('guide.whole') },
+        { value: 'propers', label: t('guide.propersOnly') },
+      ]}
+      value={mass.only ?? 'whole'}
+      onChoose={(view) => onChange({ only: view === 'propers' ? view : undefined })}
+    />
+  );
+  const isMass = entries.some(({ division }) => division);
+
+  return (
+    <Sheet title={t('guide.title')} pinned={isMass && views} opensAt={here} onClose={onClose}>
+      {Object.entries(groupBy(entries, 'division')).map(([key, ofDivision]) => (
+        <Group key={key} title={t(`guide.divisions.${ofDivision[0]?.division ?? 'no-mass'}`)}>
+          <Card>
+            {ofDivision.map(({ part, ...landmark }) => (
+              <PartRow
+                key={part.block.id}
+                name={part.name}
+                sign={signOf(landmark)}
+                drawing={<AltarDrawing scene={moments.get(part.block.id) ?? {}} width={62} />}
+                isProper={isMass && !mass.only && landmark.proper}
+                isHere={part === current}
+                hereRef={here}
+                onPress={() => onChoose(part)}
+              />
+            ))}
+          </Card>
+        </Group>
+      ))}
+      <Group title={t('guide.key.title')}>
+        <Key />
+      </Group>
+    </Sheet>
+  );
+}
