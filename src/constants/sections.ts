@@ -6,6 +6,7 @@ export type Section = (typeof SECTIONS)[number];
 
 export const SECTION_OF_TEXT: Record<TextKind, Section> = {
   'latin-mass': 'latin-mass',
+  'around-mass': 'latin-mass',
   'order-of-mass': 'ordinary-form',
   benediction: 'ordinary-form',
   mysteries: 'rosary',

@@ -28,6 +28,8 @@ export function useNameText(): (text: TextRef) => TextName {
         const detail = rite === 'good-friday' ? day : `${day} · ${t(`latinMass.${text.form}`)}`;
         return { title: title[language], detail };
       }
+      case 'around-mass':
+        return { title: t(`guide.prayers.${text.time}`) };
       case 'order-of-mass':
         return { title: t('ordinaryForm.order'), detail: t(`ordinaryForm.prayers.${text.prayer}`) };
       case 'benediction':

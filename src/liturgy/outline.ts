@@ -1,4 +1,5 @@
 import { outlineOfAngelus } from './devotions/angelus';
+import { outlineAroundMass } from './devotions/aroundMass';
 import { outlineOfConfession } from './devotions/confession';
 import { FATIMA_PRAYERS, LITANY, outlineOfAntiphon, outlineOfConsecration } from './devotions/marian';
 import { outlineOfRosaryPage } from './devotions/rosary';
@@ -14,6 +15,8 @@ export function outlineOf(text: TextRef): readonly Step[] {
   switch (text.kind) {
     case 'latin-mass':
       return outlineOfMass(ordoOfText(text));
+    case 'around-mass':
+      return outlineAroundMass(text.time);
     case 'order-of-mass':
       return orderOfMass(text.prayer);
     case 'benediction':

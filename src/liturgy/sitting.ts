@@ -15,6 +15,8 @@ export function sittingNameOf(text: TextRef, today: CivilDate): string {
   switch (text.kind) {
     case 'latin-mass':
       return `${text.kind}/${text.calendar}/${text.date}`;
+    case 'around-mass':
+      return `${text.kind}/${text.time}`;
     case 'little-office':
     case 'sunday-office':
       return `${text.kind}/${text.hour}${ifNotToday}`;

@@ -4,6 +4,7 @@ import { MARIAN_ANTIPHONS } from './antiphons';
 import { CALENDARS } from './calendar/calendars';
 import { isCalendarDate } from './dates';
 import { ANGELUS_FORMS } from './devotions/angelus';
+import { TIMES_AROUND_MASS } from './devotions/aroundMass';
 import { CONFESSION_PARTS } from './devotions/confession';
 import { CONSECRATION_FORMS } from './devotions/marian';
 import { pagesOfRosary } from './devotions/rosary';
@@ -31,6 +32,7 @@ const TextRefSchema = v.variant('kind', [
     sequence: v.optional(v.picklist(OPTION_VALUES.sequence)),
     preface: v.optional(v.picklist(OPTION_VALUES.preface)),
   }),
+  v.object({ kind: v.literal('around-mass'), time: v.picklist(TIMES_AROUND_MASS) }),
   v.object({ kind: v.literal('order-of-mass'), prayer: v.picklist(EUCHARISTIC_PRAYERS) }),
   v.object({ kind: v.literal('benediction') }),
   v.object({

@@ -4,6 +4,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 
 import { PALETTES, type Palette } from '../constants/theme';
 import { usePalette } from '../contexts/ThemeContext';
+import { AroundMassScreen } from '../features/around-mass/screens/AroundMassScreen';
 import { ConfessionPartScreen } from '../features/confession/screens/ConfessionPartScreen';
 import { ConfessionScreen } from '../features/confession/screens/ConfessionScreen';
 import { ExaminationScreen } from '../features/confession/screens/ExaminationScreen';
@@ -59,6 +60,7 @@ export function AppNavigator() {
           <Stack.Screen name="ordinary-form" getComponent={() => OrdinaryFormScreen} />
           <Stack.Screen name="order-of-mass" getComponent={() => OrderOfMassScreen} />
           <Stack.Screen name="benediction" getComponent={() => BenedictionScreen} />
+          <Stack.Screen name="around-mass" getComponent={() => AroundMassScreen} />
           <Stack.Screen name="rosary" getComponent={() => RosaryScreen} />
           <Stack.Screen name="mysteries" getComponent={() => MysteriesScreen} />
           <Stack.Screen name="confession" getComponent={() => ConfessionScreen} />

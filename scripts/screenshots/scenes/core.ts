@@ -11,11 +11,11 @@ async function openMass(page: Page, menus: Menus): Promise<void> {
 }
 
 /** A scene that begins in the Latin Mass. */
-function inMass(then: NonNullable<Scene['reach']>, now = '2027-03-28T09:30'): Scene {
+export function inMass(then: NonNullable<Scene['reach']>, now = '2027-03-28T09:30'): Scene {
   return { options: { now }, reach: (page, menus) => openMass(page, menus).then(() => then(page, menus)) };
 }
 
-const jumpTo = (part: RegExp) => async (page: Page, menus: Menus) => {
+export const jumpTo = (part: RegExp) => async (page: Page, menus: Menus) => {
   await tap(page, menus.reader.contents);
   await tap(page, part);
 };
@@ -33,10 +33,8 @@ export const coreScenes: Scenes = {
   'latin-mass': { reach: openMass },
   'latin-mass-introit': inMass(jumpTo(/^Introit/)),
   'latin-mass-gospel': inMass(jumpTo(/^(Gospel|Evangel)/), '2027-12-25T10:00'),
-  'latin-mass-canon': inMass(jumpTo(/^C[aâ]non/)),
   'latin-mass-moved-feast': { options: { now: '2027-04-05T08:00' }, reach: openMass },
   'easter-vigil': inMass((page) => jumpThrough(page, 0.2), '2027-03-27T22:00'),
-  contents: inMass((page, menus) => tap(page, menus.reader.contents)),
   'mass-form': inMass((page, menus) => tap(page, new RegExp(menus.latinMass.choice))),
   'bookmark-saved': inMass((page, menus) => tap(page, menus.reader.bookmark)),
   'day-picker': inMass((page, menus) => tap(page, menus.dayPicker.title)),

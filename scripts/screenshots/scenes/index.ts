@@ -7,10 +7,12 @@ import { coreScenes } from './core';
 import { devotionsScenes } from './devotions';
 import { hoursScenes } from './hours';
 import { ordinaryFormScenes } from './ordinaryForm';
+import { readerScenes } from './reader';
 import { subscriptionScenes } from './subscription';
 
 export const SCENES: Scenes = {
   ...coreScenes,
+  ...readerScenes,
   ...subscriptionScenes,
   ...ordinaryFormScenes,
   ...devotionsScenes,

@@ -22,6 +22,7 @@ import { BuildNotice } from './BuildNotice';
 import { Contents } from './Contents';
 import { KeyOffer } from './mass/KeyOffer';
 import { MassContents } from './mass/MassContents';
+import { PrayersAfter } from './mass/Prayers';
 import { present, type ShownBlock } from './present';
 import { RunningHead } from './RunningHead';
 import { Toolbar } from './Toolbar';
@@ -137,6 +138,7 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
               {index === 0 && <BuildNotice />}
               {index === 0 && mass && <KeyOffer />}
               <BlockRow shown={item} isFirst={index === 0} />
+              {mass && <PrayersAfter block={item.block} />}
               {renderAfter?.(item.block)}
             </>
           )}

@@ -17,6 +17,7 @@ import type { ContentsProps } from '../Contents';
 import { PartRow } from '../PartRow';
 import { AltarDrawing } from './AltarDrawing';
 import { Key } from './Key';
+import { PrayerList } from './Prayers';
 
 const isIn = <Table extends object>(table: Table, name: PropertyKey): name is keyof Table => name in table;
 
@@ -76,6 +77,9 @@ export function MassContents({ mass, blocks, parts, current, onChoose, onChange,
           </Card>
         </Group>
       ))}
+      <Group title={t('guide.prayers.title')}>
+        <PrayerList onOpen={onClose} />
+      </Group>
       <Group title={t('guide.key.title')}>
         <Key />
       </Group>
