@@ -5,14 +5,16 @@ function rowOf(key) {
   return { id: 'row', style, ...inEachLanguage((language) => `${key} (${language})`) };
 }
 
-/** Content that has these passages and this `format1_rows` table, and echoes any other passage. */
-export function contentOf(passages, format1Rows = {}) {
+/** Content that has these passages, this `format1_rows` table and this notice, and echoes any other passage. */
+export function contentOf(passages, format1Rows = {}, notice = undefined) {
   const found = (key, rows) => (rows ? [{ key, rows: JSON.stringify(rows) }] : []);
   const database = {
     getAllAsync: async (sql, keys) =>
-      keys.flatMap((key) =>
-        found(key, sql.includes('format1_rows') ? format1Rows[key] : (passages[key] ?? [rowOf(key)])),
-      ),
+      notice && sql.includes('notice')
+        ? [{ json: JSON.stringify(notice) }]
+        : keys.flatMap((key) =>
+            found(key, sql.includes('format1_rows') ? format1Rows[key] : (passages[key] ?? [rowOf(key)])),
+          ),
   };
   return { read: (query) => query(database) };
 }

@@ -5,6 +5,7 @@ import { DEFAULT_SETTINGS } from '../../src/services/storage/settings';
 
 /** A browser has no system font scale, so this enlarges each text as a phone would: less in the bars, and no icon. */
 export async function scaleFonts(page: Page, fontScale: number, fontStep = DEFAULT_SETTINGS.fontStep): Promise<void> {
+  const width = await page.evaluate(() => window.innerWidth);
   await page.evaluate(
     ({ drawn, wanted }) => {
       const scaled = new WeakSet<Element>();
@@ -14,7 +15,8 @@ export async function scaleFonts(page: Page, fontScale: number, fontStep = DEFAU
           scaled.add(text);
           const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
           if (/icons|awesome/i.test(fontFamily)) return;
-          const control = text.closest('[data-testid=bar]') ? 'bars' : 'controls';
+          const bar = text.closest('[data-testid=header]') ? 'header' : 'bars';
+          const control = text.closest('[data-testid=bar]') ? bar : 'controls';
           const among = text.closest('[data-testid^="block:"]') && /garamond/i.test(fontFamily) ? 'prayers' : control;
           const times = wanted[among] / drawn[among];
           text.style.fontSize = `${parseFloat(fontSize) * times}px`;
@@ -24,6 +26,6 @@ export async function scaleFonts(page: Page, fontScale: number, fontStep = DEFAU
       // Wakes the observer for the texts that are already there.
       document.body.append('');
     },
-    { drawn: fontScalesOf(1, fontStep), wanted: fontScalesOf(fontScale, fontStep) },
+    { drawn: fontScalesOf(1, fontStep, width), wanted: fontScalesOf(fontScale, fontStep, width) },
   );
 }

@@ -64,17 +64,20 @@ export const PRAYER_SIZES = [16, 18, 21, 24] as const;
 
 /** Text in the fixed bars stops growing here, so that large type leaves room for the prayer. */
 const BAR_FONT_SCALE = 1.3;
+/** What a header needs for its two lines in the usual type. It grows only as far as the screen is wider. */
+const HEADER_WIDTH = 300;
 /** How much lists, sheets and Home grow at each font step. */
 const CONTROL_SCALES = [1, 1, 1.15, 1.3] as const;
 /** The font step adds nothing to a control that the system has already made this large. */
 const CONTROL_FONT_SCALE = 2;
 
-export type FontScales = Record<'prayers' | 'controls' | 'bars', number>;
+export type FontScales = Record<'prayers' | 'controls' | 'bars' | 'header', number>;
 
-/** What each kind of text is multiplied by, given the system's scale and the user's font step. */
-export function fontScalesOf(system: number, step: 0 | 1 | 2 | 3): FontScales {
+/** What each kind of text is multiplied by, given the system's scale, the user's font step and the screen's width. */
+export function fontScalesOf(system: number, step: 0 | 1 | 2 | 3, width: number): FontScales {
   const controls = Math.max(system, Math.min(system * CONTROL_SCALES[step], CONTROL_FONT_SCALE));
-  return { prayers: system, controls, bars: Math.min(controls, BAR_FONT_SCALE) };
+  const bars = Math.min(controls, BAR_FONT_SCALE);
+  return { prayers: system, controls, bars, header: Math.min(bars, Math.max(1, width / HEADER_WIDTH)) };
 }
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };

@@ -24,14 +24,14 @@ const FONT_FILES = {
 };
 
 const ThemeContext = createContext(PALETTES.light);
-const FontScalesContext = createContext(fontScalesOf(1, 1));
+const FontScalesContext = createContext<FontScales>({ prayers: 1, controls: 1, bars: 1, header: 1 });
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const { appearance, fontStep } = useSettings();
   const system = useColorScheme();
   const isDark = (appearance === 'system' ? system : appearance) === 'dark';
   const palette = isDark ? PALETTES.dark : PALETTES.light;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
 
   // The keyboard and the system's bars follow the user's choice too.
@@ -44,7 +44,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
     <ThemeContext value={palette}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <NavigationBar style={isDark ? 'light' : 'dark'} />
-      <FontScalesContext value={fontScalesOf(fontScale, fontStep)}>{children}</FontScalesContext>
+      <FontScalesContext value={fontScalesOf(fontScale, fontStep, width)}>{children}</FontScalesContext>
     </ThemeContext>
   );
 }

@@ -1,5 +1,5 @@
 import { jumpThrough, tap, textOpens, wheel } from '../../scripts/browser/actions';
-import { LANDSCAPE, PHONE } from '../../scripts/browser/preview';
+import { LANDSCAPE, PHONE, SMALL_PHONE } from '../../scripts/browser/preview';
 import { sampleBookmarks } from '../../scripts/browser/sampleBookmarks';
 import { preview } from './preview';
 import { topBlock } from './topBlock';
@@ -61,8 +61,15 @@ describe('deep inside the Easter Vigil', () => {
     }
   });
 
-  it('holds the top block when Low Mass becomes Sung', async () => {
-    await choose(page, /^Which Mass/, /^Sung Mass/);
+  it('holds the top block when Sung Mass becomes Low', async () => {
+    await choose(page, /^Which Mass/, /^Low Mass/);
+    await expectSamePlace();
+  });
+
+  it('holds the top block when the type and theme change from the toolbar', async () => {
+    await choose(page, 'Type and theme', 'Largest');
+    await tap(page, 'Dark', 'radio');
+    await tap(page, 'Close');
     await expectSamePlace();
   });
 
@@ -101,6 +108,29 @@ describe('deep inside the Easter Vigil', () => {
     await tap(page, /27 March 2027/);
     await expectSamePlace();
   });
+});
+
+it('returns from the Propers to the place in the Canon that it left', async () => {
+  const page = await preview.open();
+  for (const control of ['Latin Mass', 'Contents', /^Nobis quoque/]) await tap(page, control);
+  const inCanon = await topBlock(page);
+  await choose(page, 'Contents', 'Propers only');
+  expect((await topBlock(page)).id).toMatch(/communion-heading/);
+  await tap(page, 'Whole Mass', 'radio');
+  expect((await topBlock(page)).id).toBe(inCanon.id);
+});
+
+it('indents what runs over from a line of verse', async () => {
+  const page = await preview.open({ viewport: SMALL_PHONE, settings: { fontStep: 3 } });
+  for (const control of ['Latin Mass', 'Contents', /^Sequence/]) await tap(page, control);
+  await topBlock(page);
+  const words = page
+    .getByLabel(/^Víctimæ/)
+    .locator('div')
+    .first()
+    .locator('div');
+  const boxes = await Promise.all((await words.all()).map((word) => word.boundingBox()));
+  expect(boxes.find(({ y }) => y > boxes[0].y).x).toBeGreaterThan(boxes[0].x);
 });
 
 it('bookmarks the Gospel when its heading is just below the top', async () => {

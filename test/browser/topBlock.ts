@@ -7,7 +7,8 @@ export async function topBlock(page) {
       .evaluate((list) => {
         const edge = list.getBoundingClientRect().top;
         for (const block of list.querySelectorAll('[data-testid^="block:"]')) {
-          const { top, bottom, height } = block.getBoundingClientRect();
+          // The list's cell holds the block with any control that stands by it.
+          const { top, bottom, height } = block.parentElement.getBoundingClientRect();
           if (top <= edge + 1.5 && bottom > edge + 1.5)
             return { id: block.dataset.testid, above: (edge - top) / height };
         }

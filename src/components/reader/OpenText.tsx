@@ -138,7 +138,7 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
               {index === 0 && <BuildNotice />}
               {index === 0 && mass && <KeyOffer />}
               <BlockRow shown={item} isFirst={index === 0} />
-              {mass && <PrayersAfter block={item.block} />}
+              {mass && <PrayersAfter block={item.block} isLast={index === shown.length - 1} />}
               {renderAfter?.(item.block)}
             </>
           )}

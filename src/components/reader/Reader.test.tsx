@@ -108,6 +108,11 @@ it('opens a text that has no rows, and its Contents, and marks nothing in it', a
   expect(screen.queryByText('Bookmark saved')).toBeNull();
 });
 
+it('says once what a book that was built without its upstreams lacks', async () => {
+  await openMass({ content: contentOf({}, {}, { en: 'Not fetched: the Latin.' }) });
+  expect(await screen.findAllByText('Not fetched: the Latin.')).toHaveLength(1);
+});
+
 it('reads a posture as "Posture: Kneel"', async () => {
   await openMass();
   expect((await screen.findAllByLabelText('Posture: Kneel'))[0]).toHaveTextContent(/Kneel/);

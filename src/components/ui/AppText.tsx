@@ -1,6 +1,6 @@
 import { StyleSheet, type TextProps } from 'react-native';
 
-import { FONTS, type Tone } from '../../constants/theme';
+import { FONTS, type FontScales, type Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
 import { ScaledText } from './ScaledText';
 
@@ -10,6 +10,7 @@ interface AppTextProps extends TextProps {
   centred?: boolean;
   /** It stands in a fixed bar, where it grows less with the system's font scale. */
   inBar?: boolean;
+  among?: keyof FontScales;
 }
 
 export function AppText({ variant = 'body', tone = 'ink', centred, inBar, style, ...props }: AppTextProps) {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TOUCH_TARGET } from '../../constants/theme';
+import { useFontScales } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -21,11 +22,11 @@ const SUBTITLE_HEIGHT = 17;
 
 /** The two lines of a header. */
 export function HeaderTitles({ title, subtitle, ornament, subtitleAction }: HeaderTitlesProps) {
-  const isLong = title.length * LETTER_WIDTH > useWindowDimensions().width;
+  const isLong = title.length * LETTER_WIDTH * useFontScales().header > useWindowDimensions().width;
   const secondLine = subtitle ? (
     <View style={styles.subtitle}>
       {ornament}
-      <AppText variant="caption" tone="muted" centred inBar>
+      <AppText variant="caption" tone="muted" centred among="header">
         {subtitle}
       </AppText>
       {subtitleAction && <Icon name="chevron-down" size={13} tone="muted" />}
@@ -33,8 +34,8 @@ export function HeaderTitles({ title, subtitle, ornament, subtitleAction }: Head
   ) : null;
 
   return (
-    <View style={styles.titles}>
-      <AppText role="heading" variant={isLong ? 'longTitle' : 'title'} centred inBar>
+    <View testID="header" style={styles.titles}>
+      <AppText role="heading" variant={isLong ? 'longTitle' : 'title'} centred among="header">
         {title}
       </AppText>
       {subtitleAction ? (

@@ -24,3 +24,16 @@ it('keeps the system from scaling a second time', async () => {
   await doubleTheType();
   expect(screen.getByText('Home')).toHaveProp('allowFontScaling', false);
 });
+
+it('grows a list with the font size that is chosen', async () => {
+  await launch();
+  await tap('Settings', 'tab');
+  await tap('Largest', 'radio');
+  expect(screen.getByText('Content Sources')).toHaveStyle({ fontSize: 19 * 1.3 });
+});
+
+it('adds nothing to a list that the system has doubled', async () => {
+  await doubleTheType();
+  await tap('Largest', 'radio');
+  expect(screen.getByText('Content Sources')).toHaveStyle({ fontSize: 19 * 2 });
+});

@@ -1,6 +1,7 @@
 import { restOfPart } from '../bearings';
 import { isSpoken, type Block } from '../text';
 import { MASS_PARTS, type MassPart } from './parts';
+import { isProperText } from './propersOnly';
 
 export type Division = 'before' | 'catechumens' | 'faithful' | 'after';
 
@@ -31,6 +32,11 @@ const NAMES: Record<string, string> = {
   'note/rubric': 'entrance',
   'after-consecration/nobis-quoque-heading': 'nobis-quoque',
   'priest-communion/non-sum-dignus-heading': 'non-sum-dignus',
+  'good-friday-reproaches/heading': 'chant-of-adoration',
+  'good-friday-hymn/heading': 'chant-of-adoration',
+  'good-friday-priest-communion/heading': 'priest-communion',
+  'good-friday-people-communion/heading': 'people-communion',
+  'palms-gospel/heading': 'gospel',
 };
 
 export interface Landmark {
@@ -49,9 +55,9 @@ export function landmarkAt(mass: readonly Block[], { id, part }: Block): Landmar
   const blocks = restOfPart(mass, index);
   const opening = blocks.find((block) => block.style === 'rubric' || isSpoken(block));
   return {
-    name: NAMES[id] ?? part,
+    name: NAMES[id] ?? (part.endsWith('-lesson') ? 'lesson-of-rite' : part),
     division: divisionAt(mass, index),
-    proper: blocks.some((block) => block.proper && isSpoken(block)),
+    proper: blocks.some(isProperText),
     rubric: opening?.style === 'rubric' ? opening : undefined,
   };
 }

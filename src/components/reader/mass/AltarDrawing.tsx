@@ -42,7 +42,7 @@ function Priest({ spot, pose }: { spot: Spot; pose: Pose }) {
   const arms = ARMS[pose];
   return (
     <G transform={`translate(${SPOTS[spot]})`}>
-      <Circle cy={pose === 'bowing' ? -17.5 : -22} r={2.9} fill={isFacing ? card : primary} stroke={primary} />
+      <Circle cy={pose === 'bowing' ? -19.5 : -22} r={2.9} fill={isFacing ? card : primary} stroke={primary} />
       <Path d={CHASUBLE} fill={primary} />
       {!isFacing && <Path d={CROSS_OF_CHASUBLE} stroke={card} />}
       {arms && <Path d={arms} stroke={primary} strokeWidth={2.2} />}

@@ -42,8 +42,9 @@ function PrayerLink({ prayer }: { prayer: Prayer }) {
 }
 
 /** The ways to the people's own prayers, at the points of the Mass where there is time for them. */
-export function PrayersAfter({ block }: { block: Block }) {
-  return OFFERED_AFTER[block.id]?.map((prayer) => <PrayerLink key={prayer} prayer={prayer} />);
+export function PrayersAfter({ block, isLast }: { block: Block; isLast: boolean }) {
+  const prayers: Prayer[] = OFFERED_AFTER[block.id] ?? (isLast ? ['after'] : []);
+  return prayers.map((prayer) => <PrayerLink key={prayer} prayer={prayer} />);
 }
 
 /** All of them, for Contents. */
