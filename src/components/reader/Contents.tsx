@@ -1,6 +1,4 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
 
 import { Card } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
@@ -18,9 +16,8 @@ export interface ContentsProps {
 /** The parts of a text, with the day's own and the one being read marked. */
 export function Contents({ parts, current, onChoose, onClose }: ContentsProps) {
   const { t } = useTranslation();
-  const here = useRef<View>(null);
   return (
-    <Sheet title={t('reader.contents')} onClose={onClose} opensAt={here}>
+    <Sheet title={t('reader.contents')} onClose={onClose}>
       <Card>
         {parts.map((part) => (
           <PartRow
@@ -28,7 +25,6 @@ export function Contents({ parts, current, onChoose, onClose }: ContentsProps) {
             name={part.name}
             isProper={part.block.proper}
             isHere={part === current}
-            hereRef={here}
             onPress={() => onChoose(part)}
           />
         ))}

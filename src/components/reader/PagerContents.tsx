@@ -9,8 +9,8 @@ import type { Block } from '../../liturgy/text';
 import { formatTextRef, type TextKind, type TextRef } from '../../liturgy/textRef';
 import { Card } from '../ui/Card';
 import { ContentFault } from '../ui/ContentFault';
-import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
+import { PartRow } from './PartRow';
 import { captionOf, present } from './present';
 
 interface PagerContentsProps<Kind extends TextKind> {
@@ -42,19 +42,17 @@ export function PagerContents<Kind extends TextKind>(props: PagerContentsProps<K
       .map((heading) => ({ page, block: heading.block, title: captionOf(heading), detail: nameText(page).detail })),
   );
   const current = headingOver(blocksOf(text), blockId);
-  const entryAbove = Math.max(0, entries.findIndex(({ block }) => block === current) - 1);
 
   return (
-    <Sheet title={t('reader.contents')} onClose={onClose} opensAt={entryAbove / Math.max(1, entries.length)}>
+    <Sheet title={t('reader.contents')} onClose={onClose}>
       <Card>
         {whole.isError && <ContentFault error={whole.error} onRetry={whole.refetch} />}
         {entries.map(({ page, block, title, detail }) => (
-          <ListRow
+          <PartRow
             key={`${block.part} ${block.id}`}
-            title={title}
+            name={title}
             detail={detail?.toLowerCase() === title.toLowerCase() ? undefined : detail}
-            highlighted={block === current}
-            endIcon={block === current ? 'book-outline' : null}
+            isHere={block === current}
             onPress={() => onChoose(page, { blockId: block.id, offset: 0 })}
           />
         ))}

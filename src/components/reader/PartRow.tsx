@@ -1,33 +1,32 @@
 import compact from 'lodash/compact';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
 import { AppText } from '../ui/AppText';
+import { SheetAnchor } from '../ui/Sheet';
 import { Touchable } from '../ui/Touchable';
 
 interface PartRowProps {
   name: string;
-  /** What one sees or hears there. */
-  sign?: string;
+  /** A small line under the name. */
+  detail?: string;
   drawing?: ReactNode;
-  isProper: boolean;
+  isProper?: boolean;
   isHere: boolean;
-  /** Is given the row, if it is the one being read. */
-  hereRef: Ref<View>;
   onPress(): void;
 }
 
 /** One line of Contents. */
-export function PartRow({ name, sign, drawing, isProper, isHere, hereRef, onPress }: PartRowProps) {
+export function PartRow({ name, detail, drawing, isProper, isHere, onPress }: PartRowProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
-    <View ref={isHere ? hereRef : undefined} collapsable={false}>
+    <SheetAnchor active={isHere}>
       <Touchable
-        aria-label={compact([name, sign, isProper && t('reader.proper')]).join(', ')}
+        aria-label={compact([name, detail, isProper && t('reader.proper')]).join(', ')}
         aria-selected={isHere}
         onPress={() => onPress()}
         style={[styles.row, isHere && { backgroundColor: palette.tint }]}
@@ -44,14 +43,14 @@ export function PartRow({ name, sign, drawing, isProper, isHere, hereRef, onPres
               </View>
             )}
           </View>
-          {sign ? (
+          {detail ? (
             <AppText variant="caption" tone="muted">
-              {sign}
+              {detail}
             </AppText>
           ) : null}
         </View>
       </Touchable>
-    </View>
+    </SheetAnchor>
   );
 }
 

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Card } from './Card';
 import { ListRow } from './ListRow';
-import { Sheet } from './Sheet';
+import { Sheet, SheetAnchor } from './Sheet';
 
 export interface Option<Value> {
   value: Value;
@@ -22,16 +22,17 @@ export function Options<Value extends string>({ options, value, onChoose }: Omit
   return (
     <Card>
       {options.map((option) => (
-        <ListRow
-          key={option.value}
-          role="radio"
-          aria-checked={option.value === value}
-          title={option.label}
-          detail={option.detail}
-          highlighted={option.value === value}
-          endIcon={option.value === value ? 'checkmark' : null}
-          onPress={() => onChoose(option.value)}
-        />
+        <SheetAnchor key={option.value} active={option.value === value}>
+          <ListRow
+            role="radio"
+            aria-checked={option.value === value}
+            title={option.label}
+            detail={option.detail}
+            highlighted={option.value === value}
+            endIcon={option.value === value ? 'checkmark' : null}
+            onPress={() => onChoose(option.value)}
+          />
+        </SheetAnchor>
       ))}
     </Card>
   );
@@ -46,12 +47,11 @@ interface ChooserProps<Value> extends Choice<Value> {
 export function Chooser<Value extends string>({ title, options, value, onChoose, children }: ChooserProps<Value>) {
   const [isOpen, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
-  const optionAbove = chosen ? Math.max(0, options.indexOf(chosen) - 1) : 0;
   return (
     <>
       {children(() => setOpen(true), chosen?.label ?? title)}
       {isOpen && (
-        <Sheet title={title} onClose={() => setOpen(false)} opensAt={optionAbove / options.length}>
+        <Sheet title={title} onClose={() => setOpen(false)}>
           <Options
             options={options}
             value={value}

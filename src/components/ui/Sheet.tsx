@@ -1,4 +1,4 @@
-import { useRef, type ReactNode, type RefObject } from 'react';
+import { createContext, use, useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,27 +12,38 @@ import { IconButton } from './IconButton';
 /** About two rows. */
 const SHOWN_ABOVE = 120;
 
+const AnchorContext = createContext<RefObject<View | null> | null>(null);
+
+/** Wraps a row of a long sheet, which opens at the one that is `active`. */
+export function SheetAnchor({ active, children }: { active: boolean; children: ReactNode }) {
+  const anchor = use(AnchorContext);
+  return (
+    <View ref={active ? anchor : null} collapsable={false}>
+      {children}
+    </View>
+  );
+}
+
 interface SheetProps {
   title: string;
   onClose(): void;
   /** Stays under the title while the body scrolls. */
   pinned?: ReactNode;
-  /** The row of a long body at which to open. */
-  opensAt?: RefObject<View | null>;
   children: ReactNode;
 }
 
 /** Stands at the foot of the screen for as long as it is rendered. */
-export function Sheet({ title, onClose, pinned, opensAt, children }: SheetProps) {
+export function Sheet({ title, onClose, pinned, children }: SheetProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const body = useRef<ScrollView>(null);
+  const anchor = useRef<View>(null);
   const content = useRef<View>(null);
 
   function reveal(): void {
     if (!content.current) return;
-    opensAt?.current?.measureLayout(content.current, (_, top) =>
+    anchor.current?.measureLayout(content.current, (_, top) =>
       body.current?.scrollTo({ y: Math.max(0, top - SHOWN_ABOVE), animated: false }),
     );
   }
@@ -62,7 +73,7 @@ export function Sheet({ title, onClose, pinned, opensAt, children }: SheetProps)
           )}
           <ScrollView ref={body} onContentSizeChange={reveal}>
             <View ref={content} collapsable={false} style={[styles.body, { paddingBottom: insets.bottom + SPACE.lg }]}>
-              {children}
+              <AnchorContext value={anchor}>{children}</AnchorContext>
             </View>
           </ScrollView>
         </View>

@@ -28,6 +28,7 @@ it('3. Good Friday: its rite shows in place of the Mass', async () => {
 
 it('6. Display modes: side by side shows both languages, and Latin-only shows Latin alone', async () => {
   const mass = await openMass();
+  await tap('No, thank you');
   await scrollTo('Sursum corda');
   const row = () => within(mass.getByTestId(`block:${topBlock().id}`));
   expect(row().getByLabelText(/Sursum corda/)).toBeOnTheScreen();

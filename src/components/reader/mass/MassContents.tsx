@@ -1,7 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
 
 import { useSettings } from '../../../contexts/SettingsContext';
 import { MENUS } from '../../../i18n/menus';
@@ -32,7 +30,6 @@ interface MassContentsProps extends ContentsProps {
 export function MassContents({ mass, blocks, parts, current, onChoose, onChange, onClose }: MassContentsProps) {
   const { t } = useTranslation();
   const { language } = useSettings();
-  const here = useRef<View>(null);
   const moments = momentsOf(blocks, mass.form);
   const entries = parts.map((part) => ({ part, ...landmarkAt(blocks, part.block) }));
 
@@ -58,7 +55,7 @@ export function MassContents({ mass, blocks, parts, current, onChoose, onChange,
   const isMass = entries.some(({ division }) => division);
 
   return (
-    <Sheet title={t('guide.title')} pinned={isMass && views} opensAt={here} onClose={onClose}>
+    <Sheet title={t('guide.title')} pinned={isMass && views} onClose={onClose}>
       {Object.entries(groupBy(entries, 'division')).map(([key, ofDivision]) => (
         <Group key={key} title={t(`guide.divisions.${ofDivision[0]?.division ?? 'no-mass'}`)}>
           <Card>
@@ -66,11 +63,10 @@ export function MassContents({ mass, blocks, parts, current, onChoose, onChange,
               <PartRow
                 key={part.block.id}
                 name={part.name}
-                sign={signOf(landmark)}
+                detail={signOf(landmark)}
                 drawing={<AltarDrawing scene={moments.get(part.block.id) ?? {}} width={62} />}
                 isProper={isMass && !mass.only && landmark.proper}
                 isHere={part === current}
-                hereRef={here}
                 onPress={() => onChoose(part)}
               />
             ))}

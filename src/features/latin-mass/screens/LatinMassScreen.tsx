@@ -72,7 +72,7 @@ export function LatinMassScreen({ navigation, route }: ScreenProps<'latin-mass'>
           ornament: <ColourDot colour={ordo.colour} />,
           subtitleAction: isMass
             ? {
-                label: `${t('latinMass.choice')}: ${subtitle} · ${describeDay(ordo)}`,
+                label: `${t('latinMass.choice')}: ${subtitle} · ${describeDay(ordo)} · ${ordo.choice.label[language]}`,
                 onPress: () => setChoosing(true),
               }
             : undefined,
