@@ -3,171 +3,171 @@ diviserunt-sibi-vestimenta:
   checksum: iawmlfjk
   rows:
     diviserunt-sibi:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: They parted My garments among them, and upon My vesture they cast lots.
+      es: Se repartieron mis vestidos, y sobre mi túnica echaron suertes.
+      pt: Repartiram entre si as minhas vestes, e sobre a minha túnica lançaram sortes.
 
 mandatum-novum-do-vobis:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: gwnxibvd
   rows:
     mandatum-novum:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'A new commandment I give unto you: that you love one another, as I have loved you, saith the Lord.'
+      es: 'Un mandamiento nuevo os doy: que os améis unos a otros, como yo os he amado, dice el Señor.'
+      pt: 'Eu vos dou um novo mandamento: que vos ameis uns aos outros, como eu vos amei, diz o Senhor.'
 
 postquam-surrexit-dominus:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: nqfnbqek
   rows:
     postquam-surrexit:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'After the Lord had risen from supper, He put water into a basin, and began to wash the feet of His disciples: this example He left them.'
+      es: 'Después de levantarse de la cena, el Señor echó agua en un lebrillo y comenzó a lavar los pies de sus discípulos: este ejemplo les dejó.'
+      pt: 'Depois de se levantar da ceia, o Senhor pôs água numa bacia e começou a lavar os pés dos seus discípulos: este exemplo lhes deixou.'
 
 domine-tu-mihi:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: yrkzrrwp
   rows:
     domine-tu:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'Lord, dost Thou wash my feet? Jesus answered and said to him: If I wash not thy feet, thou shalt have no part with Me.'
+      es: 'Señor, ¿Tú me lavas a mí los pies? Respondió Jesús y le dijo: Si no te lavo los pies, no tendrás parte conmigo.'
+      pt: 'Senhor, Vós me lavais os pés? Respondeu Jesus e disse-lhe: Se eu não te lavar os pés, não terás parte comigo.'
 
 venit-ergo-ad-simonem:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: ennksydh
   rows:
     venit-ergo:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'He came therefore to Simon Peter, and Peter said to Him:'
+      es: 'Llegó, pues, a Simón Pedro, y Pedro le dijo:'
+      pt: 'Chegou, pois, a Simão Pedro, e Pedro lhe disse:'
 
 quod-ego-facio:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: gwfypnin
   rows:
     quod-ego:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: What I do thou knowest not now, but thou shalt know hereafter.
+      es: Lo que yo hago, tú no lo entiendes ahora; pero lo entenderás después.
+      pt: O que eu faço, tu não o sabes agora; mas o saberás depois.
 
 si-ego-dominus:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: zvkbznzn
   rows:
     si-ego:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: If I, your Lord and Master, have washed your feet, how much more ought you to wash one another’s feet?
+      es: Si yo, vuestro Señor y Maestro, os he lavado los pies, ¿cuánto más debéis vosotros lavaros los pies unos a otros?
+      pt: Se eu, vosso Senhor e Mestre, vos lavei os pés, quanto mais deveis vós lavar os pés uns aos outros?
 
 audite-haec-omnes:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: wdbclnam
   rows:
     audite-haec:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'Hear these things, all ye nations: give ear, ye who dwell in the world.'
+      es: Oíd esto, naciones todas; prestad oído, los que habitáis el orbe.
+      pt: Ouvi isto, todas as nações; prestai ouvidos, vós que habitais o mundo.
 
 in-hoc-cognoscent:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: yofpoloa
   rows:
     in-hoc:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: By this shall all men know that you are My disciples, if you have love one for another.
+      es: 'En esto conocerán todos que sois mis discípulos: si os tenéis amor unos a otros.'
+      pt: 'Nisto conhecerão todos que sois meus discípulos: se tiverdes amor uns aos outros.'
 
 dixit-iesus-discipulis:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: znezumgu
   rows:
     dixit-iesus:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'Jesus said to His disciples:'
+      es: 'Dijo Jesús a sus discípulos:'
+      pt: 'Disse Jesus aos seus discípulos:'
 
 maneant-in-vobis:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: zvbejclm
   rows:
     maneant-in:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'May faith, hope and charity, these three, remain in you: but the greatest of these is charity.'
+      es: Permanezcan en vosotros la fe, la esperanza y la caridad, estas tres; pero la mayor de ellas es la caridad.
+      pt: Permaneçam em vós a fé, a esperança e a caridade, estas três; mas a maior delas é a caridade.
 
 nunc-autem-manent:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: ynlirroh
   rows:
     nunc-autem:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'And now there remain faith, hope and charity, these three: the greatest of these is charity.'
+      es: Ahora, pues, permanecen la fe, la esperanza y la caridad, estas tres; la mayor de ellas es la caridad.
+      pt: Agora, pois, permanecem a fé, a esperança e a caridade, estas três; a maior delas é a caridade.
 
 congregavit-nos-in-unum:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: uhnhsqii
   rows:
     congregavit-nos:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: The love of Christ hath gathered us into one.
+      es: El amor de Cristo nos ha congregado en la unidad.
+      pt: O amor de Cristo nos congregou na unidade.
     exsultemus-et:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Let us exult, and be glad in Him.
+      es: Exultemos y alegrémonos en Él.
+      pt: Exultemos e alegremo-nos nele.
     timeamus-et:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Let us fear and love the living God.
+      es: Temamos y amemos al Dios vivo.
+      pt: Temamos e amemos o Deus vivo.
     et-ex:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: And let us love one another from a sincere heart.
+      es: Y amémonos con corazón sincero.
+      pt: E amemo-nos de coração sincero.
 
 simul-ergo-cum-in-unum:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: qwbeqdge
   rows:
     simul-ergo:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Therefore, when we are gathered together into one,
+      es: Así pues, cuando nos reunimos todos en la unidad,
+      pt: Portanto, quando juntos nos congregamos na unidade,
     ne-nos:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: let us take heed that we be not divided in mind.
+      es: cuidemos de no estar divididos en el alma.
+      pt: cuidemos de não nos dividir na alma.
     cessent-iurgia:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Let spiteful quarrels cease, let strife cease.
+      es: Cesen las riñas malignas, cesen los pleitos.
+      pt: Cessem as rixas malignas, cessem as contendas.
     et-in:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: And may Christ our God be in our midst.
+      es: Y esté en medio de nosotros Cristo Dios.
+      pt: E esteja no meio de nós Cristo Deus.
 
 simul-quoque-cum-beatis:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: kbyxgmyj
   rows:
     simul-quoque:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: And together with the Blessed may we also see
+      es: Que junto con los bienaventurados veamos también
+      pt: Que junto com os bem-aventurados vejamos também
     glorianter-vultum:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: 'Thy face in glory, O Christ our God:'
+      es: 'tu rostro en la gloria, oh Cristo Dios:'
+      pt: 'o vosso rosto na glória, ó Cristo Deus:'
     gaudium-quod:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: a joy that is boundless and pure,
+      es: gozo que es inmenso y puro,
+      pt: alegria que é imensa e pura,
     saecula-per:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: through endless ages of ages. Amen.
+      es: por los infinitos siglos de los siglos. Amén.
+      pt: pelos infinitos séculos dos séculos. Amém.
 
 pater-noster-qui-es-in-cotidianum:
   from: do:horas/Psalterium/Common/Prayers:Pater noster Et
@@ -219,66 +219,66 @@ tu-mandasti-mandata-lavasti:
   checksum: auocsohf
   rows:
     tu-mandasti:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Thou hast commanded Thy commandments, O Lord,
+      es: Tú promulgaste tus mandamientos, Señor.
+      pt: Vós promulgastes os vossos mandamentos, Senhor.
     custodiri-nimis:
       mark: response
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: To be kept most diligently.
+      es: Para que se guarden con todo cuidado.
+      pt: Para que sejam guardados com todo o cuidado.
     tu-lavasti:
       mark: versicle
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Thou didst wash the feet of Thy disciples.
+      es: Tú lavaste los pies de tus discípulos.
+      pt: Vós lavastes os pés dos vossos discípulos.
     opera-manuum:
       mark: response
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Despise not the works of Thy hands.
+      es: No desprecies las obras de tus manos.
+      pt: Não desprezeis as obras das vossas mãos.
 
 adesto-domine-quaesumus:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: iupuvezj
   rows:
     adesto-domine:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Be present, O Lord, we beseech Thee, at this office of our service;
+      es: Asiste, te rogamos, Señor, a este oficio de nuestro servicio;
+      pt: Assisti, nós Vos pedimos, Senhor, a este ofício do nosso serviço;
     et-quia:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: and, since Thou didst vouchsafe to wash the feet of Thy disciples,
+      es: y, pues Tú te dignaste lavar los pies a tus discípulos,
+      pt: e, já que Vos dignastes lavar os pés aos vossos discípulos,
     ne-despicias:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: despise not the works of Thy hands, which Thou hast commanded us to continue;
+      es: no desprecies las obras de tus manos, que nos mandaste conservar;
+      pt: não desprezeis as obras das vossas mãos, que nos mandastes conservar;
     ut-sicut:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: that, as here outward stains are washed away for us and by us,
+      es: para que, así como aquí son lavadas, en nosotros y por nosotros, las manchas exteriores,
+      pt: para que, assim como aqui são lavadas, em nós e por nós, as manchas exteriores,
     sic-a:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: so the inward sins of us all may be washed away by Thee.
+      es: así sean lavados por Ti los pecados interiores de todos nosotros.
+      pt: assim sejam lavados por Vós os pecados interiores de todos nós.
     quod-ipse:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: This do Thou Thyself vouchsafe to grant, who livest and reignest, God,
+      es: Dígnate concederlo Tú mismo, que vives y reinas, y eres Dios,
+      pt: Dignai-Vos concedê-lo Vós mesmo, que viveis e reinais, e sois Deus,
     per-omnia:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: world without end.
+      es: por todos los siglos de los siglos.
+      pt: por todos os séculos dos séculos.
 
 ubi-caritas-et-amor:
   from: do:missa/Tempora/Quad6-4rm2:Maundi
   checksum: jbrkrvzz
   rows:
     ubi-caritas:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Where charity and love are, God is there.
+      es: Donde hay caridad y amor, allí está Dios.
+      pt: Onde há caridade e amor, aí está Deus.
 
 communicantes-et-diem-traditus:
   from: do:missa/Tempora/Quad6-4rm2:Communicantes
