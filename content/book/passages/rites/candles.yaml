@@ -1,5 +1,4 @@
 # 2 February: the blessing and procession of candles.
-# The Portuguese is that of the older edition, whose prayers are the same but for their long conclusions.
 
 rite/candles/blessing:
   - id: heading

@@ -61,6 +61,5 @@ rite/holy-thursday/stripping:
 rite/holy-thursday/diviserunt:
   - { id: antiphon, text: diviserunt-sibi-vestimenta, style: hymn, mark: antiphon }
 
-# The Spanish psalter follows the Hebrew; the missal's Spanish follows the Latin.
 rite/holy-thursday/psalm-21:
   - { id: verse, text: psalm-21, style: hymn }

@@ -1,5 +1,4 @@
 # Holy Thursday: the washing of feet.
-# Quad6-4rm2 is the rite of 1962. Its Portuguese file is in English, so the Portuguese is that of the older Quad6-4.
 
 rite/holy-thursday/washing:
   - id: heading

@@ -1,4 +1,4 @@
-# Palm Sunday: the procession. The sources are chosen as in palms.yaml.
+# Palm Sunday: the procession.
 
 rite/palms/procession:
   - id: heading

@@ -1,6 +1,4 @@
 # Palm Sunday: the blessing and giving of palms, and their Gospel.
-# Quad6-0r is the rite of 1962. Its Portuguese file is in English, so the Portuguese is that of the older Quad6-0.
-# The Spanish psalter follows the Hebrew, so the Spanish psalms are the missal's, which follow the Latin.
 
 rite/palms/blessing:
   - id: heading
@@ -73,7 +71,6 @@ rite/palms/giving:
 rite/palms/pueri-portantes:
   - { id: antiphon, text: pueri-hebraeorum-portantes, style: hymn, mark: antiphon }
 
-# The English of Quad6-0r ends this antiphon with the words of the first.
 rite/palms/pueri-vestimenta:
   - { id: antiphon, text: pueri-hebraeorum-vestimenta, style: hymn, mark: antiphon }
 

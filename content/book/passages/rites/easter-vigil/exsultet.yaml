@@ -1,4 +1,4 @@
-# The Exsultet. Our own rows are sentences that the upstream Spanish or Portuguese drops, or has in an older form.
+# The Exsultet.
 
 rite/easter-vigil/exsultet:
   - { id: heading, style: heading, la: Præcónium paschále, en: The Exsultet, es: Pregón pascual, pt: Precônio pascal }

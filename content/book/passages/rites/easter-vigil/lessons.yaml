@@ -1,4 +1,4 @@
-# The four lessons with their canticles and collects. The upstream Spanish has no canticles, and other collects.
+# The four lessons with their canticles and collects.
 
 rite/easter-vigil/first-lesson:
   - { id: heading, style: heading, la: Léctio prima, en: First Lesson, es: Primera lectura, pt: Primeira leitura }

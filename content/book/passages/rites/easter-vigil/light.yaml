@@ -1,5 +1,4 @@
 # The new fire, the Paschal candle and the procession.
-# The Portuguese comes from the rite before 1955, where the Latin is the same.
 
 rite/easter-vigil/fire:
   - id: heading

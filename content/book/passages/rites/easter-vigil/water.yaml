@@ -1,4 +1,4 @@
-# The blessing of the baptismal water. The upstream has no Spanish for it.
+# The blessing of the baptismal water.
 
 rite/easter-vigil/baptismal-water:
   - id: heading

@@ -14,7 +14,6 @@ rite/good-friday/procession:
     en: The priest changes to violet. The Hosts consecrated yesterday are carried to the altar.
     es: El sacerdote se reviste de morado. Traen al altar las Hostias consagradas ayer.
     pt: O sacerdote veste os paramentos roxos. As Hóstias consagradas ontem são levadas ao altar.
-  # The Spanish and Portuguese are from the Office of the Holy Cross, less its pauses and its alleluia.
   - { id: adoramus-te, text: adoramus-te-christe-benedicimus, style: hymn, mark: antiphon }
   - { id: per-lignum, text: per-lignum-servi, style: hymn, mark: antiphon }
   - { id: salvator-mundi, text: salvator-mundi-salva, style: hymn, mark: antiphon }

@@ -70,7 +70,6 @@ rite/good-friday/reproaches:
   - { id: second-trisagion, use: rite/good-friday/trisagion }
   - { id: vineyard, text: quid-ultra-debui, style: hymn, mark: versicle }
   - { id: third-trisagion, use: rite/good-friday/trisagion }
-  # The upstream Spanish of these nine verses is a paraphrase, and lacks one.
   - { id: firstborn, text: ego-propter-te-flagellavi, style: hymn, mark: versicle }
   - { id: firstborn-refrain, use: rite/good-friday/popule-meus }
   - { id: pharaoh, text: ego-eduxi-te-de-aegypto, style: hymn, mark: versicle }

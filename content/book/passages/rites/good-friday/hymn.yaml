@@ -1,4 +1,4 @@
-# Pange, lingua, gloriósi láuream, with the two halves of its refrain in turn. The Spanish is that of the Office.
+# Pange, lingua, gloriósi láuream, with the two halves of its refrain in turn.
 
 rite/good-friday/hymn:
   - id: heading

@@ -1,4 +1,4 @@
-# The entrance and the two lessons. The Portuguese comes from the rite before 1955, where the Latin is the same.
+# The entrance and the two lessons.
 
 rite/good-friday/prostration:
   - id: heading

@@ -1,4 +1,4 @@
-# The nine solemn prayers. Where the upstream Spanish or Portuguese has another edition’s prayer, the words are ours.
+# The nine solemn prayers.
 
 rite/good-friday/solemn-prayers:
   - id: heading
@@ -114,7 +114,7 @@ rite/good-friday/for-unity:
 
 rite/good-friday/for-the-jews:
   - { id: title, style: subheading, la: Pro Iudǽis, en: For the Jews, es: Por los judíos, pt: Pelos judeus }
-  # The text of 2008, which has the short conclusion. The upstream Spanish and Portuguese have the withdrawn prayer.
+  # The text of 2008, which has the short conclusion.
   - { id: intention, text: oremus-et-pro-iudaeis }
   - { id: bidding, use: common/oremus }
   - { id: pause, use: common/flectamus-genua }
@@ -122,8 +122,8 @@ rite/good-friday/for-the-jews:
   - id: conclusion
     la: Per Christum Dóminum nostrum.
     en: Through Christ our Lord.
-    es: Por Cristo nuestro Señor.
-    pt: Por Cristo, Nosso Senhor.
+    es: Por Cristo, nuestro Señor.
+    pt: Por Cristo, nosso Senhor.
   - { id: answer, use: common/amen }
 
 rite/good-friday/for-unbelievers:
