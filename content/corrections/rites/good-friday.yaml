@@ -115,3 +115,8 @@
   find: 'Láudet'
   replace: 'Laudet'
   reason: Wrong or missing accent
+- in: do:missa/Tempora/Quad6-5r:Prelude
+  language: la
+  reason: A misprint.
+  find: pópulum tuum quǽsumus
+  replace: pópulum tuum, quǽsumus

@@ -72,9 +72,9 @@ deus-qui-nobis-reliquisti:
       es: concédenos, te rogamos, venerar de tal modo los sagrados misterios de tu Cuerpo y de tu Sangre,
       pt: concedei, nós Vos pedimos, que veneremos de tal modo os sagrados mistérios do vosso Corpo e do vosso Sangue,
     ut-redemptionis:
-      en: that we may ever feel within us the fruit of Thy redemption.
-      es: que sintamos sin cesar en nosotros el fruto de tu redención.
-      pt: que sintamos sem cessar em nós o fruto da vossa redenção.
+      en: 'that we may ever feel within us the fruit of Thy redemption:'
+      es: 'que sintamos sin cesar en nosotros el fruto de tu redención:'
+      pt: 'que sintamos sem cessar em nós o fruto da vossa redenção:'
 
 ecclesiae-tuae-quaesumus-designantur:
   from: do:missa/Tempora/Pent01-4:Secreta

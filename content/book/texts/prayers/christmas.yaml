@@ -582,9 +582,9 @@ deus-qui-salutis:
       es: concédenos, te rogamos, sentir que intercede por nosotros aquella
       pt: concedei, nós Vos pedimos, que sintamos interceder por nós aquela
     per-quam:
-      en: through whom we were made worthy to receive the Author of life, our Lord Jesus Christ, Thy Son.
-      es: por quien merecimos recibir al autor de la vida, nuestro Señor Jesucristo, tu Hijo.
-      pt: por quem merecemos receber o autor da vida, nosso Senhor Jesus Cristo, vosso Filho.
+      en: 'through whom we were made worthy to receive the Author of life, our Lord Jesus Christ, Thy Son:'
+      es: 'por quien merecimos recibir al autor de la vida, nuestro Señor Jesucristo, tu Hijo:'
+      pt: 'por quem merecemos receber o autor da vida, nosso Senhor Jesus Cristo, vosso Filho:'
 
 deus-qui-hodierna-contemplandam:
   from: do:missa/Sancti/01-06:Oratio

@@ -10,6 +10,11 @@
   reason: A misprint.
   find: lætíficant
   replace: lætíficent
+- in: do:missa/Sancti/01-06:Secreta
+  language: la
+  reason: A misprint.
+  find: fílius
+  replace: Fílius
 - in: do:missa/Sancti/03-28:Postcommunio
   language: la
   reason: A misprint.
@@ -150,6 +155,11 @@
   reason: A misprint.
   find: quǽsumus.
   replace: quǽsumus,
+- in: do:missa/Tempora/Pasc7-3:Postcommunio
+  language: la
+  reason: A misprint.
+  find: ut quod temporáliter gérimus
+  replace: ut, quod temporáliter gérimus,
 - in: do:missa/Tempora/Pasc7-3:Secreta
   language: la
   reason: A misprint.
@@ -170,3 +180,8 @@
   reason: A misprint.
   find: tuæ.
   replace: tuæ,
+- in: do:missa/Tempora/Quad5-0:Secreta
+  language: la
+  reason: A misprint.
+  find: quǽsumus Dómine
+  replace: quǽsumus, Dómine
