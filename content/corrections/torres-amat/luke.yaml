@@ -988,9 +988,11 @@
 - { in: gospel:Luc 23:15, language: es, reason: A gloss., find: ' por el hecho', replace: '' }
 - { in: gospel:Luc 23:17, language: es, reason: A gloss., find: a un reo, replace: a uno }
 - { in: gospel:Luc 23:17, language: es, reason: A gloss., find: ' de la Pascua', replace: '' }
+- { in: gospel:Luc 23:17, language: es, reason: A gloss., find: ' la celebridad de', replace: '' }
 - { in: gospel:Luc 23:26, language: es, reason: A gloss., find: ' al suplicio', replace: '' }
 - { in: gospel:Luc 23:26, language: es, reason: Old spelling., find: venia, replace: venía }
 - { in: gospel:Luc 23:29, language: es, reason: A gloss., find: dichosos los, replace: los }
+- { in: gospel:Luc 23:29, language: es, reason: A gloss., find: ' presto', replace: '' }
 - { in: gospel:Luc 23:33, language: es, reason: A gloss., find: ' u Osario', replace: '' }
 - { in: gospel:Luc 23:33, language: es, reason: A gloss., find: ' con él', replace: '' }
 - { in: gospel:Luc 23:34, language: es, reason: A gloss., find: Padre mío, replace: Padre }

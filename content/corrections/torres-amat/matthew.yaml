@@ -616,6 +616,11 @@
   reason: Old spelling.
   find: a parte
   replace: aparte
+- in: gospel:Matth 20:18
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
 - { in: gospel:Matth 20:20, language: es, reason: A gloss., find: ' dos', replace: '' }
 - { in: gospel:Matth 20:22, language: es, reason: A gloss., find: ' de la pasión', replace: '' }
 - { in: gospel:Matth 20:22, language: es, reason: A gloss., find: os pedís, replace: pedís }

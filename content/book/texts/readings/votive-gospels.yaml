@@ -20,7 +20,11 @@ luc-3-21-23:
   rows:
     factum-est: { verse: Luc 3:21 }
     et-descendit: { verse: Luc 3:22 }
-    et-ipse: { verse: Luc 3:23 }
+    et-ipse:
+      verse: Luc 3:23
+      en: { before: who was of Heli }
+      es: { before: el cual fue }
+      pt: { before: que o foi de Heli }
 
 luc-22-14-20:
   from: mm:JesusEternalPriest:Evangelium
@@ -29,12 +33,20 @@ luc-22-14-20:
   citation: Luc 22:14-20
   opening: in-illo-tempore
   rows:
-    discubuit-iesus: { verse: Luc 22:14 }
+    discubuit-iesus:
+      verse: Luc 22:14
+      en: { starts: he sat, reword: { he sat: Jesus sat } }
+      es: { starts: púsose, reword: { púsose: púsose Jesús } }
+      pt: { starts: pôs-se }
     et-ait: { verse: Luc 22:15 }
     dico-enim: { verse: Luc 22:16 }
-    et-accepto: { verse: Luc 22:17 }
+    et-accepto:
+      verse: Luc 22:17
+      es: { reword: { distribuidle: distribuidlo } }
     dico-enim-vobis: { verse: Luc 22:18 }
-    et-accepto-pane: { verse: Luc 22:19 }
+    et-accepto-pane:
+      verse: Luc 22:19
+      es: { reword: { 'le partió, y diósele': 'lo partió, y se lo dio' } }
     similiter-et: { verse: Luc 22:20 }
 
 matth-20-17-19:
@@ -44,7 +56,11 @@ matth-20-17-19:
   citation: Matth 20:17-19
   opening: in-illo-tempore
   rows:
-    assumpsit-iesus: { verse: Matth 20:17 }
+    assumpsit-iesus:
+      verse: Matth 20:17
+      en: { starts: Jesus, reword: { 'going up to Jerusalem, took': took } }
+      es: { starts: tomó, reword: { tomó: tomó Jesús } }
+      pt: { starts: tomou, reword: { tomou: tomou Jesus } }
     ecce-ascendimus: { verse: Matth 20:18 }
     et-tradent: { verse: Matth 20:19 }
 
@@ -55,14 +71,24 @@ ioann-19-28-35:
   citation: Ioann 19:28-35
   opening: in-illo-tempore
   rows:
-    sciens-iesus: { verse: Ioann 19:28 }
+    sciens-iesus:
+      verse: Ioann 19:28
+      en: { starts: Jesus }
+      es: { starts: sabiendo }
+      pt: { starts: sabendo, reword: { 'uma palavra, que ainda restava da': a } }
     vas-ergo: { verse: Ioann 19:29 }
-    cum-ergo: { verse: Ioann 19:30 }
+    cum-ergo:
+      verse: Ioann 19:30
+      es: { reword: { chupó: tomó } }
     iudaei-ergo: { verse: Ioann 19:31 }
     venerunt-ergo: { verse: Ioann 19:32 }
     ad-iesum: { verse: Ioann 19:33 }
     sed-unus: { verse: Ioann 19:34 }
-    et-qui: { verse: Ioann 19:35 }
+    et-qui:
+      verse: Ioann 19:35
+      en: { before: And he knoweth }
+      es: { before: Y él sabe }
+      pt: { before: E ele sabe }
 
 luc-11-5-13:
   from: do:missa/Tempora/Pasc5-1:Evangelium
@@ -71,7 +97,11 @@ luc-11-5-13:
   citation: Luc 11:5-13
   opening: dixit-iesus-discipulis-suis
   rows:
-    quis-vestrum: { verse: Luc 11:5 }
+    quis-vestrum:
+      verse: Luc 11:5
+      en: { starts: Which }
+      es: { starts: Si alguno }
+      pt: { starts: Se qualquer }
     quoniam-amicus: { verse: Luc 11:6 }
     et-ille: { verse: Luc 11:7 }
     et-si: { verse: Luc 11:8 }
@@ -79,7 +109,9 @@ luc-11-5-13:
     omnis-enim: { verse: Luc 11:10 }
     quis-autem: { verse: Luc 11:11 }
     aut-si: { verse: Luc 11:12 }
-    si-ergo: { verse: Luc 11:13 }
+    si-ergo:
+      verse: Luc 11:13
+      es: { reword: { se le piden: se lo piden } }
 
 ioann-1-35-51:
   from: mm:AdVocationes:Evangelium
@@ -88,11 +120,17 @@ ioann-1-35-51:
   citation: Ioann 1:35-51
   opening: in-illo-tempore
   rows:
-    stabat-ioannes: { verse: Ioann 1:35 }
+    stabat-ioannes:
+      verse: Ioann 1:35
+      en: { starts: John }
+      es: { starts: estaba Juan }
+      pt: { starts: João }
     et-respiciens: { verse: Ioann 1:36 }
     et-audierunt: { verse: Ioann 1:37 }
     conversus-autem: { verse: Ioann 1:38 }
-    dicit-eis-venite: { verse: Ioann 1:39 }
+    dicit-eis-venite:
+      verse: Ioann 1:39
+      es: { reword: { de las diez: décima } }
     erat-autem: { verse: Ioann 1:40 }
     invenit-hic: { verse: Ioann 1:41 }
     et-adduxit: { verse: Ioann 1:42 }
@@ -113,8 +151,16 @@ ioann-17-11-23:
   citation: Ioann 17:1, 11-23
   opening: in-illo-tempore
   rows:
-    sublevatis-iesus: { verse: Ioann 17:1 }
-    pater-sancte: { verse: Ioann 17:11 }
+    sublevatis-iesus:
+      verse: Ioann 17:1
+      en: { starts: lifting, before: Father, reword: { he said: Jesus said } }
+      es: { starts: levantando, before: Padre, reword: { levantando: levantando Jesús } }
+      pt: { starts: levantando, before: Pai, reword: { levantando: levantando Jesus } }
+    pater-sancte:
+      verse: Ioann 17:11
+      en: { starts: Holy Father }
+      es: { starts: ¡Oh Padre santo }
+      pt: { starts: Padre Santo, reword: { Padre Santo: Pai santo } }
     cum-essem: { verse: Ioann 17:12 }
     nunc-autem: { verse: Ioann 17:13 }
     ego-dedi: { verse: Ioann 17:14 }
@@ -126,7 +172,11 @@ ioann-17-11-23:
     non-pro: { verse: Ioann 17:20 }
     ut-omnes: { verse: Ioann 17:21 }
     et-ego-claritatem: { verse: Ioann 17:22 }
-    ego-in: { verse: Ioann 17:23 }
+    ego-in:
+      verse: Ioann 17:23
+      en: { before: and the world }
+      es: { before: y conozca }
+      pt: { before: e para que o mundo }
 
 matth-24-3-8:
   from: tf:missal/votivas/duranteguerra:7
@@ -135,11 +185,17 @@ matth-24-3-8:
   citation: Matth 24:3-8
   opening: in-illo-tempore
   rows:
-    accesserunt-ad: { verse: Matth 24:3 }
+    accesserunt-ad:
+      verse: Matth 24:3
+      en: { starts: the disciples, reword: { to him: to Jesus } }
+      es: { starts: se llegaron, reword: { se llegaron: se llegaron a Jesús } }
+      pt: { starts: se chegaram, reword: { se chegaram a ele: chegaram-se a Jesus } }
     et-respondens: { verse: Matth 24:4 }
     multi-enim: { verse: Matth 24:5 }
     audituri-enim: { verse: Matth 24:6 }
-    consurget-enim: { verse: Matth 24:7 }
+    consurget-enim:
+      verse: Matth 24:7
+      es: { reword: { Es verdad que: Porque } }
     haec-autem: { verse: Matth 24:8 }
 
 ioann-20-19-23:
@@ -149,7 +205,10 @@ ioann-20-19-23:
   citation: Ioann 20:19-23
   opening: in-illo-tempore
   rows:
-    cum-sero: { verse: Ioann 20:19 }
+    cum-sero:
+      verse: Ioann 20:19
+      en: { starts: when it was }
+      pt: { reword: { Chegada porém: Chegada } }
     et-cum: { verse: Ioann 20:20 }
     dixit-ergo: { verse: Ioann 20:21 }
     haec-cum: { verse: Ioann 20:22 }
@@ -162,11 +221,17 @@ luc-11-9-13:
   citation: Luc 11:9-13
   opening: dixit-iesus-discipulis-suis
   rows:
-    petite-et: { verse: Luc 11:9 }
+    petite-et:
+      verse: Luc 11:9
+      en: { starts: Ask }
+      es: { starts: Pedid }
+      pt: { starts: Pedi }
     omnis-enim: { verse: Luc 11:10 }
     quis-autem: { verse: Luc 11:11 }
     aut-si: { verse: Luc 11:12 }
-    si-ergo: { verse: Luc 11:13 }
+    si-ergo:
+      verse: Luc 11:13
+      es: { reword: { se le piden: se lo piden } }
 
 matth-10-7-14:
   from: tf:missal/votivas/peregrinosviajantes:7
@@ -175,12 +240,17 @@ matth-10-7-14:
   citation: Matth 10:7-14
   opening: dixit-iesus-discipulis-suis
   rows:
-    euntes-praedicate: { verse: Matth 10:7 }
+    euntes-praedicate:
+      verse: Matth 10:7
+      en: { starts: going }
+      pt: { starts: pondo-vos }
     infirmos-curate: { verse: Matth 10:8 }
     nolite-possidere: { verse: Matth 10:9 }
     non-peram: { verse: Matth 10:10 }
     in-quamcumque: { verse: Matth 10:11 }
-    intrantes-autem: { verse: Matth 10:12 }
+    intrantes-autem:
+      verse: Matth 10:12
+      es: { reword: { la salutación ha de ser: 'saludadla, diciendo' } }
     et-si: { verse: Matth 10:13 }
     et-quicumque: { verse: Matth 10:14 }
 
@@ -191,7 +261,11 @@ luc-21-34-36:
   citation: Luc 21:34-36
   opening: dixit-iesus-discipulis-suis
   rows:
-    attendite-vobis: { verse: Luc 21:34 }
+    attendite-vobis:
+      verse: Luc 21:34
+      en: { starts: take heed }
+      es: { reword: { Velad pues: Velad } }
+      pt: { reword: { Velai pois: Velai } }
     tamquam-laqueus: { verse: Luc 21:35 }
     vigilate-itaque: { verse: Luc 21:36 }
 
@@ -202,7 +276,11 @@ marc-11-22-26:
   citation: Marc 11:22-26
   opening: dixit-iesus-discipulis-suis
   rows:
-    habete-fidem: { verse: Marc 11:22 }
+    habete-fidem:
+      verse: Marc 11:22
+      en: { starts: Have }
+      es: { starts: Tened }
+      pt: { starts: Tende }
     amen-dico: { verse: Marc 11:23 }
     propterea-dico: { verse: Marc 11:24 }
     et-cum: { verse: Marc 11:25 }
