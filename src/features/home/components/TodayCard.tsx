@@ -10,6 +10,7 @@ import { useSettings } from '../../../contexts/SettingsContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 import { useDescribeDay } from '../../../hooks/useDescribeDay';
 import { useFormatDate } from '../../../hooks/useFormatDate';
+import { sentenceOf } from '../../../i18n/days';
 import { dayOf, isChangedByNation } from '../../../liturgy/calendar';
 import type { CivilDate } from '../../../liturgy/dates';
 
@@ -39,6 +40,9 @@ export function TodayCard({ today }: { today: CivilDate }) {
           {isChangedByNation(day) && ` · ${t(`calendars.${calendar}`)}`}
         </AppText>
       </View>
+      <AppText variant="quote" tone="onHero">
+        {sentenceOf(day, language)}
+      </AppText>
       <View style={styles.buttons}>
         <View style={styles.mass}>
           <Button

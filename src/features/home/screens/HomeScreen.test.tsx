@@ -10,6 +10,11 @@ it('shows the day with its colour and class', async () => {
   expect(screen.getByText('White · I class')).toBeOnTheScreen();
 });
 
+it('says in a sentence whose feast it is', async () => {
+  await launch({ at: '2027-11-04T09:30' });
+  expect(screen.getByText(/Archbishop of Milan/)).toBeOnTheScreen();
+});
+
 it('shows the mysteries, the hour and the antiphon of the moment', async () => {
   await launch({ at: '2027-03-28T09:30' });
   for (const name of ['Glorious Mysteries', 'Terce', 'Regina Caeli']) expect(screen.getByText(name)).toBeOnTheScreen();
