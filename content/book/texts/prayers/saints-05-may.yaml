@@ -651,13 +651,13 @@ hostias-tibi-domine-easdem:
   conclusion: per-dominum
   rows:
     hostias-tibi:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: We offer Thee, O Lord, sacrifices of praise, humbly entreating
+      es: Te ofrecemos, Señor, hostias de alabanza, suplicándote humildemente
+      pt: Nós Vos oferecemos, Senhor, hóstias de louvor, suplicando humildemente
     ut-easdem:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: that, through the angelic pleading on our behalf, Thou wouldst be appeased and accept them, and grant that they may avail for our salvation.
+      es: que, mediante la intercesión angélica en favor nuestro, las recibas aplacado y concedas que sirvan para nuestra salvación.
+      pt: que, mediante a intercessão angélica em nosso favor, as recebais aplacado e concedais que sirvam para a nossa salvação.
 
 beati-archangeli-tui-michaelis:
   from: do:missa/Sancti/05-08:Postcommunio
@@ -665,14 +665,14 @@ beati-archangeli-tui-michaelis:
   conclusion: per-dominum
   rows:
     beati-archangeli:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: Upheld by the intercession of Thy blessed Archangel Michael,
+      es: Sostenidos por la intercesión de tu bienaventurado arcángel Miguel,
+      pt: Amparados pela intercessão do vosso bem-aventurado arcanjo Miguel,
     supplices-te:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: we humbly entreat Thee, O Lord,
+      es: te suplicamos humildemente, Señor,
+      pt: humildemente Vos suplicamos, Senhor,
     ut-quod:
-      en: TODO
-      es: TODO
-      pt: TODO
+      en: that what we utter with our lips we may also attain with our souls.
+      es: que lo que expresamos con la boca lo alcancemos también con el alma.
+      pt: que alcancemos também com a alma o que exprimimos com a boca.
