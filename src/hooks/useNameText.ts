@@ -24,8 +24,9 @@ export function useNameText(): (text: TextRef) => TextName {
     const day = 'date' in text ? formatDate(text.date, 'dayAndYear') : undefined;
     switch (text.kind) {
       case 'latin-mass': {
-        const { title, rite } = ordoOfText(text);
-        const detail = rite === 'good-friday' ? day : `${day} · ${t(`latinMass.${text.form}`)}`;
+        const { title, rite, date } = ordoOfText(text);
+        const itsDay = formatDate(date, 'dayAndYear');
+        const detail = rite === 'good-friday' ? itsDay : `${itsDay} · ${t(`latinMass.${text.form}`)}`;
         return { title: title[language], detail };
       }
       case 'around-mass':

@@ -65,9 +65,9 @@ export function useSitting<Kind extends TextKind, const Usual extends TextFields
   }
 
   const last = useRef({ place: start, usedAt: clock() });
-  function keep(kept: TextRef, place: Place | undefined): void {
+  function keep(kept: TextRef, place: Place | undefined, under = name): void {
     last.current = { place, usedAt: clock() };
-    sittings.keep(name, kept, place);
+    sittings.keep(under, kept, place);
     save();
   }
 
@@ -103,8 +103,10 @@ export function useSitting<Kind extends TextKind, const Usual extends TextFields
     opening,
     change(choices) {
       const changed = { ...text, ...choices };
-      keep(changed, last.current.place);
-      setShown({ ...shown, text: changed });
+      // Another day has a sitting of its own, and this day's stays as it was left.
+      const itsName = 'date' in choices ? sittingNameOf(changed, nowAt(clock()).today) : name;
+      keep(changed, last.current.place, itsName);
+      setShown({ ...shown, name: itsName, text: changed });
     },
     turnTo: (page, place) => setShown({ name, opening: opening + 1, text: page, start: place, isGlance: false }),
     moveTo: (place) => keep(text, place),

@@ -63,6 +63,7 @@ describe('deep inside the Easter Vigil', () => {
 
   it('holds the top block when Sung Mass becomes Low', async () => {
     await choose(page, /^Which Mass/, /^Low Mass/);
+    await tap(page, 'Close');
     await expectSamePlace();
   });
 

@@ -35,7 +35,6 @@ export const coreScenes: Scenes = {
   'latin-mass-gospel': inMass(jumpTo(/^(Gospel|Evangel)/), '2027-12-25T10:00'),
   'latin-mass-moved-feast': { options: { now: '2027-04-05T08:00' }, reach: openMass },
   'easter-vigil': inMass((page) => jumpThrough(page, 0.2), '2027-03-27T22:00'),
-  'mass-form': inMass((page, menus) => tap(page, new RegExp(menus.latinMass.choice))),
   'bookmark-saved': inMass((page, menus) => tap(page, menus.reader.bookmark)),
   'day-picker': inMass((page, menus) => tap(page, menus.dayPicker.title)),
   'month-picker': inMass(async (page, menus) => {

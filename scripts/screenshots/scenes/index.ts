@@ -6,6 +6,7 @@ import type { Scene, Scenes } from '../scene';
 import { coreScenes } from './core';
 import { devotionsScenes } from './devotions';
 import { hoursScenes } from './hours';
+import { massesScenes } from './masses';
 import { ordinaryFormScenes } from './ordinaryForm';
 import { readerScenes } from './reader';
 import { subscriptionScenes } from './subscription';
@@ -13,6 +14,7 @@ import { subscriptionScenes } from './subscription';
 export const SCENES: Scenes = {
   ...coreScenes,
   ...readerScenes,
+  ...massesScenes,
   ...subscriptionScenes,
   ...ordinaryFormScenes,
   ...devotionsScenes,

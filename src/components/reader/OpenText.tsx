@@ -29,11 +29,17 @@ import { Toolbar } from './Toolbar';
 import { useHeldPlace } from './useHeldPlace';
 import { useParts, type Part } from './useParts';
 
+/** The blocks that are shown on either side of one. */
+export interface Neighbours {
+  previous?: Block;
+  next?: Block;
+}
+
 export interface OpenTextProps {
   sitting: Pick<Sitting, 'text' | 'start' | 'opening' | 'change' | 'moveTo'>;
   blocks: readonly Block[];
   /** Draws a control inside the text, under a block. */
-  renderAfter?(block: Block): ReactNode;
+  renderAfter?(block: Block, neighbours: Neighbours): ReactNode;
   /** Stands between the text and the toolbar. */
   footer?: ReactNode;
   /** Draws another Contents than that of this text alone. */
@@ -139,7 +145,7 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
               {index === 0 && mass && <KeyOffer />}
               <BlockRow shown={item} isFirst={index === 0} />
               {mass && <PrayersAfter block={item.block} isLast={index === shown.length - 1} />}
-              {renderAfter?.(item.block)}
+              {renderAfter?.(item.block, { previous: shown[index - 1]?.block, next: shown[index + 1]?.block })}
             </>
           )}
           // The space under the end lets the last blocks come to the top like any other.

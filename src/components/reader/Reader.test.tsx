@@ -34,6 +34,7 @@ describe('the top block', () => {
     await openAtSanctus();
     await tap(/^Which Mass/);
     await tap(/^Sung Mass/, 'radio');
+    await tap('Close');
     await screen.findAllByText(/incense/);
     expect(topBlock().part).toBe('sanctus');
   });
@@ -44,6 +45,7 @@ describe('the top block', () => {
     await scrollTo('mass/offering-incense');
     await tap(/^Which Mass/);
     await tap(/^Low Mass/, 'radio');
+    await tap('Close');
     await screen.findAllByText(/leonine/);
     await kill();
     await openMass();

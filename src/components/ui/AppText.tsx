@@ -34,6 +34,7 @@ const variants = StyleSheet.create({
   tightHead: { fontFamily: FONTS.serifBold, fontSize: 15, lineHeight: 16.5 },
   latin: { fontFamily: FONTS.serifItalic, fontSize: 18, lineHeight: 23 },
   quote: { fontFamily: FONTS.serifItalic, fontSize: 16, lineHeight: 20 },
+  incipit: { fontFamily: FONTS.serifItalic, fontSize: 15, lineHeight: 17 },
   body: { fontSize: 16, lineHeight: 22 },
   action: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
   small: { fontSize: 14, lineHeight: 20 },

@@ -5,10 +5,20 @@ import { usePalette } from '../../contexts/ThemeContext';
 import type { Colour } from '../../liturgy/calendar/types';
 
 /** Shows a liturgical colour. Words beside it must name it. */
-export function ColourDot({ colour }: { colour: Colour }) {
-  return <View style={[styles.dot, { backgroundColor: VESTMENTS[colour], borderColor: usePalette().gold }]} />;
+export function ColourDot({ colour, large }: { colour: Colour; large?: boolean }) {
+  return (
+    <View
+      style={[
+        styles.dot,
+        large && styles.large,
+        { backgroundColor: VESTMENTS[colour], borderColor: usePalette().gold },
+      ]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   dot: { width: 11, height: 11, borderWidth: 1, borderRadius: RADIUS.pill },
+  // With its margins it is as wide as an icon's square.
+  large: { width: 22, height: 22, marginHorizontal: 5 },
 });

@@ -11,6 +11,7 @@ const CHURCH_GLYPHS = {
   church: 'church',
   missal: 'bible',
   cross: 'cross',
+  ring: 'ring',
   stand: 'male',
   sit: 'chair',
   kneel: 'pray',

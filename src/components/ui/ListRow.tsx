@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
@@ -15,7 +16,11 @@ interface ListRowProps extends Omit<TouchableProps, 'style' | 'children'> {
   quote?: string;
   /** A small line under the title. */
   detail?: string;
+  /** A few Latin words that end the detail. */
+  incipit?: string;
   icon?: IconName;
+  /** Stands in place of an icon. */
+  ornament?: ReactNode;
   /** Sets the row on the tint: today's, the current or the chosen one. Say so in words too. */
   highlighted?: boolean;
   endIcon?: IconName | null;
@@ -27,7 +32,9 @@ export function ListRow({
   overline,
   quote,
   detail,
+  incipit,
   icon,
+  ornament,
   highlighted,
   endIcon = 'chevron-forward',
   compact,
@@ -36,12 +43,12 @@ export function ListRow({
   const palette = usePalette();
   return (
     <Touchable
-      aria-label={[overline, title, quote, detail].filter(Boolean).join(', ')}
+      aria-label={[overline, title, quote, detail, incipit].filter(Boolean).join(', ')}
       aria-selected={highlighted}
       style={[styles.row, compact && styles.compact, { backgroundColor: highlighted ? palette.tint : palette.card }]}
       {...props}
     >
-      {icon && <IconSquare name={icon} />}
+      {icon ? <IconSquare name={icon} /> : ornament}
       <View style={styles.words}>
         {overline ? (
           <AppText variant="caption" tone={highlighted ? 'label' : 'muted'}>
@@ -52,7 +59,12 @@ export function ListRow({
         {quote ? <AppText variant="quote">{quote}</AppText> : null}
         {detail ? (
           <AppText variant="caption" tone="muted">
-            {detail}
+            {incipit ? `${detail} · ` : detail}
+            {incipit ? (
+              <AppText variant="incipit" tone="muted">
+                {incipit}
+              </AppText>
+            ) : null}
           </AppText>
         ) : null}
       </View>

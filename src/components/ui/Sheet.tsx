@@ -1,6 +1,6 @@
 import { createContext, use, useRef, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../../constants/theme';
@@ -27,13 +27,17 @@ export function SheetAnchor({ active, children }: { active: boolean; children: R
 interface SheetProps {
   title: string;
   onClose(): void;
+  /** Leads from a further page of the sheet back to its first. */
+  onBack?(): void;
+  /** Keeps its full height while the body changes. */
+  tall?: boolean;
   /** Stays under the title while the body scrolls. */
   pinned?: ReactNode;
   children: ReactNode;
 }
 
 /** Stands at the foot of the screen for as long as it is rendered. */
-export function Sheet({ title, onClose, pinned, children }: SheetProps) {
+export function Sheet({ title, onClose, onBack, tall, pinned, children }: SheetProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -55,13 +59,21 @@ export function Sheet({ title, onClose, pinned, children }: SheetProps) {
       navigationBarTranslucent
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={onBack ?? onClose}
     >
-      <View style={[styles.scrim, { backgroundColor: palette.scrim }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top, backgroundColor: palette.scrim }]}
+      >
         <GuardedPressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View aria-modal onAccessibilityEscape={onClose} style={[styles.sheet, { backgroundColor: palette.page }]}>
+        <View
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, tall && styles.tall, { backgroundColor: palette.page }]}
+        >
           <View testID="bar" style={styles.head}>
-            <AppText role="heading" variant="title" inBar>
+            {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
+            <AppText role="heading" variant="title" inBar style={[styles.title, !onBack && styles.indented]}>
               {title}
             </AppText>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -71,13 +83,13 @@ export function Sheet({ title, onClose, pinned, children }: SheetProps) {
               {pinned}
             </View>
           )}
-          <ScrollView ref={body} onContentSizeChange={reveal}>
+          <ScrollView key={title} ref={body} keyboardShouldPersistTaps="handled" onContentSizeChange={reveal}>
             <View ref={content} collapsable={false} style={[styles.body, { paddingBottom: insets.bottom + SPACE.lg }]}>
               <AnchorContext value={anchor}>{children}</AnchorContext>
             </View>
           </ScrollView>
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
@@ -91,13 +103,10 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.xl,
     borderTopRightRadius: RADIUS.xl,
   },
-  head: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    padding: SPACE.sm,
-    paddingLeft: SPACE.lg + SPACE.xs,
-  },
+  tall: { flexGrow: 1 },
+  head: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm },
+  title: { flex: 1 },
+  indented: { marginLeft: SPACE.md },
   pinned: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
   body: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
 });

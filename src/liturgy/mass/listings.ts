@@ -15,6 +15,7 @@ import { requiemMasses } from '../ordo/masses/requiems';
 import { solemnityMasses } from '../ordo/masses/solemnities';
 import { votiveMasses, votiveMassesFor } from '../ordo/masses/votives';
 import { REASONS } from '../ordo/reasons';
+import type { MassOrdo } from '../ordo/types';
 import { properKey } from './propersKeys';
 
 /** What lets someone in the pew tell one Mass from another. */
@@ -57,9 +58,15 @@ const listed =
   (date: CivilDate, calendar: CalendarId): MassListing[] =>
     massesOf(dayOf(date, calendar)).map(listingOf);
 
-/** Any Masses, by their ids. */
-export const listingsOf = (ids: readonly string[], date: CivilDate, calendar: CalendarId): MassListing[] =>
-  named(dayOf(date, calendar), ids).map(listingOf);
+/** Any Mass that `ordoOf` opens. */
+export function listingNamed(id: string, date: CivilDate, calendar: CalendarId): MassListing {
+  const [mass] = named(dayOf(date, calendar), [id]);
+  if (!mass) throw new RangeError(`There is no Mass "${id}" on ${date}`);
+  return listingOf(mass);
+}
+
+export const isListingOf = (ordo: MassOrdo, { date, id }: MassListing): boolean =>
+  date === ordo.date && id === ordo.choice.id;
 
 /** Leave for these is so common that they are worth a glance: a saint's feast in Lent, and the Rorate Mass. */
 function oftenGranted(day: LiturgicalDay): Mass[] {
@@ -76,6 +83,13 @@ export const likelyMasses = listed((day) => {
   const likelihood = ({ reason }: Mass): number => Object.keys(REASONS).findIndex((each) => each === reason);
   return [...dayMasses(day), ...sortBy(withReason, likelihood), ...oftenGranted(day)];
 });
+
+/** The likely Masses of its day, and after them this one if it is not among them. */
+export function likelyMassesWith(ordo: MassOrdo): MassListing[] {
+  const { date, calendar, choice } = ordo;
+  const likely = likelyMasses(date, calendar);
+  return likely.some((mass) => isListingOf(ordo, mass)) ? likely : [...likely, listingNamed(choice.id, date, calendar)];
+}
 
 /** What Home offers beside the day's Mass. Most days have nothing, and then nothing is worked out. */
 export const offeredOnHome = listed((day) => [

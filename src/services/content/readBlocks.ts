@@ -1,20 +1,17 @@
 import { isSpoken, type Block, type Posture, type Row, type Step } from '../../liturgy/text';
 import type { ContentDatabase } from './database';
+import { readPassages } from './readPassages';
 
 type Passages = Map<string, Row[] | undefined>;
 
 /** The passages of the text that was read last. One Mass shares nearly all of them with the next. */
 const lastRead = new WeakMap<ContentDatabase, Passages>();
 
-async function readPassages(database: ContentDatabase, keys: string[]): Promise<Passages> {
+async function passagesOfText(database: ContentDatabase, keys: string[]): Promise<Passages> {
   const last = lastRead.get(database);
   const passages: Passages = new Map(keys.map((key) => [key, last?.get(key)]));
   const wanted = keys.filter((key) => !passages.get(key));
-  const found = await database.getAllAsync<{ key: string; rows: string }>(
-    `SELECT key, rows FROM passages JOIN bodies ON bodies.id = body WHERE key IN (${wanted.map(() => '?').join()})`,
-    wanted,
-  );
-  for (const { key, rows } of found) passages.set(key, JSON.parse(rows) as Row[]);
+  for (const [key, rows] of await readPassages(database, wanted)) passages.set(key, rows);
   lastRead.set(database, passages);
   return passages;
 }
@@ -48,7 +45,7 @@ function withoutRepeatedPostures(blocks: readonly Block[]): Block[] {
 /** Fills an outline with its words, in one query. A missing passage is an error: no text is shown with a hole in it. */
 export async function readBlocks(database: ContentDatabase, outline: readonly Step[]): Promise<Block[]> {
   const keys = new Set(outline.flatMap((step) => ('passage' in step ? step.passage : [])));
-  const passages = await readPassages(database, [...keys]);
+  const passages = await passagesOfText(database, [...keys]);
 
   const blocks = outline.flatMap((step) => {
     if ('rows' in step) return placeAll(step.rows, step);

@@ -40,7 +40,7 @@ it('opens a bookmark on its own date, Mass and block', async () => {
   await tap('Bookmarks', 'tab');
   await tap(/25 December 2027/);
   await textOpens();
-  expect(screen.getByLabelText(/being said: .*Midnight/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Which Mass .*Midnight/)).toBeOnTheScreen();
   expect(topBlock().part).toBe('sanctus');
 });
 

@@ -115,3 +115,10 @@ it('opens another day through the calendar, and is one step back from it', async
   await tap('Back');
   expect(screen.getByRole('button', { name: 'Open today’s Mass' })).toBeOnTheScreen();
 });
+
+it('opens the Propers alone', async () => {
+  await launch();
+  await tap('Propers');
+  expect(await screen.findAllByText(/easter.*\/collect/)).not.toHaveLength(0);
+  expect(screen.queryAllByText(/mass\/sanctus/)).toHaveLength(0);
+});
