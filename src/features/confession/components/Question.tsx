@@ -55,6 +55,7 @@ export function Question({ question }: { question: ShownBlock }) {
           placeholder={t('devotions.examination.note')}
           value={note}
           onChangeText={(text) => answer(block.id, { note: text })}
+          // A box stays open when its last letter is deleted.
           onFocus={() => setWriting(true)}
         />
       )}

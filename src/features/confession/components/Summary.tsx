@@ -46,11 +46,7 @@ export function Summary({ rows, onShowAll }: SummaryProps) {
               {columns.map((column) => (
                 <PrayerText key={column.language} block={block} column={column} size={size} />
               ))}
-              {note?.trim() ? (
-                <AppText tone="label" style={{ fontSize: size, lineHeight: size * 1.35 }}>
-                  {note.trim()}
-                </AppText>
-              ) : null}
+              {note?.trim() ? <AppText tone="label">{note.trim()}</AppText> : null}
             </View>
           </View>
         ))}
