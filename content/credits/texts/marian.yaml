@@ -22,9 +22,9 @@ sources:
       pt: A Salve-Rainha em espanhol, em seu texto habitual, de origem não verificada
   - id: ember
     gives:
-      en: The Salve Regina and the Decade Prayer in Latin, English and Portuguese; the Litany in Portuguese; the Regina Caeli and both Acts of Consecration in English and Portuguese, the long one by St Louis de Montfort
-      es: La Salve y la oración de la decena en latín, inglés y portugués; las letanías en portugués; el Regina Caeli y las dos consagraciones en inglés y portugués, la larga de san Luis María Grignion de Montfort
-      pt: A Salve-Rainha e a oração da dezena em latim, inglês e português; a Ladainha em português; o Regina Caeli e as duas consagrações em inglês e português, a longa de São Luís Maria Grignion de Montfort
+      en: The Salve Regina and the Decade Prayer in Latin, English and Portuguese; the Litany in Portuguese; the Angelus, the Regina Caeli and both Acts of Consecration in English and Portuguese, the long one by St Louis de Montfort
+      es: La Salve y la oración de la decena en latín, inglés y portugués; las letanías en portugués; el Ángelus, el Regina Caeli y las dos consagraciones en inglés y portugués, la larga de san Luis María Grignion de Montfort
+      pt: A Salve-Rainha e a oração da dezena em latim, inglês e português; a Ladainha em português; o Ângelus, o Regina Caeli e as duas consagrações em inglês e português, a longa de São Luís Maria Grignion de Montfort
   - id: hodie
     gives:
       en: The Reparation Prayer, the headings and the rubrics are model-written. The long Consecration in Spanish is model-translated. So are the versicles, the collects and the antiphons’ other translations, from the Latin. The Pardon, Angel’s, Eucharistic and Sacrifice Prayers, and the short Consecration in Latin and Spanish, are the customary wording as a model recalls it, checked against no edition.
