@@ -1,17 +1,13 @@
 import { isSpoken, plainWords, type Row } from './text';
 
-const FEWEST_LETTERS = 8;
-/** No longer than `et`, `cum` or `quæ`, on which no name ends. */
-const SMALL_WORD = 3;
+const SHORTEST = 'Nos autem'.length;
+/** No name ends on a word as small as `et`, `cum` or `quæ`. */
+const ENDS_WELL = /\S{4}$/;
 
-const lettersOf = (text: string): string => text.replace(/[ ,.:;!?]/g, '');
-
-/** The first Latin words of a chant, by which it is known: "Nos autem". */
+/** The first Latin words of a chant, by which it is known. */
 export function incipitOf(rows: readonly Row[]): string {
   const words = plainWords(rows.find(isSpoken)?.la ?? '').split(' ');
-  const upTo = (index: number): string => words.slice(0, index + 1).join(' ');
-  const last = words.findIndex(
-    (word, index) => lettersOf(word).length > SMALL_WORD && lettersOf(upTo(index)).length >= FEWEST_LETTERS,
-  );
-  return upTo(last < 0 ? words.length : last).replace(/[,.:;!?]$/, '');
+  const openings = words.map((_, index) => words.slice(0, index + 1).join(' '));
+  const names = openings.map((opening) => opening.replace(/[,.:;!?]$/, ''));
+  return names.find((name) => name.length >= SHORTEST && ENDS_WELL.test(name)) ?? words.join(' ');
 }

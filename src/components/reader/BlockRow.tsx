@@ -10,7 +10,7 @@ import { PostureLine } from './PostureLine';
 import { PrayerText } from './PrayerText';
 import type { ShownBlock } from './present';
 
-const PROPER_RULE = 3;
+export const PROPER_RULE = 3;
 
 interface BlockRowProps {
   shown: ShownBlock;

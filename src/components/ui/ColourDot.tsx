@@ -6,15 +6,10 @@ import type { Colour } from '../../liturgy/calendar/types';
 
 /** Shows a liturgical colour. Words beside it must name it. */
 export function ColourDot({ colour, large }: { colour: Colour; large?: boolean }) {
-  return (
-    <View
-      style={[
-        styles.dot,
-        large && styles.large,
-        { backgroundColor: VESTMENTS[colour], borderColor: usePalette().gold },
-      ]}
-    />
-  );
+  const { gold } = usePalette();
+  const backgroundColor = VESTMENTS[colour];
+  const borderColor = colour === 'white' || colour === 'black' ? gold : backgroundColor;
+  return <View style={[styles.dot, large && styles.large, { backgroundColor, borderColor }]} />;
 }
 
 const styles = StyleSheet.create({

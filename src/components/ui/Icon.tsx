@@ -5,13 +5,13 @@ import { StyleSheet, Text, View } from 'react-native';
 import type { Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
 import { Beads } from './Beads';
+import { LineDrawing } from './LineDrawing';
 
 /** What a missal needs and Ionicons lacks. */
 const CHURCH_GLYPHS = {
   church: 'church',
   missal: 'bible',
   cross: 'cross',
-  ring: 'ring',
   stand: 'male',
   sit: 'chair',
   kneel: 'pray',
@@ -19,12 +19,13 @@ const CHURCH_GLYPHS = {
 };
 type ChurchIcon = keyof typeof CHURCH_GLYPHS;
 
-export type IconName = 'beads' | ChurchIcon | keyof typeof Ionicons.glyphMap;
+export type IconName = 'beads' | 'candle' | 'ring' | ChurchIcon | keyof typeof Ionicons.glyphMap;
 
 const isChurchIcon = (name: IconName): name is ChurchIcon => name in CHURCH_GLYPHS;
 
 function Glyph({ name, size, color }: { name: IconName; size: number; color: string }) {
   if (name === 'beads') return <Beads size={size} color={color} />;
+  if (name === 'candle' || name === 'ring') return <LineDrawing name={name} size={size} color={color} />;
   // These glyphs fill their box, so they are drawn smaller to weigh the same.
   if (isChurchIcon(name)) return <FontAwesome5 name={CHURCH_GLYPHS[name]} size={size * 0.8} color={color} />;
   return <Ionicons name={name} size={size} color={color} />;

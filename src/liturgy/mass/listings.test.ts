@@ -1,4 +1,14 @@
-import { allVotiveMasses, likelyMasses, massesForAWedding, massesForTheDead, offeredOnHome } from './listings';
+import { ordoOf } from '../ordo';
+import { namedMasses } from '../ordo/catalogue';
+import {
+  allVotiveMasses,
+  isListingOf,
+  likelyMasses,
+  likelyMassesWith,
+  massesForAWedding,
+  massesForTheDead,
+  offeredOnHome,
+} from './listings';
 
 const idsOf = (listings) => listings.map(({ id }) => id);
 
@@ -60,4 +70,14 @@ it.each(['2027-12-25', '2027-07-01', '2027-04-25', '2030-04-25'])('lists every v
   const onAFreeDay = allVotiveMasses('2027-10-29', 'universal');
   const titles = (listings) => listings.map(({ title }) => title.la);
   expect(titles(allVotiveMasses(date, 'universal'))).toEqual(expect.arrayContaining(titles(onAFreeDay)));
+});
+
+it.each(['2027-03-17', '2027-03-28', '2027-11-02', '2027-11-06'])('lists once whichever Mass is open on %s', (date) => {
+  const timesListed = (ordo) => likelyMassesWith(ordo).filter((mass) => isListingOf(ordo, mass)).length;
+  expect(namedMasses('universal').filter(({ id }) => timesListed(ordoOf(date, id, 'low')) !== 1)).toEqual([]);
+});
+
+it('tells a Sunday’s Mass with a wedding from the one without', () => {
+  const titles = likelyMassesWith(ordoOf('2027-06-13', 'day-with-wedding', 'low')).map(({ title }) => title.en);
+  expect(titles).toEqual(['Mass of the day', 'Mass of the day, with a wedding']);
 });

@@ -60,7 +60,7 @@ const listed =
 
 /** Any Mass that `ordoOf` opens. */
 export function listingNamed(id: string, date: CivilDate, calendar: CalendarId): MassListing {
-  const [mass] = named(dayOf(date, calendar), [id]);
+  const mass = massNamed(dayOf(date, calendar), id);
   if (!mass) throw new RangeError(`There is no Mass "${id}" on ${date}`);
   return listingOf(mass);
 }

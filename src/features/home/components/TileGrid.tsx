@@ -1,18 +1,22 @@
-import chunk from 'lodash/chunk';
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACE } from '../../../constants/theme';
+import { COLUMN_WIDTH, SPACE } from '../../../constants/theme';
+import { useFontScales } from '../../../contexts/ThemeContext';
 
-/** Two equal columns. Where any label needs more than half the width, the second column goes under the first. */
+/** The longest word of any label, in the usual type. */
+const LABEL_WIDTH = 82;
+/** A tile's icon and padding, with its share of the page's margins. */
+const AROUND_LABEL = 78;
+
+/** Two columns, read across. Where the type is too large for two, there is one. */
 export function TileGrid({ children }: { children: ReactNode }) {
-  const tiles = Children.toArray(children);
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
+  const fitsTwo = AROUND_LABEL + LABEL_WIDTH * useFontScales().controls <= width / 2;
   return (
     <View style={styles.grid}>
-      {chunk(tiles, Math.ceil(tiles.length / 2)).map((column, index) => (
-        <View key={index} style={styles.column}>
-          {column}
-        </View>
+      {Children.map(children, (tile) => (
+        <View style={[styles.cell, { width: fitsTwo ? '50%' : '100%' }]}>{tile}</View>
       ))}
     </View>
   );
@@ -20,5 +24,5 @@ export function TileGrid({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
-  column: { minWidth: '50%', maxWidth: '100%', flexGrow: 1, gap: SPACE.sm, padding: SPACE.xs },
+  cell: { padding: SPACE.xs },
 });

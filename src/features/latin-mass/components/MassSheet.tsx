@@ -21,7 +21,7 @@ import { MassesByName } from './MassesByName';
 import { MassList } from './MassList';
 
 const OTHER_MASSES = [
-  { name: 'funeral', icon: 'flame-outline', list: massesForTheDead },
+  { name: 'funeral', icon: 'candle', list: massesForTheDead },
   { name: 'wedding', icon: 'ring', list: massesForAWedding },
   { name: 'votives', icon: 'list-outline', list: allVotiveMasses },
 ] as const;

@@ -32,6 +32,7 @@ export function OptionLinks({ options, block, previous, next, onChange }: Option
           <MarginLink
             icon="swap-horizontal"
             label={needsTitle ? `${choice.title} · ${chosen}` : chosen}
+            tinted={block.tinted && next?.tinted}
             onPress={open}
           />
         )}
