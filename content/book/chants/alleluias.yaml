@@ -22,6 +22,10 @@ alleluia-amavit-eum-dominus-iustus-germinabit:
 alleluia-angelus-domini-descendit:
   - { text: angelus-domini-descendit, citation: Matth 28:2 }
 
+alleluia-anima-nostra-sicut-erepta-prope-timentes:
+  - { text: anima-nostra-sicut-erepta, citation: Ps 123:7 }
+  - { text: prope-timentes-dominum, citation: Ps 84:10 }
+
 alleluia-ascendit-deus-in-iubilatione:
   - { text: ascendit-deus-in-iubilatione, citation: Ps 46:6 }
   - { text: dominus-in-sina, citation: Ps 67:18-19 }
@@ -320,6 +324,9 @@ alleluia-excita-domine-potentiam-deus-virtutum:
 alleluia-exsultate-deo-adiutori-iucundum:
   - { text: exsultate-deo-adiutori-iucundum, citation: Ps 80:2-3 }
 
+alleluia-exsurge-domine-deus-exaltetur:
+  - { text: exsurge-domine-deus-exaltetur, citation: 'Ps 9:33, 35' }
+
 alleluia-fac-nos-innocuam:
   - fac-nos-innocuam
 
@@ -329,6 +336,9 @@ alleluia-felix-es-sacra-dignissima:
 alleluia-flores-apparuerunt:
   - { text: flores-apparuerunt, citation: Cant 2:12 }
   - vox-turturis-audita
+
+alleluia-flores-apparuerunt-in-terra-putationis:
+  - { text: flores-apparuerunt-in-terra-putationis, citation: Cant 2:12 }
 
 alleluia-franciscus-pauper-et-humilis:
   - franciscus-pauper-et-humilis
@@ -500,6 +510,10 @@ alleluia-laudem-domini-loquetur-exaltabo-te:
   - { text: laudem-domini-loquetur, citation: Ps 144:21 }
   - { text: exaltabo-te-deus, citation: Ps 144:1 }
 
+alleluia-leva-in-circuitu-filii-tui:
+  - { text: leva-in-circuitu, citation: Isai 60:4 }
+  - filii-tui-de-longe
+
 alleluia-levita-laurentius-bonum:
   - levita-laurentius-bonum
 
@@ -540,6 +554,13 @@ alleluia-minuisti-eum-domine-benedictio-dei:
 alleluia-mirabilis-deus-noster:
   - { text: mirabilis-deus-noster, citation: Ps 67:36 }
 
+alleluia-mittat-vobis-dominus:
+  - { text: mittat-vobis-dominus, citation: Ps 19:3 }
+
+alleluia-mittat-vobis-dominus-benedicat-vobis:
+  - { text: mittat-vobis-dominus, citation: Ps 19:3 }
+  - { text: benedicat-vobis-dominus, citation: Ps 133:3 }
+
 alleluia-multifarie-olim-deus:
   - { text: multifarie-olim-deus, citation: Hebr 1:1-2 }
 
@@ -562,6 +583,9 @@ alleluia-oculus-dei-respexit-erexit-amavit-eum:
 
 alleluia-omnes-gentes-plaudite:
   - { text: omnes-gentes-plaudite, citation: Ps 46:2 }
+
+alleluia-omnibus-omnia-factus:
+  - { text: omnibus-omnia-factus, citation: 1 Cor 9:22 }
 
 alleluia-ostende-mihi-faciem:
   - { text: ostende-mihi-faciem, citation: Cant 2:14 }
@@ -623,6 +647,9 @@ alleluia-propitius-esto-domine-exsultabo-et:
   - { text: propitius-esto-domine, citation: Ps 78:9-10 }
   - { text: exsultabo-et-laetabor, citation: Ps 30:8 }
 
+alleluia-quasi-arcus-refulgens:
+  - { text: quasi-arcus-refulgens, citation: Eccli 50:8 }
+
 alleluia-quasi-rosa-plantata:
   - { text: quasi-rosa-plantata, citation: Eccli 39:17-19 }
 
@@ -646,6 +673,9 @@ alleluia-qui-sequitur-me-non-ambulat:
 
 alleluia-qui-timent-dominum:
   - { text: qui-timent-dominum, citation: Ps 113:19 }
+
+alleluia-quid-bonum-eius:
+  - { text: quid-bonum-eius, citation: Zach 9:17 }
 
 alleluia-quinque-prudentes-virgines:
   - { text: quinque-prudentes-virgines, citation: 'Matth 25:4, 6' }
@@ -674,6 +704,9 @@ alleluia-sacerdos-sit-sanctus:
 alleluia-sacerdos-sit-sanctus-ego-sum:
   - { text: sacerdos-sit-sanctus, citation: Levit 21:8 }
   - { text: ego-sum-pastor, citation: Ioann 10:14 }
+
+alleluia-salve-mater-misericordiae:
+  - salve-mater-misericordiae
 
 alleluia-salve-regina-misericordiae:
   - salve-regina-misericordiae
@@ -718,6 +751,13 @@ alleluia-senex-puerum-portabat:
 
 alleluia-si-testimonium-hominum:
   - { text: si-testimonium-hominum, citation: 1 Ioann 5:9 }
+
+alleluia-sicut-abundant-passiones:
+  - { text: sicut-abundant-passiones, citation: 2 Cor 1:5 }
+
+alleluia-sicut-abundant-passiones-gloriosus-deus:
+  - { text: sicut-abundant-passiones, citation: 2 Cor 1:5 }
+  - { text: gloriosus-deus-in-sanctis, citation: Exod 15:11 }
 
 alleluia-sicut-oliva-fructifera:
   - { text: sicut-oliva-fructifera, citation: Ps 51:10 }

@@ -160,6 +160,12 @@ communion-domus-mea-domus:
 communion-ecce-dominus-veniet:
   - { text: ecce-dominus-veniet, citation: Zach 14:5-6 }
 
+communion-ecce-ego-vobiscum:
+  - { text: ecce-ego-vobiscum, citation: Matth 28:20, alleluias: 1 }
+
+communion-ecce-sic-benedicetur-videas:
+  - { text: ecce-sic-benedicetur-videas, citation: 'Ps 127:4, 6' }
+
 communion-ecce-sto-ad-ostium:
   - { text: ecce-sto-ad-ostium, citation: Apoc 3:20 }
 
@@ -171,6 +177,9 @@ communion-ego-clamavi-quoniam-exaudisti:
 
 communion-ego-dilecto-meo-et-dilectus:
   - { text: ego-dilecto-meo-et-dilectus, citation: Cant 6:2 }
+
+communion-ego-pascam-oves:
+  - { text: ego-pascam-oves, citation: Ezech 34:15-16 }
 
 communion-ego-sum-pastor-cognoscunt:
   - { text: ego-sum-pastor-cognoscunt, citation: Ioann 10:14, alleluias: 2 }
@@ -223,6 +232,9 @@ communion-fili-quid-fecisti:
 communion-florete-flores-quasi:
   - { text: florete-flores-quasi, citation: Eccli 39:19 }
 
+communion-florete-flores-quasi-collaudate:
+  - { text: florete-flores-quasi-collaudate, citation: Eccli 39:19 }
+
 communion-foderunt-manus-meas:
   - { text: foderunt-manus-meas, citation: Ps 21:17-18 }
 
@@ -231,6 +243,9 @@ communion-frumentum-christi-sum-dentibus:
 
 communion-gaudete-iusti-in-domino:
   - { text: gaudete-iusti-in-domino, citation: Ps 32:1, alleluias: none }
+
+communion-gaudete-iusti-in-domino-rectos:
+  - { text: gaudete-iusti-in-domino-rectos, citation: Ps 32:1 }
 
 communion-gloriosa-dicta-sunt-potens:
   - { text: gloriosa-dicta-sunt-potens, citation: Ps 86:3; Luc 1:49 }
@@ -320,6 +335,9 @@ communion-lux-aeterna-luceat:
 communion-magna-est-gloria:
   - { text: magna-est-gloria, citation: Ps 20:6 }
 
+communion-magnificabitur-christus-in-corpore:
+  - { text: magnificabitur-christus-in-corpore, citation: Philipp 1:20-21 }
+
 communion-manducaverunt-et-saturati:
   - { text: manducaverunt-et-saturati, citation: Ps 77:29-30 }
 
@@ -352,6 +370,9 @@ communion-ne-tradideris-me-domine:
 
 communion-nemo-te-condemnavit:
   - { text: nemo-te-condemnavit, citation: Ioann 8:10-11 }
+
+communion-non-fecit-taliter:
+  - { text: non-fecit-taliter, citation: Ps 147:20 }
 
 communion-non-vos-relinquam-orphanos:
   - { text: non-vos-relinquam-orphanos, citation: Ioann 14:18, alleluias: 1 }
@@ -571,6 +592,12 @@ communion-unus-militum-lancea:
 
 communion-unus-panis-et-unum:
   - { text: unus-panis-et-unum, citation: 1 Cor 10:17 }
+
+communion-valde-mirabilis-es-o-maria:
+  - { text: valde-mirabilis-es-o-maria, citation: Esth 15:17 }
+
+communion-venite-ad-me-omnes:
+  - { text: venite-ad-me-omnes, citation: Matth 11:28 }
 
 communion-venite-audite-et-narrabo:
   - { text: venite-audite-et-narrabo, citation: Ps 65:16 }

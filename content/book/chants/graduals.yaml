@@ -62,6 +62,10 @@ gradual-beatus-vir-qui-timet:
   - { text: beatus-vir-qui-timet, citation: Ps 111:1-2 }
   - potens-in-terra
 
+gradual-benedic-anima-mea-domino-retributiones:
+  - { text: benedic-anima-mea-domino-retributiones, citation: Ps 102:2-3 }
+  - qui-propitiatur-omnibus
+
 gradual-benedicam-dominum-in-omni:
   - { text: benedicam-dominum-in-omni, citation: Ps 33:2-3 }
   - in-domino-laudabitur
@@ -167,6 +171,10 @@ gradual-deus-exaudi-orationem:
 gradual-deus-qui-praecinxit:
   - { text: deus-qui-praecinxit, citation: 'Ps 17:33, 35' }
   - qui-docet-manus
+
+gradual-deus-qui-praecinxit-qui-perfecit:
+  - { text: deus-qui-praecinxit, citation: Ps 17:33-34 }
+  - qui-perfecit-pedes
 
 gradual-deus-vitam-meam:
   - { text: deus-vitam-meam, citation: 'Ps 55:9, 2' }
@@ -280,6 +288,10 @@ gradual-exiit-sermo-inter:
   - { text: exiit-sermo-inter, citation: 'Ioann 21:23, 19' }
   - sed-sic-eum-volo
 
+gradual-exsulta-et-lauda:
+  - { text: exsulta-et-lauda, citation: 'Isai 12:6, 4' }
+  - notas-facite-in-populis
+
 gradual-exsultabit-cor-meum:
   - { text: exsultabit-cor-meum, citation: Ps 12:6 }
   - { text: memores-erunt-nominis, citation: Ps 44:18 }
@@ -360,6 +372,10 @@ gradual-in-deo-speravit:
   - { text: in-deo-speravit, citation: 'Ps 27:7, 1' }
   - ad-te-domine-discedas
 
+gradual-in-me-gratia-viae:
+  - { text: in-me-gratia-viae, citation: Eccli 24:25-26 }
+  - transite-ad-me-omnes
+
 gradual-in-omnem-terram:
   - { text: in-omnem-terram, citation: 'Ps 18:5, 2' }
   - caeli-enarrant-gloriam
@@ -399,6 +415,10 @@ gradual-laetatus-sum-in-his-quae:
 gradual-laudate-dominum-de-caelis-excelsis:
   - { text: laudate-dominum-de-caelis-excelsis, citation: Ps 148:1-2 }
   - laudate-eum-omnes
+
+gradual-liberabit-pauperem-a-potente:
+  - { text: liberabit-pauperem-a-potente, citation: Ps 71:12-14 }
+  - ex-usuris-et-iniquitate
 
 gradual-liberasti-nos-domine:
   - { text: liberasti-nos-domine, citation: Ps 43:8-9 }
@@ -495,6 +515,10 @@ gradual-propter-veritatem-et-mansuetudinem:
 gradual-protector-noster-aspice:
   - { text: protector-noster-aspice, citation: 'Ps 83:10, 9' }
   - domine-deus-virtutum-servorum
+
+gradual-quae-est-ista-progreditur:
+  - { text: quae-est-ista-progreditur, citation: Cant 6:9 }
+  - { text: quasi-arcus-refulgens, citation: Eccli 50:8 }
 
 gradual-quam-magna-multitudo:
   - { text: quam-magna-multitudo, citation: Ps 30:20 }
@@ -647,6 +671,10 @@ gradual-unam-petii-a-domino-ut-videam:
 gradual-universi-qui-te-exspectant:
   - { text: universi-qui-te-exspectant, citation: Ps 24:3-4 }
   - vias-tuas-domine-edoce
+
+gradual-uxor-tua-sicut:
+  - { text: uxor-tua-sicut, citation: Ps 127:3 }
+  - filii-tui-sicut
 
 gradual-venite-filii-audite:
   - { text: venite-filii-audite, citation: 'Ps 33:12, 6' }

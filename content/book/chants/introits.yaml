@@ -10,6 +10,10 @@ introit-adeamus-cum-fiducia:
   - { text: adeamus-cum-fiducia, citation: Hebr 4:16 }
   - { text: eructavit-cor-meum-regi, citation: Ps 44:2 }
 
+introit-adeamus-cum-fiducia-levavi-oculos:
+  - { text: adeamus-cum-fiducia, citation: Hebr 4:16 }
+  - { text: levavi-oculos-meos, citation: Ps 120:1 }
+
 introit-adiutor-et-protector:
   - { text: adiutor-et-protector, citation: Ps 32:20-21 }
   - { text: qui-regis-israel, citation: Ps 79:2 }
@@ -125,6 +129,10 @@ introit-deus-in-loco:
 introit-deus-in-nomine:
   - { text: deus-in-nomine, citation: Ps 53:3-4 }
   - { text: quoniam-alieni-insurrexerunt, citation: Ps 53:5 }
+
+introit-deus-israel-coniungat:
+  - { text: deus-israel-coniungat, citation: Tob 7:15; 8:19 }
+  - { text: beati-omnes-qui-timent, citation: Ps 127:1 }
 
 introit-deus-misereatur-nostri-cognoscamus:
   - { text: deus-misereatur-nostri-cognoscamus, citation: Ps 66:2-3 }
@@ -322,6 +330,10 @@ introit-gaudeamus-omnes-in-domino-reginae:
   - gaudeamus-omnes-in-domino-reginae
   - { text: effundit-cor-meum, citation: Ps 44:2 }
 
+introit-gaudeamus-omnes-in-domino-rosae:
+  - gaudeamus-omnes-in-domino-rosae
+  - { text: eructavit-cor-meum-regi, citation: Ps 44:2 }
+
 introit-gaudeamus-omnes-in-domino-thomae:
   - gaudeamus-omnes-in-domino-thomae
   - { text: exsultate-iusti-in-domino, citation: Ps 32:1 }
@@ -333,6 +345,10 @@ introit-gaudens-gaudebo-in-domino:
 introit-gaudete-in-domino:
   - { text: gaudete-in-domino, citation: Philipp 4:4-6 }
   - { text: benedixisti-domine-terram, citation: Ps 84:2 }
+
+introit-hi-sunt-qui-venerunt-dealbaverunt:
+  - { text: hi-sunt-qui-venerunt-dealbaverunt, citation: Apoc 7:14 }
+  - { text: laudate-dominum-omnes-laudate, citation: Ps 116:1 }
 
 introit-hodie-scietis-quia:
   - { text: hodie-scietis-quia, citation: Exod 16:6-7 }
@@ -369,6 +385,10 @@ introit-in-medio-ecclesiae-alleluia:
 introit-in-nomine-iesu:
   - { text: in-nomine-iesu, citation: Philipp 2:10-11 }
   - { text: domine-dominus-noster, citation: Ps 8:2 }
+
+introit-in-nomine-iesu-benedic-anima:
+  - { text: in-nomine-iesu, citation: Philipp 2:10-11 }
+  - { text: benedic-anima-mea-domino-intra, citation: Ps 102:1 }
 
 introit-in-nomine-iesu-gloriabuntur-in:
   - { text: in-nomine-iesu, citation: Philipp 2:10-11 }
@@ -697,6 +717,14 @@ introit-sapientia-reddidit-iustis:
 introit-sapientiam-sanctorum-narrent:
   - { text: sapientiam-sanctorum-narrent, citation: 'Eccli 44:15, 14' }
   - { text: exsultate-iusti-in-domino, citation: Ps 32:1 }
+
+introit-satiavit-dominus-animam:
+  - { text: satiavit-dominus-animam, citation: Ps 106:9-10 }
+  - { text: confiteantur-domino-misericordiae, citation: Ps 106:8 }
+
+introit-sciens-iesus-quia:
+  - { text: sciens-iesus-quia, citation: Ioann 13:1, alleluias: 2 }
+  - { text: cantate-domino-canticum, citation: Ps 97:1 }
 
 introit-scio-cui-credidi:
   - { text: scio-cui-credidi, citation: 2 Tim 1:12 }

@@ -203,8 +203,14 @@ offertory-ego-autem-cum-mihi-induebar:
 offertory-elegerunt-apostoli-stephanum:
   - { text: elegerunt-apostoli-stephanum, citation: Act 6:5; 7:58, alleluias: 1 }
 
+offertory-elegi-et-sanctificavi:
+  - { text: elegi-et-sanctificavi, citation: 2 Par 7:16 }
+
 offertory-emitte-spiritum-tuum:
   - { text: emitte-spiritum-tuum, citation: Ps 103:30-31, alleluias: 1 }
+
+offertory-eo-quod-liberassem:
+  - { text: eo-quod-liberassem, citation: 'Iob 29:12-13, 15-16' }
 
 offertory-eripe-me-de-inimicis:
   - { text: eripe-me-de-inimicis, citation: Ps 58:2 }
@@ -371,6 +377,9 @@ offertory-meditabor-in-mandatis-alleluia:
 offertory-mihi-autem-adhaerere:
   - { text: mihi-autem-adhaerere, citation: Ps 72:28, alleluias: 1 }
 
+offertory-mihi-autem-adhaerere-plain:
+  - { text: mihi-autem-adhaerere, citation: Ps 72:28 }
+
 offertory-mihi-autem-nimis:
   - { text: mihi-autem-nimis, citation: Ps 138:17 }
 
@@ -391,6 +400,9 @@ offertory-non-participentur-sancta:
 
 offertory-o-domine-quia:
   - { text: o-domine-quia, citation: Ps 115:16-17 }
+
+offertory-obaudite-me-divini:
+  - { text: obaudite-me-divini, citation: Eccli 39:17-18 }
 
 offertory-oratio-mea-munda:
   - { text: oratio-mea-munda, citation: Iob 16:20 }
@@ -427,6 +439,9 @@ offertory-protege-domine-plebem:
 
 offertory-protege-domine-plebem-plain:
   - protege-domine-plebem
+
+offertory-quam-magna-multitudo:
+  - { text: quam-magna-multitudo, citation: Ps 30:20, alleluias: 1 }
 
 offertory-quando-orabas-cum-lacrimis:
   - { text: quando-orabas-cum-lacrimis, citation: Tob 12:12 }
@@ -487,6 +502,9 @@ offertory-stetit-pontifex-inter:
 
 offertory-super-flumina-babylonis:
   - { text: super-flumina-babylonis, citation: Ps 136:1 }
+
+offertory-tamquam-aurum-in-fornace:
+  - { text: tamquam-aurum-in-fornace, citation: Sap 3:6 }
 
 offertory-terra-tremuit-et-quievit:
   - { text: terra-tremuit-et-quievit, citation: Ps 75:9-10, alleluias: 1 }

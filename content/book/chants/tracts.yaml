@@ -146,6 +146,11 @@ tract-deus-deus-meus-dereliquisti:
   - annuntiabitur-domino-generatio
   - populo-qui-nascetur
 
+tract-dextera-domini-fecit-virtutem:
+  - { text: dextera-domini-fecit-virtutem, citation: Ps 117:16-18 }
+  - non-moriar-sed-vivam
+  - castigans-castigavit-me-dominus
+
 tract-domine-deus-virtutum-sonet:
   - { text: domine-deus-virtutum-sonet, citation: Ps 79:20; Cant 2:14 }
   - { text: oleum-effusum-nomen, citation: Cant 1:2 }
@@ -168,6 +173,11 @@ tract-domine-non-secundum-domine-ne:
   - { text: domine-ne-memineris, citation: Ps 78:8-9 }
   - adiuva-nos-deus
 
+tract-ecce-sic-benedicetur:
+  - { text: ecce-sic-benedicetur, citation: Ps 127:4-6 }
+  - benedicat-tibi-dominus
+  - et-videas-filios
+
 tract-effuderunt-sanguinem-sanctorum:
   - { text: effuderunt-sanguinem-sanctorum, citation: 'Ps 78:3, 10' }
   - et-non-erat
@@ -177,6 +187,11 @@ tract-ego-autem-cum-mihi:
   - { text: ego-autem-cum-mihi-induebar, citation: Ps 34:13 }
   - { text: parasti-in-conspectu, citation: Ps 22:5 }
   - { text: factus-sum-infirmis, citation: 1 Cor 9:22 }
+
+tract-ego-sum-radix:
+  - { text: ego-sum-radix, citation: Apoc 22:16-17 }
+  - et-spiritus-et-sponsa
+  - et-qui-sitit
 
 tract-emitte-spiritum-tuum-creabuntur:
   - { text: emitte-spiritum-tuum-creabuntur, citation: Ps 103:30 }
@@ -252,6 +267,11 @@ tract-misericors-et-miserator:
   - { text: misericors-et-miserator, citation: Ps 102:8-10 }
   - non-in-perpetuum
   - non-secundum-peccata
+
+tract-misit-me-dominus:
+  - { text: misit-me-dominus, citation: Isai 61:1 }
+  - { text: factus-sum-infirmis, citation: 1 Cor 9:22 }
+  - omnibus-omnia-factus
 
 tract-non-iudicavi-me-scire:
   - { text: non-iudicavi-me-scire, citation: '1 Cor 2:2, 7-8' }

@@ -410,3 +410,18 @@ rogation:
     secret: haec-munera-quaesumus
     communion: communion-petite-et-accipietis-pulsate
     postcommunion: vota-nostra-quaesumus
+
+nuptial:
+  pieces:
+    introit: introit-deus-israel-coniungat
+    collect: exaudi-nos-omnipotens-ministratur
+    epistle: ephes-5-22-33
+    gradual: gradual-uxor-tua-sicut
+    alleluia: alleluia-mittat-vobis-dominus
+    paschal-alleluia: alleluia-mittat-vobis-dominus-benedicat-vobis
+    tract: tract-ecce-sic-benedicetur
+    gospel: matth-19-3-6
+    offertory: offertory-in-te-speravi
+    secret: suscipe-quaesumus-domine-conubii
+    communion: communion-ecce-sic-benedicetur-videas
+    postcommunion: quaesumus-omnipotens-deus

@@ -30,3 +30,22 @@ common/flectamus-genua:
   - { id: kneel, posture: kneel }
   - { id: levate, text: levate, mark: versicle }
   - { id: stand, posture: stand }
+
+common/kyrie:
+  - { id: kyrie, text: kyrie-eleison, mark: versicle }
+  - { id: kyrie-2, text: christe-eleison, mark: response }
+  - { id: kyrie-3, text: kyrie-eleison, mark: versicle }
+
+# The end of an Our Father that was said in silence.
+common/et-ne-nos:
+  - { id: et-ne-nos, text: et-ne-nos-inducas, mark: versicle }
+  - { id: et-ne-nos-2, text: sed-libera-nos-a-malo, mark: response }
+
+common/silent-pater-noster:
+  - id: rubric
+    style: rubric
+    la: 'Pater noster dícitur secréto, usque ad:'
+    en: 'The Our Father is said in silence, as far as:'
+    es: 'Se reza en silencio el Padrenuestro, hasta:'
+    pt: 'Reza-se em silêncio o Pai-Nosso, até:'
+  - { id: end, use: common/et-ne-nos }

@@ -30,3 +30,13 @@
   find: '*Veneratióne*'
   replace: Festivitáte
   reason: That word belongs to votive Masses.
+- in: do:missa/Ordo/Prefationes:Dedicatio
+  language: la
+  reason: A misprint.
+  find: qui nos
+  replace: quæ nos
+- in: do:missa/Ordo/Prefationes:Dedicatio
+  language: la
+  reason: A misprint.
+  find: in portu
+  replace: in portum

@@ -6,18 +6,24 @@ abdita: ábdita
 abiud: ábiud
 abrahæ: ábrahæ
 absconde: abscónde
+absorbuit: absórbuit
 abstuli: ábstuli
 accedo: accédo
 acciperet: accíperet
+adinventiones: adinventiónes
 adiutorem: adiutórem
 adiuvat: ádiuvat
+adiuvit: adiúvit
 adolescentiam: adolescéntiam
 adolescentium: adolescéntium
+adure: adúre
 æmulor: ǽmulor
 æreum: ǽreum
+æstimet: ǽstimet
 æstimo: ǽstimo
 æthera: ǽthera
 æthiops: ǽthiops
+afflicti: afflícti
 afflictorum: afflictórum
 affligam: afflígam
 agatha: ágatha
@@ -32,6 +38,7 @@ alligant: álligant
 alphæi: alphǽi
 amabilis: amábilis
 amantissime: amantíssime
+americæ: américæ
 angelæ: ángelæ
 angelam: ángelam
 angelo: ángelo
@@ -40,6 +47,7 @@ animatus: animátus
 animi: ánimi
 animosa: animósa
 annue: ánnue
+antiquarum: antiquárum
 antiquos: antíquos
 aquila: áquila
 arabes: árabes
@@ -54,19 +62,23 @@ assisto: assísto
 attendentes: attendéntes
 audio: áudio
 auxilia: auxília
+aëra: áëra
 bartholomæum: bartholomǽum
 cæcitatem: cæcitátem
 cæsare: cǽsare
 calcandi: calcándi
 cantico: cántico
 castissima: castíssima
+cineribus: cinéribus
 confessorum: confessórum
 conforta: confórta
+confossum: confóssum
 confractum: confráctum
 considero: consídero
 consolatrix: consolátrix
 contemplor: contémplor
 conversio: convérsio
+coronemur: coronémur
 creatoris: creatóris
 cuidam: cuídam
 curationum: curatiónum
@@ -87,6 +99,7 @@ eadem faciámus: éadem faciámus
 eadem fides: éadem fides
 eadem quippe: eádem quippe
 eburnea: ebúrnea
+effectos: efféctos
 eiice: éiice
 eisdem: eísdem
 electus: eléctus
@@ -102,15 +115,21 @@ ephraim: éphraim
 errata: erráta
 felices: felíces
 ferias: férias
+ferrea: férrea
+ferventius: fervéntius
 firmissimam: firmíssimam
 fœditatem: fœditátem
 formides: formídes
 francisca: francísca
 fructificate: fructificáte
 fugiturum: fugitúrum
+gabriël: gábriel
 galilæo: galilǽo
 gertrudis: gertrúdis
+hæsitans: hǽsitans
+hæsitat: hǽsitat
 hebræi: hebrǽi
+horrendos: horréndos
 humilia: humília
 illico: íllico
 immundo: immúndo
@@ -131,6 +150,7 @@ intentione: intentióne
 intellexit: intelléxit
 intuere: intuére
 invenit eos: invénit eos
+invicta: invícta
 ioannæ: ioánnæ
 irenæi: irenǽi
 isaac: ísaac
@@ -178,6 +198,7 @@ præbeat: prǽbeat
 prædicanda: prædicánda
 præditi: prǽditi
 prælia: prœ́lia
+præparentur: præparéntur
 præside: prǽside
 præsidem: prǽsidem
 præsides: prǽsides
@@ -193,6 +214,7 @@ proximas: próximas
 prudentissima: prudentíssima
 purissima: puríssima
 recipiat: recípiat
+recturus: rectúrus
 renovatur: renovátur
 reprobare: reprobáre
 sadducæis: sadducǽis
@@ -212,6 +234,7 @@ suscipiam: suscípiam
 talia: tália
 teresia: terésia
 timothei: timóthei
+triplicique: triplicíque
 turbaris: turbáris
 uriæ: uríæ
 ursula: úrsula
@@ -225,4 +248,5 @@ Virgo Maria: Virgo María
 vestire: vestíre
 visio: vísio
 vividos: vívidos
+volaret: voláret
 zebedæo: zebedǽo

@@ -21,6 +21,7 @@ israël: ísraël
 isrǽl-: israél-
 isræl-: israël-
 michǽl-: michaél-
+nicoláe: nicoláë
 raphaël: ráphaël
 raphǽl-: raphaél-
 

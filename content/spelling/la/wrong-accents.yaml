@@ -13,6 +13,7 @@ attúlerunt: attulérunt
 audiéris: audíeris
 audiérit: audíerit
 ávarus: avárus
+bartolomǽe: bartholomǽe
 bethsaída: bethsáida
 caróli: cároli
 carólo: cárolo
@@ -25,6 +26,7 @@ crastínum: crástinum
 déinde: deínde
 délibor: delíbor
 desérunt: déserunt
+égenos: egénos
 eíusdem: eiúsdem
 erúditur: erudítur
 evangélista: evangelísta
@@ -50,6 +52,7 @@ ingrédi: íngredi
 íntroduc: intróduc
 intróducat: introdúcat
 invénitur: invenítur
+ínvitat: invítat
 mánducat: mandúcat
 mansúetos: mansuétos
 mansúetus: mansuétus
@@ -82,9 +85,11 @@ rádice: radíce
 reddíta: réddita
 rédemit: redémit
 respóndere: respondére
+robóre: róbore
 sǽculáribus: sæculáribus
 sicúti: sícuti
 Sínite utráque: Sínite útraque
+spírituum: spirítuum
 suavissímo: suavíssimo
 suppétunt: súppetunt
 suscéperunt: suscepérunt

@@ -1043,3 +1043,469 @@ praesta-quaesumus-domine:
       en: TODO
       es: TODO
       pt: TODO
+
+deus-cui-proprium-famuli:
+  from: tf:ritual/requiem:1
+  checksum: canizobi
+  conclusion: per-dominum
+  rows:
+    deus-cui:
+      ends: n
+      en: TODO
+      es: TODO
+      pt: TODO
+    quam-hodie:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-non:
+      en: TODO
+      es: TODO
+      pt: TODO
+    sed-iubeas:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-quia:
+      ends: possideat
+      en: TODO
+      es: TODO
+      pt: TODO
+
+propitiare-quaesumus-domine-famuli:
+  from: tf:ritual/requiem:4
+  dropAsides: true
+  checksum: tpsjaxch
+  conclusion: per-dominum
+  rows:
+    propitiare-quaesumus:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-per:
+      ends: sempiternam
+      en: TODO
+      es: TODO
+      pt: TODO
+
+praesta-quaesumus-omnipotens-famuli:
+  from: tf:ritual/requiem:5
+  dropAsides: true
+  checksum: jbjcnhxr
+  conclusion: per-dominum
+  rows:
+    praesta-quaesumus:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-anima:
+      ends: sempiternam
+      en: TODO
+      es: TODO
+      pt: TODO
+
+deus-cui-proprium-famulae:
+  from: tf:ritual/requiem:1
+  reword: { fámuli tui: fámulæ tuæ }
+  checksum: ssfkinvl
+  conclusion: per-dominum
+  rows:
+    deus-cui:
+      ends: n
+      en: TODO
+      es: TODO
+      pt: TODO
+    quam-hodie:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-non:
+      en: TODO
+      es: TODO
+      pt: TODO
+    sed-iubeas:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-quia:
+      ends: possideat
+      en: TODO
+      es: TODO
+      pt: TODO
+
+propitiare-quaesumus-domine-famulae:
+  from: tf:ritual/requiem:4
+  dropAsides: true
+  reword: { famuli tui: fámulæ tuæ }
+  checksum: ypqgspit
+  conclusion: per-dominum
+  rows:
+    propitiare-quaesumus:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-per:
+      ends: sempiternam
+      en: TODO
+      es: TODO
+      pt: TODO
+
+praesta-quaesumus-omnipotens-famulae:
+  from: tf:ritual/requiem:5
+  dropAsides: true
+  reword: { fámuli tui: fámulæ tuæ }
+  checksum: ksjhwapq
+  conclusion: per-dominum
+  rows:
+    praesta-quaesumus:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-anima:
+      ends: sempiternam
+      en: TODO
+      es: TODO
+      pt: TODO
+
+quaesumus-domine-tertium-famuli:
+  from: tf:ritual/requiem:6
+  dropAsides: true
+  checksum: dcflsmjd
+  conclusion: per-dominum
+  rows:
+    quaesumus-domine:
+      en: TODO
+      es: TODO
+      pt: TODO
+    cuius-depositionis:
+      en: TODO
+      es: TODO
+      pt: TODO
+    et-rorem:
+      ends: infundas
+      en: TODO
+      es: TODO
+      pt: TODO
+
+munera-quaesumus-domine-famuli:
+  from: tf:ritual/requiem:7
+  dropAsides: true
+  checksum: dxfvyiad
+  conclusion: per-dominum
+  rows:
+    munera-quaesumus:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-remediis:
+      ends: requiescat
+      en: TODO
+      es: TODO
+      pt: TODO
+
+suscipe-domine-preces-famuli:
+  from: tf:ritual/requiem:8
+  checksum: ftefxcyc
+  conclusion: per-dominum
+  rows:
+    suscipe-domine:
+      ends: n
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-si:
+      ends: deleantur
+      en: TODO
+      es: TODO
+      pt: TODO
+
+quaesumus-domine-tertium-famulae:
+  from: tf:ritual/requiem:6
+  dropAsides: true
+  reword: { fámuli tui: fámulæ tuæ }
+  checksum: hcuhmwsm
+  conclusion: per-dominum
+  rows:
+    quaesumus-domine:
+      en: TODO
+      es: TODO
+      pt: TODO
+    cuius-depositionis:
+      en: TODO
+      es: TODO
+      pt: TODO
+    et-rorem:
+      ends: infundas
+      en: TODO
+      es: TODO
+      pt: TODO
+
+munera-quaesumus-domine-famulae:
+  from: tf:ritual/requiem:7
+  dropAsides: true
+  reword: { fámuli tui: fámulæ tuæ }
+  checksum: hgktxhaf
+  conclusion: per-dominum
+  rows:
+    munera-quaesumus:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-remediis:
+      ends: requiescat
+      en: TODO
+      es: TODO
+      pt: TODO
+
+suscipe-domine-preces-famulae:
+  from: tf:ritual/requiem:8
+  reword: { fámuli tui: fámulæ tuæ }
+  checksum: jfmdoqaa
+  conclusion: per-dominum
+  rows:
+    suscipe-domine:
+      ends: n
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-si:
+      ends: deleantur
+      en: TODO
+      es: TODO
+      pt: TODO
+
+quaesumus-domine-septimum-famuli:
+  from: tf:ritual/requiem:6
+  dropAsides: true
+  reword: { tértium: séptimum }
+  checksum: qigwpcph
+  conclusion: per-dominum
+  rows:
+    quaesumus-domine:
+      en: TODO
+      es: TODO
+      pt: TODO
+    cuius-depositionis:
+      en: TODO
+      es: TODO
+      pt: TODO
+    et-rorem:
+      ends: infundas
+      en: TODO
+      es: TODO
+      pt: TODO
+
+quaesumus-domine-septimum-famulae:
+  from: tf:ritual/requiem:6
+  dropAsides: true
+  reword: { fámuli tui: fámulæ tuæ, tértium: séptimum }
+  checksum: zruuxkco
+  conclusion: per-dominum
+  rows:
+    quaesumus-domine:
+      en: TODO
+      es: TODO
+      pt: TODO
+    cuius-depositionis:
+      en: TODO
+      es: TODO
+      pt: TODO
+    et-rorem:
+      ends: infundas
+      en: TODO
+      es: TODO
+      pt: TODO
+
+quaesumus-domine-trigesimum-famuli:
+  from: tf:ritual/requiem:6
+  dropAsides: true
+  reword: { tértium: trigésimum }
+  checksum: uznzemxe
+  conclusion: per-dominum
+  rows:
+    quaesumus-domine:
+      en: TODO
+      es: TODO
+      pt: TODO
+    cuius-depositionis:
+      en: TODO
+      es: TODO
+      pt: TODO
+    et-rorem:
+      ends: infundas
+      en: TODO
+      es: TODO
+      pt: TODO
+
+quaesumus-domine-trigesimum-famulae:
+  from: tf:ritual/requiem:6
+  dropAsides: true
+  reword: { fámuli tui: fámulæ tuæ, tértium: trigésimum }
+  checksum: nsqblmqm
+  conclusion: per-dominum
+  rows:
+    quaesumus-domine:
+      en: TODO
+      es: TODO
+      pt: TODO
+    cuius-depositionis:
+      en: TODO
+      es: TODO
+      pt: TODO
+    et-rorem:
+      ends: infundas
+      en: TODO
+      es: TODO
+      pt: TODO
+
+deus-indulgentiarum-domine-famuli:
+  from: tf:ritual/requiem:9
+  dropAsides: true
+  checksum: usdrtblq
+  conclusion: per-dominum
+  rows:
+    deus-indulgentiarum:
+      en: TODO
+      es: TODO
+      pt: TODO
+    cuius-anniversarium:
+      ends: claritatem
+      en: TODO
+      es: TODO
+      pt: TODO
+
+propitiare-domine-supplicationibus-famuli:
+  from: tf:ritual/requiem:12
+  dropAsides: true
+  checksum: oghldtjb
+  conclusion: per-dominum
+  rows:
+    propitiare-domine:
+      en: TODO
+      es: TODO
+      pt: TODO
+    pro-qua:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-eam:
+      ends: digneris
+      en: TODO
+      es: TODO
+      pt: TODO
+
+praesta-quaesumus-domine-famuli:
+  from: tf:ritual/requiem:13
+  dropAsides: true
+  checksum: biniqafl
+  conclusion: per-dominum
+  rows:
+    praesta-quaesumus:
+      en: TODO
+      es: TODO
+      pt: TODO
+    his-purgata:
+      ends: sempiternam
+      en: TODO
+      es: TODO
+      pt: TODO
+
+deus-indulgentiarum-domine-famulae:
+  from: tf:ritual/requiem:9
+  dropAsides: true
+  reword: { famuli tui: fámulæ tuæ }
+  checksum: okixjskt
+  conclusion: per-dominum
+  rows:
+    deus-indulgentiarum:
+      en: TODO
+      es: TODO
+      pt: TODO
+    cuius-anniversarium:
+      ends: claritatem
+      en: TODO
+      es: TODO
+      pt: TODO
+
+propitiare-domine-supplicationibus-famulae:
+  from: tf:ritual/requiem:12
+  dropAsides: true
+  reword: { famuli tui: fámulæ tuæ }
+  checksum: ofxpluft
+  conclusion: per-dominum
+  rows:
+    propitiare-domine:
+      en: TODO
+      es: TODO
+      pt: TODO
+    pro-qua:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-eam:
+      ends: digneris
+      en: TODO
+      es: TODO
+      pt: TODO
+
+praesta-quaesumus-domine-famulae:
+  from: tf:ritual/requiem:13
+  dropAsides: true
+  reword: { fámuli tui: fámulæ tuæ }
+  checksum: rpbivvbs
+  conclusion: per-dominum
+  rows:
+    praesta-quaesumus:
+      en: TODO
+      es: TODO
+      pt: TODO
+    his-purgata:
+      ends: sempiternam
+      en: TODO
+      es: TODO
+      pt: TODO
+
+exaudi-nos-omnipotens-ministratur:
+  from: tf:ritual/matrimonio:5
+  checksum: mdkijyui
+  conclusion: per-dominum
+  rows:
+    exaudi-nos:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-quod:
+      ends: impleatur
+      en: TODO
+      es: TODO
+      pt: TODO
+
+suscipe-quaesumus-domine-conubii:
+  from: tf:ritual/matrimonio:12
+  checksum: oapumyaz
+  conclusion: per-dominum
+  rows:
+    suscipe-quaesumus:
+      en: TODO
+      es: TODO
+      pt: TODO
+    et-cuius:
+      ends: dispositor
+      en: TODO
+      es: TODO
+      pt: TODO
+
+quaesumus-omnipotens-deus:
+  from: tf:ritual/matrimonio:16
+  checksum: znrdwsnt
+  conclusion: per-dominum
+  rows:
+    quaesumus-omnipotens:
+      en: TODO
+      es: TODO
+      pt: TODO
+    ut-quos:
+      ends: custodias
+      en: TODO
+      es: TODO
+      pt: TODO

@@ -285,3 +285,84 @@ marc-11-22-26:
     propterea-dico: { verse: Marc 11:24 }
     et-cum: { verse: Marc 11:25 }
     quod-si: { verse: Marc 11:26 }
+
+ioann-11-21-27:
+  from: tf:ritual/requiem:3
+  checksum: ciobzcmx
+  title: sequentia-ioannem
+  citation: Ioann 11:21-27
+  opening: in-illo-tempore
+  rows:
+    dixit-martha: { verse: Ioann 11:21 }
+    sed-et: { verse: Ioann 11:22 }
+    dicit-illi: { verse: Ioann 11:23 }
+    dicit-ei: { verse: Ioann 11:24 }
+    dixit-ei: { verse: Ioann 11:25 }
+    et-omnis: { verse: Ioann 11:26 }
+    ait-illi: { verse: Ioann 11:27 }
+
+matth-19-3-6:
+  from: tf:ritual/matrimonio:10
+  checksum: apzbjwhd
+  title: sequentia-matth
+  citation: Matth 19:3-6
+  opening: in-illo-tempore
+  rows:
+    accesserunt-ad: { verse: Matth 19:3 }
+    qui-respondens: { verse: Matth 19:4 }
+    propter-hoc: { verse: Matth 19:5 }
+    itaque-iam: { verse: Matth 19:6 }
+
+luc-10-29-37:
+  from: do:missa/Sancti/09-09n:Evangelium
+  checksum: iwpzwzfb
+  title: sequentia-lucam
+  citation: Luc 10:29-37
+  opening: in-illo-tempore
+  rows:
+    legisperitus-quidam: { verse: Luc 10:29 }
+    suscipiens-autem: { verse: Luc 10:30 }
+    accidit-autem: { verse: Luc 10:31 }
+    similiter-et: { verse: Luc 10:32 }
+    samaritanus-autem: { verse: Luc 10:33 }
+    et-appropians: { verse: Luc 10:34 }
+    et-altera: { verse: Luc 10:35 }
+    quis-horum: { verse: Luc 10:36 }
+    at-ille: { verse: Luc 10:37 }
+
+luc-22-15-20:
+  from: mm:JesusEternalPriest:Evangelium
+  checksum: dllmuqzi
+  title: sequentia-lucam
+  citation: Luc 22:15-20
+  opening: dixit-iesus-discipulis-suis
+  rows:
+    desiderio-desideravi: { verse: Luc 22:15 }
+    dico-enim: { verse: Luc 22:16 }
+    et-accepto: { verse: Luc 22:17 }
+    dico-enim-vobis: { verse: Luc 22:18 }
+    et-accepto-pane: { verse: Luc 22:19 }
+    similiter-et: { verse: Luc 22:20 }
+
+ioann-3-1-15:
+  from: do:missa/Sancti/05-03:Evangelium
+  checksum: jokjqzuj
+  title: sequentia-ioannem
+  citation: Ioann 3:1-15
+  opening: in-illo-tempore
+  rows:
+    erat-homo: { verse: Ioann 3:1 }
+    hic-venit: { verse: Ioann 3:2 }
+    respondit-iesus: { verse: Ioann 3:3 }
+    dicit-ad: { verse: Ioann 3:4 }
+    respondit-iesus-amen: { verse: Ioann 3:5 }
+    quod-natum: { verse: Ioann 3:6 }
+    non-mireris: { verse: Ioann 3:7 }
+    spiritus-ubi: { verse: Ioann 3:8 }
+    respondit-nicodemus: { verse: Ioann 3:9 }
+    respondit-iesus-et: { verse: Ioann 3:10 }
+    amen-amen: { verse: Ioann 3:11 }
+    si-terrena: { verse: Ioann 3:12 }
+    et-nemo: { verse: Ioann 3:13 }
+    et-sicut: { verse: Ioann 3:14 }
+    ut-omnis: { verse: Ioann 3:15 }

@@ -489,3 +489,245 @@ iac-5-16-20:
     scire-debet:
       verse: Iac 5:20
       es: TODO
+
+1-thess-4-13-18:
+  from: tf:ritual/requiem:2
+  checksum: hsrkpalj
+  title: thessal
+  citation: 1 Thess 4:13-18
+  opening: fratres
+  rows:
+    nolumus-vos:
+      verse: 1 Thess 4:13
+      en: { from: bible:1 Thess 4:12 }
+      es: TODO
+      pt: { from: bible:1 Thess 4:12 }
+    si-enim:
+      verse: 1 Thess 4:14
+      en: { from: bible:1 Thess 4:13 }
+      es: TODO
+      pt: { from: bible:1 Thess 4:13 }
+    hoc-enim:
+      verse: 1 Thess 4:15
+      en: { from: bible:1 Thess 4:14 }
+      es: TODO
+      pt: { from: bible:1 Thess 4:14 }
+    quoniam-ipse:
+      verse: 1 Thess 4:16
+      en: { from: bible:1 Thess 4:15 }
+      es: TODO
+      pt: { from: bible:1 Thess 4:15 }
+    deinde-nos:
+      verse: 1 Thess 4:17
+      en: { from: bible:1 Thess 4:16 }
+      es: TODO
+      pt: { from: bible:1 Thess 4:16 }
+    itaque-consolamini:
+      verse: 1 Thess 4:18
+      en: { from: bible:1 Thess 4:17 }
+      es: TODO
+      pt: { from: bible:1 Thess 4:17 }
+
+ephes-5-22-33:
+  from: tf:ritual/matrimonio:6
+  checksum: slksefxw
+  title: ephes
+  citation: Ephes 5:22-33
+  opening: fratres
+  rows:
+    mulieres-viris:
+      verse: Ephes 5:22
+      es: TODO
+    quoniam-vir:
+      verse: Ephes 5:23
+      es: TODO
+    sed-sicut:
+      verse: Ephes 5:24
+      es: TODO
+    viri-diligite:
+      verse: Ephes 5:25
+      es: TODO
+    ut-illam:
+      verse: Ephes 5:26
+      es: TODO
+    ut-exhiberet:
+      verse: Ephes 5:27
+      es: TODO
+    ita-et:
+      verse: Ephes 5:28
+      es: TODO
+    nemo-enim:
+      verse: Ephes 5:29
+      es: TODO
+    quia-membra:
+      verse: Ephes 5:30
+      es: TODO
+    propter-hoc:
+      verse: Ephes 5:31
+      es: TODO
+    sacramentum-hoc:
+      verse: Ephes 5:32
+      es: TODO
+    verumtamen-et:
+      verse: Ephes 5:33
+      es: TODO
+
+isai-58-6-10:
+  from: do:missa/Sancti/09-09n:Lectio
+  checksum: yoqmiwsq
+  title: isai
+  citation: Isai 58:6-10
+  opening: haec-dicit-dominus
+  rows:
+    dissolve-colligationes:
+      verse: Isai 58:6
+      es: TODO
+    frange-esurienti:
+      verse: Isai 58:7
+      es: TODO
+    tunc-erumpet:
+      verse: Isai 58:8
+      es: TODO
+    tunc-invocabis:
+      verse: Isai 58:9
+      es: TODO
+    cum-effuderis:
+      verse: Isai 58:10
+      es: TODO
+
+2-cor-12-11-15:
+  from: do:missa/Sancti/09-26n:Lectio
+  checksum: aimuyioi
+  title: corinth
+  citation: 2 Cor 12:11-15
+  opening: fratres
+  rows:
+    ego-a:
+      verse: 2 Cor 12:11
+      es: TODO
+    signa-tamen:
+      verse: 2 Cor 12:12
+      es: TODO
+    quid-est:
+      verse: 2 Cor 12:13
+      es: TODO
+    ecce-tertio:
+      verse: 2 Cor 12:14
+      es: TODO
+    ego-autem:
+      verse: 2 Cor 12:15
+      es: TODO
+
+iac-5-7-18:
+  from: do:horas/Sancti/aliquibus locis/05-15-Isidorus:Lectio
+  checksum: albeppzz
+  title: epistol-iacobi
+  citation: Iac 5:7-8, 11, 16-18
+  rows:
+    patientes-estote:
+      verse: Iac 5:7
+      es: TODO
+    patientes-igitur:
+      verse: Iac 5:8
+      es: TODO
+    ecce-beatificamus:
+      verse: Iac 5:11
+      es: TODO
+    confitemini-ergo:
+      verse: Iac 5:16
+      es: TODO
+    elias-homo:
+      verse: Iac 5:17
+      es: TODO
+    et-rursum:
+      verse: Iac 5:18
+      es: TODO
+
+ephes-3-8-19:
+  from: bible:Ephes 3:8-19
+  checksum: fidxbzul
+  title: ephes
+  citation: Ephes 3:8-19
+  opening: fratres
+  rows:
+    mihi-omnium:
+      verse: Ephes 3:8
+      es: TODO
+    et-illuminare:
+      verse: Ephes 3:9
+      es: TODO
+    ut-innotescat:
+      verse: Ephes 3:10
+      es: TODO
+    secundum-praefinitionem:
+      verse: Ephes 3:11
+      es: TODO
+    in-quo:
+      verse: Ephes 3:12
+      es: TODO
+    propter-quod:
+      verse: Ephes 3:13
+      es: TODO
+    huius-rei:
+      verse: Ephes 3:14
+      es: TODO
+    ex-quo:
+      verse: Ephes 3:15
+      es: TODO
+    ut-det:
+      verse: Ephes 3:16
+      es: TODO
+    christum-habitare:
+      verse: Ephes 3:17
+      es: TODO
+    ut-possitis:
+      verse: Ephes 3:18
+      es: TODO
+    scire-etiam:
+      verse: Ephes 3:19
+      es: TODO
+
+isai-55-1-3:
+  from: do:horas/Sancti/aliquibus locis/05-31-BMVMediatrix:Lectio
+  checksum: zjguutkf
+  title: isai
+  citation: Isai 55:1-3, 5
+  rows:
+    omnes-sitientes:
+      verse: Isai 55:1
+      es: TODO
+    quare-appenditis:
+      verse: Isai 55:2
+      es: TODO
+    inclinate-aurem:
+      verse: Isai 55:3
+      es: TODO
+    ecce-gentem:
+      verse: Isai 55:5
+      es: TODO
+
+apoc-12-1-16:
+  from: bible:Apoc 12:1-16
+  reword: { 'locum suum,': locum suum. }
+  checksum: wmivfjtg
+  title: apocal
+  citation: Apoc 12:1, 5, 14-16
+  rows:
+    signum-magnum:
+      ends: duodecim
+      verse: Apoc 12:1
+      es: TODO
+    et-peperit:
+      ends: thronum eius
+      verse: Apoc 12:5
+      es: TODO
+    et-datae:
+      ends: suum
+      verse: Apoc 12:14
+      es: TODO
+    et-misit:
+      verse: Apoc 12:15
+      es: TODO
+    et-adiuvit:
+      verse: Apoc 12:16
+      es: TODO

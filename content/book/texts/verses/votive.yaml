@@ -761,3 +761,97 @@ laborem-manuum-tuarum:
       en: TODO
       es: TODO
       pt: TODO
+
+deus-israel-coniungat:
+  from: tf:ritual/matrimonio:4
+  checksum: kqnohdam
+  rows:
+    deus-israel:
+      ends: te
+      en: TODO
+      es: TODO
+      pt: TODO
+
+beati-omnes-qui-timent:
+  from: tf:ritual/matrimonio:4
+  checksum: vrcvewiv
+  rows:
+    beati-omnes:
+      en: TODO
+      es: TODO
+      pt: TODO
+
+uxor-tua-sicut:
+  from: tf:ritual/matrimonio:7
+  checksum: txbntlmd
+  rows:
+    uxor-tua:
+      en: TODO
+      es: TODO
+      pt: TODO
+
+filii-tui-sicut:
+  from: tf:ritual/matrimonio:7
+  checksum: vtulhoxi
+  rows:
+    filii-tui:
+      en: TODO
+      es: TODO
+      pt: TODO
+
+mittat-vobis-dominus:
+  from: tf:ritual/matrimonio:9
+  checksum: hmtclxvd
+  rows:
+    mittat-vobis:
+      ends: vos
+      en: TODO
+      es: TODO
+      pt: TODO
+
+ecce-sic-benedicetur:
+  from: tf:ritual/matrimonio:8
+  checksum: ujejwdns
+  rows:
+    ecce-sic:
+      en: TODO
+      es: TODO
+      pt: TODO
+
+benedicat-tibi-dominus:
+  from: tf:ritual/matrimonio:8
+  checksum: fisjcfqt
+  rows:
+    benedicat-tibi:
+      en: TODO
+      es: TODO
+      pt: TODO
+
+et-videas-filios:
+  from: tf:ritual/matrimonio:8
+  checksum: bpyxryqf
+  rows:
+    et-videas-filios:
+      en: TODO
+      es: TODO
+      pt: TODO
+
+benedicat-vobis-dominus:
+  from: tf:ritual/matrimonio:9
+  checksum: eizidooa
+  rows:
+    benedicat-vobis:
+      ends: terram
+      en: TODO
+      es: TODO
+      pt: TODO
+
+ecce-sic-benedicetur-videas:
+  from: tf:ritual/matrimonio:15
+  checksum: niweqvmj
+  rows:
+    ecce-sic:
+      ends: israel
+      en: TODO
+      es: TODO
+      pt: TODO
