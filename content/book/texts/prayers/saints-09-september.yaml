@@ -257,8 +257,8 @@ deus-qui-nos-hodierna:
       pt: 'Ó Deus, que neste dia nos alegrais com a solenidade anual da Exaltação da santa Cruz: concedei, nós Vos pedimos,'
     ut-cuius:
       en: that we may merit in heaven the rewards of the redemption wrought by Him whose mystery we have known on earth.
-      es: que quienes hemos conocido su misterio en la tierra merezcamos en el cielo los premios de su redención.
-      pt: que, tendo conhecido o seu mistério na terra, mereçamos no céu os prêmios da sua redenção.
+      es: que merezcamos en el cielo los premios de la redención obrada por Aquel cuyo misterio hemos conocido en la tierra.
+      pt: que mereçamos no céu os prêmios da redenção operada por Aquele cujo mistério conhecemos na terra.
 
 iesu-christi-domini:
   from: do:missa/Sancti/09-14:Secreta
