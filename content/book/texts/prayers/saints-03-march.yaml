@@ -304,7 +304,7 @@ deus-qui-de-beatae:
   rows:
     deus-qui:
       en: 'O God, who didst will that Thy Word, at the message of an Angel, should take flesh from the womb of the blessed Virgin Mary: grant to us Thy suppliants'
-      es: 'Oh Dios, que quisiste que tu Verbo, al anuncio del ángel, tomara carne del seno de la bienaventurada Virgen María: concede a quienes te suplicamos'
+      es: 'Oh Dios, que quisiste que tu Verbo, al anuncio del ángel, tomara carne del seno de la bienaventurada Virgen María: concédenos a quienes te suplicamos'
       pt: 'Ó Deus, que quisestes que o vosso Verbo, ao anúncio do anjo, tomasse carne do seio da bem-aventurada Virgem Maria: concedei a nós, que Vos suplicamos,'
     ut-qui:
       en: that we who believe her to be truly the Mother of God may be helped by her intercession with Thee.

@@ -678,7 +678,7 @@ omnipotens-et-misericors-ioannam:
     ut-qui:
       en: that we who, knowing our own weakness, trust in Thy power, may with the help of heavenly grace overcome all that opposeth us.
       es: que quienes, conscientes de nuestra flaqueza, confiamos en tu poder, venzamos con el auxilio de la gracia celestial todo lo que nos es adverso.
-      pt: que nós, que, conscientes da nossa fraqueza, confiamos no vosso poder, vençamos com o auxílio da graça celeste tudo o que nos é adverso.
+      pt: que, conscientes da nossa fraqueza e confiando no vosso poder, vençamos com o auxílio da graça celeste tudo o que nos é adverso.
 
 illo-nos-amoris:
   from: do:missa/Sancti/08-21:Secreta
@@ -751,8 +751,8 @@ divinis-refecti-muneribus:
       pt: Revigorados pelos dons divinos, humildemente Vos suplicamos, Senhor,
     ut-beatae:
       en: that by the intercession of the blessed Virgin Mary, the solemnity of whose Immaculate Heart we have reverently kept,
-      es: que, por intercesión de la bienaventurada Virgen María, de cuyo Corazón inmaculado hemos celebrado con veneración la solemnidad,
-      pt: que, pela intercessão da bem-aventurada Virgem Maria, de cujo Coração imaculado celebramos com veneração a solenidade,
+      es: que, por intercesión de la bienaventurada Virgen María, cuyo Corazón inmaculado hemos venerado al celebrar su solemnidad,
+      pt: que, pela intercessão da bem-aventurada Virgem Maria, cujo Coração imaculado veneramos ao celebrar a sua solenidade,
     a-praesentibus:
       en: we may be delivered from present dangers and attain the joys of eternal life.
       es: libres de los peligros presentes, alcancemos los gozos de la vida eterna.

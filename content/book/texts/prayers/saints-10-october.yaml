@@ -164,7 +164,7 @@ sancti-brunonis-confessoris:
     ut-qui:
       en: that we who by sinning have grievously offended Thy majesty may by his merits and prayers obtain the pardon of our sins.
       es: para que quienes, pecando, hemos ofendido gravemente a tu majestad alcancemos por sus méritos y ruegos el perdón de nuestros pecados.
-      pt: para que nós, que, pecando, ofendemos gravemente a vossa majestade, alcancemos pelos seus méritos e preces o perdão dos nossos pecados.
+      pt: para que nós, que com as nossas faltas ofendemos gravemente a vossa majestade, alcancemos pelos seus méritos e preces o perdão dos nossos pecados.
 
 deus-cuius-unigenitus-comparavit:
   from: do:missa/Sancti/10-07:Oratio

@@ -60,7 +60,7 @@ deus-qui-beatum-nicolaum:
     ut-eius:
       en: that by his merits and prayers we may be delivered from the fires of hell.
       es: que por sus méritos y ruegos seamos librados de las llamas del infierno.
-      pt: que, pelos seus méritos e preces, sejamos livres das chamas do inferno.
+      pt: que, pelos seus méritos e preces, sejamos libertados das chamas do inferno.
 
 sanctifica-quaesumus-domine-nicolai:
   from: do:missa/Sancti/12-06:Secreta
