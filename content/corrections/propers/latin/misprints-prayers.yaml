@@ -25,6 +25,11 @@
   reason: A misprint.
   find: lætámur
   replace: lætémur
+- in: do:missa/Sancti/05-01:Secreta
+  language: la
+  reason: A misprint.
+  find: merémur avérte
+  replace: merémur, avérte
 - in: do:missa/Sancti/05-03r:Secreta
   language: la
   reason: A misprint.
@@ -105,6 +110,11 @@
   reason: A misprint.
   find: cui Cor
   replace: qui Cor
+- in: do:missa/Sancti/10-03:Postcommunio
+  language: la
+  reason: A misprint.
+  find: Dómine amóris
+  replace: Dómine, amóris
 - in: do:missa/Sancti/10-07:Postcommunio
   language: la
   reason: A misprint.
@@ -120,6 +130,11 @@
   reason: A misprint.
   find: sempitérna glóriæ
   replace: sempitérnæ glóriæ
+- in: do:missa/Sancti/10-09:Postcommunio
+  language: la
+  reason: A misprint.
+  find: córporis, et
+  replace: córporis et
 - in: do:missa/Sancti/11-29r:Oratio
   language: la
   reason: A misprint.
