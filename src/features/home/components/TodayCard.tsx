@@ -30,7 +30,8 @@ export function TodayCard({ today }: { today: CivilDate }) {
       <AppText variant="capitals" tone="accent">
         {formatDate(today, 'weekdayAndDay')} · {t('home.missal')}
       </AppText>
-      <AppText role="heading" variant="display" tone="onHero">
+      {/* It grows only as far as a bar's text, since at twice its size "Pentecostes" is wider than a phone. */}
+      <AppText role="heading" variant="display" tone="onHero" inBar testID="bar">
         {celebration.name[language]}
       </AppText>
       <View style={styles.rank}>
