@@ -695,7 +695,7 @@ intret-in-conspectu:
   rows:
     intret-in:
       en: 'Let the groaning of those in fetters come before Thee, O Lord: repay our neighbours sevenfold into their bosom: avenge the blood of Thy Saints, which hath been shed.'
-      es: Llegue a tu presencia, Señor, el gemido de los encadenados; devuelve a nuestros vecinos siete veces más en su seno; venga la sangre de tus santos, que ha sido derramada.
+      es: Llegue a tu presencia, Señor, el gemido de los encadenados; devuelve a nuestros vecinos siete veces más en su seno; toma venganza por la sangre de tus santos, que ha sido derramada.
       pt: Chegue à vossa presença, Senhor, o gemido dos acorrentados; retribuí aos nossos vizinhos sete vezes mais no seu seio; vingai o sangue dos vossos santos, que foi derramado.
 
 deus-venerunt-gentes:
