@@ -71,7 +71,7 @@ communion-comedite-pinguia-et-bibite:
   - { text: comedite-pinguia-et-bibite, citation: 2 Esdr 8:10 }
 
 communion-communicantes-christi-passionibus:
-  - { text: communicantes-christi-passionibus, citation: 1 Petr 4:13, alleluias: 1 }
+  - { text: communicantes-christi-passionibus, citation: 1 Petr 4:13 }
 
 communion-confundantur-superbi-quia:
   - { text: confundantur-superbi-quia, citation: 'Ps 118:78, 80' }
@@ -485,9 +485,6 @@ communion-quis-dabit-ex-sion:
 communion-quod-dico-vobis:
   - { text: quod-dico-vobis, citation: Matth 10:27 }
 
-communion-quod-dico-vobis-alleluia:
-  - { text: quod-dico-vobis, citation: Matth 10:27, alleluias: 1 }
-
 communion-quotiescumque-manducabitis-panem:
   - { text: quotiescumque-manducabitis-panem, citation: 1 Cor 11:26-27, alleluias: 1 }
 
@@ -560,6 +557,9 @@ communion-surrexit-dominus-et-apparuit:
 communion-tanto-tempore-vobiscum-philippe:
   - { text: tanto-tempore-vobiscum-philippe, citation: Ioann 14:9-10, alleluias: 2 }
 
+communion-tanto-tempore-vobiscum-philippe-plain:
+  - { text: tanto-tempore-vobiscum-philippe, citation: Ioann 14:9-10, alleluias: none }
+
 communion-tolle-puerum-et-matrem:
   - { text: tolle-puerum-et-matrem, citation: Matth 2:20 }
 
@@ -585,7 +585,7 @@ communion-unam-petii-a-domino:
   - { text: unam-petii-a-domino, citation: Ps 26:4 }
 
 communion-unde-huic-sapientia:
-  - { text: unde-huic-sapientia, citation: Matth 13:54-55, alleluias: 1 }
+  - { text: unde-huic-sapientia, citation: Matth 13:54-55 }
 
 communion-unus-militum-lancea:
   - { text: unus-militum-lancea, citation: Ioann 19:34 }
@@ -630,7 +630,7 @@ communion-visitasti-terram-et-inebriasti:
   - { text: visitasti-terram-et-inebriasti, citation: Ps 64:10 }
 
 communion-vos-estis-lux-mundi:
-  - { text: vos-estis-lux-mundi, citation: 'Matth 5:14, 16', alleluias: 1 }
+  - { text: vos-estis-lux-mundi, citation: 'Matth 5:14, 16' }
 
 communion-vos-qui-secuti:
   - { text: vos-qui-secuti, citation: Matth 19:28 }

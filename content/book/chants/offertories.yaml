@@ -17,7 +17,7 @@ offertory-afferte-domino-patriae:
   - { text: afferte-domino-patriae, citation: Ps 95:7-9 }
 
 offertory-ambulate-in-dilectione:
-  - { text: ambulate-in-dilectione, citation: Ephes 5:2, alleluias: 1 }
+  - { text: ambulate-in-dilectione, citation: Ephes 5:2 }
 
 offertory-angelus-domini-descendit-quaeritis:
   - { text: angelus-domini-descendit-quaeritis, citation: 'Matth 28:2, 5-6', alleluias: 1 }
@@ -74,7 +74,7 @@ offertory-benedixisti-domine-terram-remisisti:
   - { text: benedixisti-domine-terram-remisisti, citation: Ps 84:2-3 }
 
 offertory-bonitas-domini-dei-nostri:
-  - { text: bonitas-domini-dei-nostri, citation: Ps 89:17, alleluias: 1 }
+  - { text: bonitas-domini-dei-nostri, citation: Ps 89:17 }
 
 offertory-bonum-est-confiteri:
   - { text: bonum-est-confiteri, citation: Ps 91:2 }
@@ -311,9 +311,6 @@ offertory-intonuit-de-caelo:
 offertory-inveni-david-servum:
   - { text: inveni-david-servum, citation: Ps 88:21-22 }
 
-offertory-inveni-david-servum-alleluia:
-  - { text: inveni-david-servum, citation: Ps 88:21-22, alleluias: 1 }
-
 offertory-invocavit-altissimum-potentem:
   - { text: invocavit-altissimum-potentem, citation: Eccli 46:6 }
 
@@ -375,9 +372,6 @@ offertory-meditabor-in-mandatis-alleluia:
   - { text: meditabor-in-mandatis, citation: Ps 118:47-48, alleluias: 1 }
 
 offertory-mihi-autem-adhaerere:
-  - { text: mihi-autem-adhaerere, citation: Ps 72:28, alleluias: 1 }
-
-offertory-mihi-autem-adhaerere-plain:
   - { text: mihi-autem-adhaerere, citation: Ps 72:28 }
 
 offertory-mihi-autem-nimis:

@@ -53,7 +53,7 @@ frances-cabrini:
     paschal-alleluia: { text: alleluia-adducentur-regi-virgines-specie-tua, inferred: true }
     tract: { text: tract-audi-filia-et-vide, inferred: true }
     gospel: matth-11-25-30
-    offertory: offertory-mihi-autem-adhaerere-plain
+    offertory: offertory-mihi-autem-adhaerere
     secret: not-held
     communion: communion-venite-ad-me-omnes
     postcommunion: not-held

@@ -219,11 +219,12 @@ mark:
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia
     tract: { text: tract-desiderium-animae-eius, inferred: true }
     gospel: luc-10-1-9
-    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
+    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem-plain
     secret: beati-marci-evangelistae
     communion: communion-laetabitur-iustus-in-domino-plain
     postcommunion: tribuant-nobis-quaesumus
   paschal:
+    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
     communion: communion-laetabitur-iustus-in-domino
 
 cletus-and-marcellinus:

@@ -24,9 +24,9 @@ athanasius:
     paschal-alleluia: alleluia-tu-es-sacerdos-beatus-vir
     tract: tract-beatus-vir-qui-timet
     gospel: matth-10-23-28
-    offertory: offertory-inveni-david-servum-alleluia
+    offertory: offertory-inveni-david-servum
     secret: { text: sancti-confessoris-tui-atque-pietati, name: Athanásii }
-    communion: communion-quod-dico-vobis-alleluia
+    communion: communion-quod-dico-vobis
     postcommunion: { text: deus-fidelium-remunerator-venerandam, name: Athanásii }
 
 alexander-and-companions:
@@ -139,7 +139,7 @@ gordian-and-epimachus:
   pieces:
     introit: introit-sapientiam-sanctorum-narrent
     collect: da-quaesumus-omnipotens-gordiani
-    epistle: apoc-19-1-9
+    epistle: { text: sap-5-16-20, inferred: true }
     gradual: gradual-anima-nostra-sicut
     alleluia: alleluia-iusti-epulentur-et-exsultent
     paschal-alleluia: alleluia-sancti-tui-domine
@@ -151,6 +151,7 @@ gordian-and-epimachus:
     postcommunion: quaesumus-omnipotens-deus-gordiano
   paschal:
     introit: introit-sancti-tui-domine-benedicent
+    epistle: apoc-19-1-9
     gospel: ioann-15-5-11
     offertory: offertory-laetamini-in-domino
     communion: communion-gaudete-iusti-in-domino
@@ -165,10 +166,13 @@ philip-and-james:
     paschal-alleluia: alleluia-confitebuntur-caeli-mirabilia-tanto-tempore
     tract: tract-qui-seminant-in-lacrimis
     gospel: ioann-14-1-13
-    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
+    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem-plain
     secret: munera-domine-quae
-    communion: communion-tanto-tempore-vobiscum-philippe
+    communion: communion-tanto-tempore-vobiscum-philippe-plain
     postcommunion: quaesumus-domine-salutaribus-orationibus
+  paschal:
+    offertory: offertory-confitebuntur-caeli-mirabilia-veritatem
+    communion: communion-tanto-tempore-vobiscum-philippe
 
 nereus-and-companions:
   pieces:

@@ -1,67 +1,78 @@
-import range from 'lodash/range';
+import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
-import uniqBy from 'lodash/uniqBy';
-import { join } from 'node:path';
-import { parse } from 'yaml';
+import xor from 'lodash/xor';
 
-import { readText } from '../../../content/files';
-import { CONTENT } from '../../../content/paths';
-import { dateOfDayNumber, dayNumber } from '../../../src/liturgy/dates';
+import { fold } from '../../../content/finish/words';
+import { dayOf } from '../../../src/liturgy/calendar';
 import { TEXT_LANGUAGES } from '../../../src/liturgy/languages';
-import { massesOn, ordoOf } from '../../../src/liturgy/ordo';
-import { MASS_FORMS } from '../../../src/liturgy/ordo/types';
-import { isSpoken } from '../../../src/liturgy/text';
-import { blocksOf } from './missal';
+import { outlineOfMass } from '../../../src/liturgy/mass';
+import { formularyIds } from '../../../src/liturgy/ordo/catalogue';
+import { isSpoken, withoutSoftHyphens } from '../../../src/liturgy/text';
+import { listedMasses, massesOpenedByName, ordosOf } from '../everyOrdo';
+import { realContent } from '../realContent';
 
-// These years hold an Easter on 23 March (2008) and one on 25 April (2038), and every date on every weekday.
-const DATES = range(dayNumber('2008-01-01'), dayNumber('2039-01-01')).map(dateOfDayNumber);
+const WITHOUT_ALLELUIA = ['septuagesima', 'lent', 'passiontide'];
+/** These two are rites throughout, with no formulary in the book. */
+const WITHOUT_PROPERS = ['good-friday', 'holy-saturday'];
 
 const NINE_PROPERS =
   /^introit collect epistle (gradual |alleluia |tract )+gospel offertory secret communion postcommunion$/;
-const PROPER_WORDS =
-  /^(introit|collect|epistle|gradual|alleluia|tract|gospel|offertory|secret|communion|postcommunion)\//;
+const PROPER = /^(introit|collect|epistle|gradual|alleluia|tract|gospel|offertory|secret|communion|postcommunion)$/;
 
-const ordosOn = (date) => massesOn(date).flatMap(({ id }) => MASS_FORMS.map((form) => ordoOf(date, id, form)));
-const whatIsSaid = (ordo) => JSON.stringify({ ...ordo, date: null, choice: null, title: null, note: null });
-const ORDOS = uniqBy(DATES.flatMap(ordosOn), whatIsSaid);
+const MASSES = ordosOf([...listedMasses(), ...massesOpenedByName()]).map((ordo) => {
+  const outline = outlineOfMass(ordo);
+  return { ...ordo, ids: outline.map(({ id }) => id), keys: outline.map(({ passage }) => passage).filter(Boolean) };
+});
+const ASKED_FOR = [...new Set(MASSES.flatMap(({ keys }) => keys))];
 
-const nameOf = ({ date, choice, form }) => `${date} ${choice.id} ${form}`;
+let book;
+beforeAll(async () => {
+  const passages = await realContent.read((database) =>
+    database.getAllAsync('SELECT key, rows FROM passages JOIN bodies ON bodies.id = body', []),
+  );
+  book = new Map(passages.map(({ key, rows }) => [key, JSON.parse(withoutSoftHyphens(rows))]));
+});
 
-function inspect(ordo, blocks) {
-  const propers = blocks.filter((block) => isSpoken(block) && PROPER_WORDS.test(block.id));
-  return {
-    ordo,
-    propers: uniq(propers.map(({ part }) => part)).join(' '),
-    hasUniqueIds: new Set(blocks.map(({ id }) => id)).size === blocks.length,
-    isTranslated: blocks.every((block) => block.posture || TEXT_LANGUAGES.every((language) => block[language])),
-  };
-}
+const massesWhere = (isFaulty) =>
+  uniq(MASSES.filter(isFaulty).map(({ calendar, date, choice }) => `${calendar} ${date} ${choice.id}`));
+const formulariesOf = (keys) => uniq(keys.flatMap((key) => /^proper\/([^/]+)\/collect$/.exec(key)?.[1] ?? []));
 
-describe('every Mass on offer, low and sung', () => {
-  const masses = [];
-  const those = (isFaulty) => masses.filter(isFaulty).map(({ ordo }) => nameOf(ordo));
+const hasAlleluia = memoize((key) =>
+  book
+    .get(key)
+    .some((row) => isSpoken(row) && TEXT_LANGUAGES.some((each) => /al+elu[iy]a/.test(fold(row[each] ?? '')))),
+);
 
-  beforeAll(async () => {
-    for (const ordo of ORDOS) masses.push(inspect(ordo, await blocksOf(ordo)));
+it('holds just the formularies that the rules declare', () => {
+  expect(xor(formulariesOf([...book.keys()]), formularyIds())).toEqual(WITHOUT_PROPERS);
+});
+
+describe('every Mass, listed or opened by name', () => {
+  it('reaches every formulary', () => {
+    const reached = ASKED_FOR.map((key) => key.replace(/\/paschal$/, ''));
+    expect(xor(formulariesOf(reached), formularyIds())).toEqual(WITHOUT_PROPERS);
   });
 
-  it('reaches every formulary', () => {
-    const formulariesOf = (prayers) => (prayers ? [prayers.formulary, ...formulariesOf(prayers.joined)] : []);
-    const reached = new Set(ORDOS.flatMap((ordo) => [ordo, ...ordo.commemorations]).flatMap(formulariesOf));
-    const listed = Object.keys(parse(readText(join(CONTENT, 'propers/formularies.yaml'))));
-    expect(listed.filter((formulary) => !reached.has(formulary))).toEqual([]);
+  it('asks for no passage that the book lacks', () => {
+    expect(ASKED_FOR.filter((key) => !book.has(key))).toEqual([]);
+  });
+
+  it('has no alleluia from Septuagesima until the Easter Vigil, nor in a Requiem', () => {
+    const isLenten = ({ date, rite }) => WITHOUT_ALLELUIA.includes(dayOf(date).season) && rite !== 'easter-vigil';
+    expect(massesWhere((mass) => (isLenten(mass) || mass.requiem) && mass.keys.some(hasAlleluia))).toEqual([]);
   });
 
   it('has the nine Propers in order, but for Good Friday and the Easter Vigil', () => {
-    const hasAllPropers = ({ rite }) => rite !== 'good-friday' && rite !== 'easter-vigil';
-    expect(those(({ ordo, propers }) => hasAllPropers(ordo) && !NINE_PROPERS.test(propers))).toEqual([]);
+    const hasThem = ({ ids }) => NINE_PROPERS.test(ids.filter((id) => PROPER.test(id)).join(' '));
+    expect(massesWhere((mass) => !WITHOUT_PROPERS.includes(mass.formulary) && !hasThem(mass))).toEqual([]);
   });
 
-  it('gives each block an id of its own', () => {
-    expect(those(({ hasUniqueIds }) => !hasUniqueIds)).toEqual([]);
+  it('gives each step an id of its own', () => {
+    expect(massesWhere(({ ids }) => new Set(ids).size < ids.length)).toEqual([]);
   });
 
-  it('has every row in four languages', () => {
-    expect(those(({ isTranslated }) => !isTranslated)).toEqual([]);
+  it('has every row in four languages, but for the consent at a wedding', () => {
+    const isWhole = (row) => row.posture || TEXT_LANGUAGES.every((language) => row[language]);
+    expect(ASKED_FOR.filter((key) => !book.get(key).every(isWhole))).toEqual(['rite/wedding/consent']);
   });
 });
