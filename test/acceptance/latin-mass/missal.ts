@@ -26,8 +26,8 @@ export function wordsOf(blocks: readonly Block[], language: TextLanguage = 'la')
     .trim();
 }
 
-export async function readMass(date: CivilDate, { mass = 'day', form = 'low' as MassForm } = {}) {
-  const ordo = ordoOf(date, mass, form);
+export async function readMass(date: CivilDate, { mass = 'day', form = 'low' as MassForm, ...options } = {}) {
+  const ordo = ordoOf(date, mass, form, options);
   const blocks = await blocksOf(ordo);
   const inPart = (part: string) => blocks.filter((block) => block.part === part);
   return {

@@ -20,7 +20,7 @@ beforeAll(async () => {
   }
   rows = uniqBy(
     masses.flatMap(({ blocks }) => blocks),
-    'la',
+    ({ la, en, es, pt }) => la + en + es + pt,
   );
 });
 
@@ -35,7 +35,11 @@ it.each(['introit', 'offertory', 'communion'])('ends the %s with an alleluia thr
 
 it('has an alleluia in the Introit or Communion, out of Paschaltide, only on three feasts of the Lord', () => {
   const hasAlleluia = (mass) => alleluias([...mass.part('introit'), ...mass.part('communion')], 'la') > 0;
-  expect(massesWhere((mass) => !mass.paschal && hasAlleluia(mass)).sort()).toEqual(['corpus-christi', 'eucharistic-heart', 'holy-name']);
+  expect(massesWhere((mass) => !mass.paschal && hasAlleluia(mass)).sort()).toEqual([
+    'corpus-christi',
+    'eucharistic-heart',
+    'holy-name',
+  ]);
 });
 
 it('has as many alleluias in each translation of a row as in its Latin', () => {
@@ -53,9 +57,7 @@ it('does not sing the Gradual again at the head of the Tract', () => {
 });
 
 it('leaves no verse number, citation or singer’s mark among the words', () => {
-  expect(rowsWhere((row, language) => /[\d*[\]]|\(\(|\)\)|(^| )[VR]\./.test(`${row.la} ${row[language]}`))).toEqual(
-    [],
-  );
+  expect(rowsWhere((row, language) => /[\d*[\]]|\(\(|\)\)|(^| )[VR]\./.test(`${row.la} ${row[language]}`))).toEqual([]);
 });
 
 it('leaves a blank for a name only in the prayers for the pope and for one who has died', () => {

@@ -1046,11 +1046,11 @@ praesta-quaesumus-domine:
 
 deus-cui-proprium-famuli:
   from: tf:ritual/requiem:1
+  dropAsides: true
   checksum: canizobi
   conclusion: per-dominum
   rows:
     deus-cui:
-      ends: n
       en: TODO
       es: TODO
       pt: TODO
@@ -1106,12 +1106,12 @@ praesta-quaesumus-omnipotens-famuli:
 
 deus-cui-proprium-famulae:
   from: tf:ritual/requiem:1
+  dropAsides: true
   reword: { fámuli tui: fámulæ tuæ }
   checksum: ssfkinvl
   conclusion: per-dominum
   rows:
     deus-cui:
-      ends: n
       en: TODO
       es: TODO
       pt: TODO
@@ -1205,11 +1205,11 @@ munera-quaesumus-domine-famuli:
 
 suscipe-domine-preces-famuli:
   from: tf:ritual/requiem:8
+  dropAsides: true
   checksum: ftefxcyc
   conclusion: per-dominum
   rows:
     suscipe-domine:
-      ends: n
       en: TODO
       es: TODO
       pt: TODO
@@ -1259,12 +1259,12 @@ munera-quaesumus-domine-famulae:
 
 suscipe-domine-preces-famulae:
   from: tf:ritual/requiem:8
+  dropAsides: true
   reword: { fámuli tui: fámulæ tuæ }
   checksum: jfmdoqaa
   conclusion: per-dominum
   rows:
     suscipe-domine:
-      ends: n
       en: TODO
       es: TODO
       pt: TODO
