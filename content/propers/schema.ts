@@ -40,16 +40,16 @@ export type Piece = v.InferOutput<typeof PieceFields>;
 const PieceEntry: v.GenericSchema<unknown, Piece> = v.union([IdAlone, PieceFields]);
 const Pieces = v.record(v.string(), PieceEntry);
 
-const Saint = v.strictObject({
+const SaintFields = v.strictObject({
   /** What stands for the "N." in a prayer of a Common. It stays "N." where the priest supplies the name. */
   name: v.optional(v.strictObject({ en: Words, es: Words, pt: Words })),
   feminine: v.optional(v.boolean()),
 });
-export type Saint = v.InferOutput<typeof Saint>;
+export type Saint = v.InferOutput<typeof SaintFields>;
 
 /** An entry of content/book/masses: for each piece, the id of its chant or text. */
 export const FormularyEntry = v.strictObject({
-  ...Saint.entries,
+  ...SaintFields.entries,
   pieces: Pieces,
   /** The pieces that Paschaltide replaces. */
   paschal: v.optional(Pieces, {}),

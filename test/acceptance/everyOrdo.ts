@@ -22,7 +22,10 @@ function firstOfEachKind(items, traitsOf) {
   });
 }
 
-const seasonTraits = ({ season, celebration, calendar }) => [[calendar], [season, celebration.kind === 'octave']];
+const seasonTraits = ({ season, celebration, calendar }) => [
+  [season, calendar],
+  [season, celebration.kind === 'octave'],
+];
 
 const dayTraits = ({ season, weekday, celebration, commemorations, calendar }) => [
   [season, calendar, celebration.id],
