@@ -57,7 +57,16 @@
   reason: Misprint.
   find: espiritual, (
   replace: espiritual (
-- { in: bible:1 Cor 10:8, language: pt, reason: Misprint., find: foram e, replace: 'foram, e' }
+- in: bible:1 Cor 10:8
+  language: pt
+  reason: As in the Lisbon printing.
+  find: sejamos impuros
+  replace: forniquemos
+- in: bible:1 Cor 10:8
+  language: pt
+  reason: As in the Lisbon printing.
+  find: foram e
+  replace: fornicaram, e
 - in: bible:1 Cor 10:13
   language: pt
   reason: Misprint.

@@ -7,16 +7,18 @@ philipp-4-4-7:
   rows:
     gaudete-in:
       verse: Philipp 4:4
-      es: TODO
+      es: 'Alegraos siempre en el Señor; de nuevo lo digo: alegraos.'
     modestia-vestra:
       verse: Philipp 4:5
-      es: TODO
+      es: 'Vuestra modestia sea conocida de todos los hombres: el Señor está cerca.'
     nihil-solliciti:
       verse: Philipp 4:6
-      es: TODO
+      es: Por nada os inquietéis, sino que en toda oración y súplica, con acción de gracias, sean conocidas vuestras peticiones ante Dios.
     et-pax:
       verse: Philipp 4:7
-      es: TODO
+      en: { reword: { Christ Jesus: Christ Jesus our Lord } }
+      es: Y la paz de Dios, que supera todo entendimiento, guarde vuestros corazones y vuestras inteligencias en Cristo Jesús, nuestro Señor.
+      pt: { reword: { Jesus Cristo: 'Jesus Cristo, nosso Senhor' } }
 
 2-thess-2-1-8:
   from: do:missa/Tempora/Adv3-6:Lectio
@@ -27,28 +29,31 @@ philipp-4-4-7:
   rows:
     rogamus-vos:
       verse: 2 Thess 2:1
-      es: TODO
+      en: { starts: we beseech, reword: { 'you, brethren,': 'you,' } }
+      es: Os rogamos, por la venida de nuestro Señor Jesucristo y por nuestra reunión con Él,
+      pt: { starts: nós vos, reword: { 'rogamos, irmãos,': 'rogamos,' } }
     ut-non:
       verse: 2 Thess 2:2
-      es: TODO
+      es: que no os dejéis apartar fácilmente de vuestro sentir, ni os alarméis, ni por espíritu, ni por palabra, ni por carta supuestamente enviada por nosotros, como si fuera inminente el día del Señor.
     ne-quis:
       verse: 2 Thess 2:3
-      es: TODO
+      es: Que nadie os engañe de ningún modo; porque no será sin que venga primero la apostasía y se manifieste el hombre del pecado, el hijo de la perdición,
     qui-adversatur:
       verse: 2 Thess 2:4
-      es: TODO
+      es: que se opone y se alza sobre todo lo que se llama Dios o es adorado, hasta sentarse en el templo de Dios, mostrándose como si fuera Dios.
     non-retinetis:
       verse: 2 Thess 2:5
-      es: TODO
+      es: ¿No recordáis que, estando todavía entre vosotros, os decía estas cosas?
     et-nunc:
       verse: 2 Thess 2:6
-      es: TODO
+      es: Y ahora sabéis qué es lo que lo detiene, para que se manifieste a su tiempo.
     nam-mysterium:
       verse: 2 Thess 2:7
-      es: TODO
+      es: Porque el misterio de la iniquidad ya está obrando; solo falta que el que ahora retiene siga reteniendo, hasta que sea quitado de en medio.
     et-tunc:
       verse: 2 Thess 2:8
-      es: TODO
+      en: { before: 'him,' }
+      es: Y entonces se manifestará aquel inicuo, a quien el Señor Jesús matará con el soplo de su boca y destruirá con el resplandor de su venida.
 
 gal-4-1-7:
   from: do:missa/Tempora/Nat1-0:Lectio
@@ -59,25 +64,28 @@ gal-4-1-7:
   rows:
     quanto-tempore:
       verse: Gal 4:1
-      es: TODO
+      en: { starts: as long }
+      es: Mientras el heredero es niño, en nada se diferencia de un siervo, aunque es señor de todo,
+      pt: { starts: quanto tempo }
     sed-sub:
       verse: Gal 4:2
-      es: TODO
+      es: sino que está bajo tutores y administradores hasta el tiempo fijado por el padre;
     ita-et:
       verse: Gal 4:3
-      es: TODO
+      es: así también nosotros, cuando éramos niños, servíamos bajo los elementos del mundo.
     at-ubi:
       verse: Gal 4:4
-      es: TODO
+      es: Mas cuando llegó la plenitud del tiempo, envió Dios a su Hijo, nacido de mujer, nacido bajo la ley,
     ut-eos:
       verse: Gal 4:5
-      es: TODO
+      es: para redimir a los que estaban bajo la ley, para que recibiéramos la adopción de hijos.
     quoniam-autem:
       verse: Gal 4:6
-      es: TODO
+      es: 'Y porque sois hijos, envió Dios a vuestros corazones el Espíritu de su Hijo, que clama: Abba, Padre.'
+      pt: { reword: { 'Pai, Pai': 'Abba, Pai' } }
     itaque-iam:
       verse: Gal 4:7
-      es: TODO
+      es: Así pues, ya no es siervo, sino hijo; y si hijo, también heredero por Dios.
 
 col-3-12-17:
   from: do:missa/Tempora/Epi1-0:Lectio
@@ -88,22 +96,26 @@ col-3-12-17:
   rows:
     induite-vos:
       verse: Col 3:12
-      es: TODO
+      en: { reword: { 'on therefore,': 'on,' } }
+      es: Revestíos, como elegidos de Dios, santos y amados, de entrañas de misericordia, de benignidad, de humildad, de modestia, de paciencia,
+      pt: { reword: { Vós pois: 'Vós,' } }
     supportantes-invicem:
       verse: Col 3:13
-      es: TODO
+      es: 'soportándoos unos a otros, y perdonándoos mutuamente si alguno tiene queja contra otro: como el Señor os perdonó, así también vosotros.'
     super-omnia:
       verse: Col 3:14
-      es: TODO
+      es: Y sobre todas estas cosas, tened caridad, que es el vínculo de la perfección;
     et-pax:
       verse: Col 3:15
-      es: TODO
+      es: y exulte en vuestros corazones la paz de Cristo, en la que también fuisteis llamados en un solo cuerpo; y sed agradecidos.
     verbum-christi:
       verse: Col 3:16
-      es: TODO
+      es: La palabra de Cristo habite en vosotros con abundancia, en toda sabiduría; enseñaos y amonestaos unos a otros con salmos, himnos y cánticos espirituales, cantando a Dios con gracia en vuestros corazones.
     omne-quodcumque:
       verse: Col 3:17
-      es: TODO
+      en: { reword: { by him: by Jesus Christ our Lord } }
+      es: Todo cuanto hacéis, de palabra o de obra, hacedlo todo en el nombre del Señor Jesucristo, dando gracias a Dios Padre por Jesucristo, nuestro Señor.
+      pt: { reword: { por ele graças a Deus e Pai: 'graças a Deus e Pai por Jesus Cristo, nosso Senhor' } }
 
 1-thess-1-2-10:
   from: do:missa/Tempora/Epi6-0:Lectio
@@ -114,31 +126,34 @@ col-3-12-17:
   rows:
     gratias-agimus:
       verse: 1 Thess 1:2
-      es: TODO
+      en: { starts: We give }
+      es: Damos siempre gracias a Dios por todos vosotros, haciendo memoria de vosotros sin cesar en nuestras oraciones,
+      pt: { starts: Sempre }
     memores-operis:
       verse: 1 Thess 1:3
-      es: TODO
+      es: acordándonos, ante Dios, nuestro Padre, de la obra de vuestra fe, y del trabajo, y de la caridad, y de la constancia de la esperanza en nuestro Señor Jesucristo;
     scientes-fratres:
       verse: 1 Thess 1:4
-      es: TODO
+      es: conociendo, hermanos amados de Dios, vuestra elección;
     quia-evangelium:
       verse: 1 Thess 1:5
-      es: TODO
+      es: porque nuestro Evangelio no llegó a vosotros solo con palabras, sino también con poder, y con el Espíritu Santo, y con gran plenitud, como sabéis de qué modo estuvimos entre vosotros por vuestro bien.
     et-vos:
       verse: 1 Thess 1:6
-      es: TODO
+      es: Y vosotros os hicisteis imitadores nuestros y del Señor, acogiendo la palabra en medio de mucha tribulación, con gozo del Espíritu Santo,
     ita-ut:
       verse: 1 Thess 1:7
-      es: TODO
+      es: de modo que habéis llegado a ser modelo para todos los creyentes en Macedonia y en Acaya.
     a-vobis:
       verse: 1 Thess 1:8
-      es: TODO
+      es: Porque desde vosotros se ha difundido la palabra del Señor; y no solo en Macedonia y en Acaya, sino que a todo lugar ha llegado vuestra fe en Dios, de modo que no necesitamos decir nada.
+      pt: { reword: { com grande boato por: por } }
     ipsi-enim:
       verse: 1 Thess 1:9
-      es: TODO
+      es: Pues ellos mismos cuentan de nosotros qué entrada tuvimos entre vosotros, y cómo os convertisteis de los ídolos a Dios, para servir al Dios vivo y verdadero,
     et-exspectare:
       verse: 1 Thess 1:10
-      es: TODO
+      es: y esperar de los cielos a su Hijo, a quien resucitó de entre los muertos, a Jesús, que nos libró de la ira venidera.
 
 1-thess-5-14-23:
   from: do:missa/Tempora/Quad1-6:Lectio
@@ -149,34 +164,36 @@ col-3-12-17:
   rows:
     rogamus-vos:
       verse: 1 Thess 5:14
-      es: TODO
+      en: { starts: we beseech, reword: { 'you, brethren,': 'you,' } }
+      es: 'Os rogamos: corregid a los inquietos, consolad a los pusilánimes, sostened a los débiles, sed pacientes con todos.'
+      pt: { reword: { 'vos também, irmãos,': vos } }
     videte-ne:
       verse: 1 Thess 5:15
-      es: TODO
+      es: Mirad que nadie devuelva a otro mal por mal; antes bien, buscad siempre el bien, unos con otros y con todos.
     semper-gaudete:
       verse: 1 Thess 5:16
-      es: TODO
+      es: Estad siempre alegres.
     sine-intermissione:
       verse: 1 Thess 5:17
-      es: TODO
+      es: Orad sin cesar.
     in-omnibus:
       verse: 1 Thess 5:18
-      es: TODO
+      es: En todo dad gracias, porque esta es la voluntad de Dios en Cristo Jesús para todos vosotros.
     spiritum-nolite:
       verse: 1 Thess 5:19
-      es: TODO
+      es: No apaguéis el Espíritu.
     prophetias-nolite:
       verse: 1 Thess 5:20
-      es: TODO
+      es: No despreciéis las profecías.
     omnia-autem:
       verse: 1 Thess 5:21
-      es: TODO
+      es: Examinadlo todo; quedaos con lo bueno.
     ab-omni:
       verse: 1 Thess 5:22
-      es: TODO
+      es: Absteneos de toda apariencia de mal.
     ipse-autem:
       verse: 1 Thess 5:23
-      es: TODO
+      es: Y el mismo Dios de la paz os santifique en todo, para que vuestro espíritu entero, y el alma y el cuerpo, se conserven sin reproche en la venida de nuestro Señor Jesucristo.
 
 1-thess-4-1-7:
   from: do:missa/Tempora/Quad2-0:Lectio
@@ -188,26 +205,29 @@ col-3-12-17:
   rows:
     rogamus-vos:
       verse: 1 Thess 4:1
-      es: TODO
+      en: { starts: we pray }
+      es: Os rogamos y suplicamos en el Señor Jesús que, según aprendisteis de nosotros cómo debéis caminar y agradar a Dios, así caminéis, para que abundéis más.
+      pt: { starts: 'nós, irmãos', reword: { 'nós, irmãos,': nós } }
     scitis-enim:
       verse: 1 Thess 4:2
-      es: TODO
+      es: Porque sabéis qué preceptos os di por el Señor Jesús.
     haec-est:
       verse: 1 Thess 4:3
-      es: TODO
+      es: 'Pues esta es la voluntad de Dios, vuestra santificación: que os abstengáis de la fornicación;'
     ut-sciat:
       verse: 1 Thess 4:4
-      es: TODO
+      es: que cada uno de vosotros sepa poseer su propio cuerpo en santificación y honor,
     non-in:
       verse: 1 Thess 4:5
-      es: TODO
+      es: no con la pasión del deseo, como los gentiles, que no conocen a Dios;
+      pt: { reword: { efeito: afeto } }
     et-ne:
       verse: 1 Thess 4:6
-      es: TODO
+      es: y que nadie atropelle ni engañe a su hermano en los negocios; porque el Señor es vengador de todas estas cosas, como ya os dijimos y atestiguamos.
     non-enim:
       ends: sanctificationem
       verse: 1 Thess 4:7
-      es: TODO
+      es: Porque no nos llamó Dios a la impureza, sino a la santificación.
 
 ephes-5-1-9:
   from: do:missa/Tempora/Quad3-0:Lectio
@@ -218,31 +238,34 @@ ephes-5-1-9:
   rows:
     estote-imitatores:
       verse: Ephes 5:1
-      es: TODO
+      en: { reword: { ye therefore: ye } }
+      es: Sed imitadores de Dios, como hijos amadísimos;
+      pt: { reword: { Sede pois: Sede } }
     et-ambulate:
       verse: Ephes 5:2
-      es: TODO
+      es: y caminad en el amor, como también Cristo nos amó y se entregó a sí mismo por nosotros, como oblación y hostia a Dios en olor de suavidad.
     fornicatio-autem:
       verse: Ephes 5:3
-      es: TODO
+      es: Y la fornicación, y toda impureza o avaricia, ni se nombre entre vosotros, como conviene a los santos;
     aut-turpitudo:
       verse: Ephes 5:4
-      es: TODO
+      es: ni la indecencia, ni las palabras necias, ni las bufonadas, que no vienen al caso; sino más bien la acción de gracias.
     hoc-enim:
       verse: Ephes 5:5
-      es: TODO
+      es: 'Porque sabed y entended esto: que ningún fornicador, o impuro, o avaro (lo cual es servir a los ídolos), tiene herencia en el reino de Cristo y de Dios.'
+      pt: { reword: { 'ídolos, não tem': 'ídolos, tem' } }
     nemo-vos:
       verse: Ephes 5:6
-      es: TODO
+      es: Que nadie os engañe con palabras vanas, pues por estas cosas viene la ira de Dios sobre los hijos de la incredulidad.
     nolite-ergo:
       verse: Ephes 5:7
-      es: TODO
+      es: No tengáis, pues, parte con ellos.
     eratis-enim:
       verse: Ephes 5:8
-      es: TODO
+      es: Porque en otro tiempo erais tinieblas, mas ahora sois luz en el Señor. Caminad como hijos de la luz;
     fructus-enim:
       verse: Ephes 5:9
-      es: TODO
+      es: porque el fruto de la luz está en toda bondad y justicia y verdad.
 
 gal-4-22-31:
   from: do:missa/Tempora/Quad4-0:Lectio
@@ -253,34 +276,36 @@ gal-4-22-31:
   rows:
     scriptum-est:
       verse: Gal 4:22
-      es: TODO
+      en: { starts: it is written }
+      es: 'Está escrito que Abrahán tuvo dos hijos: uno de la esclava y otro de la libre.'
+      pt: { starts: está escrito }
     sed-qui:
       verse: Gal 4:23
-      es: TODO
+      es: Pero el de la esclava nació según la carne; y el de la libre, en virtud de la promesa;
     quae-sunt:
       verse: Gal 4:24
-      es: TODO
+      es: lo cual está dicho en alegoría. Porque estos son los dos testamentos. Uno, en el monte Sinaí, que engendra para la servidumbre, y es Agar;
     sina-enim:
       verse: Gal 4:25
-      es: TODO
+      es: pues el Sinaí es un monte de Arabia, que corresponde a la Jerusalén de ahora, la cual es esclava con sus hijos.
     illa-autem:
       verse: Gal 4:26
-      es: TODO
+      es: Mas la Jerusalén de arriba es libre, y ella es nuestra madre.
     scriptum-est-enim:
       verse: Gal 4:27
-      es: TODO
+      es: 'Porque está escrito: Alégrate, estéril, que no das a luz; prorrumpe y clama, tú que no tienes dolores de parto; porque son muchos los hijos de la abandonada, más que los de la que tiene marido.'
     nos-autem:
       verse: Gal 4:28
-      es: TODO
+      es: Y nosotros, hermanos, somos, como Isaac, hijos de la promesa.
     sed-quomodo:
       verse: Gal 4:29
-      es: TODO
+      es: Pero, así como entonces el que había nacido según la carne perseguía al nacido según el espíritu, así también ahora.
     sed-quid:
       verse: Gal 4:30
-      es: TODO
+      es: Mas ¿qué dice la Escritura? Echa a la esclava y a su hijo, porque no será heredero el hijo de la esclava con el hijo de la libre.
     itaque-fratres:
       verse: Gal 4:31
-      es: TODO
+      es: Así pues, hermanos, no somos hijos de la esclava, sino de la libre, con la libertad con que Cristo nos ha liberado.
 
 hebr-9-11-15:
   from: do:missa/Tempora/Quad5-0:Lectio
@@ -292,20 +317,22 @@ hebr-9-11-15:
   rows:
     christus-assistens:
       verse: Hebr 9:11
-      es: TODO
+      en: { starts: Christ }
+      es: Cristo, presentándose como pontífice de los bienes futuros, a través de un tabernáculo más amplio y más perfecto, no hecho a mano, esto es, no de esta creación,
+      pt: { starts: estando }
     neque-per:
       verse: Hebr 9:12
-      es: TODO
+      es: y no por sangre de machos cabríos o de becerros, sino por su propia sangre, entró una sola vez en el Santuario, habiendo obtenido una redención eterna.
     si-enim:
       verse: Hebr 9:13
-      es: TODO
+      es: Porque, si la sangre de machos cabríos y de toros, y la ceniza de una becerra, rociada, santifica a los manchados para la purificación de la carne,
     quanto-magis:
       verse: Hebr 9:14
-      es: TODO
+      es: ¿cuánto más la sangre de Cristo, que por el Espíritu Santo se ofreció a sí mismo inmaculado a Dios, purificará nuestra conciencia de las obras muertas, para servir al Dios vivo?
     et-ideo:
       ends: hereditatis
       verse: Hebr 9:15
-      es: TODO
+      es: 'Y por eso es mediador del nuevo testamento: para que, interviniendo la muerte para redención de las transgresiones que había bajo el primer testamento, los que han sido llamados reciban la promesa de la herencia eterna.'
 
 philipp-2-5-11:
   from: do:missa/Tempora/Quad6-0r:Lectio
@@ -316,27 +343,27 @@ philipp-2-5-11:
   rows:
     hoc-enim:
       verse: Philipp 2:5
-      es: TODO
+      es: Tened, pues, en vosotros el mismo sentir que hubo en Cristo Jesús,
     qui-cum:
       verse: Philipp 2:6
-      es: TODO
+      es: el cual, existiendo en forma de Dios, no consideró usurpación el ser igual a Dios,
     sed-semetipsum:
       verse: Philipp 2:7
-      es: TODO
+      es: sino que se anonadó a sí mismo, tomando forma de siervo, hecho semejante a los hombres, y hallado en su porte como hombre.
     humiliavit-semetipsum:
       verse: Philipp 2:8
-      es: TODO
+      es: Se humilló a sí mismo, hecho obediente hasta la muerte, y muerte de cruz.
     propter-quod:
       verse: Philipp 2:9
-      es: TODO
+      es: Por lo cual también Dios lo exaltó, y le dio el nombre que está sobre todo nombre,
     ut-in:
       verse: Philipp 2:10
       cue: genuflect
-      es: TODO
+      es: para que al nombre de Jesús se doble toda rodilla en los cielos, en la tierra y en los infiernos,
     et-omnis:
       verse: Philipp 2:11
       cue: sit
-      es: TODO
+      es: y toda lengua confiese que el Señor Jesucristo está en la gloria de Dios Padre.
 
 ephes-4-7-13:
   from: do:missa/Tempora/Pasc5-3:Lectio
@@ -347,25 +374,27 @@ ephes-4-7-13:
   rows:
     unicuique-nostrum:
       verse: Ephes 4:7
-      es: TODO
+      en: { starts: to every }
+      es: A cada uno de nosotros le ha sido dada la gracia según la medida del don de Cristo.
+      pt: { starts: a cada }
     propter-quod:
       verse: Ephes 4:8
-      es: TODO
+      es: 'Por lo cual dice: Subiendo a lo alto, llevó cautiva la cautividad; dio dones a los hombres.'
     quod-autem:
       verse: Ephes 4:9
-      es: TODO
+      es: Y eso de que subió, ¿qué es, sino que también bajó primero a las partes inferiores de la tierra?
     qui-descendit:
       verse: Ephes 4:10
-      es: TODO
+      es: El que bajó es el mismo que subió sobre todos los cielos, para llenarlo todo.
     et-ipse:
       verse: Ephes 4:11
-      es: TODO
+      es: Y Él mismo dio a unos como apóstoles, a otros como profetas, a otros como evangelistas, a otros como pastores y doctores,
     ad-consummationem:
       verse: Ephes 4:12
-      es: TODO
+      es: para la perfección de los santos, para la obra del ministerio, para la edificación del cuerpo de Cristo,
     donec-occurramus:
       verse: Ephes 4:13
-      es: TODO
+      es: hasta que lleguemos todos a la unidad de la fe y del conocimiento del Hijo de Dios, al varón perfecto, a la medida de la edad de la plenitud de Cristo.
 
 ephes-3-8-12:
   from: do:missa/Tempora/Pent02-5:Lectio
@@ -376,37 +405,37 @@ ephes-3-8-12:
   rows:
     mihi-omnium:
       verse: Ephes 3:8
-      es: TODO
+      es: 'A mí, el menor de todos los santos, me ha sido dada esta gracia: anunciar entre los gentiles las inescrutables riquezas de Cristo,'
     et-illuminare:
       verse: Ephes 3:9
-      es: TODO
+      es: e iluminar a todos sobre cuál es la dispensación del misterio escondido desde los siglos en Dios, que creó todas las cosas;
     ut-innotescat:
       verse: Ephes 3:10
-      es: TODO
+      es: para que la multiforme sabiduría de Dios se dé a conocer, por medio de la Iglesia, a los principados y potestades en los cielos,
     secundum-praefinitionem:
       verse: Ephes 3:11
-      es: TODO
+      es: según el designio eterno que realizó en Cristo Jesús, nuestro Señor,
     in-quo:
       verse: Ephes 3:12
-      es: TODO
+      es: en quien tenemos seguridad y acceso confiado por la fe en Él.
     huius-rei:
       verse: Ephes 3:14
-      es: TODO
+      es: Por esta causa doblo mis rodillas ante el Padre de nuestro Señor Jesucristo,
     ex-quo:
       verse: Ephes 3:15
-      es: TODO
+      es: de quien toma nombre toda paternidad en los cielos y en la tierra,
     ut-det:
       verse: Ephes 3:16
-      es: TODO
+      es: para que os conceda, según las riquezas de su gloria, ser fortalecidos con poder por su Espíritu en el hombre interior,
     christum-habitare:
       verse: Ephes 3:17
-      es: TODO
+      es: y que Cristo habite por la fe en vuestros corazones, estando arraigados y cimentados en la caridad,
     ut-possitis:
       verse: Ephes 3:18
-      es: TODO
+      es: para que podáis comprender con todos los santos cuál es la anchura y la longitud, la altura y la profundidad,
     scire-etiam:
       verse: Ephes 3:19
-      es: TODO
+      es: y conocer también la caridad de Cristo, que supera toda ciencia, para que seáis colmados hasta toda la plenitud de Dios.
 
 hebr-9-2-12:
   from: do:missa/Tempora/093-6:Lectio
@@ -417,37 +446,39 @@ hebr-9-2-12:
   rows:
     tabernaculum-factum:
       verse: Hebr 9:2
-      es: TODO
+      en: { starts: there was }
+      es: Se construyó un primer tabernáculo, en el que estaban los candelabros, y la mesa, y los panes de la proposición; es el que se llama el Santo.
+      pt: { starts: no Tab }
     post-velamentum:
       verse: Hebr 9:3
-      es: TODO
+      es: Y tras el segundo velo, el tabernáculo que se llama el Santo de los Santos,
     aureum-habens:
       verse: Hebr 9:4
-      es: TODO
+      es: que tenía un incensario de oro, y el arca de la alianza, cubierta de oro por todas partes, en la que estaba una urna de oro con el maná, y la vara de Aarón, que había reverdecido, y las tablas de la alianza;
     superque-eam:
       verse: Hebr 9:5
-      es: TODO
+      es: y sobre ella estaban los querubines de la gloria, que cubrían con su sombra el propiciatorio; de lo cual no hay que hablar ahora en detalle.
     his-vero:
       verse: Hebr 9:6
-      es: TODO
+      es: Dispuestas así estas cosas, en el primer tabernáculo entraban siempre los sacerdotes, cumpliendo los oficios de los sacrificios;
     in-secundo:
       verse: Hebr 9:7
-      es: TODO
+      es: pero en el segundo, solo el pontífice, una vez al año, no sin sangre, que ofrece por su ignorancia y por la del pueblo;
     hoc-significante:
       verse: Hebr 9:8
-      es: TODO
+      es: dando a entender con esto el Espíritu Santo que aún no se había manifestado el camino del Santuario, mientras seguía en pie el primer tabernáculo.
     quae-parabola:
       verse: Hebr 9:9
-      es: TODO
+      es: 'Lo cual es una parábola del tiempo presente: según ella se ofrecen dones y víctimas que no pueden hacer perfecto en la conciencia al que da culto, pues consisten solo en comidas y en bebidas,'
     et-variis:
       verse: Hebr 9:10
-      es: TODO
+      es: y en diversas abluciones, y en preceptos de la carne, impuestos hasta el tiempo de la corrección.
     christus-autem:
       verse: Hebr 9:11
-      es: TODO
+      es: Pero Cristo, presentándose como pontífice de los bienes futuros, a través de un tabernáculo más amplio y más perfecto, no hecho a mano, esto es, no de esta creación,
     neque-per:
       verse: Hebr 9:12
-      es: TODO
+      es: y no por sangre de machos cabríos o de becerros, sino por su propia sangre, entró una sola vez en el Santuario, habiendo obtenido una redención eterna.
 
 gal-3-16-22:
   from: do:missa/Tempora/Pent13-0:Lectio
@@ -458,25 +489,26 @@ gal-3-16-22:
   rows:
     abrahae-dictae:
       verse: Gal 3:16
-      es: TODO
+      es: 'A Abrahán fueron hechas las promesas, y a su descendencia. No dice: Y a las descendencias, como de muchos; sino como de uno solo: Y a tu descendencia, que es Cristo.'
     hoc-autem:
       verse: Gal 3:17
-      es: TODO
+      es: 'Y digo esto: a un testamento confirmado por Dios no lo anula la ley, hecha cuatrocientos treinta años después, hasta dejar sin efecto la promesa.'
     nam-si:
       verse: Gal 3:18
-      es: TODO
+      es: Porque, si la herencia viene de la ley, ya no viene de la promesa. Pero a Abrahán se la dio Dios por la promesa.
+      pt: { reword: { a esperança: a herança } }
     quid-igitur:
       verse: Gal 3:19
-      es: TODO
+      es: ¿Para qué, pues, la ley? Fue puesta a causa de las transgresiones, hasta que viniera la descendencia a quien había hecho la promesa, y fue dispuesta por medio de ángeles en mano de un mediador.
     mediator-autem:
       verse: Gal 3:20
-      es: TODO
+      es: Ahora bien, el mediador no lo es de uno solo; y Dios es uno solo.
     lex-ergo:
       verse: Gal 3:21
-      es: TODO
+      es: ¿Va, pues, la ley contra las promesas de Dios? De ningún modo. Porque, si se hubiera dado una ley que pudiera dar vida, verdaderamente la justicia vendría de la ley.
     sed-conclusit:
       verse: Gal 3:22
-      es: TODO
+      es: Pero la Escritura lo encerró todo bajo el pecado, para que la promesa se diera a los creyentes por la fe en Jesucristo.
 
 gal-5-16-24:
   from: do:missa/Tempora/Pent14-0:Lectio
@@ -487,31 +519,33 @@ gal-5-16-24:
   rows:
     spiritu-ambulate:
       verse: Gal 5:16
-      es: TODO
+      en: { starts: walk }
+      es: Caminad según el espíritu, y no cumpliréis los deseos de la carne.
+      pt: { starts: Andai }
     caro-enim:
       verse: Gal 5:17
-      es: TODO
+      es: Porque la carne desea contra el espíritu, y el espíritu contra la carne; pues estos se oponen entre sí, para que no hagáis todo lo que queréis.
     quod-si:
       verse: Gal 5:18
-      es: TODO
+      es: Pero si sois guiados por el espíritu, no estáis bajo la ley.
     manifesta-sunt:
       verse: Gal 5:19
-      es: TODO
+      es: 'Manifiestas son las obras de la carne, que son: fornicación, impureza, deshonestidad, lujuria,'
     idolorum-servitus:
       verse: Gal 5:20
-      es: TODO
+      es: idolatría, hechicerías, enemistades, contiendas, celos, iras, riñas, disensiones, sectas,
     invidiae-homicidia:
       verse: Gal 5:21
-      es: TODO
+      es: envidias, homicidios, embriagueces, comilonas y cosas semejantes; sobre las cuales os prevengo, como ya os previne, que los que tales cosas hacen no alcanzarán el reino de Dios.
     fructus-autem:
       verse: Gal 5:22
-      es: TODO
+      es: 'Mas el fruto del Espíritu es: caridad, gozo, paz, paciencia, benignidad, bondad, longanimidad,'
     mansuetudo-fides:
       verse: Gal 5:23
-      es: TODO
+      es: mansedumbre, fe, modestia, continencia, castidad. Contra tales cosas no hay ley.
     qui-autem:
       verse: Gal 5:24
-      es: TODO
+      es: Y los que son de Cristo han crucificado su carne con los vicios y las concupiscencias.
 
 gal-5-25-26:
   from: do:missa/Tempora/Pent15-0:Lectio
@@ -522,40 +556,40 @@ gal-5-25-26:
   rows:
     si-spiritu:
       verse: Gal 5:25
-      es: TODO
+      es: Si vivimos por el espíritu, caminemos también según el espíritu.
     non-efficiamur:
       verse: Gal 5:26
-      es: TODO
+      es: No nos hagamos codiciosos de vanagloria, provocándonos unos a otros, envidiándonos unos a otros.
     fratres-et:
       verse: Gal 6:1
-      es: TODO
+      es: Hermanos, aun si un hombre es sorprendido en alguna falta, vosotros, que sois espirituales, instruidlo con espíritu de mansedumbre, mirándote a ti mismo, no sea que también tú seas tentado.
     alter-alterius:
       verse: Gal 6:2
-      es: TODO
+      es: Llevad los unos las cargas de los otros, y así cumpliréis la ley de Cristo.
     nam-si:
       verse: Gal 6:3
-      es: TODO
+      es: Porque, si alguno cree ser algo, no siendo nada, él mismo se engaña.
     opus-autem:
       verse: Gal 6:4
-      es: TODO
+      es: Examine cada uno su obra, y así tendrá gloria solo en sí mismo, y no en otro.
     unusquisque-enim:
       verse: Gal 6:5
-      es: TODO
+      es: Porque cada uno llevará su propia carga.
     communicet-autem:
       verse: Gal 6:6
-      es: TODO
+      es: Y el que es instruido en la palabra comparta todos sus bienes con el que lo instruye.
     nolite-errare:
       verse: Gal 6:7
-      es: TODO
+      es: 'No os engañéis: de Dios nadie se burla.'
     quae-enim:
       verse: Gal 6:8
-      es: TODO
+      es: Porque lo que el hombre siembre, eso también segará. Pues el que siembra en su carne, de la carne segará corrupción; mas el que siembra en el espíritu, del espíritu segará vida eterna.
     bonum-autem:
       verse: Gal 6:9
-      es: TODO
+      es: No desfallezcamos en hacer el bien, porque a su tiempo segaremos, si no desfallecemos.
     ergo-dum:
       verse: Gal 6:10
-      es: TODO
+      es: Así pues, mientras tenemos tiempo, hagamos el bien a todos, pero sobre todo a los de la familia de la fe.
 
 ephes-3-13-21:
   from: do:missa/Tempora/Pent16-0:Lectio
@@ -566,31 +600,33 @@ ephes-3-13-21:
   rows:
     obsecro-vos:
       verse: Ephes 3:13
-      es: TODO
+      en: { starts: I pray }
+      es: Os ruego que no desfallezcáis por las tribulaciones que paso por vosotros, que son vuestra gloria.
+      pt: { starts: eu vos }
     huius-rei:
       verse: Ephes 3:14
-      es: TODO
+      es: Por esta causa doblo mis rodillas ante el Padre de nuestro Señor Jesucristo,
     ex-quo:
       verse: Ephes 3:15
-      es: TODO
+      es: de quien toma nombre toda paternidad en los cielos y en la tierra,
     ut-det:
       verse: Ephes 3:16
-      es: TODO
+      es: para que os conceda, según las riquezas de su gloria, ser fortalecidos con poder por su Espíritu en el hombre interior,
     christum-habitare:
       verse: Ephes 3:17
-      es: TODO
+      es: y que Cristo habite por la fe en vuestros corazones, estando arraigados y cimentados en la caridad,
     ut-possitis:
       verse: Ephes 3:18
-      es: TODO
+      es: para que podáis comprender con todos los santos cuál es la anchura y la longitud, la altura y la profundidad,
     scire-etiam:
       verse: Ephes 3:19
-      es: TODO
+      es: y conocer también la caridad de Cristo, que supera toda ciencia, para que seáis colmados hasta toda la plenitud de Dios.
     ei-autem:
       verse: Ephes 3:20
-      es: TODO
+      es: Y a Aquel que es poderoso para hacerlo todo mucho más abundantemente de lo que pedimos o entendemos, según el poder que obra en nosotros,
     ipsi-gloria:
       verse: Ephes 3:21
-      es: TODO
+      es: a Él la gloria en la Iglesia y en Cristo Jesús, por todas las generaciones de los siglos de los siglos. Amén.
 
 ephes-4-1-6:
   from: do:missa/Tempora/Pent17-0:Lectio
@@ -601,22 +637,26 @@ ephes-4-1-6:
   rows:
     obsecro-vos:
       verse: Ephes 4:1
-      es: TODO
+      en: { reword: { 'I therefore,': 'I,' } }
+      es: Os ruego yo, prisionero en el Señor, que caminéis de manera digna de la vocación con que habéis sido llamados,
+      pt: { starts: vos rogo, reword: { vos rogo: rogo-vos } }
     cum-omni:
       verse: Ephes 4:2
-      es: TODO
+      es: con toda humildad y mansedumbre, con paciencia, soportándoos unos a otros en la caridad,
     solliciti-servare:
       verse: Ephes 4:3
-      es: TODO
+      es: solícitos por conservar la unidad del espíritu en el vínculo de la paz.
     unum-corpus:
       verse: Ephes 4:4
-      es: TODO
+      es: Un solo cuerpo y un solo espíritu, como habéis sido llamados en una sola esperanza de vuestra vocación.
     unus-dominus:
       verse: Ephes 4:5
-      es: TODO
+      es: Un solo Señor, una sola fe, un solo bautismo.
     unus-deus:
       verse: Ephes 4:6
-      es: TODO
+      en: { reword: { in us all.: in us all. Who is blessed for ever and ever. Amen. } }
+      es: Un solo Dios y Padre de todos, que está sobre todos, y por todas las cosas, y en todos nosotros. Él es bendito por los siglos de los siglos. Amén.
+      pt: { reword: { todos nós.: todos nós. O qual é bendito pelos séculos dos séculos. Amém. } }
 
 ephes-4-23-28:
   from: do:missa/Tempora/Pent19-0:Lectio
@@ -627,22 +667,24 @@ ephes-4-23-28:
   rows:
     renovamini-spiritu:
       verse: Ephes 4:23
-      es: TODO
+      en: { starts: be renewed }
+      es: Renovaos en el espíritu de vuestra mente,
+      pt: { reword: { vos pois: vos } }
     et-induite:
       verse: Ephes 4:24
-      es: TODO
+      es: y revestíos del hombre nuevo, que ha sido creado según Dios en la justicia y en la santidad de la verdad.
     propter-quod:
       verse: Ephes 4:25
-      es: TODO
+      es: Por eso, dejando la mentira, hablad la verdad cada uno con su prójimo, porque somos miembros unos de otros.
     irascimini-et:
       verse: Ephes 4:26
-      es: TODO
+      es: Airaos, y no pequéis; no se ponga el sol sobre vuestra ira.
     nolite-locum:
       verse: Ephes 4:27
-      es: TODO
+      es: No deis lugar al diablo.
     qui-furabatur:
       verse: Ephes 4:28
-      es: TODO
+      es: El que robaba, no robe más; antes bien, trabaje, haciendo con sus manos lo que es bueno, para tener qué dar al que padece necesidad.
 
 ephes-5-15-21:
   from: do:missa/Tempora/Pent20-0:Lectio
@@ -653,25 +695,27 @@ ephes-5-15-21:
   rows:
     videte-quomodo:
       verse: Ephes 5:15
-      es: TODO
+      en: { reword: { 'See therefore, brethren,': See } }
+      es: 'Mirad con qué cautela camináis: no como necios,'
+      pt: { starts: vede, reword: { 'vede, irmãos,': vede } }
     sed-ut:
       verse: Ephes 5:16
-      es: TODO
+      es: sino como sabios, redimiendo el tiempo, porque los días son malos.
     propterea-nolite:
       verse: Ephes 5:17
-      es: TODO
+      es: Por eso no seáis imprudentes, sino entended cuál es la voluntad de Dios.
     et-nolite:
       verse: Ephes 5:18
-      es: TODO
+      es: Y no os embriaguéis con vino, en el que hay lujuria, sino llenaos del Espíritu Santo,
     loquentes-vobismetipsis:
       verse: Ephes 5:19
-      es: TODO
+      es: hablando entre vosotros con salmos e himnos y cánticos espirituales, cantando y salmodiando al Señor en vuestros corazones,
     gratias-agentes:
       verse: Ephes 5:20
-      es: TODO
+      es: dando siempre gracias por todo a Dios Padre, en el nombre de nuestro Señor Jesucristo.
     subiecti-invicem:
       verse: Ephes 5:21
-      es: TODO
+      es: Estad sujetos unos a otros en el temor de Cristo.
 
 ephes-6-10-17:
   from: do:missa/Tempora/Pent21-0:Lectio
@@ -682,28 +726,30 @@ ephes-6-10-17:
   rows:
     confortamini-in:
       verse: Ephes 6:10
-      es: TODO
+      en: { starts: be strengthened }
+      es: Fortaleceos en el Señor y en el poder de su fuerza.
+      pt: { starts: fortalecei }
     induite-vos:
       verse: Ephes 6:11
-      es: TODO
+      es: Revestíos de la armadura de Dios, para que podáis manteneros firmes contra las asechanzas del diablo.
     quoniam-non:
       verse: Ephes 6:12
-      es: TODO
+      es: Porque nuestra lucha no es contra la carne y la sangre, sino contra los príncipes y las potestades, contra los que rigen el mundo de estas tinieblas, contra los espíritus de maldad en las alturas.
     propterea-accipite:
       verse: Ephes 6:13
-      es: TODO
+      es: Por eso, tomad la armadura de Dios, para que podáis resistir en el día malo y manteneros firmes, perfectos en todo.
     state-ergo:
       verse: Ephes 6:14
-      es: TODO
+      es: Estad, pues, firmes, ceñida vuestra cintura con la verdad, y revestidos de la coraza de la justicia,
     et-calceati:
       verse: Ephes 6:15
-      es: TODO
+      es: y calzados los pies con la preparación del Evangelio de la paz;
     in-omnibus:
       verse: Ephes 6:16
-      es: TODO
+      es: tomando en todo el escudo de la fe, con el que podáis apagar todos los dardos encendidos del maligno;
     et-galeam:
       verse: Ephes 6:17
-      es: TODO
+      es: y tomad el yelmo de la salvación, y la espada del espíritu, que es la palabra de Dios.
 
 philipp-1-6-11:
   from: do:missa/Tempora/Pent22-0:Lectio
@@ -714,22 +760,24 @@ philipp-1-6-11:
   rows:
     confidimus-in:
       verse: Philipp 1:6
-      es: TODO
+      en: { reword: { Being confident of this very thing: We are confident in the Lord Jesus } }
+      es: Confiamos en el Señor Jesús que el que comenzó en vosotros la obra buena la llevará a término hasta el día de Cristo Jesús.
+      pt: { reword: { 'Tendo por certo isto mesmo,': Confiamos no Senhor Jesus } }
     sicut-est:
       verse: Philipp 1:7
-      es: TODO
+      es: Y es justo que yo sienta esto de todos vosotros, porque os tengo en el corazón, y porque en mis cadenas, y en la defensa y confirmación del Evangelio, todos vosotros sois partícipes de mi gozo.
     testis-enim:
       verse: Philipp 1:8
-      es: TODO
+      es: Porque Dios me es testigo de cómo os anhelo a todos en las entrañas de Jesucristo.
     et-hoc:
       verse: Philipp 1:9
-      es: TODO
+      es: 'Y esto pido: que vuestra caridad abunde más y más en ciencia y en todo discernimiento,'
     ut-probetis:
       verse: Philipp 1:10
-      es: TODO
+      es: para que aprobéis lo mejor, para que seáis sinceros y sin tropiezo para el día de Cristo,
     repleti-fructu:
       verse: Philipp 1:11
-      es: TODO
+      es: llenos del fruto de la justicia por Jesucristo, para gloria y alabanza de Dios.
 
 philipp-3-17-21:
   from: do:missa/Tempora/Pent23-0:Lectio
@@ -740,28 +788,30 @@ philipp-3-17-21:
   rows:
     imitatores-mei:
       verse: Philipp 3:17
-      es: TODO
+      en: { reword: { 'me, brethren,': 'me,' } }
+      es: Sed imitadores míos, y fijaos en los que caminan según el modelo que tenéis en nosotros.
+      pt: { reword: { 'imitadores, irmãos,': 'imitadores,' } }
     multi-enim:
       verse: Philipp 3:18
-      es: TODO
+      es: Porque hay muchos que caminan, como os decía a menudo y ahora lo digo también llorando, como enemigos de la cruz de Cristo;
     quorum-finis:
       verse: Philipp 3:19
-      es: TODO
+      es: 'su fin es la perdición, su dios es el vientre, y su gloria está en su vergüenza: ellos gustan de lo terreno.'
     nostra-autem:
       verse: Philipp 3:20
-      es: TODO
+      es: Mas nuestra morada está en los cielos, de donde también esperamos al Salvador, nuestro Señor Jesucristo,
     qui-reformabit:
       verse: Philipp 3:21
-      es: TODO
+      es: que transformará el cuerpo de nuestra bajeza, haciéndolo conforme al cuerpo de su gloria, según la fuerza con que puede también someter a sí todas las cosas.
     itaque-fratres:
       verse: Philipp 4:1
-      es: TODO
+      es: 'Así pues, hermanos míos amadísimos y deseadísimos, gozo mío y corona mía: manteneos así firmes en el Señor, amadísimos.'
     evodiam-rogo:
       verse: Philipp 4:2
-      es: TODO
+      es: Ruego a Evodia y suplico a Síntique que tengan un mismo sentir en el Señor.
     etiam-rogo:
       verse: Philipp 4:3
-      es: TODO
+      es: 'También te ruego a ti, fiel compañero: ayuda a las que trabajaron conmigo en el Evangelio, con Clemente y mis demás colaboradores, cuyos nombres están en el libro de la vida.'
 
 col-1-9-14:
   from: do:missa/Tempora/Pent24-0:Lectio
@@ -772,22 +822,26 @@ col-1-9-14:
   rows:
     non-cessamus:
       verse: Col 1:9
-      es: TODO
+      en:
+        - We
+        - { starts: cease not, reword: { his will: the will of God } }
+      es: No cesamos de orar por vosotros y de pedir que seáis llenos del conocimiento de la voluntad de Dios, con toda sabiduría e inteligencia espiritual,
+      pt: { starts: não cessamos, reword: { sua vontade: vontade de Deus } }
     ut-ambuletis:
       verse: Col 1:10
-      es: TODO
+      es: para que caminéis de manera digna de Dios, agradándole en todo, fructificando en toda obra buena y creciendo en la ciencia de Dios;
     in-omni-virtute:
       verse: Col 1:11
-      es: TODO
+      es: fortalecidos con toda fuerza, según el poder de su gloria, en toda paciencia y longanimidad, con gozo,
     gratias-agentes:
       verse: Col 1:12
-      es: TODO
+      es: dando gracias a Dios Padre, que nos hizo dignos de tener parte en la herencia de los santos en la luz;
     qui-eripuit:
       verse: Col 1:13
-      es: TODO
+      es: que nos arrancó del poder de las tinieblas y nos trasladó al reino del Hijo de su amor,
     in-quo:
       verse: Col 1:14
-      es: TODO
+      es: en quien tenemos, por su sangre, la redención, el perdón de los pecados.
 
 2-tim-4-1-8:
   from: do:missa/Commune/C4a:Lectio
@@ -798,28 +852,30 @@ col-1-9-14:
   rows:
     testificor-coram:
       verse: 2 Tim 4:1
-      es: TODO
+      es: 'Te conjuro ante Dios y ante Jesucristo, que ha de juzgar a vivos y muertos, por su venida y por su reino:'
     praedica-verbum:
       verse: 2 Tim 4:2
-      es: TODO
+      es: predica la palabra, insiste a tiempo y a destiempo; reprende, ruega, increpa con toda paciencia y doctrina.
     erit-enim:
       verse: 2 Tim 4:3
-      es: TODO
+      es: Porque vendrá un tiempo en que no soportarán la sana doctrina, sino que, con comezón de oír, acumularán para sí maestros conforme a sus deseos,
     et-a:
       verse: 2 Tim 4:4
-      es: TODO
+      es: y apartarán el oído de la verdad, y se volverán a las fábulas.
     tu-vero:
       verse: 2 Tim 4:5
-      es: TODO
+      es: Mas tú vigila, trabaja en todo, haz obra de evangelista, cumple tu ministerio. Sé sobrio.
     ego-enim:
       verse: 2 Tim 4:6
-      es: TODO
+      es: Porque yo ya estoy siendo ofrecido en libación, y el tiempo de mi partida es inminente.
     bonum-certamen:
       verse: 2 Tim 4:7
-      es: TODO
+      es: He combatido el buen combate, he acabado la carrera, he guardado la fe.
     in-reliquo:
       verse: 2 Tim 4:8
-      es: TODO
+      en: { before: Make haste }
+      es: Por lo demás, me está reservada la corona de la justicia, que me dará en aquel día el Señor, justo juez; y no solo a mí, sino también a los que aman su venida.
+      pt: { before: Procura }
 
 hebr-10-32-38:
   from: do:missa/Commune/C3a-1:Lectio
@@ -830,25 +886,29 @@ hebr-10-32-38:
   rows:
     rememoramini-pristinos:
       verse: Hebr 10:32
-      es: TODO
+      en: { starts: call to }
+      es: 'Recordad los días primeros, en los que, una vez iluminados, sostuvisteis un gran combate de padecimientos:'
+      pt: { reword: { Trazei pois: Trazei } }
     et-in:
       verse: Hebr 10:33
-      es: TODO
+      es: por una parte, hechos espectáculo con oprobios y tribulaciones; por otra, hechos compañeros de los que así vivían.
     nam-et:
       verse: Hebr 10:34
-      es: TODO
+      es: Porque os compadecisteis de los presos, y aceptasteis con gozo el despojo de vuestros bienes, sabiendo que tenéis una riqueza mejor y permanente.
     nolite-itaque:
       verse: Hebr 10:35
-      es: TODO
+      es: No perdáis, pues, vuestra confianza, que tiene una gran recompensa.
     patientia-enim:
       verse: Hebr 10:36
-      es: TODO
+      es: Porque os es necesaria la paciencia, para que, haciendo la voluntad de Dios, alcancéis la promesa.
     adhuc-enim:
       verse: Hebr 10:37
-      es: TODO
+      es: Pues todavía un poco, muy poco, y el que ha de venir vendrá, y no tardará.
     iustus-autem:
       verse: Hebr 10:38
-      es: TODO
+      en: { before: but if he }
+      es: Y mi justo vive de la fe.
+      pt: { before: porém se }
 
 2-tim-2-8-10:
   from: do:missa/Commune/C2a-1:Lectio
@@ -859,22 +919,22 @@ hebr-10-32-38:
   rows:
     memor-esto:
       verse: 2 Tim 2:8
-      es: TODO
+      es: Acuérdate de que el Señor Jesucristo, del linaje de David, resucitó de entre los muertos, según mi Evangelio,
     in-quo:
       verse: 2 Tim 2:9
-      es: TODO
+      es: por el cual sufro hasta las cadenas, como un malhechor; pero la palabra de Dios no está encadenada.
     ideo-omnia:
       verse: 2 Tim 2:10
-      es: TODO
+      es: Por eso todo lo soporto por los elegidos, para que también ellos alcancen la salvación, que está en Cristo Jesús, con la gloria celestial.
     tu-autem:
       verse: 2 Tim 3:10
-      es: TODO
+      es: Mas tú has seguido de cerca mi doctrina, mi conducta, mi propósito, mi fe, mi longanimidad, mi amor, mi paciencia,
     persecutiones-passiones:
       verse: 2 Tim 3:11
-      es: TODO
+      es: 'mis persecuciones, mis padecimientos, como los que me sobrevinieron en Antioquía, en Iconio y en Listra: qué persecuciones soporté, y de todas me libró el Señor.'
     et-omnes:
       verse: 2 Tim 3:12
-      es: TODO
+      es: Y todos los que quieren vivir piadosamente en Cristo Jesús padecerán persecución.
 
 1-tim-5-3-10:
   from: do:missa/Commune/C7a:Lectio in 2 loco
@@ -885,28 +945,28 @@ hebr-10-32-38:
   rows:
     viduas-honora:
       verse: 1 Tim 5:3
-      es: TODO
+      es: Honra a las viudas que son verdaderamente viudas.
     si-qua:
       verse: 1 Tim 5:4
-      es: TODO
+      es: Pero si alguna viuda tiene hijos o nietos, aprenda primero a gobernar su casa y a corresponder a sus padres; porque esto es agradable ante Dios.
     quae-autem:
       verse: 1 Tim 5:5
-      es: TODO
+      es: Mas la que es verdaderamente viuda y está desamparada, espere en Dios, y persevere en súplicas y oraciones noche y día.
     nam-quae:
       verse: 1 Tim 5:6
-      es: TODO
+      es: Porque la que vive entre placeres, viviendo está muerta.
     et-hoc:
       verse: 1 Tim 5:7
-      es: TODO
+      es: Y manda esto, para que sean irreprensibles.
     si-quis:
       verse: 1 Tim 5:8
-      es: TODO
+      es: Y si alguno no cuida de los suyos, y sobre todo de los de su casa, ha negado la fe, y es peor que un infiel.
     vidua-eligatur:
       verse: 1 Tim 5:9
-      es: TODO
+      es: Sea elegida la viuda de no menos de sesenta años, que haya sido mujer de un solo marido,
     in-operibus:
       verse: 1 Tim 5:10
-      es: TODO
+      es: 'que tenga el testimonio de buenas obras: si educó a sus hijos, si dio hospitalidad, si lavó los pies a los santos, si socorrió a los que padecían tribulación, si se dedicó a toda obra buena.'
 
 hebr-7-23-27:
   from: do:missa/Commune/C4-1:Lectio
@@ -917,19 +977,29 @@ hebr-7-23-27:
   rows:
     plures-facti:
       verse: Hebr 7:23
-      es: TODO
+      en: { reword: { And the others indeed were made many priests: Many were made priests } }
+      es: Muchos fueron hechos sacerdotes, porque la muerte les impedía permanecer;
+      pt:
+        starts: foram feitos
+        reword: { foram feitos sacerdotes em maior número: muitos foram feitos sacerdotes }
     iesus-autem:
       verse: Hebr 7:24
-      es: TODO
+      en: { reword: { 'But this,': 'But Jesus,' } }
+      es: mas Jesús, porque permanece para siempre, tiene un sacerdocio eterno.
+      pt: { reword: { Mas este: Mas Jesus } }
     unde-et:
       verse: Hebr 7:25
-      es: TODO
+      es: Por eso puede también salvar para siempre a los que por Él se acercan a Dios, pues vive siempre para interceder por nosotros.
     talis-enim:
       verse: Hebr 7:26
-      es: TODO
+      es: 'Porque convenía que tuviéramos tal pontífice: santo, inocente, sin mancha, apartado de los pecadores y hecho más alto que los cielos;'
     qui-non:
       verse: Hebr 7:27
-      es: TODO
+      en: { reword: { offering himself: 'offering himself, Jesus Christ our Lord' } }
+      es: que no tiene necesidad cada día, como los sacerdotes, de ofrecer víctimas primero por sus propios delitos, y luego por los del pueblo; porque esto lo hizo una sola vez, ofreciéndose a sí mismo, Jesucristo, nuestro Señor.
+      pt:
+        reword:
+          vez oferecendo-se a si mesmo: vez, oferecendo-se a si mesmo, Jesus Cristo, nosso Senhor
 
 tit-2-11-15:
   from: do:missa/Sancti/01-01:Lectio
@@ -941,20 +1011,24 @@ tit-2-11-15:
   rows:
     apparuit-gratia:
       verse: Tit 2:11
-      es: TODO
+      en: { starts: the grace }
+      es: Ha aparecido a todos los hombres la gracia de Dios, nuestro Salvador,
+      pt: { starts: a graça }
     erudiens-nos:
       verse: Tit 2:12
-      es: TODO
+      es: enseñándonos que, renunciando a la impiedad y a los deseos mundanos, vivamos sobria, justa y piadosamente en este mundo,
     exspectantes-beatam:
       verse: Tit 2:13
-      es: TODO
+      es: aguardando la bienaventurada esperanza y la venida de la gloria del gran Dios y Salvador nuestro Jesucristo,
     qui-dedit:
       verse: Tit 2:14
-      es: TODO
+      es: que se dio a sí mismo por nosotros, para redimirnos de toda iniquidad y purificar para sí un pueblo agradable, seguidor de buenas obras.
     haec-loquere:
       ends: exhortare
       verse: Tit 2:15
-      es: TODO
+      en: { before: and rebuke }
+      es: Di estas cosas y exhorta.
+      pt: { before: e repreende }
 
 tit-3-4-7:
   from: do:missa/Sancti/12-25m2:Lectio
@@ -966,17 +1040,19 @@ tit-3-4-7:
   rows:
     apparuit-benignitas:
       verse: Tit 3:4
-      es: TODO
+      en: { starts: the goodness }
+      es: 'Ha aparecido la benignidad y la humanidad de Dios, nuestro Salvador:'
+      pt: { starts: apareceu }
     non-ex:
       verse: Tit 3:5
-      es: TODO
+      es: no por obras de justicia que hubiéramos hecho nosotros, sino según su misericordia nos salvó, por el baño de regeneración y de renovación del Espíritu Santo,
     quem-effudit:
       verse: Tit 3:6
-      es: TODO
+      es: que derramó sobre nosotros en abundancia por Jesucristo, nuestro Salvador,
     ut-iustificati:
       ends: aeternae
       verse: Tit 3:7
-      es: TODO
+      es: para que, justificados por su gracia, seamos herederos, según la esperanza, de la vida eterna.
 
 hebr-1-1-12:
   from: do:missa/Sancti/12-25m3:Lectio
@@ -986,40 +1062,44 @@ hebr-1-1-12:
   rows:
     multifariam-multisque:
       verse: Hebr 1:1
-      es: TODO
+      en: { before: last of all }
+      es: Dios, que muchas veces y de muchas maneras habló en otro tiempo a los padres por los profetas,
     novissime-diebus:
       verse: Hebr 1:2
-      es: TODO
+      en:
+        - { from: bible:Hebr 1:1, starts: last of all }
+        - { from: bible:Hebr 1:2, reword: { In these: in these } }
+      es: por último, en estos días, nos ha hablado por el Hijo, a quien constituyó heredero de todas las cosas, por quien hizo también los siglos;
     qui-cum:
       verse: Hebr 1:3
-      es: TODO
+      es: el cual, siendo resplandor de su gloria y figura de su sustancia, y sosteniéndolo todo con la palabra de su poder, hecha la purificación de los pecados, está sentado a la diestra de la majestad en las alturas,
     tanto-melior:
       verse: Hebr 1:4
-      es: TODO
+      es: hecho tanto mejor que los ángeles cuanto más excelente que el de ellos es el nombre que ha heredado.
     cui-enim:
       verse: Hebr 1:5
-      es: TODO
+      es: 'Porque ¿a cuál de los ángeles dijo jamás: Tú eres mi Hijo, yo te he engendrado hoy? ¿Y de nuevo: Yo seré para Él padre, y Él será para mí hijo?'
     et-cum:
       verse: Hebr 1:6
-      es: TODO
+      es: 'Y cuando otra vez introduce al Primogénito en el orbe de la tierra, dice: Y adórenlo todos los ángeles de Dios.'
     et-ad:
       verse: Hebr 1:7
-      es: TODO
+      es: 'Y de los ángeles dice: El que hace a sus ángeles espíritus, y a sus ministros llama de fuego.'
     ad-filium:
       verse: Hebr 1:8
-      es: TODO
+      es: 'Mas al Hijo: Tu trono, oh Dios, es por los siglos de los siglos; cetro de equidad es el cetro de tu reino.'
     dilexisti-iustitiam:
       verse: Hebr 1:9
-      es: TODO
+      es: Amaste la justicia y odiaste la iniquidad; por eso te ungió Dios, tu Dios, con óleo de alegría más que a tus compañeros.
     et-tu:
       verse: Hebr 1:10
-      es: TODO
+      es: 'Y: Tú, Señor, en el principio fundaste la tierra, y obra de tus manos son los cielos.'
     ipsi-peribunt:
       verse: Hebr 1:11
-      es: TODO
+      es: Ellos perecerán, pero Tú permanecerás; y todos envejecerán como un vestido;
     et-velut:
       verse: Hebr 1:12
-      es: TODO
+      es: y como un manto los cambiarás, y serán cambiados; pero Tú eres el mismo, y tus años no se acabarán.
 
 col-1-12-20:
   from: do:missa/Sancti/10-DU:Lectio
@@ -1031,32 +1111,34 @@ col-1-12-20:
   rows:
     gratias-agimus:
       verse: Col 1:12
-      es: TODO
+      en: { reword: { Giving thanks: We give thanks } }
+      es: Damos gracias a Dios Padre, que nos hizo dignos de tener parte en la herencia de los santos en la luz;
+      pt: { reword: { dando: damos } }
     qui-eripuit:
       verse: Col 1:13
-      es: TODO
+      es: que nos arrancó del poder de las tinieblas y nos trasladó al reino del Hijo de su amor,
     in-quo:
       verse: Col 1:14
-      es: TODO
+      es: en quien tenemos, por su sangre, la redención, el perdón de los pecados.
     qui-est:
       verse: Col 1:15
-      es: TODO
+      es: Él es la imagen del Dios invisible, el primogénito de toda criatura;
     quoniam-in:
       verse: Col 1:16
-      es: TODO
+      es: 'porque en Él fueron creadas todas las cosas en los cielos y en la tierra, las visibles y las invisibles, sean tronos, o dominaciones, o principados, o potestades: todo fue creado por Él y en Él;'
     et-ipse:
       verse: Col 1:17
-      es: TODO
+      es: y Él es antes que todos, y todas las cosas subsisten en Él.
     et-ipse-est:
       verse: Col 1:18
-      es: TODO
+      es: Y Él es la cabeza del cuerpo de la Iglesia, Él que es el principio, el primogénito de entre los muertos, para que en todo tenga Él la primacía;
     quia-in:
       verse: Col 1:19
-      es: TODO
+      es: porque fue del agrado de Dios que en Él habitara toda la plenitud,
     et-per:
       ends: sunt
       verse: Col 1:20
-      es: TODO
+      es: y reconciliar por Él todas las cosas consigo, pacificando por la sangre de su cruz tanto las que están en la tierra como las que están en los cielos.
 
 philipp-3-7-12:
   from: do:missa/Sancti/01-15:Lectio
@@ -1067,22 +1149,24 @@ philipp-3-7-12:
   rows:
     quae-mihi:
       verse: Philipp 3:7
-      es: TODO
+      en: { starts: the things }
+      es: Lo que para mí era ganancia, lo he tenido por pérdida a causa de Cristo.
+      pt: { starts: as coisas }
     verumtamen-existimo:
       verse: Philipp 3:8
-      es: TODO
+      es: Más aún, todo lo estimo pérdida por el eminente conocimiento de Jesucristo, mi Señor, por quien lo he perdido todo, y lo tengo por estiércol, para ganar a Cristo
     et-inveniar:
       verse: Philipp 3:9
-      es: TODO
+      es: y ser hallado en Él, no teniendo mi justicia, que viene de la ley, sino la que viene de la fe de Cristo Jesús, la justicia que viene de Dios en la fe,
     ad-cognoscendum:
       verse: Philipp 3:10
-      es: TODO
+      es: para conocerlo a Él, y el poder de su resurrección, y la comunión en sus padecimientos, hecho conforme a su muerte,
     si-quo:
       verse: Philipp 3:11
-      es: TODO
+      es: por si de algún modo llego a la resurrección de entre los muertos;
     non-quod:
       verse: Philipp 3:12
-      es: TODO
+      es: no que ya lo haya recibido, o que ya sea perfecto; sino que sigo adelante, por si de algún modo alcanzo aquello para lo que también fui alcanzado por Cristo Jesús.
 
 hebr-11-33-39:
   from: do:missa/Sancti/01-20:Lectio
@@ -1093,25 +1177,29 @@ hebr-11-33-39:
   rows:
     sancti-per:
       verse: Hebr 11:33
-      es: TODO
+      en: { reword: { Who by: The saints by } }
+      es: Los santos, por la fe, vencieron reinos, obraron la justicia, alcanzaron las promesas, cerraron bocas de leones,
+      pt: { reword: { Que pela: Os santos pela } }
     exstinxerunt-impetum:
       verse: Hebr 11:34
-      es: TODO
+      es: apagaron el ímpetu del fuego, escaparon del filo de la espada, se repusieron de la enfermedad, se hicieron fuertes en la guerra, pusieron en fuga ejércitos de extranjeros;
     acceperunt-mulieres:
       verse: Hebr 11:35
-      es: TODO
+      es: las mujeres recobraron resucitados a sus muertos; y otros fueron estirados en el tormento, sin aceptar el rescate, para hallar una resurrección mejor;
     alii-vero:
       verse: Hebr 11:36
-      es: TODO
+      es: otros sufrieron escarnios y azotes, y además cadenas y cárceles;
     lapidati-sunt:
       verse: Hebr 11:37
-      es: TODO
+      es: fueron apedreados, fueron aserrados, fueron tentados, murieron a golpe de espada; anduvieron errantes con pieles de oveja, con pieles de cabra, necesitados, angustiados, afligidos;
     quibus-dignus:
       verse: Hebr 11:38
-      es: TODO
+      es: ellos, de quienes no era digno el mundo, vagaban por los desiertos, por los montes y las cuevas, y por las cavernas de la tierra.
     et-hi:
       verse: Hebr 11:39
-      es: TODO
+      en: { reword: { received not the promise: were found in Christ Jesus our Lord } }
+      es: Y todos estos, aprobados por el testimonio de la fe, fueron hallados en Cristo Jesús, nuestro Señor.
+      pt: { before: contudo, reword: { ainda: 'foram achados em Jesus Cristo, nosso Senhor' } }
 
 1-tim-6-11-16:
   from: do:missa/Sancti/01-24:Lectio
@@ -1122,22 +1210,24 @@ hebr-11-33-39:
   rows:
     sectare-iustitiam:
       verse: 1 Tim 6:11
-      es: TODO
+      en: { starts: pursue }
+      es: Sigue la justicia, la piedad, la fe, la caridad, la paciencia, la mansedumbre.
+      pt: { starts: segue }
     certa-bonum:
       verse: 1 Tim 6:12
-      es: TODO
+      es: Combate el buen combate de la fe, conquista la vida eterna, a la que fuiste llamado, habiendo hecho una buena confesión ante muchos testigos.
     praecipio-tibi:
       verse: 1 Tim 6:13
-      es: TODO
+      es: Te mando ante Dios, que da vida a todas las cosas, y ante Cristo Jesús, que dio testimonio bajo Poncio Pilato con una buena confesión,
     ut-serves:
       verse: 1 Tim 6:14
-      es: TODO
+      es: que guardes el mandamiento sin mancha, irreprensible, hasta la venida de nuestro Señor Jesucristo,
     quem-suis:
       verse: 1 Tim 6:15
-      es: TODO
+      es: que a su tiempo mostrará el bienaventurado y único poderoso, Rey de reyes y Señor de los que dominan;
     qui-solus:
       verse: 1 Tim 6:16
-      es: TODO
+      es: el único que tiene la inmortalidad y habita una luz inaccesible; a quien ningún hombre ha visto ni puede ver; a Él el honor y el imperio eterno. Amén.
 
 philipp-4-4-9:
   from: do:missa/Sancti/01-31:Lectio
@@ -1148,22 +1238,22 @@ philipp-4-4-9:
   rows:
     gaudete-in:
       verse: Philipp 4:4
-      es: TODO
+      es: 'Alegraos siempre en el Señor; de nuevo lo digo: alegraos.'
     modestia-vestra:
       verse: Philipp 4:5
-      es: TODO
+      es: 'Vuestra modestia sea conocida de todos los hombres: el Señor está cerca.'
     nihil-solliciti:
       verse: Philipp 4:6
-      es: TODO
+      es: Por nada os inquietéis, sino que en toda oración y súplica, con acción de gracias, sean conocidas vuestras peticiones ante Dios.
     et-pax:
       verse: Philipp 4:7
-      es: TODO
+      es: Y la paz de Dios, que supera todo entendimiento, guarde vuestros corazones y vuestras inteligencias en Cristo Jesús.
     de-cetero:
       verse: Philipp 4:8
-      es: TODO
+      es: Por lo demás, hermanos, todo lo que es verdadero, todo lo honesto, todo lo justo, todo lo santo, todo lo amable, todo lo que es de buena fama, si hay alguna virtud, si hay alguna conducta digna de alabanza, en esto pensad.
     quae-et:
       verse: Philipp 4:9
-      es: TODO
+      es: Lo que aprendisteis, y recibisteis, y oísteis, y visteis en mí, eso practicad; y el Dios de la paz estará con vosotros.
 
 col-3-14-15:
   from: do:missa/Sancti/05-01r:Lectio
@@ -1174,19 +1264,21 @@ col-3-14-15:
   rows:
     caritatem-habete:
       verse: Col 3:14
-      es: TODO
+      en: { starts: have charity }
+      es: Tened caridad, que es el vínculo de la perfección,
+      pt: { starts: revesti-vos }
     et-pax:
       verse: Col 3:15
-      es: TODO
+      es: y exulte en vuestros corazones la paz de Cristo, en la que también fuisteis llamados en un solo cuerpo; y sed agradecidos.
     omne-quodcumque:
       verse: Col 3:17
-      es: TODO
+      es: Todo cuanto hacéis, de palabra o de obra, hacedlo todo en el nombre del Señor Jesucristo, dando gracias a Dios Padre por Él.
     quodcumque-facitis-ex:
       verse: Col 3:23
-      es: TODO
+      es: Todo lo que hacéis, hacedlo de corazón, como para el Señor y no para los hombres,
     scientes-quod:
       verse: Col 3:24
-      es: TODO
+      es: sabiendo que del Señor recibiréis la recompensa de la herencia. Servid a Cristo, el Señor.
 
 1-thess-2-2-9:
   from: do:missa/Sancti/05-28:Lectio
@@ -1197,28 +1289,30 @@ col-3-14-15:
   rows:
     fiduciam-habuimus:
       verse: 1 Thess 2:2
-      es: TODO
+      en: { starts: we had }
+      es: Tuvimos confianza en nuestro Dios para anunciaros el Evangelio de Dios con mucha solicitud.
+      pt: { starts: tivemos }
     exhortatio-enim:
       verse: 1 Thess 2:3
-      es: TODO
+      es: Porque nuestra exhortación no procede de error, ni de impureza, ni se hace con engaño,
     sed-sicut:
       verse: 1 Thess 2:4
-      es: TODO
+      es: sino que, así como fuimos aprobados por Dios para que se nos confiara el Evangelio, así hablamos, no como quienes agradan a los hombres, sino a Dios, que prueba nuestros corazones.
     neque-enim:
       verse: 1 Thess 2:5
-      es: TODO
+      es: 'Porque nunca usamos palabras de adulación, como sabéis, ni pretextos de avaricia: Dios es testigo;'
     nec-quaerentes:
       verse: 1 Thess 2:6
-      es: TODO
+      es: ni buscamos gloria de los hombres, ni de vosotros ni de otros,
     cum-possemus:
       verse: 1 Thess 2:7
-      es: TODO
+      es: aunque podíamos seros gravosos como apóstoles de Cristo; antes bien, nos hicimos pequeños en medio de vosotros, como una madre que cría y acaricia a sus hijos.
     ita-desiderantes:
       verse: 1 Thess 2:8
-      es: TODO
+      es: Así, en nuestro afecto por vosotros, queríamos con ansia entregaros no solo el Evangelio de Dios, sino también nuestras vidas, porque llegasteis a sernos amadísimos.
     memores-enim:
       verse: 1 Thess 2:9
-      es: TODO
+      es: 'Pues recordáis, hermanos, nuestro trabajo y fatiga: trabajando noche y día, para no ser gravosos a ninguno de vosotros, predicamos entre vosotros el Evangelio de Dios.'
 
 gal-1-11-20:
   from: do:missa/Sancti/06-30:Lectio
@@ -1229,34 +1323,36 @@ gal-1-11-20:
   rows:
     notum-vobis:
       verse: Gal 1:11
-      es: TODO
+      en: { starts: I give, reword: { 'understand, brethren,': understand } }
+      es: Os hago saber que el Evangelio anunciado por mí no es según el hombre;
+      pt: { starts: vos faço, reword: { 'vos faço saber, irmãos,': faço-vos saber } }
     neque-enim:
       verse: Gal 1:12
-      es: TODO
+      es: porque yo no lo recibí ni lo aprendí de un hombre, sino por revelación de Jesucristo.
     audistis-enim:
       verse: Gal 1:13
-      es: TODO
+      es: 'Pues habéis oído cuál fue mi conducta en otro tiempo en el judaísmo: que perseguía sobremanera a la Iglesia de Dios y la combatía,'
     et-proficiebam:
       verse: Gal 1:14
-      es: TODO
+      es: y aventajaba en el judaísmo a muchos de mi edad en mi linaje, siendo mucho más celoso de las tradiciones de mis padres.
     cum-autem:
       verse: Gal 1:15
-      es: TODO
+      es: Mas cuando Aquel que me apartó desde el seno de mi madre, y me llamó por su gracia, tuvo a bien
     ut-revelaret:
       verse: Gal 1:16
-      es: TODO
+      es: revelar en mí a su Hijo, para que lo anunciara entre los gentiles, al instante, sin atender a la carne ni a la sangre,
     neque-veni:
       verse: Gal 1:17
-      es: TODO
+      es: ni ir a Jerusalén a los que eran apóstoles antes que yo, me fui a Arabia, y de nuevo volví a Damasco;
     deinde-post:
       verse: Gal 1:18
-      es: TODO
+      es: luego, pasados tres años, fui a Jerusalén a ver a Pedro, y permanecí con él quince días;
     alium-autem:
       verse: Gal 1:19
-      es: TODO
+      es: y no vi a ningún otro de los apóstoles, sino a Santiago, el hermano del Señor.
     quae-autem:
       verse: Gal 1:20
-      es: TODO
+      es: Y en lo que os escribo, he aquí, delante de Dios, que no miento.
 
 2-tim-3-14-17:
   from: do:missa/Sancti/06-28:Lectio
@@ -1267,31 +1363,35 @@ gal-1-11-20:
   rows:
     permane-in:
       verse: 2 Tim 3:14
-      es: TODO
+      en: { starts: continue }
+      es: Permanece en lo que has aprendido y te ha sido confiado, sabiendo de quién lo aprendiste,
+      pt: { starts: persevera }
     et-quia:
       verse: 2 Tim 3:15
-      es: TODO
+      es: y que desde la infancia conoces las sagradas letras, que pueden instruirte para la salvación, por la fe que está en Cristo Jesús.
     omnis-scriptura:
       verse: 2 Tim 3:16
-      es: TODO
+      es: Toda Escritura divinamente inspirada es útil para enseñar, para reprender, para corregir, para educar en la justicia,
     ut-perfectus:
       verse: 2 Tim 3:17
-      es: TODO
+      es: a fin de que el hombre de Dios sea perfecto, preparado para toda obra buena.
     testificor-coram:
       verse: 2 Tim 4:1
-      es: TODO
+      es: 'Te conjuro ante Dios y ante Jesucristo, que ha de juzgar a vivos y muertos, por su venida y por su reino:'
     praedica-verbum:
       verse: 2 Tim 4:2
-      es: TODO
+      es: predica la palabra, insiste a tiempo y a destiempo; reprende, ruega, increpa con toda paciencia y doctrina.
     erit-enim:
       verse: 2 Tim 4:3
-      es: TODO
+      es: Porque vendrá un tiempo en que no soportarán la sana doctrina, sino que, con comezón de oír, se amontonarán maestros conforme a sus deseos,
     et-a:
       verse: 2 Tim 4:4
-      es: TODO
+      es: y apartarán el oído de la verdad, y se volverán a las fábulas.
     tu-vero:
       verse: 2 Tim 4:5
-      es: TODO
+      en: { before: Be sober }
+      es: Mas tú vigila, trabaja en todo, haz obra de evangelista, cumple tu ministerio.
+      pt: { before: Sê sóbrio }
 
 1-tim-4-8-16:
   from: do:missa/Sancti/07-05:Lectio
@@ -1302,31 +1402,33 @@ gal-1-11-20:
   rows:
     pietas-ad:
       verse: 1 Tim 4:8
-      es: TODO
+      en: { starts: godliness }
+      es: La piedad es útil para todo, pues tiene la promesa de la vida presente y de la futura.
+      pt: { starts: a piedade }
     fidelis-sermo:
       verse: 1 Tim 4:9
-      es: TODO
+      es: Palabra fiel y digna de toda aceptación.
     in-hoc:
       verse: 1 Tim 4:10
-      es: TODO
+      es: 'Pues por esto trabajamos y somos maldecidos: porque esperamos en el Dios vivo, que es Salvador de todos los hombres, sobre todo de los fieles.'
     praecipe-haec:
       verse: 1 Tim 4:11
-      es: TODO
+      es: Manda estas cosas y enséñalas.
     nemo-adolescentiam:
       verse: 1 Tim 4:12
-      es: TODO
+      es: Que nadie desprecie tu juventud; antes bien, sé ejemplo de los fieles en la palabra, en la conducta, en la caridad, en la fe, en la castidad.
     dum-venio:
       verse: 1 Tim 4:13
-      es: TODO
+      es: Mientras llego, aplícate a la lectura, a la exhortación y a la enseñanza.
     noli-neglegere:
       verse: 1 Tim 4:14
-      es: TODO
+      es: No descuides la gracia que hay en ti, que te fue dada por profecía, con la imposición de las manos del presbiterio.
     haec-meditare:
       verse: 1 Tim 4:15
-      es: TODO
+      es: Medita estas cosas, ocúpate en ellas, para que tu progreso sea manifiesto a todos.
     attende-tibi:
       verse: 1 Tim 4:16
-      es: TODO
+      es: Cuida de ti mismo y de la doctrina; persevera en ello. Porque, haciendo esto, te salvarás a ti mismo y a los que te oyen.
 
 1-tim-6-6-12:
   from: do:missa/Sancti/07-17:Lectio
@@ -1337,25 +1439,30 @@ gal-1-11-20:
   rows:
     est-quaestus:
       verse: 1 Tim 6:6
-      es: TODO
+      en: { starts: godliness }
+      es: Gran ganancia es la piedad con lo suficiente.
+      pt: { starts: a piedade }
     nihil-enim:
       verse: 1 Tim 6:7
-      es: TODO
+      es: Porque nada trajimos a este mundo, y sin duda tampoco podemos llevarnos nada.
     habentes-autem:
       verse: 1 Tim 6:8
-      es: TODO
+      en: { reword: { we are content: let us be content } }
+      es: Teniendo, pues, alimento y con qué cubrirnos, estemos contentos con esto.
     nam-qui:
       verse: 1 Tim 6:9
-      es: TODO
+      es: Porque los que quieren hacerse ricos caen en la tentación y en el lazo del diablo, y en muchos deseos inútiles y dañinos, que hunden a los hombres en la ruina y la perdición.
     radix-enim:
       verse: 1 Tim 6:10
-      es: TODO
+      es: Pues la raíz de todos los males es la codicia; por ir tras ella, algunos se desviaron de la fe y se enredaron en muchos dolores.
     tu-autem:
       verse: 1 Tim 6:11
-      es: TODO
+      es: Mas tú, oh hombre de Dios, huye de estas cosas, y sigue la justicia, la piedad, la fe, la caridad, la paciencia, la mansedumbre.
     certa-bonum:
       verse: 1 Tim 6:12
-      es: TODO
+      en: { before: whereunto }
+      es: Combate el buen combate de la fe, conquista la vida eterna.
+      pt: { before: para a qual }
 
 2-tim-2-1-7:
   from: do:missa/Sancti/08-02:Lectio
@@ -1366,25 +1473,27 @@ gal-1-11-20:
   rows:
     confortare-in:
       verse: 2 Tim 2:1
-      es: TODO
+      en: { starts: be strong }
+      es: Fortalécete en la gracia que está en Cristo Jesús;
+      pt: { starts: fortifica }
     et-quae:
       verse: 2 Tim 2:2
-      es: TODO
+      es: y lo que me oíste ante muchos testigos, confíalo a hombres fieles, que sean idóneos para enseñar también a otros.
     labora-sicut:
       verse: 2 Tim 2:3
-      es: TODO
+      es: Trabaja como buen soldado de Cristo Jesús.
     nemo-militans:
       verse: 2 Tim 2:4
-      es: TODO
+      es: Nadie que milita para Dios se enreda en los negocios del mundo, a fin de agradar a Aquel con quien se alistó.
     nam-et:
       verse: 2 Tim 2:5
-      es: TODO
+      es: Pues tampoco el que lucha en el certamen es coronado, si no ha luchado según las reglas.
     laborantem-agricolam:
       verse: 2 Tim 2:6
-      es: TODO
+      es: El labrador que trabaja debe ser el primero en recibir de los frutos.
     intellege-quae:
       verse: 2 Tim 2:7
-      es: TODO
+      es: Entiende lo que digo, porque el Señor te dará inteligencia en todo.
 
 1-thess-2-13-16:
   from: do:missa/Sancti/08-08:Lectio
@@ -1395,16 +1504,18 @@ gal-1-11-20:
   rows:
     gratias-agimus:
       verse: 1 Thess 2:13
-      es: TODO
+      en: { starts: we also, reword: { we also: we } }
+      es: Damos gracias a Dios sin cesar, porque, cuando recibisteis de nosotros la palabra de Dios que oísteis, la recibisteis no como palabra de hombres, sino, como es en verdad, como palabra de Dios, que obra en vosotros, los que habéis creído.
+      pt: { starts: damos }
     vos-enim:
       verse: 1 Thess 2:14
-      es: TODO
+      es: Porque vosotros, hermanos, os habéis hecho imitadores de las iglesias de Dios que están en Judea en Cristo Jesús; pues también vosotros habéis padecido de vuestros compatriotas lo mismo que ellos de los judíos,
     qui-et:
       verse: 1 Thess 2:15
-      es: TODO
+      es: los cuales mataron al Señor Jesús y a los profetas, y nos han perseguido a nosotros, y no agradan a Dios, y se oponen a todos los hombres,
     prohibentes-nos:
       verse: 1 Thess 2:16
-      es: TODO
+      es: impidiéndonos hablar a los gentiles para que se salven, de modo que colman siempre sus pecados; porque la ira de Dios ha llegado sobre ellos hasta el fin.
 
 1-thess-2-2-8:
   from: do:missa/Sancti/09-03:Lectio
@@ -1415,25 +1526,27 @@ gal-1-11-20:
   rows:
     fiduciam-habuimus:
       verse: 1 Thess 2:2
-      es: TODO
+      en: { starts: we had }
+      es: Tuvimos confianza en nuestro Dios para anunciaros el Evangelio de Dios con mucha solicitud.
+      pt: { starts: tivemos }
     exhortatio-enim:
       verse: 1 Thess 2:3
-      es: TODO
+      es: Porque nuestra exhortación no procede de error, ni de impureza, ni se hace con engaño,
     sed-sicut:
       verse: 1 Thess 2:4
-      es: TODO
+      es: sino que, así como fuimos aprobados por Dios para que se nos confiara el Evangelio, así hablamos, no como quienes agradan a los hombres, sino a Dios, que prueba nuestros corazones.
     neque-enim:
       verse: 1 Thess 2:5
-      es: TODO
+      es: 'Porque nunca usamos palabras de adulación, como sabéis, ni pretextos de avaricia: Dios es testigo;'
     nec-quaerentes:
       verse: 1 Thess 2:6
-      es: TODO
+      es: ni buscamos gloria de los hombres, ni de vosotros ni de otros,
     cum-possemus:
       verse: 1 Thess 2:7
-      es: TODO
+      es: aunque podíamos seros gravosos como apóstoles de Cristo; antes bien, nos hicimos pequeños en medio de vosotros, como una madre que cría y acaricia a sus hijos.
     ita-desiderantes:
       verse: 1 Thess 2:8
-      es: TODO
+      es: Así, en nuestro afecto por vosotros, queríamos con ansia entregaros no solo el Evangelio de Dios, sino también nuestras vidas, porque llegasteis a sernos amadísimos.
 
 gal-6-14-18:
   from: do:missa/Sancti/09-17:Lectio
@@ -1444,19 +1557,19 @@ gal-6-14-18:
   rows:
     mihi-autem:
       verse: Gal 6:14
-      es: TODO
+      es: Lejos de mí el gloriarme, si no es en la cruz de nuestro Señor Jesucristo, por quien el mundo está crucificado para mí, y yo para el mundo.
     in-christo:
       verse: Gal 6:15
-      es: TODO
+      es: Porque en Cristo Jesús ni la circuncisión vale nada, ni la incircuncisión, sino la nueva criatura.
     et-quicumque:
       verse: Gal 6:16
-      es: TODO
+      es: Y sobre cuantos sigan esta regla, paz y misericordia, y sobre el Israel de Dios.
     de-cetero:
       verse: Gal 6:17
-      es: TODO
+      es: En adelante, que nadie me moleste, porque yo llevo en mi cuerpo los estigmas del Señor Jesús.
     gratia-domini:
       verse: Gal 6:18
-      es: TODO
+      es: La gracia de nuestro Señor Jesucristo esté con vuestro espíritu, hermanos. Amén.
 
 ephes-3-8-9:
   from: do:missa/Sancti/10-17:Lectio
@@ -1467,28 +1580,28 @@ ephes-3-8-9:
   rows:
     mihi-omnium:
       verse: Ephes 3:8
-      es: TODO
+      es: 'A mí, el menor de todos los santos, me ha sido dada esta gracia: anunciar entre los gentiles las inescrutables riquezas de Cristo,'
     et-illuminare:
       verse: Ephes 3:9
-      es: TODO
+      es: e iluminar a todos sobre cuál es la dispensación del misterio escondido desde los siglos en Dios, que creó todas las cosas;
     huius-rei:
       verse: Ephes 3:14
-      es: TODO
+      es: Por esta causa doblo mis rodillas ante el Padre de nuestro Señor Jesucristo,
     ex-quo:
       verse: Ephes 3:15
-      es: TODO
+      es: de quien toma nombre toda paternidad en los cielos y en la tierra,
     ut-det:
       verse: Ephes 3:16
-      es: TODO
+      es: para que os conceda, según las riquezas de su gloria, ser fortalecidos con poder por su Espíritu en el hombre interior,
     christum-habitare:
       verse: Ephes 3:17
-      es: TODO
+      es: y que Cristo habite por la fe en vuestros corazones, estando arraigados y cimentados en la caridad,
     ut-possitis:
       verse: Ephes 3:18
-      es: TODO
+      es: para que podáis comprender con todos los santos cuál es la anchura y la longitud, la altura y la profundidad,
     scire-etiam:
       verse: Ephes 3:19
-      es: TODO
+      es: y conocer también la caridad de Cristo, que supera toda ciencia, para que seáis colmados hasta toda la plenitud de Dios.
 
 hebr-5-1-6:
   from: do:missa/Sancti/11-14:Lectio
@@ -1499,22 +1612,24 @@ hebr-5-1-6:
   rows:
     omnis-pontifex:
       verse: Hebr 5:1
-      es: TODO
+      en: { starts: every high }
+      es: Todo pontífice, tomado de entre los hombres, es constituido en favor de los hombres en lo que se refiere a Dios, para ofrecer dones y sacrificios por los pecados;
+      pt: { starts: todo o }
     qui-condolere:
       verse: Hebr 5:2
-      es: TODO
+      es: y puede compadecerse de los que ignoran y yerran, porque también él está rodeado de flaqueza;
     et-propterea:
       verse: Hebr 5:3
-      es: TODO
+      es: y por eso debe ofrecer por los pecados, lo mismo que por el pueblo, también por sí mismo.
     nec-quisquam:
       verse: Hebr 5:4
-      es: TODO
+      es: Y nadie toma para sí este honor, sino el que es llamado por Dios, como Aarón.
     sic-et:
       verse: Hebr 5:5
-      es: TODO
+      es: 'Así tampoco Cristo se glorificó a sí mismo para ser hecho pontífice, sino que lo glorificó el que le dijo: Tú eres mi Hijo, yo te he engendrado hoy.'
     quemadmodum-et:
       verse: Hebr 5:6
-      es: TODO
+      es: 'Como dice también en otro lugar: Tú eres sacerdote para siempre, según el orden de Melquisedec.'
 
 hebr-13-7-17:
   from: do:missa/Sancti/12-06:Lectio
@@ -1525,37 +1640,39 @@ hebr-13-7-17:
   rows:
     mementote-praepositorum:
       verse: Hebr 13:7
-      es: TODO
+      es: Acordaos de vuestros prelados, que os anunciaron la palabra de Dios; y, considerando el fin de su vida, imitad su fe.
     iesus-christus:
       verse: Hebr 13:8
-      es: TODO
+      es: Jesucristo ayer y hoy; el mismo también por los siglos.
     doctrinis-variis:
       verse: Hebr 13:9
-      es: TODO
+      es: No os dejéis llevar por doctrinas diversas y extrañas. Porque lo mejor es afianzar el corazón con la gracia, no con alimentos, que no aprovecharon a los que anduvieron en ellos.
     habemus-altare:
       verse: Hebr 13:10
-      es: TODO
+      es: Tenemos un altar del que no tienen derecho a comer los que sirven al tabernáculo.
     quorum-enim:
       verse: Hebr 13:11
-      es: TODO
+      es: Porque los cuerpos de los animales cuya sangre introduce el pontífice en el Santuario por el pecado son quemados fuera del campamento.
     propter-quod:
       verse: Hebr 13:12
-      es: TODO
+      es: Por eso también Jesús, para santificar al pueblo con su sangre, padeció fuera de la puerta.
     exeamus-igitur:
       verse: Hebr 13:13
-      es: TODO
+      es: Salgamos, pues, hacia Él fuera del campamento, llevando su oprobio.
     non-enim:
       verse: Hebr 13:14
-      es: TODO
+      es: Porque no tenemos aquí ciudad permanente, sino que buscamos la futura.
     per-ipsum:
       verse: Hebr 13:15
-      es: TODO
+      es: Por Él, pues, ofrezcamos siempre a Dios un sacrificio de alabanza, esto es, el fruto de los labios que confiesan su nombre.
     beneficentiae-autem:
       verse: Hebr 13:16
-      es: TODO
+      es: Y no os olvidéis de hacer el bien y de compartir, porque con tales sacrificios se gana el favor de Dios.
     oboedite-praepositis:
       verse: Hebr 13:17
-      es: TODO
+      en: { before: that they may }
+      es: Obedeced a vuestros prelados y estadles sujetos. Porque ellos velan como quienes han de dar cuenta de vuestras almas.
+      pt: { before: para que façam }
 
 ephes-2-19-22:
   from: do:missa/Sancti/12-21:Lectio
@@ -1566,16 +1683,18 @@ ephes-2-19-22:
   rows:
     iam-non:
       verse: Ephes 2:19
-      es: TODO
+      en: { reword: { Now therefore: Now } }
+      es: Ya no sois huéspedes ni forasteros, sino que sois conciudadanos de los santos y miembros de la familia de Dios,
+      pt: { starts: já não }
     superaedificati-super:
       verse: Ephes 2:20
-      es: TODO
+      es: edificados sobre el fundamento de los apóstoles y de los profetas, siendo la suprema piedra angular el mismo Cristo Jesús,
     in-quo:
       verse: Ephes 2:21
-      es: TODO
+      es: en quien todo el edificio, bien trabado, crece hasta ser templo santo en el Señor,
     in-quo-et:
       verse: Ephes 2:22
-      es: TODO
+      es: en quien también vosotros sois juntamente edificados para morada de Dios en el Espíritu.
 
 col-3-1-4:
   from: do:missa/Tempora/Quad6-6r:Prelude
@@ -1585,16 +1704,18 @@ col-3-1-4:
   rows:
     si-consurrexistis:
       verse: Col 3:1
-      es: TODO
+      en: { starts: if you }
+      es: Si habéis resucitado con Cristo, buscad las cosas de arriba, donde Cristo está sentado a la diestra de Dios;
+      pt: { starts: se ress }
     quae-sursum-sunt-sapite:
       verse: Col 3:2
-      es: TODO
+      es: gustad las cosas de arriba, no las de la tierra.
     mortui-enim:
       verse: Col 3:3
-      es: TODO
+      es: Porque habéis muerto, y vuestra vida está escondida con Cristo en Dios.
     cum-christus:
       verse: Col 3:4
-      es: TODO
+      es: Cuando aparezca Cristo, vuestra vida, entonces también vosotros apareceréis con Él en gloria.
 
 philipp-4-4-5:
   from: do:horas/Tempora/Adv3-0:Capitulum Laudes
@@ -1604,10 +1725,12 @@ philipp-4-4-5:
   rows:
     gaudete-in:
       verse: Philipp 4:4
-      es: TODO
+      es: 'Alegraos siempre en el Señor; de nuevo lo digo: alegraos.'
     modestia-vestra:
       verse: Philipp 4:5
-      es: TODO
+      en: { reword: { The Lord: For the Lord } }
+      es: Vuestra modestia sea conocida de todos los hombres, porque el Señor está cerca.
+      pt: { reword: { o Senhor: porque o Senhor } }
 
 col-1-12-13:
   from: do:horas/Sancti/10-DU:Capitulum Laudes
@@ -1617,10 +1740,12 @@ col-1-12-13:
   rows:
     gratias-agimus:
       verse: Col 1:12
-      es: TODO
+      en: { reword: { Giving thanks: We give thanks } }
+      es: Damos gracias a Dios Padre, que nos hizo dignos de tener parte en la herencia de los santos en la luz;
+      pt: { reword: { dando: damos } }
     qui-eripuit:
       verse: Col 1:13
-      es: TODO
+      es: que nos arrancó del poder de las tinieblas y nos trasladó al reino del Hijo de su amor,
 
 tit-3-4-5:
   from: do:horas/Sancti/12-25:Capitulum Vespera 1
@@ -1629,10 +1754,14 @@ tit-3-4-5:
   rows:
     apparuit-benignitas:
       verse: Tit 3:4
-      es: TODO
+      en: { starts: the goodness }
+      es: 'Ha aparecido la benignidad y la humanidad de Dios, nuestro Salvador:'
+      pt: { starts: apareceu }
     non-ex:
       verse: Tit 3:5
-      es: TODO
+      en: { before: by the laver }
+      es: no por obras de justicia que hubiéramos hecho nosotros, sino según su misericordia nos salvó.
+      pt: { before: pelo batismo }
 
 hebr-1-1-2:
   from: do:horas/Sancti/12-25:Capitulum Laudes
@@ -1641,10 +1770,14 @@ hebr-1-1-2:
   rows:
     multifariam-multisque:
       verse: Hebr 1:1
-      es: TODO
+      en: { before: last of all }
+      es: Dios, que muchas veces y de muchas maneras habló en otro tiempo a los padres por los profetas,
     novissime-diebus:
       verse: Hebr 1:2
-      es: TODO
+      en:
+        - { from: bible:Hebr 1:1, starts: last of all }
+        - { from: bible:Hebr 1:2, reword: { In these: in these } }
+      es: últimamente, en estos días, nos ha hablado por el Hijo, a quien constituyó heredero de todas las cosas, por quien hizo también los siglos;
 
 philipp-2-5-7:
   from: do:horas/Sancti/05-03:Capitulum Laudes
@@ -1654,13 +1787,13 @@ philipp-2-5-7:
   rows:
     hoc-enim:
       verse: Philipp 2:5
-      es: TODO
+      es: Tened, pues, en vosotros el mismo sentir que hubo en Cristo Jesús,
     qui-cum:
       verse: Philipp 2:6
-      es: TODO
+      es: el cual, siendo de forma divina, no consideró usurpación el ser igual a Dios,
     sed-semetipsum:
       verse: Philipp 2:7
-      es: TODO
+      es: sino que se anonadó a sí mismo, tomando forma de siervo, hecho semejante a los hombres, y hallado en su porte como hombre.
 
 philipp-2-8-10:
   from: do:horas/Tempora/Nat2-0:Capitulum Laudes
@@ -1670,13 +1803,17 @@ philipp-2-8-10:
   rows:
     christus-humiliavit:
       verse: Philipp 2:8
-      es: TODO
+      en: { reword: { He humbled: Christ humbled } }
+      es: Cristo se humilló a sí mismo, hecho obediente hasta la muerte, y muerte de cruz.
+      pt: { reword: { Humilhou-se: Cristo humilhou-se } }
     propter-quod:
       verse: Philipp 2:9
-      es: TODO
+      es: Por lo cual también Dios lo exaltó, y le dio el nombre que está sobre todo nombre,
     ut-in:
       verse: Philipp 2:10
-      es: TODO
+      en: { before: of those }
+      es: para que al nombre de Jesús se doble toda rodilla.
+      pt: { before: dos que }
 
 col-3-14-15-estote:
   from: do:horas/Sancti/05-01r:Capitulum Laudes
@@ -1686,10 +1823,14 @@ col-3-14-15-estote:
   rows:
     caritatem-habete:
       verse: Col 3:14
-      es: TODO
+      en: { starts: have charity }
+      es: Tened caridad, que es el vínculo de la perfección,
+      pt: { starts: revesti-vos }
     et-pax:
       verse: Col 3:15
-      es: TODO
+      en: { reword: { ', wherein also you are called in one body:': ':' } }
+      es: y exulte en vuestros corazones la paz de Cristo, y sed agradecidos.
+      pt: { reword: { ', na qual também fostes chamados num mesmo corpo:': ':' } }
 
 1-thess-4-1:
   from: do:horas/Tempora/Quad2-0:Capitulum Laudes
@@ -1699,7 +1840,9 @@ col-3-14-15-estote:
   rows:
     rogamus-vos:
       verse: 1 Thess 4:1
-      es: TODO
+      en: { starts: we pray }
+      es: Os rogamos y suplicamos en el Señor Jesús que, según aprendisteis de nosotros cómo debéis caminar y agradar a Dios, así caminéis, para que abundéis más.
+      pt: { starts: 'nós, irmãos', reword: { 'nós, irmãos,': nós } }
 
 ephes-5-1-2:
   from: do:horas/Tempora/Quad3-0:Capitulum Laudes
@@ -1709,10 +1852,12 @@ ephes-5-1-2:
   rows:
     estote-imitatores:
       verse: Ephes 5:1
-      es: TODO
+      en: { reword: { ye therefore: ye } }
+      es: Sed imitadores de Dios, como hijos amadísimos;
+      pt: { reword: { Sede pois: Sede } }
     et-ambulate:
       verse: Ephes 5:2
-      es: TODO
+      es: y caminad en el amor, como también Cristo nos amó y se entregó a sí mismo por nosotros, como oblación y hostia a Dios en olor de suavidad.
 
 gal-4-22-24:
   from: do:horas/Tempora/Quad4-0:Capitulum Laudes
@@ -1722,13 +1867,17 @@ gal-4-22-24:
   rows:
     scriptum-est:
       verse: Gal 4:22
-      es: TODO
+      en: { starts: it is written }
+      es: 'Está escrito que Abrahán tuvo dos hijos: uno de la esclava y otro de la libre.'
+      pt: { starts: está escrito }
     sed-qui:
       verse: Gal 4:23
-      es: TODO
+      es: Pero el de la esclava nació según la carne; y el de la libre, en virtud de la promesa;
     quae-sunt:
       verse: Gal 4:24
-      es: TODO
+      en: { before: For these }
+      es: lo cual está dicho en alegoría.
+      pt: { before: Porque estes }
 
 tit-2-11-12:
   from: do:horas/Sancti/01-01:Capitulum Laudes
@@ -1737,10 +1886,12 @@ tit-2-11-12:
   rows:
     apparuit-gratia:
       verse: Tit 2:11
-      es: TODO
+      en: { starts: the grace }
+      es: Ha aparecido a todos los hombres la gracia de Dios, nuestro Salvador,
+      pt: { starts: a graça }
     erudiens-nos:
       verse: Tit 2:12
-      es: TODO
+      es: enseñándonos a que, renunciando a la impiedad y a los deseos mundanos, vivamos sobria, justa y piadosamente en este mundo,
 
 hebr-9-11-12:
   from: do:horas/Tempora/Quad5-0:Capitulum Laudes
@@ -1750,10 +1901,12 @@ hebr-9-11-12:
   rows:
     christus-assistens:
       verse: Hebr 9:11
-      es: TODO
+      en: { starts: Christ }
+      es: Cristo, presentándose como pontífice de los bienes futuros, a través de un tabernáculo más amplio y más perfecto, no hecho a mano, esto es, no de esta creación,
+      pt: { starts: estando }
     neque-per:
       verse: Hebr 9:12
-      es: TODO
+      es: y no por sangre de machos cabríos o de becerros, sino por su propia sangre, entró una sola vez en el Santuario, habiendo obtenido una redención eterna.
 
 hebr-9-11-12-inventa:
   from: do:horas/Sancti/07-01:Capitulum Laudes
@@ -1763,10 +1916,12 @@ hebr-9-11-12-inventa:
   rows:
     christus-assistens:
       verse: Hebr 9:11
-      es: TODO
+      en: { starts: Christ }
+      es: Cristo, presentándose como pontífice de los bienes futuros, a través de un tabernáculo más amplio y más perfecto, no hecho a mano, esto es, no de esta creación,
+      pt: { starts: estando }
     neque-per:
       verse: Hebr 9:12
-      es: TODO
+      es: y no por sangre de machos cabríos o de becerros, sino por su propia sangre, entró una sola vez en el Santuario, habiendo obtenido una redención eterna.
 
 gal-4-1-2:
   from: do:horas/Tempora/Nat1-0:Capitulum Laudes
@@ -1776,10 +1931,12 @@ gal-4-1-2:
   rows:
     quanto-tempore:
       verse: Gal 4:1
-      es: TODO
+      en: { starts: as long }
+      es: Mientras el heredero es niño, en nada se diferencia de un siervo, aunque es señor de todo,
+      pt: { starts: quanto tempo }
     sed-sub:
       verse: Gal 4:2
-      es: TODO
+      es: sino que está bajo tutores y administradores hasta el tiempo fijado por el padre;
 
 philipp-3-20-21:
   from: do:horas/Sancti/08-06:Capitulum Laudes
@@ -1788,10 +1945,14 @@ philipp-3-20-21:
   rows:
     salvatorem-exspectamus:
       verse: Philipp 3:20
-      es: TODO
+      en: { starts: we look }
+      es: Esperamos al Salvador, nuestro Señor Jesucristo,
+      pt: { starts: esperamos }
     qui-reformabit:
       verse: Philipp 3:21
-      es: TODO
+      en: { before: according to }
+      es: que transformará el cuerpo de nuestra bajeza, haciéndolo conforme al cuerpo de su gloria.
+      pt: { before: segundo a }
 
 col-3-12-17-ipsum:
   from: do:missa/Tempora/Epi1-0:Lectio
@@ -1803,19 +1964,21 @@ col-3-12-17-ipsum:
   rows:
     induite-vos:
       verse: Col 3:12
-      es: TODO
+      en: { reword: { 'on therefore,': 'on,' } }
+      es: Revestíos, como elegidos de Dios, santos y amados, de entrañas de misericordia, de benignidad, de humildad, de modestia, de paciencia,
+      pt: { reword: { Vós pois: 'Vós,' } }
     supportantes-invicem:
       verse: Col 3:13
-      es: TODO
+      es: 'soportándoos unos a otros, y perdonándoos mutuamente si alguno tiene queja contra otro: como el Señor os perdonó, así también vosotros.'
     super-omnia:
       verse: Col 3:14
-      es: TODO
+      es: Y sobre todas estas cosas, tened caridad, que es el vínculo de la perfección;
     et-pax:
       verse: Col 3:15
-      es: TODO
+      es: y exulte en vuestros corazones la paz de Cristo, en la que también fuisteis llamados en un solo cuerpo; y sed agradecidos.
     verbum-christi:
       verse: Col 3:16
-      es: TODO
+      es: La palabra de Cristo habite en vosotros con abundancia, en toda sabiduría; enseñaos y amonestaos unos a otros con salmos, himnos y cánticos espirituales, cantando a Dios con gracia en vuestros corazones.
     omne-quodcumque:
       verse: Col 3:17
-      es: TODO
+      es: Todo cuanto hacéis, de palabra o de obra, hacedlo todo en el nombre del Señor Jesucristo, dando gracias a Dios Padre por Él.

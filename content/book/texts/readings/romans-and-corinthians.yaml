@@ -546,7 +546,7 @@ rom-11-33-36:
 
 rom-8-18-23:
   from: do:missa/Tempora/Pent04-0:Lectio
-  checksum: qdhkaztj
+  checksum: hzcircyg
   title: romanos
   citation: Rom 8:18-23
   opening: fratres
@@ -831,7 +831,7 @@ rom-8-12-17:
 
 1-cor-4-9-14:
   from: do:missa/Commune/C5-1:Lectio
-  checksum: krpbrfbi
+  checksum: dsdjbhvm
   title: corinth
   citation: 1 Cor 4:9-14
   opening: fratres
