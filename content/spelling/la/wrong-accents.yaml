@@ -34,6 +34,7 @@ expédit: éxpedit
 fámilia: família
 fámiliam: famíliam
 félicis: felícis
+féstinat: festínat
 háberent: habérent
 háberet: habéret
 hæc eádem: hæc éadem
@@ -95,5 +96,6 @@ suppétunt: súppetunt
 suscéperunt: suscepérunt
 tibi, lóqueris: tibi, loquéris
 tótius: totíus
+tránsitis: transítis
 úbique: ubíque
 unicúique: unicuíque

@@ -170,3 +170,8 @@
   reason: Misprint.
   find: exíre.
   replace: exíre,
+- in: do:missa/Sancti/10-DU:Tractus
+  language: la
+  reason: A misprint.
+  find: me; Pater
+  replace: 'me: Pater'
