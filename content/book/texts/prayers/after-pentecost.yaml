@@ -52,7 +52,7 @@ proficiat-nobis-ad-salutem:
     proficiat-nobis:
       en: May we gain health of body and soul, O Lord our God, from the receiving of this sacrament,
       es: Que nos aprovechen para la salud del cuerpo y del alma, Señor, Dios nuestro, la recepción de este sacramento
-      pt: Que nos aproveitem para a saúde do corpo e da alma, Senhor, nosso Deus, a recepção deste sacramento
+      pt: Que nos sejam proveitosas para a saúde do corpo e da alma, Senhor, nosso Deus, a recepção deste sacramento
     et-sempiternae:
       en: and from the confession of the everlasting holy Trinity, and of the undivided Unity of the same.
       es: y la confesión de la eterna y santa Trinidad y de su indivisible Unidad.
@@ -449,8 +449,8 @@ sancta-tua-nos-domine:
   rows:
     sancta-tua:
       en: May Thy holy things which we have received give us life, O Lord, and, having purified us, prepare us for everlasting mercy.
-      es: Que tus santos dones, Señor, que hemos recibido, nos vivifiquen y, después de purificarnos, nos preparen para la misericordia eterna.
-      pt: Que os vossos santos dons, Senhor, que recebemos, nos vivifiquem e, depois de nos purificar, nos preparem para a misericórdia eterna.
+      es: Que tus santos dones, ya recibidos, nos vivifiquen, Señor, y, después de purificarnos, nos preparen para la misericordia eterna.
+      pt: Que os vossos santos dons, já recebidos, nos vivifiquem, Senhor, e, depois de nos purificar, nos preparem para a misericórdia eterna.
 
 da-nobis-quaesumus-cursus:
   from: do:missa/Tempora/Pent04-0:Oratio
@@ -887,7 +887,7 @@ custodi-domine-quaesumus:
       pt: e, já que sem Vós o homem mortal cai,
     tuis-semper:
       en: may he ever by Thy help be both drawn away from what is harmful and directed to what bringeth salvation.
-      es: sea siempre por tus auxilios apartado de lo dañino y dirigido a lo saludable.
+      es: sea siempre por tus auxilios apartado de lo dañino y dirigido a lo que trae la salvación.
       pt: seja ele sempre, pelos vossos auxílios, afastado do que é nocivo e dirigido ao que é salutar.
 
 concede-nobis-domine-potestatis:

@@ -11,7 +11,7 @@ omnipotens-sempiterne-deus-accedo:
     accedo-tamquam:
       en: I draw near as one sick to the physician of life, as one unclean to the fountain of mercy,
       es: me acerco como enfermo al médico de la vida, como impuro a la fuente de la misericordia,
-      pt: aproximo-me como enfermo, do médico da vida; como impuro, da fonte da misericórdia;
+      pt: aproximo-me, como enfermo, do médico da vida; como impuro, da fonte da misericórdia;
     caecus-ad:
       en: as one blind to the light of eternal brightness, as one poor and needy to the Lord of heaven and earth.
       es: como ciego a la luz de la claridad eterna, como pobre y necesitado al Señor del cielo y de la tierra.
@@ -134,7 +134,7 @@ en-ego:
     dum-magno:
       en: while with great love and sorrow of soul I ponder within myself Thy five wounds and contemplate them in my mind,
       es: mientras con gran afecto y dolor del alma considero en mi interior tus cinco llagas y las contemplo con la mente,
-      pt: enquanto com grande afeto e dor da alma considero comigo mesmo as vossas cinco chagas e as contemplo com a mente,
+      pt: enquanto com grande afeto e dor da alma considero no meu íntimo as vossas cinco chagas e as contemplo com a mente,
     illud-prae:
       ends: iesu
       en: 'having before my eyes what David the prophet long ago put in Thy mouth concerning Thee, O good Jesus:'

@@ -66,7 +66,7 @@ deus-qui-unigenitum:
     ut-cuius:
       en: that we who venerate His holy name on earth may also enjoy the sight of Him in heaven.
       es: que quienes veneramos su santo nombre en la tierra gocemos también de su vista en el cielo.
-      pt: que, venerando o seu santo nome na terra, gozemos também da sua visão no céu.
+      pt: que, venerando o seu santo nome na terra, desfrutemos também da visão dele no céu.
 
 benedictio-tua-clementissime:
   from: do:missa/Tempora/Nat2-0:Secreta
@@ -84,7 +84,7 @@ benedictio-tua-clementissime:
     ut-maiestati:
       en: that it may be pleasing to Thy majesty for Thy praise, and profitable to us for our salvation.
       es: a fin de que pueda agradar a tu majestad como alabanza, y aprovecharnos para la salvación.
-      pt: a fim de que possa agradar à vossa majestade como louvor, e aproveitar-nos para a salvação.
+      pt: a fim de que possa agradar à vossa majestade como louvor, e ser-nos proveitoso para a salvação.
 
 omnipotens-aeterne-deus:
   from: do:missa/Tempora/Nat2-0:Postcommunio
@@ -227,8 +227,8 @@ augeatur-in-nobis:
       pt: Nós Vos pedimos, Senhor, que cresça em nós a ação do vosso poder,
     ut-divinis:
       en: that, quickened by the divine sacraments, we may be prepared by Thy gift to receive what they promise.
-      es: para que, vivificados por los divinos sacramentos, seamos preparados por tu gracia para recibir lo que prometen.
-      pt: para que, vivificados pelos divinos sacramentos, sejamos preparados pela vossa graça para receber o que eles prometem.
+      es: para que, vivificados por los divinos sacramentos, seamos preparados por don tuyo para recibir lo que prometen.
+      pt: para que, vivificados pelos divinos sacramentos, sejamos preparados por dom vosso para receber o que eles prometem.
 
 omnipotens-sempiterne-deus-protegendum:
   from: do:missa/Tempora/Epi3-0:Oratio
@@ -266,7 +266,7 @@ quos-tantis-domine:
     quos-tantis:
       en: Since Thou dost grant us, O Lord, to enjoy such great mysteries, we beseech Thee,
       es: Ya que nos concedes, Señor, gozar de tan grandes misterios, te rogamos
-      pt: Já que nos concedeis, Senhor, gozar de tão grandes mistérios, nós Vos pedimos
+      pt: Já que nos concedeis, Senhor, desfrutar de tão grandes mistérios, nós Vos pedimos
     ut-effectibus:
       en: vouchsafe to make us truly fit for their effects.
       es: que te dignes disponernos verdaderamente para sus efectos.
@@ -418,7 +418,7 @@ da-nobis-quaesumus-adoranda:
       es: Concédenos, te rogamos, Dios todopoderoso,
       pt: Concedei-nos, nós Vos pedimos, Deus onipotente,
     ut-sicut:
-      en: 'that, as we anticipate the adorable birthday of Thy Son, so we may receive with joy His everlasting gifts:'
+      en: 'that, as we anticipate the birthday of Thy Son, worthy of adoration, so we may receive with joy His everlasting gifts:'
       es: 'que, así como nos adelantamos a celebrar el adorable nacimiento de tu Hijo, así recibamos gozosos sus dones eternos:'
       pt: 'que, assim como nos antecipamos a celebrar o adorável nascimento do vosso Filho, assim recebamos com alegria os seus dons eternos:'
 
@@ -593,7 +593,7 @@ deus-qui-hodierna-contemplandam:
   rows:
     deus-qui:
       en: O God, who on this day, with a star for guide, didst reveal Thine Only-begotten to the nations, graciously grant
-      es: 'Oh Dios, que en este día revelaste tu Unigénito a las naciones con una estrella por guía: concede propicio'
+      es: 'Oh Dios, que en este día, con una estrella por guía, revelaste a tu Unigénito a las naciones: concede propicio'
       pt: 'Ó Deus, que neste dia revelastes o vosso Unigênito às nações com uma estrela por guia: concedei propício'
     ut-qui:
       en: that we who already know Thee by faith may be led on to behold the beauty of Thy majesty.

@@ -201,7 +201,7 @@ laudis-tibi-domine:
       pt: Nós Vos imolamos, Senhor, em comemoração dos vossos santos, hóstias de louvor,
     quibus-nos:
       en: and by these we trust to be freed from evils both present and to come.
-      es: por las cuales confiamos vernos libres de los males presentes y futuros.
+      es: por las cuales confiamos en vernos libres de los males presentes y futuros.
       pt: pelas quais confiamos ser libertados dos males presentes e futuros.
 
 refecti-cibo-potuque:
@@ -229,8 +229,8 @@ intercessio-nos-quaesumus-valemus:
   rows:
     intercessio-nos:
       en: May the intercession of the blessed Abbot N. commend us, we beseech Thee, O Lord,
-      es: Te rogamos, Señor, que nos recomiende la intercesión del bienaventurado abad N.,
-      pt: Nós Vos pedimos, Senhor, que nos recomende a intercessão do bem-aventurado abade N.,
+      es: Te rogamos, Señor, que nos sirva de recomendación la intercesión del bienaventurado abad N.,
+      pt: Nós Vos pedimos, Senhor, que nos sirva de recomendação a intercessão do bem-aventurado abade N.,
     ut-quod:
       en: that what we cannot obtain by our own merits we may gain by his patronage.
       es: para que alcancemos por su patrocinio lo que no podemos por nuestros méritos.
@@ -388,7 +388,7 @@ deus-qui-nos-beati-gaudeamus:
     ut-cuius:
       en: that we may also rejoice in the protection of him whose heavenly birthday we keep.
       es: que gocemos también de la protección de aquel mismo cuyo nacimiento al cielo celebramos.
-      pt: que gozemos também da proteção daquele mesmo cujo nascimento para o céu celebramos.
+      pt: que nos alegremos também com a proteção daquele mesmo cujo nascimento para o céu celebramos.
 
 munera-tibi-domine-dicata:
   from: do:missa/Commune/C2-1:Secreta
@@ -429,7 +429,7 @@ suscipe-domine-munera-liberari:
       pt: Recebei, Senhor, os dons que apresentamos na solenidade da bem-aventurada N., vossa virgem e mártir,
     cuius-nos:
       en: by whose patronage we trust to be delivered.
-      es: por cuyo patrocinio confiamos ser librados.
+      es: por cuyo patrocinio confiamos en ser librados.
       pt: por cujo patrocínio confiamos ser libertados.
 
 auxilientur-nobis-domine-sumpta:
@@ -444,7 +444,7 @@ auxilientur-nobis-domine-sumpta:
     et-intercedente:
       en: and, through the intercession of blessed N., Thy Virgin and Martyr, make us rejoice in everlasting protection.
       es: y, por intercesión de la bienaventurada N., tu virgen y mártir, nos hagan gozar de eterna protección.
-      pt: e, pela intercessão da bem-aventurada N., vossa virgem e mártir, nos façam gozar de eterna proteção.
+      pt: e, pela intercessão da bem-aventurada N., vossa virgem e mártir, nos façam desfrutar de eterna proteção.
 
 haec-nos-communio-purget:
   from: do:missa/Commune/C2-1:Postcommunio
@@ -530,7 +530,7 @@ deus-qui-nos-annua-accendamur:
       es: 'Oh Dios, que nos alegras con la solemnidad anual de tus santos mártires N.: concede propicio'
       pt: 'Ó Deus, que nos alegrais com a solenidade anual dos vossos santos mártires N.: concedei propício'
     ut-quorum:
-      en: that we may be set on fire by the example of those in whose merits we rejoice.
+      en: that we may be enkindled by the example of those in whose merits we rejoice.
       es: que nos inflamen los ejemplos de aquellos de cuyos méritos nos gozamos.
       pt: que nos inflamem os exemplos daqueles com cujos méritos nos regozijamos.
 
@@ -804,7 +804,7 @@ deus-qui-nos-concedis-colere:
     da-nobis:
       en: grant us to rejoice in their company in eternal blessedness.
       es: danos gozar de su compañía en la eterna bienaventuranza.
-      pt: dai-nos gozar da sua companhia na eterna bem-aventurança.
+      pt: dai-nos desfrutar da sua companhia na eterna bem-aventurança.
 
 praesta-nobis-quaesumus-contingimus:
   from: do:missa/Commune/C3a:Postcommunio
@@ -955,8 +955,8 @@ beatorum-martyrum-pariterque:
       pt: Nós Vos pedimos, Senhor, que nos proteja a festa dos bem-aventurados N., ao mesmo tempo mártires e bispos,
     et-eorum:
       en: and may their venerable prayer commend us.
-      es: y que nos recomiende su venerable oración.
-      pt: e que nos recomende a sua venerável oração.
+      es: y que nos sirva de recomendación su venerable oración.
+      pt: e que nos sirva de recomendação a sua venerável oração.
 
 da-nobis-quaesumus-incessabili:
   from: do:missa/Commune/C6b:Oratio

@@ -454,7 +454,7 @@ tribue-nobis-domine:
   conclusion: per-dominum
   rows:
     tribue-nobis:
-      en: Grant to us, O Lord, who have been filled with the strength of the heavenly table,
+      en: Grant, O Lord, to us who have been filled with the strength of the heavenly table
       es: Concédenos, Señor, a los que hemos sido saciados con la fuerza de la mesa celestial,
       pt: Concedei, Senhor, a nós, saciados com a força da mesa celeste,
     et-desiderare:

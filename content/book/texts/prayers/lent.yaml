@@ -256,7 +256,7 @@ converte-nos-deus-quadragesimale:
     et-ut:
       en: and, that the Lenten fast may profit us, instruct our minds with heavenly teaching.
       es: y, para que nos aproveche el ayuno cuaresmal, instruye nuestras almas con las enseñanzas celestiales.
-      pt: e, para que nos aproveite o jejum quaresmal, instruí as nossas almas com os ensinamentos celestes.
+      pt: e, para que nos seja proveitoso o jejum quaresmal, instruí as nossas almas com os ensinamentos celestes.
 
 munera-tibi-domine-nosque:
   from: do:missa/Tempora/Quad1-1:Secreta
@@ -792,7 +792,7 @@ adesto-domine-famulis:
     ut-iis:
       en: that for those who glory in Thee as their maker and ruler Thou mayest both restore what hath been gathered and preserve what hath been restored.
       es: para que, en los que se glorían de tenerte por creador y guía, restaures lo reunido y conserves lo restaurado.
-      pt: para que, nos que se gloriam de Vos ter por criador e guia, restaureis o que foi reunido e conserveis o que foi restaurado.
+      pt: para que, naqueles que se gloriam de Vos ter por criador e guia, restaureis o que foi reunido e conserveis o que foi restaurado.
 
 da-quaesumus-omnipotens-purificante:
   from: do:missa/Tempora/Quad2-5:Oratio
@@ -1063,7 +1063,7 @@ suscipe-quaesumus-domine-hostiarum:
       pt: Recebei, nós Vos pedimos, Senhor, as preces do vosso povo com a oblação destas oferendas,
     et-tua:
       en: and, as we celebrate Thy mysteries, defend us from all dangers.
-      es: y defiéndenos de todos los peligros a quienes celebramos tus misterios.
+      es: y, a quienes celebramos tus misterios, defiéndenos de todos los peligros.
       pt: e defendei-nos de todos os perigos, a nós que celebramos os vossos mistérios.
 
 sanctificet-nos-domine:
@@ -1339,7 +1339,7 @@ miserere-domine-populo:
   rows:
     miserere-domine:
       en: Have mercy on Thy people, O Lord, and, as they labour under continual tribulations, graciously grant them relief.
-      es: Ten misericordia, Señor, de tu pueblo, y, pues sufre continuas tribulaciones, concédele propicio un respiro.
+      es: Ten misericordia, Señor, de tu pueblo, y, pues sufre continuas tribulaciones, concédele propicio hallar alivio.
       pt: Tende misericórdia, Senhor, do vosso povo, e, já que sofre contínuas tribulações, concedei propício que encontre alívio.
 
 deus-qui-et-iustis:
@@ -1446,7 +1446,7 @@ caelestia-dona-capientibus:
     caelestia-dona:
       en: For those who receive the heavenly gifts, we beseech Thee, O Lord,
       es: En quienes reciben los dones celestiales, te rogamos, Señor,
-      pt: Nos que recebem os dons celestes, nós Vos pedimos, Senhor,
+      pt: Naqueles que recebem os dons celestes, nós Vos pedimos, Senhor,
     non-ad:
       en: let not what Thou hast provided as a remedy for Thy faithful turn to judgement.
       es: no permitas que se vuelva condenación lo que dispusiste como remedio para tus fieles.
@@ -1547,7 +1547,7 @@ oblationibus-nostris-quaesumus:
       pt: Recebei, nós Vos pedimos, Senhor, as nossas oferendas e aplacai-Vos com elas,
     et-ad:
       en: and graciously compel our wills towards Thee, even when they rebel.
-      es: y impulsa propicio hacia Ti nuestras voluntades, aun cuando sean rebeldes.
+      es: e impulsa propicio hacia Ti nuestras voluntades, aun cuando sean rebeldes.
       pt: e impeli propício para Vós as nossas vontades, ainda que rebeldes.
 
 tua-nos-quaesumus:

@@ -34,7 +34,7 @@ concede-nos-famulos:
     concede-nos:
       en: Grant, we beseech Thee, O Lord God, that we Thy servants may rejoice in lasting health of mind and body,
       es: Concede, te rogamos, Señor Dios, que nosotros, tus siervos, gocemos de perpetua salud de alma y cuerpo,
-      pt: Concedei, nós Vos pedimos, Senhor Deus, que nós, vossos servos, gozemos de perpétua saúde de alma e corpo,
+      pt: Concedei, nós Vos pedimos, Senhor Deus, que nós, vossos servos, nos alegremos com perpétua saúde de alma e corpo,
     et-gloriosa:
       en: and, by the glorious intercession of blessed Mary ever Virgin, may be freed from present sorrow and fully enjoy eternal gladness.
       es: y que, por la gloriosa intercesión de la bienaventurada siempre Virgen María, seamos librados de la tristeza presente y disfrutemos de la alegría eterna.
@@ -110,13 +110,13 @@ deus-qui-virginalem-commemorationi:
   conclusion: qui-vivis
   rows:
     deus-qui:
-      en: O God, who didst vouchsafe to choose the virginal chamber of blessed Mary to dwell in, grant, we beseech Thee,
-      es: 'Oh Dios, que te dignaste elegir el seno virginal de la bienaventurada María para habitar en él: concede, te rogamos,'
-      pt: 'Ó Deus, que Vos dignastes escolher o seio virginal da bem-aventurada Maria para nele habitar: concedei, nós Vos pedimos,'
+      en: 'O God, who didst vouchsafe to choose the virginal womb of blessed Mary as the palace in which to dwell: grant, we beseech Thee,'
+      es: 'Oh Dios, que te dignaste elegir el seno virginal de la bienaventurada María como palacio en que habitar: concede, te rogamos,'
+      pt: 'Ó Deus, que Vos dignastes escolher o seio virginal da bem-aventurada Maria como palácio onde habitar: concedei, nós Vos pedimos,'
     ut-sua:
-      en: 'that we be shielded by her protection, and make us take part with joy in her commemoration:'
-      es: 'que nos ampare su protección, y haznos asistir gozosos a su conmemoración:'
-      pt: 'que nos ampare a sua proteção, e fazei-nos participar com alegria da sua comemoração:'
+      en: 'that, guarded by her protection, we may by Thy gift take part with joy in her commemoration:'
+      es: 'que, amparados por su defensa, participemos gozosos, por don tuyo, en su conmemoración:'
+      pt: 'que, amparados pela sua defesa, participemos jubilosos, por dom vosso, da sua comemoração:'
 
 concede-misericors-deus-resurgamus:
   from: do:horas/Commune/C12:Oratio Sexta

@@ -596,7 +596,7 @@ ipse-tibi-quaesumus:
   conclusion: qui-tecum
   rows:
     ipse-tibi:
-      en: We beseech Thee, holy Lord, almighty Father, eternal God, that He Himself may make our sacrifice acceptable to Thee
+      en: We beseech Thee, holy Lord, almighty Father, eternal God, that our sacrifice may be made acceptable to Thee by the very One
       es: Te rogamos, Señor santo, Padre todopoderoso, Dios eterno, que te haga grato nuestro sacrificio Aquel mismo
       pt: Nós Vos pedimos, Senhor santo, Pai onipotente, Deus eterno, que Vos torne agradável o nosso sacrifício aquele mesmo
     qui-discipulis:
@@ -628,7 +628,7 @@ deus-in-cuius:
       es: 'Oh Dios, en cuya pasión, según la profecía de Simeón, una espada de dolor atravesó el alma dulcísima de la gloriosa Virgen y Madre María: concede propicio'
       pt: 'Ó Deus, em cuja paixão, segundo a profecia de Simeão, uma espada de dor transpassou a alma dulcíssima da gloriosa Virgem e Mãe Maria: concedei propício'
     ut-qui:
-      en: 'that we who recall with veneration her piercing and her suffering may, through the intercession of the glorious merits and prayers of all the Saints who stood faithfully by the Cross, obtain the happy fruit of Thy Passion:'
+      en: 'that we who recall with veneration her transfixion and her suffering may, through the intercession of the glorious merits and prayers of all the Saints who stood faithfully by the Cross, obtain the happy fruit of Thy Passion:'
       es: 'que quienes recordamos con veneración su transfixión y su sufrimiento alcancemos, por la intercesión de los gloriosos méritos y ruegos de todos los santos que estuvieron fielmente junto a la cruz, el fruto feliz de tu pasión:'
       pt: 'que, recordando com veneração a sua transfixão e o seu sofrimento, alcancemos, pela intercessão dos gloriosos méritos e preces de todos os santos que estiveram fielmente junto à cruz, o fruto feliz da vossa paixão:'
 
@@ -642,7 +642,7 @@ offerimus-tibi-preces:
       es: Te presentamos preces y ofrendas, Señor Jesucristo, suplicando humildemente
       pt: Nós Vos apresentamos preces e oferendas, Senhor Jesus Cristo, suplicando humildemente
     ut-qui:
-      en: that we who recall in our prayers the piercing of the most sweet spirit of blessed Mary, Thy Mother,
+      en: that we who recall in our prayers the transfixion of the most sweet spirit of blessed Mary, Thy Mother,
       es: que quienes recordamos en nuestras preces la transfixión del dulcísimo espíritu de la bienaventurada María, tu Madre,
       pt: que, ao recordarmos nas nossas preces a transfixão do dulcíssimo espírito da bem-aventurada Maria, vossa Mãe,
     suo-suorumque:
@@ -656,7 +656,7 @@ sacrificia-quae-sumpsimus:
   conclusion: qui-vivis
   rows:
     sacrificia-quae:
-      en: May the sacrifices which we have received, O Lord Jesus Christ, while devoutly celebrating the piercing of Thy Virgin Mother,
+      en: May the sacrifices which we have received, O Lord Jesus Christ, while devoutly celebrating the transfixion of Thy Virgin Mother,
       es: Que los sacrificios que hemos recibido, Señor Jesucristo, al celebrar devotamente la transfixión de tu Madre Virgen,
       pt: Que os sacrifícios que recebemos, Senhor Jesus Cristo, ao celebrar devotamente a transfixão da vossa Mãe Virgem,
     nobis-impetrent:

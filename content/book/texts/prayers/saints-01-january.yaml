@@ -8,8 +8,8 @@ deus-cuius-unigenitus-reformari:
       es: 'Oh Dios, cuyo Unigénito apareció en la sustancia de nuestra carne: concede, te rogamos,'
       pt: 'Ó Deus, cujo Unigênito apareceu na substância da nossa carne: concedei, nós Vos pedimos,'
     ut-per:
-      en: 'that through Him whom we have known as like us outwardly, we may be worthy to be fashioned anew within:'
-      es: 'que por Aquel a quien hemos reconocido semejante a nosotros en lo exterior, merezcamos ser renovados en lo interior:'
+      en: 'that, through Him whom we have known as like us outwardly, we may be worthy to be fashioned anew within:'
+      es: 'que, por Aquel a quien hemos reconocido semejante a nosotros en lo exterior, merezcamos ser renovados en lo interior:'
       pt: 'que, por Aquele que reconhecemos semelhante a nós no exterior, mereçamos ser renovados no interior:'
 
 hostias-tibi-domine-apparitione:
@@ -152,13 +152,13 @@ exaudi-domine-populum:
   conclusion: per-dominum
   rows:
     exaudi-domine:
-      en: 'Hear, O Lord, Thy people, who make supplication under the patronage of Thy Saints:'
-      es: 'Escucha, Señor, a tu pueblo, que te suplica con el patrocinio de tus santos:'
-      pt: 'Ouvi, Senhor, o vosso povo, que Vos suplica com o patrocínio dos vossos santos:'
+      en: Hear, O Lord, Thy people, who make supplication under the patronage of Thy Saints,
+      es: Escucha, Señor, a tu pueblo, que te suplica con el patrocinio de tus santos,
+      pt: Ouvi, Senhor, o vosso povo, que Vos suplica com o patrocínio dos vossos santos,
     ut-et:
-      en: grant us both to enjoy peace in this temporal life
-      es: concédenos gozar de paz en la vida temporal
-      pt: concedei-nos gozar de paz na vida temporal
+      en: that Thou mayest grant us both to enjoy peace in this temporal life
+      es: para que nos concedas gozar de paz en la vida temporal
+      pt: para que nos concedais desfrutar de paz na vida temporal
     et-aeternae:
       en: and to find help for life eternal.
       es: y hallar auxilio para la eterna.
@@ -220,9 +220,9 @@ infirmitatem-nostram-respice-fabiani:
       es: Mira nuestra flaqueza, Dios todopoderoso,
       pt: Olhai para a nossa fraqueza, Deus onipotente,
     et-quia:
-      en: and, since the burden of our own deeds weigheth us down, may the glorious intercession of Thy blessed Martyrs Fabian and Sebastian protect us.
-      es: y, ya que nos agobia el peso de nuestras propias obras, que nos proteja la gloriosa intercesión de tus bienaventurados mártires Fabián y Sebastián.
-      pt: e, já que nos oprime o peso das nossas próprias ações, proteja-nos a gloriosa intercessão dos vossos bem-aventurados mártires Fabiano e Sebastião.
+      en: and, since the weight of our own deeds lieth heavy on us, may the glorious intercession of Thy blessed Martyrs Fabian and Sebastian protect us.
+      es: y, pues nos agobia el peso de nuestras propias obras, protéjanos la gloriosa intercesión de tus bienaventurados mártires Fabián y Sebastián.
+      pt: e, já que nos oprime o peso das nossas próprias obras, proteja-nos a gloriosa intercessão dos vossos bem-aventurados mártires Fabiano e Sebastião.
 
 hostias-tibi-domine-fabiani:
   from: do:missa/Sancti/01-20:Secreta
@@ -301,12 +301,12 @@ quaesumus-omnipotens-deus-anastasio:
   rows:
     quaesumus-omnipotens:
       en: We beseech Thee, almighty God, that we who have received heavenly food may, through the intercession of Thy blessed Martyrs Vincent and Anastasius,
-      es: Te rogamos, Dios todopoderoso, que quienes hemos recibido los alimentos celestiales, por intercesión de tus bienaventurados mártires Vicente y Anastasio
-      pt: Nós Vos pedimos, Deus onipotente, que, tendo recebido os alimentos celestes, pela intercessão dos vossos bem-aventurados mártires Vicente e Anastácio
+      es: Te rogamos, Dios todopoderoso, que quienes hemos recibido los alimentos celestiales seamos, por intercesión de tus bienaventurados mártires Vicente y Anastasio,
+      pt: Nós Vos pedimos, Deus onipotente, que, tendo recebido os alimentos celestes, sejamos, pela intercessão dos vossos bem-aventurados mártires Vicente e Anastácio,
     per-haec:
       en: be fortified by it against all adversity.
-      es: seamos fortalecidos con ellos contra toda adversidad.
-      pt: sejamos com eles fortalecidos contra toda adversidade.
+      es: fortalecidos con ellos contra toda adversidad.
+      pt: fortalecidos por eles contra toda adversidade.
 
 deus-qui-beatum-traduxisti:
   from: do:missa/Sancti/01-23:Oratio
@@ -366,7 +366,7 @@ deus-qui-in-tuae:
     a-peccati:
       en: 'that, freed from the bondage of sin, we may enjoy everlasting liberty in our heavenly homeland:'
       es: 'que, libres de la esclavitud del pecado, gocemos de perpetua libertad en la patria celestial:'
-      pt: 'que, livres da escravidão do pecado, gozemos de perpétua liberdade na pátria celeste:'
+      pt: 'que, livres da escravidão do pecado, desfrutemos de perpétua liberdade na pátria celeste:'
 
 deus-qui-nos-annua-agnetis:
   from: do:missa/Sancti/01-28t:Oratio
@@ -378,7 +378,7 @@ deus-qui-nos-annua-agnetis:
       es: 'Oh Dios, que nos alegras con la solemnidad anual de la bienaventurada Inés, tu virgen y mártir: concede, te rogamos,'
       pt: 'Ó Deus, que nos alegrais com a solenidade anual da bem-aventurada Inês, vossa virgem e mártir: concedei, nós Vos pedimos,'
     ut-quam:
-      en: that as we venerate her by this service, we may also follow the example of her godly life.
+      en: that, as we venerate her by this service, we may also follow the example of her godly life.
       es: que, así como la veneramos con este culto, sigamos también el ejemplo de su piadosa vida.
       pt: que, assim como a veneramos com este culto, sigamos também o exemplo da sua piedosa vida.
 

@@ -68,7 +68,7 @@ apostoli-tui-pauli:
       es: Santifica, Señor, por los ruegos de tu apóstol Pablo, los dones de tu pueblo,
       pt: Santificai, Senhor, pelas preces do vosso apóstolo Paulo, os dons do vosso povo,
     ut-quae:
-      en: that, being pleasing to Thee by Thine own institution, they may become more pleasing by the patronage of him who pleadeth for us.
+      en: that, being pleasing to Thee by Thine own institution, they may become more pleasing by the patronage of him who entreateth Thee.
       es: para que, siéndote gratos por haberlos instituido Tú, lo sean más por el patrocinio de quien te suplica.
       pt: para que, sendo-Vos agradáveis porque os instituístes, ainda mais o sejam pelo patrocínio daquele que Vos suplica.
 
@@ -511,7 +511,7 @@ auxilientur-nobis-domine-agatha:
     auxilientur-nobis:
       en: May the mysteries which we have received help us, O Lord,
       es: Que nos auxilien, Señor, los misterios recibidos,
-      pt: Auxiliem-nos, Senhor, os mistérios recebidos,
+      pt: Que nos auxiliem, Senhor, os mistérios recebidos,
     et-intercedente:
       en: and, through the intercession of blessed N., Thy Virgin and Martyr, strengthen us with everlasting protection.
       es: y, por intercesión de la bienaventurada N., tu virgen y mártir, nos fortalezcan con eterna protección.

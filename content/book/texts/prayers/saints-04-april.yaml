@@ -54,7 +54,7 @@ haec-dona-devotae:
       es: Que estos dones del pueblo devoto, Señor, con los que colmamos tus altares,
       pt: Que estes dons do povo devoto, Senhor, com que cumulamos os vossos altares,
     beati-francisci:
-      en: by the merits of blessed Francis and through Thy mercy be made pleasing to Thee and saving for us.
+      en: by the merits of blessed Francis and through Thy mercy be made pleasing to Thee and a means of salvation to us.
       es: por los méritos del bienaventurado Francisco y por tu misericordia lleguen a ser gratos a Ti y saludables para nosotros.
       pt: pelos méritos do bem-aventurado Francisco e pela vossa misericórdia se tornem agradáveis a Vós e salutares para nós.
 
@@ -455,8 +455,8 @@ aeternitatem-nobis-domine:
   rows:
     aeternitatem-nobis:
       en: May eternity be given us, O Lord, by the heavenly table at which we have been fed,
-      es: Que nos dé la eternidad, Señor, la mesa celestial en que hemos sido alimentados,
-      pt: Que nos dê a eternidade, Senhor, a mesa celeste em que fomos alimentados,
+      es: Que la eternidad nos sea dada, Señor, por la mesa celestial en que hemos sido alimentados,
+      pt: Que a eternidade nos seja dada, Senhor, pela mesa celeste em que fomos alimentados,
     quae-beatae:
       en: which sustained even the temporal life of the blessed Virgin Catherine.
       es: la cual sustentó incluso la vida temporal de la bienaventurada virgen Catalina.

@@ -19,12 +19,12 @@ quas-tibi-domine-interposito:
   rows:
     quas-tibi:
       en: The offerings which we bring Thee, O Lord, from the works of our hands,
-      es: Las ofrendas que te presentamos, Señor, del trabajo de nuestras manos,
-      pt: As oferendas que Vos apresentamos, Senhor, do trabalho das nossas mãos,
+      es: Haz, Señor, que las ofrendas que te presentamos del trabajo de nuestras manos
+      pt: Fazei, Senhor, que as oferendas que Vos apresentamos do trabalho das nossas mãos
     sancti-ioseph:
       en: do Thou, at the pleading of Saint Joseph, make for us a pledge of unity and peace.
-      es: haz que, mediante el ruego de san José, sean para nosotros prenda de unidad y de paz.
-      pt: fazei que, mediante a prece de São José, sejam para nós penhor de unidade e de paz.
+      es: sean para nosotros, mediante el ruego de san José, prenda de unidad y de paz.
+      pt: sejam para nós, mediante a prece de São José, penhor de unidade e de paz.
 
 haec-sancta-quae:
   from: do:missa/Sancti/05-01r:Postcommunio
@@ -32,11 +32,11 @@ haec-sancta-quae:
   conclusion: per-dominum
   rows:
     haec-sancta:
-      en: May these holy things which we have received, O Lord, through the intercession of blessed Joseph,
-      es: Que estos santos dones que hemos recibido, Señor, por intercesión del bienaventurado José,
-      pt: Que estes santos dons que recebemos, Senhor, pela intercessão do bem-aventurado José,
+      en: Through the intercession of blessed Joseph, O Lord, may these holy things which we have received
+      es: Que, por intercesión del bienaventurado José, Señor, estos santos dones que hemos recibido
+      pt: Que, pela intercessão do bem-aventurado José, Senhor, estes santos dons que recebemos
     et-operationem:
-      en: both complete our work and make sure our rewards.
+      en: both complete our work and make our rewards sure.
       es: completen nuestro trabajo y nos aseguren los premios.
       pt: completem o nosso trabalho e nos assegurem os prêmios.
 
@@ -124,7 +124,7 @@ deus-qui-ad-conterendos:
     ut-omnium:
       en: that, having overcome the snares of all our foes, we may rejoice in perpetual peace.
       es: que, vencidas las asechanzas de todos los enemigos, gocemos de perpetua paz.
-      pt: que, vencidas as ciladas de todos os inimigos, gozemos de perpétua paz.
+      pt: que, vencidas as ciladas de todos os inimigos, nos alegremos com perpétua paz.
 
 deus-pro-cuius:
   from: do:missa/Sancti/05-07:Oratio
@@ -189,12 +189,12 @@ quaesumus-omnipotens-deus-gordiano:
   rows:
     quaesumus-omnipotens:
       en: We beseech Thee, almighty God, that we who have received heavenly food may, through the intercession of Thy holy Martyrs Gordian and Epimachus,
-      es: Te rogamos, Dios todopoderoso, que quienes hemos recibido los alimentos celestiales, por intercesión de tus santos mártires Gordiano y Epímaco
-      pt: Nós Vos pedimos, Deus onipotente, que, tendo recebido os alimentos celestes, pela intercessão dos vossos santos mártires Gordiano e Epímaco
+      es: Te rogamos, Dios todopoderoso, que quienes hemos recibido los alimentos celestiales seamos, por intercesión de tus santos mártires Gordiano y Epímaco,
+      pt: Nós Vos pedimos, Deus onipotente, que, tendo recebido os alimentos celestes, sejamos, pela intercessão dos vossos santos mártires Gordiano e Epímaco,
     per-haec:
       en: be fortified by it against all adversity.
-      es: seamos fortalecidos con ellos contra toda adversidad.
-      pt: sejamos com eles fortalecidos contra toda adversidade.
+      es: fortalecidos con ellos contra toda adversidad.
+      pt: fortalecidos por eles contra toda adversidade.
 
 deus-qui-nos-annua-instruamur:
   from: do:missa/Sancti/05-01:Oratio
@@ -294,7 +294,7 @@ hostias-tibi-domine-roberti:
       es: 'Te presentamos, Señor, las ofrendas en olor de suavidad: concede'
       pt: 'Nós Vos apresentamos, Senhor, as oferendas em odor de suavidade: concedei'
     ut-beati:
-      en: that, taught by the counsels and example of blessed Robert, we may run along the path of Thy commandments with hearts enlarged.
+      en: that, taught by the counsels and example of blessed Robert, we may run along the path of Thy commandments with hearts opened wide.
       es: que, instruidos por los consejos y ejemplos del bienaventurado Roberto, corramos con el corazón ensanchado por la senda de tus mandamientos.
       pt: que, instruídos pelos conselhos e exemplos do bem-aventurado Roberto, corramos de coração dilatado pela senda dos vossos mandamentos.
 

@@ -54,7 +54,7 @@ deus-qui-nos-annua-marcellini:
       es: 'Oh Dios, que nos alegras con la solemnidad anual de tus bienaventurados mártires Marcelino, Pedro y Erasmo: concede, te rogamos,'
       pt: 'Ó Deus, que nos alegrais com a solenidade anual dos vossos bem-aventurados mártires Marcelino, Pedro e Erasmo: concedei, nós Vos pedimos,'
     ut-quorum:
-      en: that we who rejoice in their merits may be set on fire by their example.
+      en: that we who rejoice in their merits may be enkindled by their example.
       es: que quienes nos gozamos en sus méritos seamos inflamados por sus ejemplos.
       pt: que, regozijando-nos com os seus méritos, sejamos inflamados pelos seus exemplos.
 
@@ -133,7 +133,7 @@ super-has-hostias-bonifatii:
       pt: que opere com misericórdia a nossa santificação
     et-de:
       en: and to make us rejoice in the solemnity of Saint Boniface, Thy Martyr and Bishop.
-      es: y nos haga gozar con la solemnidad de san Bonifacio, tu mártir y obispo.
+      es: y nos haga exultar con la solemnidad de san Bonifacio, tu mártir y obispo.
       pt: e nos faça exultar com a solenidade de São Bonifácio, vosso mártir e bispo.
 
 sanctificati-domine-salutari-bonifatii:
@@ -485,8 +485,8 @@ salutaris-tui-domine-marco:
       pt: Saciados com o dom da vossa salvação, Senhor, humildemente Vos suplicamos
     ut-cuius:
       en: that, as we rejoice in its taste, so through the intercession of Thy holy Martyrs Mark and Marcellian we may be renewed by its effect.
-      es: que, así como nos alegra gustarlo, por intercesión de tus santos mártires Marcos y Marceliano seamos renovados por su efecto.
-      pt: que, assim como nos alegra saboreá-lo, pela intercessão dos vossos santos mártires Marcos e Marceliano sejamos renovados pelo seu efeito.
+      es: que, así como nos alegra su sabor, nos renueve su efecto, por intercesión de tus santos mártires Marcos y Marceliano.
+      pt: que, assim como nos alegra o seu sabor, nos renove o seu efeito, pela intercessão dos vossos santos mártires Marcos e Marceliano.
 
 deus-qui-beatam-iulianam:
   from: do:missa/Sancti/06-19:Oratio
@@ -769,7 +769,7 @@ praesta-quaesumus-omnipotens-perturbationibus:
       pt: que a nenhuma perturbação seja permitido abalar-nos,
     quos-in:
       en: whom Thou hast set firm on the rock of the apostolic confession.
-      es: a los que afianzaste sobre la roca de la confesión apostólica.
+      es: a nosotros, a quienes afianzaste sobre la roca de la confesión apostólica.
       pt: a nós, que firmastes sobre a rocha da confissão apostólica.
 
 munus-populi-tui-quaesumus:
@@ -911,8 +911,8 @@ deus-auctor-pacis-impugnationibus:
       pt: protegei de todos os ataques os que Vos suplicam,
     ut-qui:
       en: that we who trust in Thy defence may, by the intercession of blessed Irenaeus, Thy Martyr and Bishop, fear the arms of no foe.
-      es: para que quienes confiamos en tu defensa, por intercesión del bienaventurado Ireneo, tu mártir y obispo, no temamos las armas de ningún enemigo.
-      pt: para que nós, que confiamos na vossa defesa, pela intercessão do bem-aventurado Irineu, vosso mártir e bispo, não temamos as armas de nenhum inimigo.
+      es: para que quienes confiamos en tu defensa no temamos, por intercesión del bienaventurado Ireneo, tu mártir y obispo, las armas de ningún enemigo.
+      pt: para que nós, que confiamos na vossa defesa, não temamos, pela intercessão do bem-aventurado Irineu, vosso mártir e bispo, as armas de nenhum inimigo.
 
 oblatis-quaesumus-domine-martyribus:
   from: do:missa/Commune/C3a-1:Secreta

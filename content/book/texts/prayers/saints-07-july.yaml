@@ -18,7 +18,7 @@ omnipotens-sempiterne-deus-cultu:
     ut-fructu:
       en: that we may rejoice in its everlasting fruit in heaven.
       es: de tal modo que gocemos de su fruto perpetuo en el cielo.
-      pt: de tal modo que gozemos do seu fruto perpétuo no céu.
+      pt: de tal modo que nos alegremos com o seu fruto perpétuo no céu.
 
 per-haec-divina:
   from: do:missa/Sancti/07-01:Secreta
@@ -76,7 +76,7 @@ unigeniti-tui-domine:
       es: Que nos socorra, Señor, la humanidad de tu Unigénito,
       pt: Socorra-nos, Senhor, a humanidade do vosso Unigênito,
     ut-qui:
-      en: that He who, being born of a Virgin, did not lessen but hallowed His Mother’s virginity,
+      en: that He who, being born of a Virgin, did not lessen but hallowed His Mother’s virginity
       es: para que Aquel que, al nacer de la Virgen, no menoscabó la integridad de su Madre, sino que la consagró,
       pt: para que Aquele que, ao nascer da Virgem, não diminuiu, mas consagrou a integridade de sua Mãe,
     in-visitationis:
@@ -96,7 +96,7 @@ deus-qui-nos-sanctorum:
     da-nobis:
       en: grant us both to profit by imitating them and to rejoice in their intercession.
       es: concédenos progresar imitándolos y gozar de su intercesión.
-      pt: concedei-nos progredir imitando-os e gozar da sua intercessão.
+      pt: concedei-nos progredir imitando-os e alegrar-nos com a sua intercessão.
 
 suscipe-domine-preces:
   from: do:missa/Sancti/07-02cc:Secreta
@@ -285,7 +285,7 @@ munera-plebis-tuae:
       es: Te rogamos, Señor, que los dones de tu pueblo te sean gratos por los ruegos de tus santos mártires Nabor y Félix,
       pt: Nós Vos pedimos, Senhor, que os dons do vosso povo se tornem agradáveis pelas preces dos vossos santos mártires Nabor e Félix,
     et-quorum:
-      en: and, as they are offered to Thy name for their triumphs, so may they be made worthy by their merits.
+      en: and may they also be made worthy by the merits of those for whose triumphs they are offered to Thy name.
       es: y que los hagan también dignos los méritos de aquellos por cuyos triunfos se ofrecen a tu nombre.
       pt: e que também os façam dignos os méritos daqueles por cujos triunfos são oferecidos ao vosso nome.
 
@@ -346,8 +346,8 @@ sanctifica-domine-quaesumus:
       pt: Santificai, nós Vos pedimos, Senhor, as oferendas apresentadas,
     et-beatae:
       en: and, by the most salutary intercession of blessed Mary, Mother of God, grant that they may bring us salvation.
-      es: y, por la muy saludable intercesión de la bienaventurada María, Madre de Dios, concede que nos sirvan de salvación.
-      pt: e, pela tão salutar intercessão da bem-aventurada Maria, Mãe de Deus, concedei que nos sirvam de salvação.
+      es: y, por la muy benéfica intercesión de la bienaventurada María, Madre de Dios, concede que nos sirvan de salvación.
+      pt: e, pela muito salutar intercessão da bem-aventurada Maria, Mãe de Deus, concedei que nos sirvam de salvação.
 
 adiuvet-nos-quaesumus:
   from: do:missa/Sancti/07-16:Postcommunio
@@ -438,8 +438,8 @@ deus-misericordiarum-pater:
   rows:
     deus-misericordiarum:
       en: O God, Father of mercies, by the merits and intercession of blessed Jerome, whom Thou didst will to be a helper and father to orphans, grant
-      es: Oh Dios, Padre de las misericordias, por los méritos y la intercesión del bienaventurado Jerónimo, a quien quisiste hacer protector y padre de los huérfanos, concede
-      pt: Ó Deus, Pai das misericórdias, pelos méritos e pela intercessão do bem-aventurado Jerônimo, a quem quisestes fazer protetor e pai dos órfãos, concedei
+      es: Oh Dios, Padre de las misericordias, por los méritos y la intercesión del bienaventurado Jerónimo, a quien quisiste hacer auxiliador y padre de los huérfanos, concede
+      pt: Ó Deus, Pai das misericórdias, pelos méritos e pela intercessão do bem-aventurado Jerônimo, a quem quisestes fazer auxiliador e pai dos órfãos, concedei
     ut-spiritum:
       en: that we may faithfully keep the spirit of adoption, by which we are called, and are, Thy children.
       es: que guardemos fielmente el espíritu de adopción, por el que nos llamamos y somos hijos tuyos.

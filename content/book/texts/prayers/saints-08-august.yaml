@@ -259,7 +259,7 @@ accepta-sit-in-conspectu-defertur:
       pt: Seja aceita na vossa presença, Senhor, a nossa devoção,
     et-eorum:
       en: and bring us salvation by the supplication of those for whose solemnity it is offered.
-      es: y que nos sea saludable por la súplica de aquellos en cuya solemnidad se ofrece.
+      es: y resulte saludable para nosotros por la súplica de aquellos en cuya solemnidad se ofrece.
       pt: e torne-se salutar para nós pela súplica daqueles em cuja solenidade é oferecida.
 
 refecti-participatione-muneris-cyriaco:
@@ -333,12 +333,12 @@ quaesumus-omnipotens-deus-romano:
   rows:
     quaesumus-omnipotens:
       en: We beseech Thee, almighty God, that we who have received heavenly food may, through the intercession of blessed Romanus, Thy Martyr,
-      es: Te rogamos, Dios todopoderoso, que quienes hemos recibido los alimentos celestiales, por intercesión del bienaventurado Román, tu mártir,
-      pt: Nós Vos pedimos, Deus onipotente, que, tendo recebido os alimentos celestes, pela intercessão do bem-aventurado Romão, vosso mártir,
+      es: Te rogamos, Dios todopoderoso, que quienes hemos recibido los alimentos celestiales seamos, por intercesión del bienaventurado Román, tu mártir,
+      pt: Nós Vos pedimos, Deus onipotente, que, tendo recebido os alimentos celestes, sejamos, pela intercessão do bem-aventurado Romão, vosso mártir,
     per-haec:
       en: be fortified by it against all adversity.
-      es: seamos fortalecidos con ellos contra toda adversidad.
-      pt: sejamos com eles fortalecidos contra toda adversidade.
+      es: fortalecidos con ellos contra toda adversidad.
+      pt: fortalecidos por eles contra toda adversidade.
 
 da-nobis-quaesumus-incendia:
   from: do:missa/Sancti/08-10:Oratio
@@ -677,7 +677,7 @@ omnipotens-et-misericors-ioannam:
       pt: concedei, pelos seus méritos e preces,
     ut-qui:
       en: that we who, knowing our own weakness, trust in Thy power, may with the help of heavenly grace overcome all that opposeth us.
-      es: que quienes, conscientes de nuestra flaqueza, confiamos en tu poder, venzamos con el auxilio de la gracia celestial todo lo que nos es adverso.
+      es: que quienes, conscientes de nuestra flaqueza, confiamos en tu poder venzamos con el auxilio de la gracia celestial todo lo que nos es adverso.
       pt: que, conscientes da nossa fraqueza e confiando no vosso poder, vençamos com o auxílio da graça celeste tudo o que nos é adverso.
 
 illo-nos-amoris:
@@ -1037,7 +1037,7 @@ conferat-nobis-domine:
   rows:
     conferat-nobis:
       en: 'May the solemnity of Saint John the Baptist bring us this gift, O Lord:'
-      es: Que la solemnidad de san Juan Bautista nos obtenga, Señor,
+      es: Que la solemnidad de san Juan Bautista nos conceda, Señor,
       pt: Que a solenidade de São João Batista nos conceda, Senhor,
     ut-et:
       en: that we may both venerate what is signified by the great sacraments which we have received, and rejoice still more that it is wrought within us.
@@ -1119,8 +1119,8 @@ hostias-domine-tuae:
       pt: Olhai, Senhor, para as oferendas do vosso povo,
     et-quas:
       en: and may they find that what they celebrate with a devout mind in honour of Thy Saints availeth for their salvation.
-      es: y sienta él que le aprovecha para la salvación lo que celebra con alma devota en honor de tus santos.
-      pt: e sinta ele que lhe serve para a salvação o que celebra de alma devota em honra dos vossos santos.
+      es: y que este sienta que le aprovecha para la salvación lo que celebra con alma devota en honor de tus santos.
+      pt: e que ele sinta que lhe serve para a salvação o que celebra de alma devota em honra dos vossos santos.
 
 repleti-domine-muneribus-maneamus:
   from: do:missa/Sancti/08-30o:Postcommunio
@@ -1180,7 +1180,7 @@ auxilientur-nobis-domine-confirment:
     auxilientur-nobis:
       en: May the mysteries which we have received help us, O Lord,
       es: Que nos auxilien, Señor, los misterios recibidos,
-      pt: Auxiliem-nos, Senhor, os mistérios recebidos,
+      pt: Que nos auxiliem, Senhor, os mistérios recebidos,
     et-intercedente:
       en: and, through the intercession of blessed Stephen, Thy Martyr, strengthen us with everlasting protection.
       es: y, por intercesión del bienaventurado Esteban, tu mártir, nos fortalezcan con eterna protección.

@@ -136,7 +136,7 @@ unigeniti-tui-domine-succurrat:
       es: Que nos socorra, Señor, la humanidad de tu Unigénito,
       pt: Socorra-nos, Senhor, a humanidade do vosso Unigênito,
     ut-qui:
-      en: that He who, being born of a Virgin, did not lessen but hallowed His Mother’s virginity,
+      en: that He who, being born of a Virgin, did not lessen but hallowed His Mother’s virginity
       es: para que Aquel que, al nacer de la Virgen, no menoscabó la integridad de su Madre, sino que la consagró,
       pt: para que Aquele que, ao nascer da Virgem, não diminuiu, mas consagrou a integridade de sua Mãe,
     in-nativitatis:
@@ -221,8 +221,8 @@ ut-percepta-nos-domine:
   rows:
     ut-percepta:
       en: 'May Thy holy things which we have received purify us, O Lord:'
-      es: 'Que nos purifiquen, Señor, tus santos dones que hemos recibido:'
-      pt: 'Que nos purifiquem, Senhor, os vossos santos dons que recebemos:'
+      es: 'Que nos purifiquen, Señor, tus santos dones, ya recibidos:'
+      pt: 'Que nos purifiquem, Senhor, os vossos santos dons, já recebidos:'
     beatorum-martyrum:
       en: let the prayer of Thy blessed Martyrs Protus and Hyacinth, we beseech Thee, implore this for us.
       es: te rogamos que así lo implore la oración de tus bienaventurados mártires Proto y Jacinto.
@@ -276,7 +276,7 @@ iesu-christi-domini:
     ut-sicut:
       en: that, as we have been found worthy to adore it, so we may for ever possess the effect of its saving glory.
       es: que, así como hemos merecido adorarlo, gocemos también perennemente del efecto de su gloria salvadora.
-      pt: que, assim como merecemos adorá-lo, também gozemos perenemente do efeito da sua glória salutar.
+      pt: que, assim como merecemos adorá-lo, também desfrutemos perenemente do efeito da sua glória salutar.
 
 adesto-nobis-domine-laetari:
   from: do:missa/Sancti/09-14:Postcommunio
@@ -289,7 +289,7 @@ adesto-nobis-domine-laetari:
       pt: Assisti-nos, Senhor, nosso Deus,
     et-quos:
       en: and, as Thou makest us rejoice in the honour of the holy Cross, defend us also by its unfailing help.
-      es: y, ya que nos haces gozar con el honor de la santa Cruz, defiéndenos también con su perpetuo auxilio.
+      es: y, ya que nos haces exultar con el honor de la santa Cruz, defiéndenos también con su perpetuo auxilio.
       pt: e, já que nos fazeis exultar com a honra da santa Cruz, defendei-nos também com o seu perpétuo auxílio.
 
 deus-in-cuius-dulcissimam:
@@ -354,7 +354,7 @@ praesta-domine-precibus:
   conclusion: per-dominum
   rows:
     praesta-domine:
-      en: Grant, O Lord, a joyful issue to our prayers,
+      en: Grant, O Lord, a joyful outcome to our prayers,
       es: Concede, Señor, un fruto gozoso a nuestras súplicas,
       pt: Concedei, Senhor, um fruto jubiloso às nossas preces,
     ut-sanctorum:
@@ -374,7 +374,7 @@ vota-populi-tui-quaesumus:
     et-quorum:
       en: and make us rejoice in the prayers of those whose solemnity Thou grantest us to celebrate.
       es: y haz que gocemos de los sufragios de aquellos cuya solemnidad nos concedes celebrar.
-      pt: e fazei que gozemos dos sufrágios daqueles cuja solenidade nos concedeis celebrar.
+      pt: e fazei que nos alegremos com os sufrágios daqueles cuja solenidade nos concedeis celebrar.
 
 exaudi-domine-preces-foveamur:
   from: do:missa/Sancti/09-16cc:Postcommunio
@@ -660,7 +660,7 @@ deus-qui-beatum-wenceslaum:
     et-eiusdem:
       en: and grant us to rejoice in his fellowship.
       es: y concédenos gozar de su compañía.
-      pt: e concedei-nos gozar da sua companhia.
+      pt: e concedei-nos desfrutar da sua companhia.
 
 deus-qui-ecclesiae:
   from: do:missa/Sancti/09-30:Oratio
@@ -687,8 +687,8 @@ donis-caelestibus-da-nobis:
       pt: Concedei-nos pelos dons celestes, nós Vos pedimos, Senhor, servir-Vos de alma livre,
     ut-munera:
       en: that the offerings which we bring may, through the intercession of blessed Jerome, Thy Confessor, work for us both healing and glory.
-      es: para que las ofrendas que presentamos, por intercesión del bienaventurado Jerónimo, tu confesor, nos procuren el remedio y la gloria.
-      pt: para que as oferendas que trazemos, pela intercessão do bem-aventurado Jerônimo, vosso confessor, nos alcancem a cura e a glória.
+      es: para que las ofrendas que presentamos nos procuren, por intercesión del bienaventurado Jerónimo, tu confesor, el remedio y la gloria.
+      pt: para que as oferendas que trazemos nos alcancem, pela intercessão do bem-aventurado Jerônimo, vosso confessor, a cura e a glória.
 
 repleti-alimonia-caelesti-hieronymo:
   from: do:missa/Sancti/09-30:Postcommunio

@@ -52,7 +52,7 @@ deus-qui-ineffabili:
     et-eorum:
       en: both ever to be defended by their protection and to rejoice in their eternal fellowship.
       es: ser siempre defendidos por su protección y gozar de su eterna compañía.
-      pt: que sejam sempre defendidos pela proteção deles e gozem da sua eterna companhia.
+      pt: que sejam sempre defendidos pela proteção deles e desfrutem da sua eterna companhia.
 
 suscipe-domine-munera-perveniamus:
   from: do:missa/Sancti/10-02:Secreta
@@ -136,7 +136,7 @@ deus-qui-ecclesiam-prolis:
     ex-eius:
       en: in imitation of him, to despise earthly things and ever to rejoice in partaking of heavenly gifts.
       es: a imitación suya, despreciar lo terreno y gozar siempre de la participación de los dones celestiales.
-      pt: à sua imitação, desprezar as coisas terrenas e gozar sempre da participação nos dons celestes.
+      pt: à sua imitação, desprezar as coisas terrenas e desfrutar sempre da participação nos dons celestes.
 
 ecclesiam-tuam-quaesumus-amplificet:
   from: do:missa/Sancti/10-04:Postcommunio
@@ -364,9 +364,9 @@ sumptis-domine-sacramentis-dionysio:
       es: Recibidos los sacramentos, te rogamos, Señor,
       pt: Recebidos os sacramentos, nós Vos pedimos, Senhor,
     ut-intercedentibus:
-      en: that, through the intercession of Thy blessed Martyrs Denis, Rusticus and Eleutherius, we may advance more and more in eternal redemption.
-      es: que, por intercesión de tus bienaventurados mártires Dionisio, Rústico y Eleuterio, avancemos más y más en la redención eterna.
-      pt: que, pela intercessão dos vossos bem-aventurados mártires Dionísio, Rústico e Eleutério, avancemos cada vez mais na redenção eterna.
+      en: that, through the intercession of Thy blessed Martyrs Denis, Rusticus and Eleutherius, we may advance more and more towards eternal redemption.
+      es: que, por intercesión de tus bienaventurados mártires Dionisio, Rústico y Eleuterio, avancemos más y más hacia la redención eterna.
+      pt: que, pela intercessão dos vossos bem-aventurados mártires Dionísio, Rústico e Eleutério, avancemos mais e mais para a redenção eterna.
 
 domine-iesu-christe-contemptu:
   from: do:missa/Sancti/10-10:Oratio
@@ -406,9 +406,9 @@ protegat-nos-domine-franciscus:
       es: Que, junto con la recepción de tu sacramento, nos proteja, Señor, el bienaventurado Francisco, intercediendo por nosotros,
       pt: Que, juntamente com a recepção do vosso sacramento, nos proteja, Senhor, o bem-aventurado Francisco, intercedendo por nós,
     ut-et:
-      en: that we may both experience the excellence of his way of life and receive the help of his intercession.
-      es: para que experimentemos la excelencia de su modo de vida y recibamos el auxilio de su intercesión.
-      pt: para que experimentemos a excelência do seu modo de vida e recebamos o auxílio da sua intercessão.
+      en: that we may both know in ourselves the virtues that marked his life and receive the help of his intercession.
+      es: para que experimentemos las virtudes que distinguieron su vida y recibamos el auxilio de su intercesión.
+      pt: para que experimentemos as virtudes que distinguiram a sua vida e recebamos o auxílio da sua intercessão.
 
 deus-qui-beatum-eduardum:
   from: do:missa/Sancti/10-13:Oratio
@@ -508,7 +508,7 @@ domine-iesu-christe-iugem:
       es: 'Señor Jesucristo, que revelaste admirablemente a la bienaventurada virgen Margarita María las insondables riquezas de tu Corazón:'
       pt: 'Senhor Jesus Cristo, que revelastes admiravelmente à bem-aventurada virgem Margarida Maria as insondáveis riquezas do vosso Coração:'
     da-nobis:
-      en: grant us, by her merits and by imitating her,
+      en: grant us, by her merits and in imitation of her,
       es: concédenos, por sus méritos y a imitación suya,
       pt: concedei-nos, pelos seus méritos e à sua imitação,
     ut-te:
@@ -573,8 +573,8 @@ donis-caelestibus-da-nobis-luca:
       pt: Concedei-nos pelos dons celestes, nós Vos pedimos, Senhor, servir-Vos de alma livre,
     ut-munera:
       en: that the offerings which we bring may, through the intercession of Thy blessed Evangelist Luke, work for us both healing and glory.
-      es: para que las ofrendas que presentamos, por intercesión de tu bienaventurado evangelista Lucas, nos procuren el remedio y la gloria.
-      pt: para que as oferendas que trazemos, pela intercessão do vosso bem-aventurado evangelista Lucas, nos alcancem a cura e a glória.
+      es: para que las ofrendas que presentamos nos procuren, por intercesión de tu bienaventurado evangelista Lucas, el remedio y la gloria.
+      pt: para que as oferendas que trazemos nos alcancem, pela intercessão do vosso bem-aventurado evangelista Lucas, a cura e a glória.
 
 praesta-quaesumus-omnipotens-lucae:
   from: do:missa/Sancti/10-18:Postcommunio
@@ -675,7 +675,7 @@ deus-qui-beatum-comitem:
   rows:
     deus-qui:
       en: 'O God, who didst give the blessed Archangel Raphael to Thy servant Tobias as a companion on his journey:'
-      es: 'Oh Dios, que diste el bienaventurado arcángel Rafael a tu siervo Tobías como compañero de camino:'
+      es: 'Oh Dios, que diste a tu siervo Tobías por compañero de camino al bienaventurado arcángel Rafael:'
       pt: 'Ó Deus, que destes o bem-aventurado arcanjo Rafael ao vosso servo Tobias como companheiro de viagem:'
     concede-nobis:
       en: grant to us Thy servants

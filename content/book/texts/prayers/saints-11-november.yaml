@@ -214,11 +214,11 @@ suscipe-domine-fidelium-theodoro:
   conclusion: per-dominum
   rows:
     suscipe-domine:
-      en: Receive, O Lord, the prayers of the faithful with the offerings of sacrifice;
-      es: Recibe, Señor, las súplicas de los fieles con la ofrenda de las hostias,
-      pt: Recebei, Senhor, as preces dos fiéis com a oferenda das hóstias,
+      en: Receive, O Lord, the prayers of the faithful with the sacrifices they offer;
+      es: Recibe, Señor, las súplicas de los fieles con la oblación de estas ofrendas,
+      pt: Recebei, Senhor, as preces dos fiéis com a oblação destas oferendas,
     et-intercedente:
-      en: and, through the intercession of blessed Theodore, Thy Martyr, may we pass by these services of loving devotion to heavenly glory.
+      en: and, by the intercession of blessed Theodore, Thy Martyr, may we through this service of loving devotion pass over to heavenly glory.
       es: y que, por intercesión del bienaventurado Teodoro, tu mártir, pasemos a la gloria celestial mediante estos actos de piadosa devoción.
       pt: e que, pela intercessão do bem-aventurado Teodoro, vosso mártir, passemos à glória celeste mediante estes atos de piedosa devoção.
 
@@ -375,8 +375,8 @@ spiritum-domine-fortitudinis:
   rows:
     spiritum-domine:
       en: May the spirit of fortitude be given us, O Lord, by this heavenly table,
-      es: Que nos otorgue, Señor, el espíritu de fortaleza esta mesa celestial,
-      pt: Que nos dê, Senhor, o espírito de fortaleza esta mesa celeste,
+      es: Que el espíritu de fortaleza nos sea dado, Señor, por esta mesa celestial,
+      pt: Que o espírito de fortaleza nos seja dado, Senhor, por esta mesa celeste,
     quae-sancti:
       en: which continually nourished the life of Saint Josaphat, Thy Martyr and Bishop, unto victory for the honour of the Church.
       es: que sustentó sin cesar la vida de san Josafat, tu mártir y obispo, hasta la victoria por el honor de la Iglesia.
@@ -394,7 +394,7 @@ deus-qui-beatum-albertum:
     ita-eius:
       en: so to keep to the path of his teaching that we may enjoy perfect light in heaven.
       es: seguir tan de cerca las huellas de su magisterio que gocemos de la luz perfecta en el cielo.
-      pt: seguir tão de perto os passos do seu magistério que gozemos da luz perfeita no céu.
+      pt: seguir tão de perto os passos do seu magistério que desfrutemos da luz perfeita no céu.
 
 sacrificiis-praesentibus-domine-alberti:
   from: do:missa/Sancti/11-15:Secreta
@@ -440,7 +440,7 @@ deus-qui-in-corde-gertrudis:
     cordis-nostri:
       en: mercifully wipe away the stains of our heart, and grant us to rejoice in her fellowship.
       es: limpia con clemencia las manchas de nuestro corazón y concédenos gozar de su compañía.
-      pt: limpai com clemência as manchas do nosso coração e concedei-nos gozar da sua companhia.
+      pt: limpai com clemência as manchas do nosso coração e concedei-nos desfrutar da sua companhia.
 
 tuorum-corda-fidelium:
   from: do:missa/Sancti/11-19:Oratio
@@ -458,7 +458,7 @@ tuorum-corda-fidelium:
     fac-nos:
       en: make us despise the prosperity of the world and ever rejoice in heavenly consolation.
       es: haz que despreciemos las prosperidades del mundo y gocemos siempre del consuelo celestial.
-      pt: fazei que desprezemos as prosperidades do mundo e gozemos sempre da consolação celeste.
+      pt: fazei que desprezemos as prosperidades do mundo e nos alegremos sempre com a consolação celeste.
 
 deus-qui-beatum-eremo:
   from: do:missa/Sancti/11-20:Oratio
@@ -542,7 +542,7 @@ vota-populi-tui-domine:
     et-cuius:
       en: and make us rejoice in the prayers of her whose solemnity Thou grantest us to celebrate.
       es: y haz que gocemos de los sufragios de aquella cuya solemnidad nos concedes celebrar.
-      pt: e fazei que gozemos dos sufrágios daquela cuja solenidade nos concedeis celebrar.
+      pt: e fazei que nos alegremos com os sufrágios daquela cuja solenidade nos concedeis celebrar.
 
 supplices-te-rogamus-multiplices:
   from: do:missa/Sancti/11-23cc:Postcommunio
@@ -565,7 +565,7 @@ deus-qui-sanctum-abnegationis:
   rows:
     deus-qui:
       en: 'O God, who didst make Saint John, Thy Confessor and Doctor, an outstanding lover of perfect self-denial and of the Cross: grant'
-      es: 'Oh Dios, que hiciste de san Juan, tu confesor y doctor, un extraordinario amante de la perfecta abnegación de sí mismo y de la Cruz: concede'
+      es: 'Oh Dios, que hiciste que san Juan, tu confesor y doctor, amara de modo extraordinario la perfecta abnegación de sí mismo y la Cruz: concede'
       pt: 'Ó Deus, que fizestes São João, vosso confessor e doutor, amar de modo extraordinário a perfeita abnegação de si mesmo e a Cruz: concedei'
     ut-eius:
       en: that, persevering continually in imitating him, we may attain eternal glory.
