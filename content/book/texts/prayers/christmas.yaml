@@ -202,7 +202,7 @@ omnipotens-sempiterne-deus-supplicationes:
       es: escucha con clemencia las súplicas de tu pueblo
       pt: ouvi com clemência as súplicas do vosso povo
     et-pacem:
-      en: and grant Thy peace to our times.
+      en: and grant Thy peace in our times.
       es: y concede tu paz a nuestros tiempos.
       pt: e concedei a vossa paz aos nossos tempos.
 
@@ -616,7 +616,7 @@ ecclesiae-tuae-quaesumus-intuere:
     sed-quod:
       en: 'but He whom those same gifts signify is sacrificed and received, Jesus Christ, Thy Son, our Lord:'
       es: 'sino que se inmola y se recibe a quien esos mismos dones significan, Jesucristo, tu Hijo, nuestro Señor:'
-      pt: 'mas é imolado e recebido aquele que esses mesmos dons significam, Jesus Cristo, vosso Filho, nosso Senhor:'
+      pt: 'mas é imolado e recebido Aquele que esses mesmos dons significam, Jesus Cristo, vosso Filho, nosso Senhor:'
 
 praesta-quaesumus-omnipotens-purificatae:
   from: do:missa/Sancti/01-06:Postcommunio

@@ -530,9 +530,9 @@ deus-qui-nos-annua-accendamur:
       es: 'Oh Dios, que nos alegras con la solemnidad anual de tus santos mártires N.: concede propicio'
       pt: 'Ó Deus, que nos alegrais com a solenidade anual dos vossos santos mártires N.: concedei propício'
     ut-quorum:
-      en: that we may be enkindled by the example of those in whose merits we rejoice.
-      es: que nos inflamen los ejemplos de aquellos de cuyos méritos nos gozamos.
-      pt: que nos inflamem os exemplos daqueles com cujos méritos nos regozijamos.
+      en: that we who rejoice in their merits may be enkindled by their example.
+      es: que quienes nos gozamos en sus méritos seamos inflamados por sus ejemplos.
+      pt: que, regozijando-nos com os seus méritos, sejamos inflamados pelos seus exemplos.
 
 adesto-domine-supplicationibus-placuerunt:
   from: do:missa/Commune/C3:Secreta

@@ -70,7 +70,7 @@ in-mentibus-nostris:
     ut-qui:
       en: that we who confess Him who was conceived of the Virgin to be true God and man
       es: para que quienes confesamos como verdadero Dios y hombre al que fue concebido de la Virgen
-      pt: para que nós, que confessamos como verdadeiro Deus e homem aquele que foi concebido da Virgem,
+      pt: para que nós, que confessamos como verdadeiro Deus e homem Aquele que foi concebido da Virgem,
     per-eius:
       en: may be worthy, by the power of His saving resurrection, to come to eternal gladness.
       es: merezcamos, por el poder de su resurrección salvadora, llegar a la alegría eterna.

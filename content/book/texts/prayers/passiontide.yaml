@@ -598,7 +598,7 @@ ipse-tibi-quaesumus:
     ipse-tibi:
       en: We beseech Thee, holy Lord, almighty Father, eternal God, that our sacrifice may be made acceptable to Thee by the very One
       es: Te rogamos, Señor santo, Padre todopoderoso, Dios eterno, que te haga grato nuestro sacrificio Aquel mismo
-      pt: Nós Vos pedimos, Senhor santo, Pai onipotente, Deus eterno, que Vos torne agradável o nosso sacrifício aquele mesmo
+      pt: Nós Vos pedimos, Senhor santo, Pai onipotente, Deus eterno, que Vos torne agradável o nosso sacrifício Aquele mesmo
     qui-discipulis:
       en: 'who, in handing it down on this day, taught His disciples to do this in memory of Him, Jesus Christ, Thy Son, our Lord:'
       es: 'que, al entregarlo en este día, enseñó a sus discípulos a hacer esto en memoria suya, Jesucristo, tu Hijo, nuestro Señor:'
@@ -625,7 +625,7 @@ deus-in-cuius:
   rows:
     deus-in:
       en: O God, in whose Passion, according to the prophecy of Simeon, a sword of sorrow pierced the most sweet soul of Mary, the glorious Virgin and Mother, graciously grant
-      es: 'Oh Dios, en cuya pasión, según la profecía de Simeón, una espada de dolor atravesó el alma dulcísima de la gloriosa Virgen y Madre María: concede propicio'
+      es: 'Oh Dios, en cuya pasión, según la profecía de Simeón, una espada de dolor traspasó el alma dulcísima de la gloriosa Virgen y Madre María: concede propicio'
       pt: 'Ó Deus, em cuja paixão, segundo a profecia de Simeão, uma espada de dor transpassou a alma dulcíssima da gloriosa Virgem e Mãe Maria: concedei propício'
     ut-qui:
       en: 'that we who recall with veneration her transfixion and her suffering may, through the intercession of the glorious merits and prayers of all the Saints who stood faithfully by the Cross, obtain the happy fruit of Thy Passion:'

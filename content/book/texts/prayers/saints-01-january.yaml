@@ -68,7 +68,7 @@ hostias-tibi-domine-felicis:
       es: Acepta benigno, Señor, las ofrendas a Ti dedicadas por los méritos del bienaventurado Félix, tu mártir,
       pt: Aceitai benigno, Senhor, as oferendas a Vós dedicadas pelos méritos do bem-aventurado Félix, vosso mártir,
     et-ad:
-      en: and grant that they may become for us an unfailing help.
+      en: and grant that they may become for us a perpetual help.
       es: y concede que nos sirvan de perpetuo auxilio.
       pt: e concedei que nos sirvam de perpétuo auxílio.
 
@@ -79,8 +79,8 @@ quaesumus-domine-salutaribus-felicis:
   rows:
     quaesumus-domine:
       en: Filled with the saving mysteries, we beseech Thee, O Lord,
-      es: Saciados con los misterios saludables, te rogamos, Señor,
-      pt: Saciados com os mistérios salutares, nós Vos pedimos, Senhor,
+      es: Colmados de los misterios de salvación, te rogamos, Señor,
+      pt: Saciados com os mistérios da salvação, nós Vos pedimos, Senhor,
     ut-beati:
       en: that we may be helped by the prayers of blessed Felix, Thy Martyr, whose solemnity we celebrate.
       es: que nos ayuden las oraciones del bienaventurado Félix, tu mártir, cuya solemnidad celebramos.
@@ -93,7 +93,7 @@ preces-populi-tui-quaesumus-marcelli:
   rows:
     preces-populi:
       en: Mercifully hear, we beseech Thee, O Lord, the prayers of Thy people,
-      es: Escucha con clemencia, te rogamos, Señor, las súplicas de tu pueblo,
+      es: Escucha con clemencia, te rogamos, Señor, las preces de tu pueblo,
       pt: Ouvi com clemência, nós Vos pedimos, Senhor, as preces do vosso povo,
     ut-beati:
       en: that we may be helped by the merits of blessed Marcellus, Thy Martyr and Bishop, in whose passion we rejoice.
@@ -139,8 +139,8 @@ quaesumus-domine-salutaribus-adiuvemur:
   rows:
     quaesumus-domine:
       en: Filled with the saving mysteries, we beseech Thee, O Lord,
-      es: Saciados con los misterios saludables, te rogamos, Señor,
-      pt: Saciados com os mistérios salutares, nós Vos pedimos, Senhor,
+      es: Colmados de los misterios de salvación, te rogamos, Señor,
+      pt: Saciados com os mistérios da salvação, nós Vos pedimos, Senhor,
     ut-cuius:
       en: that we may be helped by the prayers of her whose solemnity we celebrate.
       es: que nos ayuden las oraciones de aquella cuya solemnidad celebramos.
@@ -234,7 +234,7 @@ hostias-tibi-domine-fabiani:
       es: Acepta benigno, Señor, las ofrendas a Ti dedicadas por los méritos de tus bienaventurados mártires Fabián y Sebastián,
       pt: Aceitai benigno, Senhor, as oferendas a Vós dedicadas pelos méritos dos vossos bem-aventurados mártires Fabiano e Sebastião,
     et-ad:
-      en: and grant that they may become for us an unfailing help.
+      en: and grant that they may become for us a perpetual help.
       es: y concede que nos sirvan de perpetuo auxilio.
       pt: e concedei que nos sirvam de perpétuo auxílio.
 
@@ -245,7 +245,7 @@ refecti-participatione-muneris-fabiano:
   rows:
     refecti-participatione:
       en: Refreshed by partaking of the sacred gift, we beseech Thee, O Lord our God,
-      es: Reconfortados con la participación del don sagrado, te rogamos, Señor, Dios nuestro,
+      es: Confortados con la participación del don sagrado, te rogamos, Señor, Dios nuestro,
       pt: Revigorados pela participação no dom sagrado, nós Vos pedimos, Senhor, nosso Deus,
     ut-cuius:
       en: that, through the intercession of Thy holy Martyrs Fabian and Sebastian, we may feel the effect of that which we celebrate.
@@ -286,8 +286,8 @@ adesto-domine-supplicationibus-anastasii:
   conclusion: per-dominum
   rows:
     adesto-domine:
-      en: Give heed, O Lord, to our supplications,
-      es: Atiende, Señor, a nuestras súplicas,
+      en: Attend, O Lord, to our supplications,
+      es: Atiende, Señor, nuestras súplicas,
       pt: Atendei, Senhor, às nossas súplicas,
     ut-qui:
       en: that we who know ourselves to be guilty by reason of our iniquity may be delivered by the intercession of Thy blessed Martyrs Vincent and Anastasius.

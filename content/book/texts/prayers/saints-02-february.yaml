@@ -111,7 +111,7 @@ exaudi-domine-preces-impende:
   rows:
     exaudi-domine:
       en: Hear our prayers, O Lord,
-      es: Escucha, Señor, nuestras súplicas,
+      es: Escucha, Señor, nuestras preces,
       pt: Ouvi, Senhor, as nossas preces,
     et-ut:
       en: and, that the gifts which we offer before the eyes of Thy majesty may be worthy, bestow on us the help of Thy loving-kindness.
@@ -225,7 +225,7 @@ divinis-domine-refecti:
   rows:
     divinis-domine:
       en: Refreshed by the divine mysteries, we humbly entreat Thee, O Lord,
-      es: Reconfortados con los divinos misterios, te suplicamos humildemente, Señor,
+      es: Confortados con los divinos misterios, te suplicamos humildemente, Señor,
       pt: Revigorados pelos divinos mistérios, humildemente Vos suplicamos, Senhor,
     ut-exemplis:
       en: 'that, helped by the example and merits of the blessed Bishop Cyril, we may be able worthily to serve the most holy Mother of Thine Only-begotten:'
@@ -335,7 +335,7 @@ caelestibus-refecti-mysteriis:
   rows:
     caelestibus-refecti:
       en: Refreshed by the heavenly mysteries, we entreat Thee, O Lord,
-      es: Reconfortados con los misterios celestiales, te suplicamos, Señor,
+      es: Confortados con los misterios celestiales, te suplicamos, Señor,
       pt: Revigorados pelos mistérios celestes, nós Vos suplicamos, Senhor,
     ut-quorum:
       en: that, imitating the example of those whose feast we keep,
@@ -380,9 +380,9 @@ sit-nobis-domine-valentino:
   conclusion: per-dominum
   rows:
     sit-nobis:
-      en: May the heavenly mystery, O Lord, be for us a renewal of soul and body,
-      es: Sea para nosotros, Señor, el misterio celestial renovación del alma y del cuerpo,
-      pt: Seja para nós, Senhor, o mistério celeste renovação da alma e do corpo,
+      en: May the heavenly mystery be for us, O Lord, the restoration of soul and body,
+      es: Que el misterio celestial sea para nosotros, Señor, restauración del alma y del cuerpo,
+      pt: Que o mistério celeste seja para nós, Senhor, restauração da alma e do corpo,
     ut-cuius:
       en: that, through the intercession of blessed Valentine, Thy Martyr, we may feel the effect of that which we celebrate.
       es: para que, por intercesión del bienaventurado Valentín, tu mártir, sintamos el efecto de lo que celebramos.

@@ -242,7 +242,7 @@ adesto-nobis-quaesumus:
   conclusion: per-dominum
   rows:
     adesto-nobis:
-      en: Be with us, we beseech Thee, O merciful God,
+      en: Be near to us, we beseech Thee, O merciful God,
       es: Asístenos, te rogamos, Dios misericordioso,
       pt: Assisti-nos, nós Vos pedimos, Deus misericordioso,
     et-intercedente:

@@ -147,7 +147,7 @@ caelesti-alimonia-refecti:
   rows:
     caelesti-alimonia:
       en: Refreshed with heavenly food, we humbly entreat Thee, O Lord,
-      es: Reconfortados con el alimento celestial, te suplicamos humildemente, Señor,
+      es: Confortados con el alimento celestial, te suplicamos humildemente, Señor,
       pt: Revigorados pelo alimento celeste, humildemente Vos suplicamos, Senhor,
     ut-beati:
       en: that, following the counsels of blessed Justin, Thy Martyr, we may ever abide in thanksgiving for the gifts which we have received.

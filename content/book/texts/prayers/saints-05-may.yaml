@@ -79,7 +79,7 @@ refecti-participatione-muneris-eventio:
   rows:
     refecti-participatione:
       en: Refreshed by partaking of the sacred gift, we beseech Thee, O Lord our God,
-      es: Reconfortados con la participación del don sagrado, te rogamos, Señor, Dios nuestro,
+      es: Confortados con la participación del don sagrado, te rogamos, Señor, Dios nuestro,
       pt: Revigorados pela participação no dom sagrado, nós Vos pedimos, Senhor, nosso Deus,
     ut-cuius:
       en: that, through the intercession of Thy Saints Alexander, Eventius, Theodulus and Juvenal, we may feel the effect of that which we celebrate.
@@ -178,7 +178,7 @@ hostias-tibi-domine-gordiani:
       es: Acepta benigno, Señor, las ofrendas a Ti dedicadas por los méritos de tus bienaventurados mártires Gordiano y Epímaco,
       pt: Aceitai benigno, Senhor, as oferendas a Vós dedicadas pelos méritos dos vossos bem-aventurados mártires Gordiano e Epímaco,
     et-ad:
-      en: and grant that they may become for us an unfailing help.
+      en: and grant that they may become for us a perpetual help.
       es: y concede que nos sirvan de perpetuo auxilio.
       pt: e concedei que nos sirvam de perpétuo auxílio.
 
@@ -383,7 +383,7 @@ deus-qui-hunc:
       pt: 'Ó Deus, que consagrastes este dia com o triunfo do bem-aventurado Venâncio, vosso mártir:'
     exaudi-preces:
       en: hear the prayers of Thy people, and grant
-      es: escucha las súplicas de tu pueblo y concede
+      es: escucha las preces de tu pueblo, y concede
       pt: ouvi as preces do vosso povo e concedei
     ut-qui:
       en: that we who venerate his merits may imitate the constancy of his faith.
@@ -559,7 +559,7 @@ hostia-salutari-refecti:
   rows:
     hostia-salutari:
       en: Refreshed by the saving victim, we humbly entreat Thee, O Lord,
-      es: Reconfortados con la hostia de salvación, te suplicamos humildemente, Señor,
+      es: Confortados con la hostia de salvación, te suplicamos humildemente, Señor,
       pt: Revigorados pela hóstia salutar, humildemente Vos suplicamos, Senhor,
     ut-eadem:
       en: that, through the pleading of blessed Augustine, the same may be offered unceasingly to Thy name in every place.

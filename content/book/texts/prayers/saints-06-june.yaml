@@ -37,7 +37,7 @@ caelesti-alimonia-refecti-angelae:
   rows:
     caelesti-alimonia:
       en: Refreshed with heavenly food, we humbly entreat Thee, O Lord,
-      es: Reconfortados con el alimento celestial, te suplicamos humildemente, Señor,
+      es: Confortados con el alimento celestial, te suplicamos humildemente, Señor,
       pt: Revigorados pelo alimento celeste, humildemente Vos suplicamos, Senhor,
     ut-beatae:
       en: that, cleansed from every stain by the prayers and example of blessed Angela, we may please Thee both in body and in soul.
@@ -614,7 +614,7 @@ praesta-quaesumus-omnipotens-incedat:
     ad-eum:
       en: 'may come safely to Him whom he foretold, our Lord Jesus Christ, Thy Son:'
       es: 'llegue segura a Aquel a quien él anunció, nuestro Señor Jesucristo, tu Hijo:'
-      pt: 'chegue segura Àquele que ele anunciou, nosso Senhor Jesus Cristo, vosso Filho:'
+      pt: 'chegue segura àquele que ele anunciou, nosso Senhor Jesus Cristo, vosso Filho:'
 
 munera-domine-oblata-baptista:
   from: do:missa/Sancti/06-23:Secreta
@@ -736,7 +736,7 @@ hostias-tibi-domine-perpetuum:
       es: Acepta benigno, Señor, las ofrendas a Ti dedicadas por los méritos de tus santos mártires Juan y Pablo,
       pt: Aceitai benigno, Senhor, as oferendas a Vós dedicadas pelos méritos dos vossos santos mártires João e Paulo,
     et-ad:
-      en: and grant that they may become for us an unfailing help.
+      en: and grant that they may become for us a perpetual help.
       es: y concede que nos sirvan de perpetuo auxilio.
       pt: e concedei que nos sirvam de perpétuo auxílio.
 
@@ -750,9 +750,9 @@ sumpsimus-domine-sanctorum:
       es: 'Hemos recibido, Señor, los sacramentos celestiales al celebrar la solemnidad de tus santos mártires Juan y Pablo: concede, te rogamos,'
       pt: 'Recebemos, Senhor, os sacramentos celestes ao celebrar a solenidade dos vossos santos mártires João e Paulo: concedei, nós Vos pedimos,'
     ut-quod:
-      en: that what we perform in time we may attain in eternal joys.
-      es: que alcancemos en los gozos eternos lo que realizamos en el tiempo.
-      pt: que alcancemos nas alegrias eternas o que realizamos no tempo.
+      en: that what we celebrate in time we may obtain in eternal joys.
+      es: que alcancemos en los gozos eternos lo que celebramos en el tiempo.
+      pt: que alcancemos nas alegrias eternas o que celebramos no tempo.
 
 praesta-quaesumus-omnipotens-perturbationibus:
   from: do:missa/Sancti/06-28r:Oratio

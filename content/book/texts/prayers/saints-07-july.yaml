@@ -410,7 +410,7 @@ per-haec-caelestia:
       pt: Por estes alimentos celestes, que recebemos com piedosa devoção ao celebrar a solenidade de São Camilo, vosso confessor, concedei, nós Vos pedimos, Senhor,
     ut-in:
       en: that in the hour of our death, refreshed by the sacraments and cleansed of all our faults,
-      es: que en la hora de nuestra muerte, reconfortados con los sacramentos y purificados de todas las culpas,
+      es: que en la hora de nuestra muerte, confortados con los sacramentos y purificados de todas las culpas,
       pt: que, na hora da nossa morte, revigorados pelos sacramentos e purificados de todas as culpas,
     in-sinum:
       en: 'we may be worthy to be taken up rejoicing into the bosom of Thy mercy:'
@@ -470,7 +470,7 @@ angelorum-pane-refecti:
   rows:
     angelorum-pane:
       en: Refreshed with the bread of Angels, we humbly entreat Thee, O Lord,
-      es: Reconfortados con el pan de los ángeles, te suplicamos humildemente, Señor,
+      es: Confortados con el pan de los ángeles, te suplicamos humildemente, Señor,
       pt: Revigorados pelo pão dos anjos, humildemente Vos suplicamos, Senhor,
     ut-qui:
       en: that we who rejoice to celebrate the yearly memory of blessed Jerome, Thy Confessor,

@@ -256,7 +256,7 @@ accepta-sit-in-conspectu-defertur:
     accepta-sit:
       en: May our devotion be acceptable in Thy sight, O Lord,
       es: Sea grata en tu presencia, Señor, nuestra devoción,
-      pt: Seja aceita na vossa presença, Senhor, a nossa devoção,
+      pt: Seja agradável na vossa presença, Senhor, a nossa devoção,
     et-eorum:
       en: and bring us salvation by the supplication of those for whose solemnity it is offered.
       es: y resulte saludable para nosotros por la súplica de aquellos en cuya solemnidad se ofrece.
@@ -269,7 +269,7 @@ refecti-participatione-muneris-cyriaco:
   rows:
     refecti-participatione:
       en: Refreshed by partaking of the sacred gift, we beseech Thee, O Lord our God,
-      es: Reconfortados con la participación del don sagrado, te rogamos, Señor, Dios nuestro,
+      es: Confortados con la participación del don sagrado, te rogamos, Señor, Dios nuestro,
       pt: Revigorados pela participação no dom sagrado, nós Vos pedimos, Senhor, nosso Deus,
     ut-cuius:
       en: that, through the intercession of Thy holy Martyrs Cyriacus, Largus and Smaragdus, we may feel the effect of that which we celebrate.
@@ -282,8 +282,8 @@ adesto-domine-supplicationibus-praevenimus:
   conclusion: per-dominum
   rows:
     adesto-domine:
-      en: Give heed, O Lord, to our supplications,
-      es: Atiende, Señor, a nuestras súplicas,
+      en: Attend, O Lord, to our supplications,
+      es: Atiende, Señor, nuestras súplicas,
       pt: Atendei, Senhor, às nossas súplicas,
     et-intercessione:
       en: and, by the intercession of blessed Lawrence, Thy Martyr, whose feast we anticipate,
@@ -322,7 +322,7 @@ da-quaesumus-domine-aspectu:
       es: que, así como nos gozamos en conmemorar con un culto temporal al bienaventurado Lorenzo, tu mártir,
       pt: que, assim como nos regozijamos em comemorar com um culto temporal o bem-aventurado Lourenço, vosso mártir,
     ita-perpetuo:
-      en: so we may be gladdened by beholding him for ever.
+      en: so we may be gladdened by the sight of him for ever.
       es: nos alegremos también de contemplarlo para siempre.
       pt: também nos alegremos em contemplá-lo para sempre.
 
@@ -410,7 +410,7 @@ adesto-domine-precibus:
   conclusion: per-dominum
   rows:
     adesto-domine:
-      en: Give heed, O Lord, to the prayers of Thy people, give heed to their gifts,
+      en: Attend, O Lord, to the prayers of Thy people, attend to their gifts,
       es: Atiende, Señor, a las súplicas de tu pueblo, atiende a sus dones,
       pt: Atendei, Senhor, às preces do vosso povo, atendei aos seus dons,
     ut-quae:
@@ -522,7 +522,7 @@ concede-misericors-deus-praevenimus:
     intercessionis-eius:
       en: may by the help of her intercession rise again from our iniquities.
       es: nos levantemos de nuestras iniquidades con el auxilio de su intercesión.
-      pt: nos reergamos das nossas iniquidades com o auxílio da sua intercessão.
+      pt: nos levantemos das nossas iniquidades com o auxílio da sua intercessão.
 
 omnipotens-sempiterne-deus-superna:
   from: do:missa/Sancti/08-15:Oratio
@@ -701,16 +701,16 @@ spiritum-nobis-domine-ioanna:
   rows:
     spiritum-nobis:
       en: Pour into us, O Lord, the spirit of Thy charity,
-      es: Infúndenos, Señor, el espíritu de tu caridad,
+      es: Infunde en nosotros, Señor, el espíritu de tu caridad,
       pt: Infundi em nós, Senhor, o espírito da vossa caridade,
     ut-quos:
       en: that, through the intercession of blessed Jane Frances, Thou mayest make those whom Thou hast filled with the strength of the heavenly bread despise earthly things,
       es: para que, por intercesión de la bienaventurada Juana Francisca, hagas que aquellos a quienes has saciado con la fuerza del pan celestial desprecien lo terreno
       pt: para que, pela intercessão da bem-aventurada Joana Francisca, leveis aqueles que saciastes com a força do pão celeste a desprezar as coisas terrenas
     et-te:
-      en: and with a pure mind seek after Thee, the only God.
-      es: y te busquen con alma pura a Ti, único Dios.
-      pt: e a buscar de alma pura a Vós, único Deus.
+      en: and with a pure mind follow Thee, the only God.
+      es: y te sigan con alma pura a Ti, único Dios.
+      pt: e a seguir com alma pura a Vós, único Deus.
 
 omnipotens-sempiterne-deus-immaculati:
   from: do:missa/Sancti/08-22:Oratio
@@ -747,7 +747,7 @@ divinis-refecti-muneribus:
   rows:
     divinis-refecti:
       en: Refreshed by the divine gifts, we humbly entreat Thee, O Lord,
-      es: Reconfortados con los dones divinos, te suplicamos humildemente, Señor,
+      es: Confortados con los dones divinos, te suplicamos humildemente, Señor,
       pt: Revigorados pelos dons divinos, humildemente Vos suplicamos, Senhor,
     ut-beatae:
       en: that by the intercession of the blessed Virgin Mary, the solemnity of whose Immaculate Heart we have reverently kept,
@@ -778,7 +778,7 @@ divini-muneris-largitate-hippolyto:
   conclusion: per-dominum
   rows:
     divini-muneris:
-      en: Filled with the abundance of the divine gift, we beseech Thee, O Lord our God,
+      en: Filled with the bounty of the divine gift, we beseech Thee, O Lord our God,
       es: Saciados con la abundancia del don divino, te rogamos, Señor, Dios nuestro,
       pt: Saciados com a abundância do dom divino, nós Vos pedimos, Senhor, nosso Deus,
     ut-intercedentibus:
@@ -948,8 +948,8 @@ adesto-supplicationibus-nostris-augustino:
   conclusion: per-dominum
   rows:
     adesto-supplicationibus:
-      en: Give heed to our supplications, almighty God,
-      es: Atiende a nuestras súplicas, Dios todopoderoso,
+      en: Attend to our supplications, almighty God,
+      es: Atiende nuestras súplicas, Dios todopoderoso,
       pt: Atendei às nossas súplicas, Deus onipotente,
     et-quibus:
       en: and, as Thou givest us confidence to hope in Thy loving-kindness, graciously grant us, through the intercession of blessed Augustine, Thy Confessor and Bishop, the effect of Thine accustomed mercy.
@@ -1054,7 +1054,7 @@ hostias-tibi-domine-subsidium:
       es: Acepta benigno, Señor, las ofrendas a Ti dedicadas por los méritos de la bienaventurada N., tu mártir,
       pt: Aceitai benigno, Senhor, as oferendas a Vós dedicadas pelos méritos da bem-aventurada N., vossa mártir,
     et-ad:
-      en: and grant that they may become for us an unfailing help.
+      en: and grant that they may become for us a perpetual help.
       es: y concede que nos sirvan de perpetuo auxilio.
       pt: e concedei que nos sirvam de perpétuo auxílio.
 
@@ -1064,7 +1064,7 @@ divini-muneris-largitate-participatione:
   conclusion: per-dominum
   rows:
     divini-muneris:
-      en: Filled with the abundance of the divine gift, we beseech Thee, O Lord our God,
+      en: Filled with the bounty of the divine gift, we beseech Thee, O Lord our God,
       es: Saciados con la abundancia del don divino, te rogamos, Señor, Dios nuestro,
       pt: Saciados com a abundância do dom divino, nós Vos pedimos, Senhor, nosso Deus,
     ut-intercedente:

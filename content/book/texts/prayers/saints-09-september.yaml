@@ -97,7 +97,7 @@ mensae-caelestis-virtute:
   rows:
     mensae-caelestis:
       en: Refreshed by the power of the heavenly table, we beseech Thee, O Lord our God,
-      es: Reconfortados con la virtud de la mesa celestial, te rogamos, Señor, Dios nuestro,
+      es: Confortados con la virtud de la mesa celestial, te rogamos, Señor, Dios nuestro,
       pt: Revigorados pela força da mesa celeste, nós Vos pedimos, Senhor, nosso Deus,
     ut-interveniente:
       en: that, through the intercession of Saint Pius, the Supreme Pontiff,
@@ -284,7 +284,7 @@ adesto-nobis-domine-laetari:
   conclusion: per-dominum
   rows:
     adesto-nobis:
-      en: Be with us, O Lord our God;
+      en: Be near to us, O Lord our God;
       es: Asístenos, Señor, Dios nuestro,
       pt: Assisti-nos, Senhor, nosso Deus,
     et-quos:
@@ -298,7 +298,7 @@ deus-in-cuius-dulcissimam:
   conclusion: qui-vivis
   rows:
     deus-in:
-      en: 'O God, at whose Passion, according to the prophecy of Simeon, a sword of sorrow pierced the most sweet soul of the glorious Virgin and Mother Mary: graciously grant'
+      en: 'O God, in whose Passion, according to the prophecy of Simeon, a sword of sorrow pierced the most sweet soul of Mary, the glorious Virgin and Mother: graciously grant'
       es: 'Oh Dios, en cuya pasión, según la profecía de Simeón, una espada de dolor traspasó el alma dulcísima de la gloriosa Virgen y Madre María: concede propicio'
       pt: 'Ó Deus, em cuja paixão, segundo a profecia de Simeão, uma espada de dor transpassou a alma dulcíssima da gloriosa Virgem e Mãe Maria: concedei propício'
     ut-qui:
@@ -312,7 +312,7 @@ adesto-domine-populo:
   conclusion: per-dominum
   rows:
     adesto-domine:
-      en: Be with Thy people, O Lord,
+      en: Be near to Thy people, O Lord,
       es: Asiste, Señor, a tu pueblo,
       pt: Assisti, Senhor, o vosso povo,
     ut-beati:
@@ -383,7 +383,7 @@ exaudi-domine-preces-foveamur:
   rows:
     exaudi-domine:
       en: Hear our prayers, O Lord,
-      es: Escucha, Señor, nuestras súplicas,
+      es: Escucha, Señor, nuestras preces,
       pt: Ouvi, Senhor, as nossas preces,
     et-sanctorum:
       en: and may we be comforted by the continual help of Thy holy Martyrs Euphemia, Lucy and Geminian, whose feast we solemnly celebrate.
@@ -545,7 +545,7 @@ caelestibus-refecti-sacramentis:
   rows:
     caelestibus-refecti:
       en: Refreshed with heavenly sacraments and joys,
-      es: Reconfortados con los sacramentos y gozos celestiales,
+      es: Confortados con los sacramentos y gozos celestiales,
       pt: Revigorados pelos sacramentos e alegrias celestes,
     supplices-te:
       en: we humbly ask Thee, O Lord,
@@ -630,9 +630,9 @@ sanctorum-tuorum-nobis:
       es: Que no nos falte, Señor, la piadosa oración de tus santos;
       pt: Não nos falte, Senhor, a piedosa oração dos vossos santos;
     quae-et:
-      en: may it both commend our gifts and ever obtain for us Thy pardon.
-      es: que ella recomiende nuestros dones y nos obtenga siempre tu perdón.
-      pt: que ela recomende os nossos dons e nos obtenha sempre o vosso perdão.
+      en: may it both make our gifts acceptable and ever obtain for us Thy pardon.
+      es: que ella haga gratos nuestros dones y nos obtenga siempre tu perdón.
+      pt: que ela torne agradáveis os nossos dons e nos obtenha sempre o vosso perdão.
 
 protegat-quaesumus-domine:
   from: do:missa/Sancti/09-27:Postcommunio

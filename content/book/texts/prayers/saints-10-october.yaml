@@ -32,9 +32,9 @@ immortalitatis-alimoniam-consecuti-vexillis:
   conclusion: qui-tecum
   rows:
     immortalitatis-alimoniam:
-      en: Having received the food of immortality, we beseech Thee, O Lord,
-      es: Recibido el alimento de la inmortalidad, te rogamos, Señor,
-      pt: Recebido o alimento da imortalidade, nós Vos pedimos, Senhor,
+      en: Having obtained the food of immortality, we beseech Thee, O Lord,
+      es: Habiendo obtenido el alimento de la inmortalidad, te rogamos, Señor,
+      pt: Tendo obtido o alimento da imortalidade, nós Vos pedimos, Senhor,
     ut-qui:
       en: 'that we who glory in fighting under the banners of Christ the King may be able to reign with Him for ever in the heavenly abode:'
       es: 'que quienes nos gloriamos de militar bajo las banderas de Cristo Rey podamos reinar con Él sin fin en la morada celestial:'
@@ -315,7 +315,7 @@ pretiosi-corporis-et-sanguinis:
   rows:
     pretiosi-corporis:
       en: Refreshed by the sacred mysteries of Thy precious Body and Blood, we pray, O Lord,
-      es: Reconfortados con los sagrados misterios de tu Cuerpo y de tu Sangre preciosos, te pedimos, Señor,
+      es: Confortados con los sagrados misterios de tu Cuerpo y de tu Sangre preciosos, te pedimos, Señor,
       pt: Revigorados pelos sagrados mistérios do vosso precioso Corpo e Sangue, nós Vos rogamos, Senhor,
     ut-beati:
       en: 'that, after the example of blessed John, Thy Confessor, we may strive to confess what he believed and to practise in deed what he taught:'
@@ -799,6 +799,6 @@ tua-domine-propitiatione-unigeniti:
       es: Por tu misericordia, Señor, y por la intercesión de la bienaventurada siempre Virgen María, Madre de tu Unigénito,
       pt: Pela vossa misericórdia, Senhor, e pela intercessão da bem-aventurada sempre Virgem Maria, Mãe do vosso Unigênito,
     ad-perpetuam:
-      en: may this oblation avail for our prosperity and peace, both now and for ever.
-      es: que esta oblación nos aproveche para la prosperidad y la paz, ahora y para siempre.
-      pt: que esta oblação nos sirva para a prosperidade e a paz, agora e para sempre.
+      en: may this offering avail for our prosperity and peace, both now and for ever.
+      es: sirva esta ofrenda para nuestra prosperidad y paz, ahora y para siempre.
+      pt: sirva esta oferenda para a nossa prosperidade e paz, agora e para sempre.

@@ -41,7 +41,7 @@ deus-indulgentiarum-domine:
       pt: dai às almas dos vossos servos e servas
     refrigerii-sedem:
       en: a place of refreshment, the blessedness of rest and the brightness of light.
-      es: el lugar del refrigerio, la bienaventuranza del descanso y la claridad de la luz.
+      es: el lugar del consuelo, la bienaventuranza del descanso y la claridad de la luz.
       pt: o lugar do refrigério, a bem-aventurança do descanso e a claridade da luz.
 
 propitiare-domine-supplicationibus-sociare:
@@ -183,7 +183,7 @@ caelestibus-refecti-sacramentis-triumphis:
   rows:
     caelestibus-refecti:
       en: Refreshed with heavenly sacraments and joys,
-      es: Reconfortados con los sacramentos y gozos celestiales,
+      es: Confortados con los sacramentos y gozos celestiales,
       pt: Revigorados pelos sacramentos e alegrias celestes,
     supplices-te:
       en: we humbly entreat Thee, O Lord,
@@ -215,7 +215,7 @@ suscipe-domine-fidelium-theodoro:
   rows:
     suscipe-domine:
       en: Receive, O Lord, the prayers of the faithful with the sacrifices they offer;
-      es: Recibe, Señor, las súplicas de los fieles con la oblación de estas ofrendas,
+      es: Recibe, Señor, las preces de los fieles con la oblación de estas ofrendas,
       pt: Recebei, Senhor, as preces dos fiéis com a oblação destas oferendas,
     et-intercedente:
       en: and, by the intercession of blessed Theodore, Thy Martyr, may we through this service of loving devotion pass over to heavenly glory.
@@ -238,7 +238,7 @@ praesta-nobis-quaesumus-theodoro:
     ut-quod:
       en: that what we touch with our lips we may receive with a pure mind.
       es: que recibamos con alma pura lo que tocamos con la boca.
-      pt: que recebamos de alma pura o que tocamos com a boca.
+      pt: que recebamos com alma pura o que tocamos com a boca.
 
 deus-qui-in-corde:
   from: do:missa/Sancti/11-10:Oratio
@@ -578,8 +578,8 @@ adesto-domine-supplicationibus-reos:
   conclusion: per-dominum
   rows:
     adesto-domine:
-      en: Give heed, O Lord, to our supplications,
-      es: Atiende, Señor, a nuestras súplicas,
+      en: Attend, O Lord, to our supplications,
+      es: Atiende, Señor, nuestras súplicas,
       pt: Atendei, Senhor, às nossas súplicas,
     ut-qui:
       en: that we who know ourselves to be guilty by reason of our iniquity may be delivered by the intercession of blessed Chrysogonus, Thy Martyr.
@@ -657,7 +657,7 @@ divina-dape-refectis:
   rows:
     divina-dape:
       en: Grant, we beseech Thee, O Lord, to us who have been refreshed by the divine feast,
-      es: A los que hemos sido reconfortados con el divino manjar, concédenos, te rogamos, Señor,
+      es: A los que hemos sido confortados con el divino manjar, concédenos, te rogamos, Señor,
       pt: A nós, revigorados pelo divino manjar, concedei, Senhor, nós Vos pedimos,
     sancti-silvestri:
       en: so to keep to the footsteps of the holy Abbot Sylvester

@@ -46,7 +46,7 @@ deus-qui-beatum-chrysologum:
     ut-quem:
       en: that we may be worthy to have as our intercessor in heaven him whom we had as a teacher of life on earth.
       es: que merezcamos tener por intercesor en el cielo a quien tuvimos por doctor de vida en la tierra.
-      pt: que mereçamos ter como intercessor no céu aquele que tivemos como doutor da vida na terra.
+      pt: que mereçamos ter por intercessor no céu aquele que tivemos por doutor da vida na terra.
 
 deus-qui-beatum-nicolaum:
   from: do:missa/Sancti/12-06:Oratio
@@ -206,7 +206,7 @@ adesto-nobis-misericors:
   conclusion: per-dominum
   rows:
     adesto-nobis:
-      en: Be with us, O merciful God,
+      en: Be near to us, O merciful God,
       es: Asístenos, Dios misericordioso,
       pt: Assisti-nos, Deus misericordioso,
     et-intercedente:
@@ -274,9 +274,9 @@ sanctorum-tuorum-domine-obtineat:
       es: Que no nos falte, Señor, la piadosa oración de tus santos;
       pt: Não nos falte, Senhor, a piedosa oração dos vossos santos;
     quae-et:
-      en: may it both commend our gifts and ever obtain for us Thy pardon.
-      es: que ella recomiende nuestros dones y nos obtenga siempre tu perdón.
-      pt: que ela recomende os nossos dons e nos obtenha sempre o vosso perdão.
+      en: may it both make our gifts acceptable and ever obtain for us Thy pardon.
+      es: que ella haga gratos nuestros dones y nos obtenga siempre tu perdón.
+      pt: que ela torne agradáveis os nossos dons e nos obtenha sempre o vosso perdão.
 
 votiva-domine-dona:
   from: do:missa/Sancti/12-28:Postcommunio
@@ -314,7 +314,7 @@ refecti-cibo-potuque-deprecamur:
   rows:
     refecti-cibo:
       en: Refreshed with heavenly food and drink, we humbly entreat Thee, O our God,
-      es: Reconfortados con el alimento y la bebida celestiales, te suplicamos humildemente, Dios nuestro,
+      es: Confortados con el alimento y la bebida celestiales, te suplicamos humildemente, Dios nuestro,
       pt: Revigorados pelo alimento e pela bebida celestes, humildemente Vos suplicamos, ó nosso Deus,
     ut-in:
       en: that we may also be defended by the prayers of him in whose commemoration we have received them.

@@ -200,3 +200,8 @@
   reason: A misprint.
   find: quǽsumus Dómine
   replace: quǽsumus, Dómine
+- in: do:missa/Tempora/Pasc7-3:Postcommunio
+  language: la
+  reason: The full stop is missing.
+  find: gáudiis consequámur
+  replace: gáudiis consequámur.
