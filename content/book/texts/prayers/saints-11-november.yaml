@@ -41,7 +41,7 @@ deus-indulgentiarum-domine:
       pt: dai às almas dos vossos servos e servas
     refrigerii-sedem:
       en: a place of refreshment, the blessedness of rest and the brightness of light.
-      es: el lugar del consuelo, la bienaventuranza del descanso y la claridad de la luz.
+      es: el lugar del alivio, la bienaventuranza del descanso y la claridad de la luz.
       pt: o lugar do refrigério, a bem-aventurança do descanso e a claridade da luz.
 
 propitiare-domine-supplicationibus-sociare:
