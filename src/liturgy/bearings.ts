@@ -1,5 +1,3 @@
-import takeWhile from 'lodash/takeWhile';
-
 import { isSpoken, type Block, type Posture } from './text';
 
 export interface Bearings {
@@ -9,16 +7,18 @@ export interface Bearings {
 
 /** The blocks from one to the next heading. */
 export function restOfPart(blocks: readonly Block[], index: number): Block[] {
-  return takeWhile(blocks.slice(index), ({ style }, distance) => distance === 0 || style !== 'heading');
+  const end = blocks.findIndex(({ style }, at) => at > index && style === 'heading');
+  return blocks.slice(index, end < 0 ? undefined : end);
 }
 
 /** What holds at a block. A heading or a rubric is judged by the words that it leads to. */
 export function bearingsAt(blocks: readonly Block[], blockId: string): Bearings {
   const index = blocks.findIndex(({ id }) => id === blockId);
   const rest = restOfPart(blocks, index);
-  const leadIn = takeWhile(rest, (block) => !isSpoken(block));
+  const words = rest.find(isSpoken);
+  const leadIn = words ? rest.indexOf(words) : rest.length;
   return {
-    posture: blocks.slice(0, index + leadIn.length).findLast(({ posture }) => posture)?.posture,
-    silent: rest[leadIn.length]?.silent ?? false,
+    posture: blocks.slice(0, index + leadIn).findLast(({ posture }) => posture)?.posture,
+    silent: words?.silent ?? false,
   };
 }

@@ -122,11 +122,11 @@ it('returns from the Propers to the place in the Canon that it left', async () =
 });
 
 it('indents what runs over from a line of verse', async () => {
-  const page = await preview.open({ viewport: SMALL_PHONE, settings: { fontStep: 3 } });
+  const page = await preview.open({ viewport: SMALL_PHONE, options: { now: '2027-05-27T10:00' } });
   for (const control of ['Latin Mass', 'Contents', /^Sequence/]) await tap(page, control);
   await topBlock(page);
   const words = page
-    .getByLabel(/^Víctimæ/)
+    .getByLabel(/^Lauda, Sion/)
     .locator('div')
     .first()
     .locator('div');

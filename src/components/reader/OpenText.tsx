@@ -1,20 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { selectionAsync } from 'expo-haptics';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
-import { useBookmarkActions, useBookmarks } from '../../hooks/useBookmarks';
 import type { Sitting } from '../../hooks/useSitting';
 import { bearingsAt } from '../../liturgy/bearings';
-import { excerptAt } from '../../liturgy/excerpt';
 import { propersAmong } from '../../liturgy/mass/propersOnly';
 import { momentsOf } from '../../liturgy/mass/scenes';
 import { placeIn } from '../../liturgy/place';
 import type { Block } from '../../liturgy/text';
-import { formatTextRef } from '../../liturgy/textRef';
-import { isBookmarkAt } from '../../services/storage/bookmarks';
 import { Icon } from '../ui/Icon';
 import { SafeArea } from '../ui/SafeArea';
 import { BlockRow } from './BlockRow';
@@ -24,10 +19,12 @@ import { KeyOffer } from './mass/KeyOffer';
 import { MassContents } from './mass/MassContents';
 import { PrayersAfter } from './mass/Prayers';
 import { present, type ShownBlock } from './present';
+import { ProgressLine } from './ProgressLine';
 import { RunningHead } from './RunningHead';
 import { Toolbar } from './Toolbar';
 import { useHeldPlace } from './useHeldPlace';
 import { useParts, type Part } from './useParts';
+import { useRibbon } from './useRibbon';
 
 /** The blocks that are shown on either side of one. */
 export interface Neighbours {
@@ -79,14 +76,10 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
     onMove: sitting.moveTo,
   });
 
-  const parts = useParts(shown);
+  const ribbon = useRibbon(sitting.text, blocks, blockBeingRead, placeBeingRead);
+  const { parts, current, progress } = useParts(shown, blockBeingRead);
   const form = mass?.form;
   const moments = useMemo(() => form && momentsOf(blocks, form), [blocks, form]);
-  const indexBeingRead = Math.max(
-    0,
-    shown.findIndex(({ block }) => block.id === blockBeingRead),
-  );
-  const current = parts.findLast(({ index }) => index <= indexBeingRead);
   const contents = {
     parts,
     current,
@@ -96,18 +89,9 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
       goTo(placeIn(block));
     },
   };
+  const isMass = mass !== undefined || sitting.text.kind === 'order-of-mass';
   // A page of a devotion is named by its footer.
-  const isLong = mass !== undefined || (!footer && parts.length > 1 && shown.length >= LONG_TEXT);
-
-  const textId = formatTextRef(sitting.text);
-  const bookmarks = useBookmarks().data ?? [];
-  const { add } = useBookmarkActions();
-  function bookmark(): void {
-    const place = placeBeingRead();
-    if (!place) return;
-    void selectionAsync();
-    add({ text: sitting.text, place, excerpt: excerptAt(blocks, place.blockId) });
-  }
+  const isLong = isMass || (!footer && shown.length >= LONG_TEXT);
 
   function contentsSheet(): ReactNode {
     if (renderContents) return renderContents({ blockId: blockBeingRead, onClose: contents.onClose });
@@ -117,16 +101,16 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
 
   return (
     <>
-      {isLong && current && (
+      {isLong && parts.length > 1 && current && (
         <RunningHead
           parts={parts}
           current={current}
-          bearings={bearingsAt(blocks, blockBeingRead)}
+          bearings={isMass ? bearingsAt(blocks, blockBeingRead) : undefined}
           moment={moments?.get(blockBeingRead)}
-          progress={(indexBeingRead + 1) / shown.length}
           onStep={contents.onChoose}
         />
       )}
+      {isLong && <ProgressLine progress={progress} />}
       <SafeArea
         edges={['left', 'right']}
         style={styles.text}
@@ -160,11 +144,7 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
         />
       </SafeArea>
       {footer}
-      <Toolbar
-        isBookmarked={bookmarks.some((saved) => isBookmarkAt(saved, textId, blockBeingRead))}
-        onContents={() => setShowsContents(true)}
-        onBookmark={bookmark}
-      />
+      <Toolbar {...ribbon} onContents={() => setShowsContents(true)} />
       {showsContents && contentsSheet()}
     </>
   );

@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
@@ -16,27 +17,29 @@ import type { Part } from './useParts';
 
 /** Under this width, counted in type of the usual size, the bearings need a line of their own. */
 const ROOMY = 360;
+const DRAWING_WIDTH = 54;
 
 interface RunningHeadProps {
   parts: readonly Part[];
   current: Part;
-  bearings: Bearings;
-  /** In the Mass, what is seen and heard. */
+  /** In a Mass of either form. */
+  bearings: Bearings | undefined;
+  /** In the 1962 Mass, what is seen and heard. */
   moment: Moment | undefined;
-  /** How much of the text has been read, from 0 to 1. */
-  progress: number;
   onStep(part: Part): void;
 }
 
 /** Stands over a long text and says where in it the reader is. It keeps one height, so that the text never jumps. */
-export function RunningHead({ parts, current, bearings, moment, progress, onStep }: RunningHeadProps) {
+export function RunningHead({ parts, current, bearings, moment, onStep }: RunningHeadProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const isTight = useWindowDimensions().width / useFontScales().bars < ROOMY;
+  // The text does not wait for the drawing's library to load.
+  const isTextShown = useDeferredValue(true, false);
 
   const name = moment && isWithinCanon(current.block) ? `${t('guide.canon')} · ${current.name}` : current.name;
-  const posture = bearings.posture && t(`postures.${bearings.posture}`);
-  const silence = bearings.silent && t('reader.silent');
+  const posture = bearings?.posture && t(`postures.${bearings.posture}`);
+  const silence = bearings?.silent && t('reader.silent');
   const rings = moment?.bell && t(`guide.rings.${moment.bell}`);
   const label = compact([
     name,
@@ -47,7 +50,7 @@ export function RunningHead({ parts, current, bearings, moment, progress, onStep
     moment?.book && t(`guide.book.${moment.book}`),
   ]).join('. ');
 
-  const secondLine = moment && (
+  const secondLine = bearings && (
     <AppText
       aria-hidden
       variant="caption"
@@ -84,7 +87,9 @@ export function RunningHead({ parts, current, bearings, moment, progress, onStep
       <SafeArea edges={['left', 'right']}>
         <View style={styles.line}>
           <View testID="running-head" accessible aria-label={label} style={styles.where}>
-            {moment && <AltarDrawing scene={moment} width={54} />}
+            {moment && (
+              <View style={styles.drawing}>{isTextShown && <AltarDrawing scene={moment} width={DRAWING_WIDTH} />}</View>
+            )}
             <View aria-hidden style={styles.words}>
               <AppText
                 variant={isTight ? 'tightHead' : 'head'}
@@ -102,16 +107,6 @@ export function RunningHead({ parts, current, bearings, moment, progress, onStep
         </View>
         {isTight && secondLine}
       </SafeArea>
-      <View
-        role="progressbar"
-        aria-label={t('guide.progress')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(progress * 100)}
-        style={{ backgroundColor: palette.line }}
-      >
-        <View style={[styles.progress, { width: `${progress * 100}%`, backgroundColor: palette.gold }]} />
-      </View>
     </View>
   );
 }
@@ -128,5 +123,5 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   ownLine: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
   posture: { fontWeight: '700' },
-  progress: { height: 2 },
+  drawing: { width: DRAWING_WIDTH },
 });

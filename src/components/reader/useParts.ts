@@ -11,11 +11,23 @@ export interface Part {
   index: number;
 }
 
-export function useParts(shown: readonly ShownBlock[]): Part[] {
+interface Parts {
+  parts: Part[];
+  current: Part | undefined;
+  /** How much of the text has been read, from 0 to 1. */
+  progress: number;
+}
+
+export function useParts(shown: readonly ShownBlock[], blockBeingRead: string): Parts {
   const { t } = useTranslation();
-  return shown.flatMap((item, index) => {
+  const parts = shown.flatMap((item, index) => {
     const { block } = item;
     if (block.style === 'heading') return { name: captionOf(item), block, index };
     return index === 0 ? { name: t('reader.beginning'), block, index } : [];
   });
+  const reached = Math.max(
+    0,
+    shown.findIndex(({ block }) => block.id === blockBeingRead),
+  );
+  return { parts, current: parts.findLast(({ index }) => index <= reached), progress: (reached + 1) / shown.length };
 }
