@@ -25,11 +25,10 @@ export function Toolbar({ isBookmarked, onContents, onBookmark }: ToolbarProps) 
 
   return (
     <BottomBar role="toolbar">
-      <BarButton icon="list-outline" label={t('reader.contents')} onPress={onContents} />
+      <BarButton icon="list-outline" label={t('reader.contents')} fitted onPress={onContents} />
       <BarButton
         icon={displayMode === 'side' ? 'book-outline' : 'reader-outline'}
         label={mode}
-        wide
         aria-label={`${t('settings.displayMode')}: ${mode}`}
         onPress={() => choose('displayMode', NEXT_MODE[displayMode])}
       />
@@ -38,7 +37,7 @@ export function Toolbar({ isBookmarked, onContents, onBookmark }: ToolbarProps) 
           <BarButton
             icon="language-outline"
             label={chosen}
-            wide
+            fitted
             aria-label={`${languageChoice.title}: ${chosen}`}
             onPress={open}
           />
@@ -47,6 +46,7 @@ export function Toolbar({ isBookmarked, onContents, onBookmark }: ToolbarProps) 
       <BarButton
         icon="text-outline"
         label={t('reader.type')}
+        fitted
         aria-label={t('reader.typeAndTheme')}
         onPress={() => setShowsType(true)}
       />
@@ -54,6 +54,7 @@ export function Toolbar({ isBookmarked, onContents, onBookmark }: ToolbarProps) 
       <BarButton
         icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
         label={t('reader.bookmark')}
+        fitted
         selected={isBookmarked}
         onPress={onBookmark}
       />

@@ -37,11 +37,11 @@ interface BarButtonProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'o
   icon: IconName;
   label: string;
   selected?: boolean;
-  /** Gives more of the bar to a label that may be long. */
-  wide?: boolean;
+  /** It is at least as wide as its label, so that one word is never broken. */
+  fitted?: boolean;
 }
 
-export function BarButton({ icon, label, selected, wide, ...props }: BarButtonProps) {
+export function BarButton({ icon, label, selected, fitted, ...props }: BarButtonProps) {
   const tone = selected ? 'primary' : 'muted';
   return (
     <Touchable
@@ -49,7 +49,7 @@ export function BarButton({ icon, label, selected, wide, ...props }: BarButtonPr
       aria-selected={selected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      style={[styles.button, wide && styles.wide]}
+      style={[styles.button, fitted && styles.fitted]}
       {...props}
     >
       <Icon name={icon} tone={tone} />
@@ -63,7 +63,14 @@ export function BarButton({ icon, label, selected, wide, ...props }: BarButtonPr
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   buttons: { flexDirection: 'row' },
-  button: { flex: 1, alignItems: 'center', justifyContent: 'flex-start', gap: 2, paddingVertical: SPACE.sm },
-  wide: { flex: 1.3 },
+  button: {
+    flexGrow: 1,
+    flexBasis: 60,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 2,
+    paddingVertical: SPACE.sm,
+  },
+  fitted: { flexBasis: 'auto' },
   selected: { fontWeight: '700' },
 });

@@ -48,6 +48,16 @@ describe('Propers only', () => {
     expect(topBlock().id).toBe('secret-heading/heading');
   });
 
+  it('opens from Home at the next Proper, and leaves the place in the Canon for the whole Mass', async () => {
+    await openMassAt(/^Consecration/);
+    for (const control of ['Back', 'Propers']) await tap(control);
+    await textOpens();
+    expect(topBlock().id).toBe('communion-heading/heading');
+    for (const control of ['Back', 'Latin Mass']) await tap(control);
+    await textOpens();
+    expect(topBlock().id).toBe('qui-pridie-heading/heading');
+  });
+
   it('hands its place to the whole Mass once the reader has moved on', async () => {
     await openMassAt(/^Consecration/);
     await tap('Contents');
