@@ -59,4 +59,6 @@ async function main([wanted, ...named]: string[]): Promise<void> {
   await print(wanted, chosen.length > 0 ? chosen : TEXT_LANGUAGES);
 }
 
+// A closed pipe means only that its reader, such as `head`, has all that it wants.
+process.stdout.on('error', () => process.exit());
 main(process.argv.slice(2)).catch(exitWithError);

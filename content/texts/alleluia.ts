@@ -24,6 +24,8 @@ export function withAlleluias(rows: readonly TextRow[], count = 0): TextRow[] {
 /** A text holds no closing alleluia. This drops those that stand before or among its words. */
 export function withoutAlleluias(rows: readonly TextRow[]): TextRow[] {
   const drop = (words: string, language: TextLanguage): string =>
-    words.replace(new RegExp(`^(${ALLELUIA[language]}[,:.] )+|,? ${ALLELUIA[language]}`, 'gi'), '');
+    words
+      .replace(new RegExp(`^(${ALLELUIA[language]}[,:.] )+|,? ${ALLELUIA[language]}`, 'gi'), '')
+      .replace(/(?<=[?!]):/, '');
   return asSentence(rows.map((row) => changeWords(row, drop)));
 }

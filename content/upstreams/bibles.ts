@@ -35,11 +35,13 @@ export function addressOfVerse(verse: string, language: TextLanguage): string | 
   return chapterNamed(verse.replace(/:.*/, '')).gospel && `gospel:${verse}`;
 }
 
+const $ = load('');
+
 function withoutNotes(html: string): string {
-  const $ = load(html, null, false);
-  $('sup').remove();
-  $('br').replaceWith(' ');
-  return $.text().replace(/\s+/g, ' ');
+  const verse = $('<div>').html(html);
+  verse.find('sup').remove();
+  verse.find('br').replaceWith(' ');
+  return verse.text().replace(/\s+/g, ' ');
 }
 
 const CAPITAL_AFTER_COLON = /(?<=[:;] )\p{Lu}/gu;
