@@ -247,13 +247,13 @@ gen-37-6-22:
       es: Sus hermanos, pues, le tenían envidia; pero su padre consideraba el asunto en silencio.
     cumque-fratres:
       verse: Gen 37:12
-      es: Y mientras sus hermanos estaban en Siquén, apacentando los rebaños de su padre,
+      es: Y mientras sus hermanos estaban en Siquem, apacentando los rebaños de su padre,
     dixit-ad:
       verse: Gen 37:13
-      es: 'le dijo Israel: Tus hermanos apacientan las ovejas en Siquén; ven, te enviaré a ellos. Y al responder él:'
+      es: 'le dijo Israel: Tus hermanos apacientan las ovejas en Siquem; ven, te enviaré a ellos. Y al responder él:'
     praesto-sum:
       verse: Gen 37:14
-      es: 'Estoy dispuesto, le dijo: Ve y mira si todo va bien con tus hermanos y con los ganados, y vuelve a contarme lo que pasa. Enviado desde el valle de Hebrón, llegó a Siquén;'
+      es: 'Estoy dispuesto, le dijo: Ve y mira si todo va bien con tus hermanos y con los ganados, y vuelve a contarme lo que pasa. Enviado desde el valle de Hebrón, llegó a Siquem;'
       pt: { reword: { se portam bem: passam bem, de Hebron: 'do vale de Hebron,' } }
     invenitque-eum:
       verse: Gen 37:15

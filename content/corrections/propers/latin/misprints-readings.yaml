@@ -240,6 +240,11 @@
   reason: A misprint.
   find: consequántur
   replace: consequéntur
+- in: do:missa/Tempora/Quad1-3:LectioL1
+  language: la
+  reason: A misprint.
+  find: montis; in
+  replace: montis, in
 - in: do:missa/Tempora/Quad1-3:Evangelium
   language: la
   reason: The verb is in the present, like those around it.
