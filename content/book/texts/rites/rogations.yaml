@@ -81,19 +81,19 @@ sancti-fabiane-et-sebastiane:
     sancti-fabiane:
       en: Saints Fabian and Sebastian, pray for us.
       es: Santos Fabián y Sebastián, rogad por nosotros.
-      pt: Santos Fabiano e Sebastião, rogai por nós.
+      pt: São Fabiano e São Sebastião, rogai por nós.
     sancti-ioannes:
       en: Saints John and Paul, pray for us.
       es: Santos Juan y Pablo, rogad por nosotros.
-      pt: Santos João e Paulo, rogai por nós.
+      pt: São João e São Paulo, rogai por nós.
     sancti-cosma:
       en: Saints Cosmas and Damian, pray for us.
       es: Santos Cosme y Damián, rogad por nosotros.
-      pt: Santos Cosme e Damião, rogai por nós.
+      pt: São Cosme e São Damião, rogai por nós.
     sancti-gervasi:
       en: Saints Gervase and Protase, pray for us.
       es: Santos Gervasio y Protasio, rogad por nosotros.
-      pt: Santos Gervásio e Protásio, rogai por nós.
+      pt: São Gervásio e São Protásio, rogai por nós.
 
 sancte-ambrosi-ora-pro-nobis:
   from: do:horas/Psalterium/Special/Preces:Litania
@@ -424,7 +424,7 @@ ineffabilem-nobis-domine:
   checksum: bceadfmc
   rows:
     ineffabilem-nobis:
-      en: In Thy clemency, O Lord, show us Thine unspeakable mercy,
+      en: In Thy clemency, O Lord, show us Thine ineffable mercy,
       es: Muéstranos con clemencia, Señor, tu inefable misericordia,
       pt: Mostrai-nos com clemência, Senhor, a vossa inefável misericórdia,
     ut-simul:
