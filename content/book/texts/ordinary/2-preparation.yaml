@@ -35,8 +35,8 @@ iudica-me-deus-repulisti:
   rows:
     iudica-me:
       en: Judge me, O God, and set my cause apart from a nation that is not holy;
-      es: Júzgame, oh Dios, y separa mi causa de la gente que no es santa;
-      pt: Julgai-me, ó Deus, e separai a minha causa da gente que não é santa;
+      es: Júzgame, oh Dios, y separa mi causa de la nación que no es santa;
+      pt: Julgai-me, ó Deus, e separai a minha causa da nação que não é santa;
     ab-homine:
       en: deliver me from the unjust and deceitful man.
       es: líbrame del hombre inicuo y engañador.

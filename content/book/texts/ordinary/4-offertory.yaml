@@ -127,12 +127,12 @@ dirigatur-domine-oratio-circumstantiae:
   rows:
     dirigatur-domine:
       en: Let my prayer, O Lord, be directed as incense in Thy sight;
-      es: Elévese, Señor, mi oración como incienso en tu presencia;
+      es: Suba, Señor, mi oración como incienso en tu presencia;
       pt: Suba, Senhor, a minha oração como incenso à vossa presença;
     elevatio-manuum:
-      en: the lifting up of my hands, as an evening sacrifice.
-      es: sea el alzar de mis manos un sacrificio vespertino.
-      pt: seja o erguer das minhas mãos um sacrifício vespertino.
+      en: let the lifting up of my hands be an evening sacrifice.
+      es: sea la elevación de mis manos un sacrificio vespertino.
+      pt: seja a elevação das minhas mãos um sacrifício vespertino.
     pone-domine:
       en: Set a guard, O Lord, upon my mouth, and a door round about my lips,
       es: Pon, Señor, una guardia a mi boca, y una puerta que cerque mis labios,

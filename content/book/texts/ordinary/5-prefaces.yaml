@@ -418,5 +418,5 @@ pleni-sunt-caeli:
       pt: Os céus e a terra estão cheios da vossa glória. Hosana nas alturas.
     benedictus-qui:
       en: Blessed is He who cometh in the name of the Lord. Hosanna in the highest.
-      es: Bendito el que viene en nombre del Señor. Hosanna en las alturas.
+      es: Bendito el que viene en el nombre del Señor. Hosanna en las alturas.
       pt: Bendito o que vem em nome do Senhor. Hosana nas alturas.

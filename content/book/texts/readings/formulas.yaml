@@ -93,7 +93,7 @@ dixit-iesus-turbis-parabolam-hanc:
     in-illo:
       ends: hanc
       en: 'At that time: Jesus spoke this parable to the multitudes:'
-      es: 'En aquel tiempo: Dijo Jesús a la multitud esta parábola:'
+      es: 'En aquel tiempo: Dijo Jesús a las multitudes esta parábola:'
       pt: 'Naquele tempo: Disse Jesus às multidões esta parábola:'
 
 dixit-iesus-discipulis-suis-parabolam-hanc:
@@ -162,7 +162,7 @@ dixit-iesus-turbis-iudaeorum:
     in-illo:
       ends: iudaeorum
       en: 'At that time: Jesus said to the multitudes of the Jews:'
-      es: 'En aquel tiempo: Dijo Jesús a la multitud de los judíos:'
+      es: 'En aquel tiempo: Dijo Jesús a las multitudes de los judíos:'
       pt: 'Naquele tempo: Disse Jesus às multidões dos judeus:'
 
 oravit-mardochaeus-ad-dominum-dicens:
@@ -192,7 +192,7 @@ dixit-iesus-turbis-iudaeorum-et-principibus-sacerdotum-parabolam-hanc:
     in-illo:
       ends: hanc
       en: 'At that time: Jesus spoke this parable to the multitudes of the Jews and to the chief priests:'
-      es: 'En aquel tiempo: Dijo Jesús a la multitud de los judíos y a los príncipes de los sacerdotes esta parábola:'
+      es: 'En aquel tiempo: Dijo Jesús a las multitudes de los judíos y a los príncipes de los sacerdotes esta parábola:'
       pt: 'Naquele tempo: Disse Jesus às multidões dos judeus e aos príncipes dos sacerdotes esta parábola:'
 
 dixit-iesus-pharisaeis-et-scribis-parabolam-istam:
@@ -222,7 +222,7 @@ dicebat-iesus-turbis-iudaeorum:
     in-illo:
       ends: iudaeorum
       en: 'At that time: Jesus said to the multitudes of the Jews:'
-      es: 'En aquel tiempo: Decía Jesús a la multitud de los judíos:'
+      es: 'En aquel tiempo: Decía Jesús a las multitudes de los judíos:'
       pt: 'Naquele tempo: Dizia Jesus às multidões dos judeus:'
 
 oravit-azarias-dominum-dicens:
@@ -332,7 +332,7 @@ dixit-iesus-turbis:
     in-illo:
       ends: turbis
       en: 'At that time: Jesus said to the multitudes:'
-      es: 'En aquel tiempo: Dijo Jesús a la multitud:'
+      es: 'En aquel tiempo: Dijo Jesús a las multitudes:'
       pt: 'Naquele tempo: Disse Jesus às multidões:'
 
 dixit-pilatus-ad-iesum:

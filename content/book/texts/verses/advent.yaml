@@ -41,7 +41,7 @@ ostende-nobis-domine:
   rows:
     ostende-nobis:
       ends: da nobis
-      en: Show us Thy mercy, O Lord, and give us Thy salvation.
+      en: Show us, O Lord, Thy mercy, and grant us Thy salvation.
       es: Muéstranos, Señor, tu misericordia, y danos tu salvación.
       pt: Mostrai-nos, Senhor, a vossa misericórdia, e dai-nos a vossa salvação.
 
@@ -106,9 +106,9 @@ deus-tu-conversus:
   checksum: pvwzftof
   rows:
     deus-tu:
-      en: 'O God, Thou wilt turn and give us life, and Thy people shall be glad in Thee: show us Thy mercy, O Lord, and give us Thy salvation.'
-      es: Oh Dios, Tú te volverás y nos darás vida, y tu pueblo se alegrará en Ti; muéstranos, Señor, tu misericordia, y danos tu salvación.
-      pt: Ó Deus, Vós Vos voltareis e nos dareis a vida, e o vosso povo se alegrará em Vós; mostrai-nos, Senhor, a vossa misericórdia, e dai-nos a vossa salvação.
+      en: 'O God, Thou wilt turn and give us life, and Thy people shall rejoice in Thee: show us, O Lord, Thy mercy, and grant us Thy salvation.'
+      es: Oh Dios, Tú te volverás a nosotros y nos darás vida, y tu pueblo se alegrará en Ti; muéstranos, Señor, tu misericordia, y danos tu salvación.
+      pt: Ó Deus, voltando-Vos para nós, Vós nos dareis a vida, e o vosso povo se alegrará em Vós; mostrai-nos, Senhor, a vossa misericórdia, e dai-nos a vossa salvação.
 
 ierusalem-surge-et-sta-in:
   from: do:missa/Tempora/Adv2-0:Communio
@@ -287,8 +287,8 @@ a-summo-caelo:
   rows:
     a-summo:
       en: From the height of heaven is His going forth, and His course reacheth even to its height.
-      es: De lo más alto del cielo es su salida, y su carrera llega hasta lo más alto de él.
-      pt: Do mais alto do céu é a sua saída, e o seu percurso vai até o mais alto dele.
+      es: Sale de lo más alto del cielo, y hasta lo más alto del cielo llega su carrera.
+      pt: Ele sai do mais alto do céu, e até o mais alto do céu vai o seu percurso.
 
 in-sole-posuit:
   from: do:missa/Tempora/Adv3-6:GradualeL2
@@ -341,8 +341,8 @@ exsultavit-ut-gigas:
   rows:
     exsultavit-ut:
       en: 'He hath exulted like a giant to run His way: from the height of heaven is His going forth, and His course reacheth even to its height.'
-      es: Saltó de gozo como un gigante para recorrer su camino; de lo más alto del cielo es su salida, y su carrera llega hasta lo más alto de él.
-      pt: Exultou como um gigante para percorrer o seu caminho; do mais alto do céu é a sua saída, e o seu percurso vai até o mais alto dele.
+      es: Saltó de gozo como un gigante para recorrer su camino; sale de lo más alto del cielo, y hasta lo más alto del cielo llega su carrera.
+      pt: Exultou como um gigante para percorrer o seu caminho; Ele sai do mais alto do céu, e até o mais alto do céu vai o seu percurso.
 
 veni-domine-et-noli:
   from: do:missa/Tempora/Adv4-0:Graduale

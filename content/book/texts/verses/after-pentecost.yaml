@@ -243,8 +243,8 @@ dulcis-et-rectus:
   rows:
     dulcis-et:
       en: 'Sweet and upright is the Lord: therefore He will give a law to those who go astray in the way.'
-      es: Dulce y recto es el Señor; por eso dará su ley a los que yerran en el camino.
-      pt: Doce e reto é o Senhor; por isso dará a sua lei aos que erram no caminho.
+      es: Dulce y recto es el Señor; por eso dará una ley a los que yerran en el camino.
+      pt: Doce e reto é o Senhor; por isso dará uma lei aos que erram no caminho.
 
 diriget-mansuetos-in-iudicio:
   from: do:missa/Tempora/Pent02-5:Graduale
@@ -354,7 +354,7 @@ testimonium-in-ioseph:
   rows:
     testimonium-in:
       en: 'He set it as a testimony in Joseph, when he went out of the land of Egypt: he heard a tongue that he knew not.'
-      es: 'Lo puso como testimonio en José, cuando salió de la tierra de Egipto: oyó una lengua que no conocía.'
+      es: 'Lo puso como testimonio en José, cuando este salió de la tierra de Egipto: oyó una lengua que no conocía.'
       pt: 'Ele o pôs como testemunho em José, quando este saiu da terra do Egito: ouviu uma língua que não conhecia.'
 
 quis-sicut-dominus:
@@ -399,7 +399,7 @@ venite-adoremus-deum:
   rows:
     venite-adoremus:
       en: 'Come, let us adore God, and fall down before the Lord; let us weep before Him who made us: for He is the Lord our God.'
-      es: Venid, adoremos a Dios y postrémonos ante el Señor; lloremos ante aquel que nos hizo, porque Él es el Señor, nuestro Dios.
+      es: Venid, adoremos a Dios y postrémonos ante el Señor; lloremos ante Aquel que nos hizo, porque Él es el Señor, nuestro Dios.
       pt: Vinde, adoremos a Deus e prostremo-nos diante do Senhor; choremos diante daquele que nos fez, porque Ele é o Senhor, nosso Deus.
 
 venite-exsultemus-domino:
@@ -426,8 +426,8 @@ domine-in-tua-misericordia:
   rows:
     domine-in:
       en: 'O Lord, in Thy mercy I have hoped: my heart hath exulted in Thy salvation: I will sing to the Lord, who hath bestowed good things on me.'
-      es: Señor, en tu misericordia he esperado; mi corazón se ha regocijado en tu salvación; cantaré al Señor, que me ha otorgado sus bienes.
-      pt: Senhor, na vossa misericórdia esperei; o meu coração exultou na vossa salvação; cantarei ao Senhor, que me concedeu os seus bens.
+      es: Señor, en tu misericordia he esperado; mi corazón se ha regocijado en tu salvación; cantaré al Señor, que me ha otorgado beneficios.
+      pt: Senhor, na vossa misericórdia esperei; o meu coração exultou na vossa salvação; cantarei ao Senhor, que me concedeu benefícios.
 
 usquequo-domine-oblivisceris:
   from: do:missa/Tempora/Pent01-0a:Introitus
@@ -444,7 +444,7 @@ ego-dixi-domine:
   rows:
     ego-dixi:
       en: 'I said: O Lord, have mercy on me: heal my soul, for I have sinned against Thee.'
-      es: 'Yo dije: Señor, ten misericordia de mí; sana mi alma, porque he pecado contra Ti.'
+      es: 'Yo dije: Señor, ten piedad de mí; sana mi alma, porque he pecado contra Ti.'
       pt: 'Eu disse: Senhor, tende piedade de mim; curai a minha alma, porque pequei contra Vós.'
 
 beatus-qui-intellegit:
@@ -492,8 +492,8 @@ cantabo-domino-qui-bona:
   rows:
     cantabo-domino:
       en: 'I will sing to the Lord, who hath bestowed good things on me: and I will sing psalms to the name of the Lord most high.'
-      es: Cantaré al Señor, que me ha otorgado sus bienes, y entonaré salmos al nombre del Señor altísimo.
-      pt: Cantarei ao Senhor, que me concedeu os seus bens, e entoarei salmos ao nome do Senhor altíssimo.
+      es: Cantaré al Señor, que me ha otorgado beneficios, y entonaré salmos al nombre del Señor altísimo.
+      pt: Cantarei ao Senhor, que me concedeu benefícios, e entoarei salmos ao nome do Senhor altíssimo.
 
 respice-in-me-et-miserere:
   from: do:missa/Tempora/Pent03-0r:Introitus
@@ -501,7 +501,7 @@ respice-in-me-et-miserere:
   rows:
     respice-in:
       en: 'Look upon me, and have mercy on me, O Lord, for I am alone and poor: see my lowliness and my toil, and forgive all my sins, O my God.'
-      es: Mírame y ten misericordia de mí, Señor, porque estoy solo y soy pobre; mira mi humillación y mi fatiga, y perdona todos mis pecados, Dios mío.
+      es: Mírame y ten piedad de mí, Señor, porque estoy solo y soy pobre; mira mi humillación y mi fatiga, y perdona todos mis pecados, Dios mío.
       pt: Olhai para mim e tende piedade de mim, Senhor, porque estou só e sou pobre; vede a minha humilhação e a minha fadiga, e perdoai todos os meus pecados, meu Deus.
 
 deus-iudex-iustus:
@@ -631,8 +631,8 @@ circuibo-et-immolabo:
   rows:
     circuibo-et:
       en: 'I will go round, and will offer in His tabernacle a sacrifice of jubilation: I will sing, and will say a psalm to the Lord.'
-      es: Andaré en torno e inmolaré en su tabernáculo una víctima de júbilo; cantaré y entonaré un salmo al Señor.
-      pt: Andarei ao redor e imolarei no seu tabernáculo uma vítima de júbilo; cantarei e entoarei um salmo ao Senhor.
+      es: Andaré en torno y ofreceré en su tabernáculo un sacrificio de júbilo; cantaré y entonaré un salmo al Señor.
+      pt: Andarei ao redor e oferecerei no seu tabernáculo um sacrifício de júbilo; cantarei e entoarei um salmo ao Senhor.
 
 quoniam-dominus-excelsus:
   from: do:missa/Tempora/Pent07-0:Introitus
@@ -657,8 +657,8 @@ sicut-in-holocaustis:
       pt: assim seja hoje o nosso sacrifício na vossa presença, para que Vos agrade;
     quia-non:
       en: for there is no shame for those who trust in Thee, O Lord.
-      es: porque no hay confusión para los que confían en Ti, Señor.
-      pt: porque não há confusão para os que confiam em Vós, Senhor.
+      es: porque no hay vergüenza para los que confían en Ti, Señor.
+      pt: porque não há vergonha para os que confiam em Vós, Senhor.
 
 inclina-aurem-tuam:
   from: do:missa/Tempora/Pent07-0:Communio
@@ -869,7 +869,7 @@ inclina-domine-aurem-sperantem:
   rows:
     inclina-domine:
       en: 'Incline Thine ear to me, O Lord, and hear me: O my God, save Thy servant, who hopeth in Thee: have mercy on me, O Lord, for to Thee I have cried all the day.'
-      es: Inclina, Señor, tu oído hacia mí y escúchame; salva, Dios mío, a tu siervo, que espera en Ti; ten misericordia de mí, Señor, porque a Ti he clamado todo el día.
+      es: Inclina, Señor, tu oído hacia mí y escúchame; salva, Dios mío, a tu siervo, que espera en Ti; ten piedad de mí, Señor, porque a Ti he clamado todo el día.
       pt: Inclinai, Senhor, para mim o vosso ouvido e escutai-me; salvai, meu Deus, o vosso servo, que espera em Vós; tende piedade de mim, Senhor, porque a Vós clamei o dia todo.
 
 laetifica-animam-servi:
@@ -970,9 +970,9 @@ sanctificavit-moyses-altare:
   checksum: uqabwqju
   rows:
     sanctificavit-moyses:
-      en: 'Moses hallowed an altar to the Lord, offering holocausts upon it and sacrificing victims: he made an evening sacrifice, for an odour of sweetness to the Lord God, in the sight of the children of Israel.'
-      es: Moisés consagró un altar al Señor, ofreciendo sobre él holocaustos e inmolando víctimas; hizo un sacrificio vespertino, en olor de suavidad, al Señor Dios, a la vista de los hijos de Israel.
-      pt: Moisés consagrou um altar ao Senhor, oferecendo sobre ele holocaustos e imolando vítimas; fez um sacrifício vespertino, em odor de suavidade, ao Senhor Deus, à vista dos filhos de Israel.
+      en: 'Moses hallowed an altar to the Lord, offering holocausts upon it and sacrificing victims: he made an evening sacrifice, as a sweet fragrance to the Lord God, in the sight of the children of Israel.'
+      es: Moisés consagró un altar al Señor, ofreciendo sobre él holocaustos e inmolando víctimas; hizo un sacrificio vespertino, como suave fragancia para el Señor Dios, a la vista de los hijos de Israel.
+      pt: Moisés consagrou um altar ao Senhor, oferecendo sobre ele holocaustos e imolando vítimas; fez um sacrifício vespertino, como suave perfume para o Senhor Deus, à vista dos filhos de Israel.
 
 paratum-cor-meum:
   from: do:missa/Tempora/Pent20-0:Graduale
@@ -1017,8 +1017,8 @@ vir-erat-in-terra:
       pt: Havia na terra de Hus um homem chamado Jó, simples, reto e temente a Deus, e Satanás pediu licença para tentá-lo;
     et-data:
       en: 'and power was given him by the Lord over his possessions and over his flesh: and he destroyed all his substance and his children: his flesh also he wounded with a grievous sore.'
-      es: y el Señor le dio poder sobre sus bienes y sobre su carne; y destruyó toda su hacienda y a sus hijos, e hirió también su carne con una grave úlcera.
-      pt: e o Senhor lhe deu poder sobre os bens e sobre a carne dele; e destruiu-lhe todas as posses e os filhos, e feriu-lhe também a carne com uma grave úlcera.
+      es: y recibió del Señor poder sobre sus bienes y sobre su carne; y destruyó toda su hacienda y a sus hijos, e hirió también su carne con una grave úlcera.
+      pt: e recebeu do Senhor poder sobre os bens e sobre a carne dele; e destruiu-lhe todas as posses e os filhos, e feriu-lhe também a carne com uma grave úlcera.
 
 in-salutari-tuo-anima:
   from: do:missa/Tempora/Pent21-0:Communio
@@ -1064,7 +1064,7 @@ qui-timent-dominum:
       ends: est
       en: 'Let those who fear the Lord hope in Him: He is their helper and protector.'
       es: 'Los que temen al Señor esperen en Él: Él es su auxilio y su protector.'
-      pt: 'Os que temem o Senhor esperem nele: Ele é o seu auxílio e o seu protetor.'
+      pt: 'Os que temem o Senhor esperem nele: Ele é o auxílio e o protetor deles.'
 
 recordare-mei-domine:
   from: do:missa/Tempora/Pent22-0:Offertorium

@@ -302,8 +302,8 @@ in-excelso-throno:
   rows:
     in-excelso:
       en: 'On a lofty throne I saw a Man seated, whom a multitude of Angels adore, singing with one voice: Behold Him whose dominion hath a name for ever.'
-      es: 'En un trono excelso vi sentado a un Varón, a quien adora una multitud de ángeles, cantando a una voz: He aquí aquel cuyo imperio tiene un nombre eterno.'
-      pt: 'Num trono excelso vi sentado um Homem, a quem uma multidão de anjos adora, cantando a uma só voz: Eis aquele cujo império tem um nome eterno.'
+      es: 'En un trono excelso vi sentado a un Varón, a quien adora una multitud de ángeles, cantando a una voz: He aquí Aquel cuyo imperio tiene un nombre eterno.'
+      pt: 'Num trono excelso vi sentado um Homem, a quem uma multidão de anjos adora, cantando a uma só voz: Eis Aquele cujo império tem um nome eterno.'
 
 iubilate-deo-omnis:
   from: do:missa/Tempora/Epi1-0a:Introitus

@@ -3,7 +3,7 @@ requiem-aeternam-dona:
   checksum: gzamlegu
   rows:
     requiem-aeternam:
-      en: Give them eternal rest, O Lord, and let perpetual light shine upon them.
+      en: Grant them eternal rest, O Lord, and let perpetual light shine upon them.
       es: Dales, Señor, el descanso eterno, y que la luz perpetua brille para ellos.
       pt: Dai-lhes, Senhor, o descanso eterno, e que a luz perpétua brilhe para eles.
 
@@ -50,7 +50,7 @@ et-lucis-aeternae:
     et-lucis:
       en: And to enjoy the blessedness of eternal light.
       es: Y gozar de la bienaventuranza de la luz eterna.
-      pt: E gozar da bem-aventurança da luz eterna.
+      pt: E desfrutar da bem-aventurança da luz eterna.
 
 domine-iesu-christe:
   from: do:missa/Commune/C9:Offertorium
@@ -100,7 +100,7 @@ requiem-aeternam-dona-pius:
   rows:
     requiem-aeternam:
       ends: es
-      en: Give them eternal rest, O Lord, and let perpetual light shine upon them. With Thy Saints for ever, because Thou art kind.
+      en: Grant them eternal rest, O Lord, and let perpetual light shine upon them. With Thy Saints for ever, because Thou art kind.
       es: Dales, Señor, el descanso eterno, y que la luz perpetua brille para ellos. Con tus santos para siempre, porque eres piadoso.
       pt: Dai-lhes, Senhor, o descanso eterno, e que a luz perpétua brilhe para eles. Com os vossos santos para sempre, porque sois bondoso.
 
@@ -110,7 +110,7 @@ deus-misereatur-nostri-cognoscamus:
   rows:
     deus-misereatur:
       en: 'May God have mercy on us and bless us: may He make His countenance shine upon us, and have mercy on us: that we may know Thy way on earth, Thy salvation among all nations.'
-      es: Que Dios tenga misericordia de nosotros y nos bendiga; que haga brillar su rostro sobre nosotros y tenga misericordia de nosotros, para que conozcamos en la tierra tu camino, en todas las naciones tu salvación.
+      es: Que Dios tenga piedad de nosotros y nos bendiga; que haga brillar su rostro sobre nosotros y tenga piedad de nosotros, para que conozcamos en la tierra tu camino, en todas las naciones tu salvación.
       pt: Que Deus tenha piedade de nós e nos abençoe; que faça brilhar o seu rosto sobre nós e tenha piedade de nós, para que conheçamos na terra o vosso caminho, em todas as nações a vossa salvação.
 
 confiteantur-tibi-populi:
@@ -639,7 +639,7 @@ specie-tua-et-pulchritudine:
   rows:
     specie-tua:
       en: In thy fairness and thy beauty set forth, advance in prosperity, and reign.
-      es: Con tu gallardía y tu hermosura ponte en marcha, avanza prósperamente y reina.
+      es: Con tu hermosura y tu belleza ponte en marcha, avanza prósperamente y reina.
       pt: Com a tua formosura e a tua beleza põe-te a caminho, avança prosperamente e reina.
 
 diffusa-est-gratia:
@@ -704,8 +704,8 @@ deus-venerunt-gentes:
   rows:
     deus-venerunt:
       en: 'O God, the nations have come into Thine inheritance: they have defiled Thy holy temple: they have turned Jerusalem into an orchard-keeper’s hut.'
-      es: Oh Dios, los gentiles han entrado en tu heredad; han profanado tu santo templo; han convertido a Jerusalén en una choza de guardar fruta.
-      pt: Ó Deus, os gentios entraram na vossa herança; profanaram o vosso santo templo; fizeram de Jerusalém uma cabana de guardar frutas.
+      es: Oh Dios, los gentiles han entrado en tu heredad; han profanado tu santo templo; han convertido a Jerusalén en una choza de hortelano.
+      pt: Ó Deus, os gentios entraram na vossa herança; profanaram o vosso santo templo; fizeram de Jerusalém uma cabana de guarda de pomar.
 
 sancti-tui-domine-benedicent:
   from: do:missa/Commune/C3p:Introitus
@@ -1084,7 +1084,7 @@ confundantur-superbi-quia:
   rows:
     confundantur-superbi:
       en: 'Let the proud be put to shame, for they have unjustly done me wrong: but I will exercise myself in Thy commandments, in Thine ordinances, that I may not be put to shame.'
-      es: Queden confundidos los soberbios, porque injustamente obraron la iniquidad contra mí; pero yo me ejercitaré en tus mandamientos, en tus preceptos, para no sufrir confusión.
+      es: Queden confundidos los soberbios, porque injustamente obraron la iniquidad contra mí; pero yo me ejercitaré en tus mandamientos, en tus preceptos, para no cubrirme de vergüenza.
       pt: Sejam confundidos os soberbos, porque injustamente praticaram a iniquidade contra mim; mas eu me exercitarei nos vossos mandamentos, nos vossos preceitos, para não me cobrir de vergonha.
 
 ecce-sacerdos-magnus:
@@ -1223,8 +1223,8 @@ anima-nostra-sicut:
   rows:
     anima-nostra:
       en: Our soul, like a sparrow, hath been rescued from the hunters’ snare.
-      es: Nuestra alma, como un pájaro, fue librada del lazo de los cazadores.
-      pt: A nossa alma, como um pássaro, foi arrancada do laço dos caçadores.
+      es: Nuestra alma, como un gorrión, fue librada del lazo de los cazadores.
+      pt: A nossa alma, como um pardal, foi arrancada do laço dos caçadores.
 
 laqueus-contritus-est-et-nos:
   from: do:missa/Commune/C3a:Graduale

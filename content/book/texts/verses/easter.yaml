@@ -42,7 +42,7 @@ terra-tremuit-et-quievit:
     terra-tremuit:
       ends: deus
       en: The earth trembled and grew still, when God rose again in judgement.
-      es: La tierra tembló y se aquietó, cuando Dios se levantó para juzgar.
+      es: La tierra tembló y se aquietó, cuando Dios resurgió para juzgar.
       pt: A terra tremeu e se aquietou, quando Deus ressurgiu para julgar.
 
 pascha-nostrum-immolatus-azymis:
@@ -70,9 +70,9 @@ dicat-nunc-israel-bonus:
   checksum: ktcjznvd
   rows:
     dicat-nunc:
-      en: Let Israel now say that He is good, that His mercy is for ever.
-      es: Diga ahora Israel que Él es bueno, que su misericordia es para siempre.
-      pt: Diga agora Israel que Ele é bom, que a sua misericórdia é para sempre.
+      en: Let Israel now say that He is good, that His mercy endureth for ever.
+      es: Diga ahora Israel que Él es bueno, que su misericordia dura para siempre.
+      pt: Diga agora Israel que Ele é bom, que a sua misericórdia dura para sempre.
 
 angelus-domini-descendit:
   from: do:missa/Tempora/Pasc0-1:Graduale
@@ -224,7 +224,7 @@ surrexit-christus-qui-creavit:
   rows:
     surrexit-christus:
       en: Christ is risen, who created all things, and He hath had mercy on the human race.
-      es: Ha resucitado Cristo, que creó todas las cosas, y ha tenido misericordia del género humano.
+      es: Ha resucitado Cristo, que creó todas las cosas, y ha tenido piedad del género humano.
       pt: Ressuscitou Cristo, que criou todas as coisas, e teve piedade do gênero humano.
 
 in-die-sollemnitatis:
@@ -244,7 +244,7 @@ populus-acquisitionis-annuntiate:
     populus-acquisitionis:
       ends: suum
       en: O purchased people, proclaim the mighty deeds of Him, alleluia, who hath called you out of darkness into His wonderful light.
-      es: Pueblo adquirido, anunciad las grandezas de aquel, aleluya, que os llamó de las tinieblas a su luz admirable.
+      es: Pueblo adquirido, anunciad las grandezas de Aquel, aleluya, que os llamó de las tinieblas a su luz admirable.
       pt: Povo adquirido, anunciai as grandezas daquele, aleluia, que vos chamou das trevas à sua luz admirável.
 
 eduxit-eos-dominus:
@@ -380,8 +380,8 @@ mitte-manum-tuam:
     mitte-manum:
       ends: fidelis
       en: 'Put in thy hand, and know the places of the nails, alleluia: and be not unbelieving, but faithful.'
-      es: Mete tu mano y reconoce el lugar de los clavos, aleluya; y no seas incrédulo, sino fiel.
-      pt: Põe a tua mão e reconhece o lugar dos cravos, aleluia; e não sejas incrédulo, mas fiel.
+      es: Mete tu mano y reconoce los lugares de los clavos, aleluya; y no seas incrédulo, sino fiel.
+      pt: Põe a tua mão e reconhece os lugares dos cravos, aleluia; e não sejas incrédulo, mas fiel.
 
 misericordia-domini-plena:
   from: do:missa/Tempora/Pasc2-0:Introitus
@@ -537,7 +537,7 @@ cum-venerit-paraclitus:
     cum-venerit:
       ends: iudicio
       en: When the Paraclete is come, the Spirit of truth, He will convince the world of sin, and of justice, and of judgement.
-      es: Cuando venga el Paráclito, el Espíritu de la verdad, Él convencerá al mundo de pecado, de justicia y de juicio.
+      es: Cuando venga el Paráclito, el Espíritu de la verdad, Él convencerá al mundo en cuanto al pecado, a la justicia y al juicio.
       pt: Quando vier o Paráclito, o Espírito da verdade, Ele convencerá o mundo do pecado, da justiça e do juízo.
 
 vocem-iucunditatis-annuntiate:
@@ -697,7 +697,7 @@ spiritus-domini-replevit:
       ends: vocis
       en: 'The Spirit of the Lord hath filled the whole world, alleluia: and that which holdeth all things together hath knowledge of the voice.'
       es: El Espíritu del Señor ha llenado el orbe de la tierra, aleluya; y el que todo lo contiene tiene conocimiento de la voz.
-      pt: O Espírito do Senhor encheu o orbe da terra, aleluia; e aquele que tudo contém tem conhecimento da voz.
+      pt: O Espírito do Senhor encheu o orbe da terra, aleluia; e Aquele que tudo contém tem conhecimento da voz.
 
 exsurgat-deus-et-dissipentur:
   from: do:missa/Tempora/Pasc7-0:Introitus
@@ -823,7 +823,7 @@ pacem-relinquo-vobis:
   rows:
     pacem-relinquo:
       ends: do vobis
-      en: 'Peace I leave to you, alleluia: My peace I give to you.'
+      en: 'Peace I leave with you, alleluia: My peace I give to you.'
       es: La paz os dejo, aleluya; mi paz os doy.
       pt: Deixo-vos a paz, aleluia; dou-vos a minha paz.
 

@@ -13,7 +13,7 @@ miserere-mei-deus:
   rows:
     miserere-mei:
       en: 'Have mercy on me, O God, have mercy on me: for in Thee my soul trusteth.'
-      es: Ten misericordia de mí, oh Dios, ten misericordia de mí, porque en Ti confía mi alma.
+      es: Ten piedad de mí, oh Dios, ten piedad de mí, porque en Ti confía mi alma.
       pt: Tende piedade de mim, ó Deus, tende piedade de mim, porque em Vós confia a minha alma.
 
 misit-de-caelo:
@@ -134,7 +134,7 @@ audivit-dominus-et-misertus:
   rows:
     audivit-dominus:
       en: 'The Lord hath heard, and hath had mercy on me: the Lord hath become my helper.'
-      es: El Señor me oyó y tuvo misericordia de mí; el Señor se hizo mi auxilio.
+      es: El Señor me oyó y tuvo piedad de mí; el Señor se hizo mi auxilio.
       pt: O Senhor ouviu e teve piedade de mim; o Senhor se fez o meu auxílio.
 
 exaltabo-te-domine-delectasti:
@@ -260,8 +260,8 @@ a-sagitta-volante:
   rows:
     a-sagitta:
       en: Nor the arrow that flieth by day, nor the thing that prowleth in the dark, nor ruin and the noonday demon.
-      es: Ni la flecha que vuela de día, ni la trama que ronda en las tinieblas, ni la ruina ni el demonio del mediodía.
-      pt: Nem a flecha que voa de dia, nem a trama que ronda nas trevas, nem a ruína nem o demônio do meio-dia.
+      es: Ni la flecha que vuela de día, ni lo que ronda en las tinieblas, ni la ruina ni el demonio del mediodía.
+      pt: Nem a flecha que voa de dia, nem o que ronda nas trevas, nem a ruína nem o demônio do meio-dia.
 
 cadent-a-latere:
   from: do:missa/Tempora/Quad1-0:Graduale
@@ -332,7 +332,7 @@ sicut-oculi-servorum:
   rows:
     sicut-oculi:
       en: 'As the eyes of servants are upon their masters’ hands, so are our eyes upon the Lord our God, until He have mercy on us: have mercy on us, O Lord, have mercy on us.'
-      es: 'Como los ojos de los siervos están puestos en las manos de sus señores, así nuestros ojos en el Señor, nuestro Dios, hasta que tenga misericordia de nosotros: ten misericordia de nosotros, Señor, ten misericordia de nosotros.'
+      es: 'Como los ojos de los siervos están puestos en las manos de sus señores, así nuestros ojos en el Señor, nuestro Dios, hasta que tenga piedad de nosotros: ten piedad de nosotros, Señor, ten piedad de nosotros.'
       pt: 'Como os olhos dos servos estão postos nas mãos dos seus senhores, assim os nossos olhos no Senhor, nosso Deus, até que tenha piedade de nós: tende piedade de nós, Senhor, tende piedade de nós.'
 
 ad-te-levavi-habitas:
@@ -403,7 +403,7 @@ dirigatur-oratio-mea-sicut:
   checksum: bnrgpxmn
   rows:
     dirigatur-oratio:
-      en: Let my prayer rise like incense in Thy sight, O Lord.
+      en: Let my prayer be directed as incense in Thy sight, O Lord.
       es: Suba mi oración como incienso en tu presencia, Señor.
       pt: Suba a minha oração como incenso à vossa presença, Senhor.
 
@@ -412,7 +412,7 @@ elevatio-manuum-mearum:
   checksum: rntaanft
   rows:
     elevatio-manuum:
-      en: Let the lifting of my hands be an evening sacrifice.
+      en: Let the lifting up of my hands be an evening sacrifice.
       es: Sea la elevación de mis manos un sacrificio vespertino.
       pt: Seja a elevação das minhas mãos um sacrifício vespertino.
 
@@ -431,7 +431,7 @@ cum-invocarem-te-exaudisti:
   rows:
     cum-invocarem:
       en: 'When I called upon Thee, Thou didst hear me, O God of my justice: in tribulation Thou didst give me room: have mercy on me, O Lord, and hear my prayer.'
-      es: Cuando te invoqué, me escuchaste, Dios de mi justicia; en la tribulación me diste holgura; ten misericordia de mí, Señor, y escucha mi oración.
+      es: Cuando te invoqué, me escuchaste, Dios de mi justicia; en la tribulación me diste holgura; ten piedad de mí, Señor, y escucha mi oración.
       pt: Quando Vos invoquei, Vós me ouvistes, Deus da minha justiça; na tribulação me destes alívio; tende piedade de mim, Senhor, e ouvi a minha oração.
 
 reminiscere-miserationum-tuarum:
@@ -458,8 +458,8 @@ tribulationes-cordis-mei-dilatatae:
   rows:
     tribulationes-cordis:
       en: 'The tribulations of my heart have grown great: rescue me from my necessities, O Lord.'
-      es: Han crecido las tribulaciones de mi corazón; líbrame, Señor, de mis necesidades.
-      pt: Cresceram as tribulações do meu coração; livrai-me, Senhor, das minhas necessidades.
+      es: Han crecido las tribulaciones de mi corazón; líbrame, Señor, de mis aprietos.
+      pt: Cresceram as tribulações do meu coração; livrai-me, Senhor, das minhas aflições.
 
 vide-humilitatem-meam:
   from: do:missa/Tempora/Quad1-3:GradualeL1
@@ -476,8 +476,8 @@ de-necessitatibus-meis:
   rows:
     de-necessitatibus:
       en: 'Rescue me from my necessities, O Lord: see my lowliness and my toil, and forgive all my sins.'
-      es: Líbrame, Señor, de mis necesidades; mira mi humillación y mi fatiga, y perdona todos mis pecados.
-      pt: Livrai-me, Senhor, das minhas necessidades; vede a minha humilhação e a minha fadiga, e perdoai todos os meus pecados.
+      es: Líbrame, Señor, de mis aprietos; mira mi humillación y mi fatiga, y perdona todos mis pecados.
+      pt: Livrai-me, Senhor, das minhas aflições; vede a minha humilhação e a minha fadiga, e perdoai todos os meus pecados.
 
 ad-te-domine-irrideant:
   from: do:missa/Tempora/Quad1-3:Graduale
@@ -737,7 +737,7 @@ redime-me-domine:
   rows:
     redime-me:
       en: 'Redeem me, O Lord, and have mercy on me: for my foot hath stood in the straight way: in the assemblies I will bless the Lord.'
-      es: Redímeme, Señor, y ten misericordia de mí, pues mi pie se ha mantenido en el camino recto; en las asambleas bendeciré al Señor.
+      es: Redímeme, Señor, y ten piedad de mí, pues mi pie se ha mantenido en el camino recto; en las asambleas bendeciré al Señor.
       pt: Resgatai-me, Senhor, e tende piedade de mim, pois o meu pé se manteve no caminho reto; nas assembleias bendirei o Senhor.
 
 iudica-me-domine:
@@ -988,7 +988,7 @@ oculi-mei-semper:
   rows:
     oculi-mei:
       en: 'My eyes are always upon the Lord, for it is He who will pluck my feet from the snare: look upon me, and have mercy on me, for I am alone and poor.'
-      es: Mis ojos están siempre puestos en el Señor, porque Él sacará mis pies del lazo; mírame y ten misericordia de mí, porque estoy solo y soy pobre.
+      es: Mis ojos están siempre puestos en el Señor, porque Él sacará mis pies del lazo; mírame y ten piedad de mí, porque estoy solo y soy pobre.
       pt: Os meus olhos estão sempre postos no Senhor, porque Ele tirará do laço os meus pés; olhai para mim e tende piedade de mim, porque estou só e sou pobre.
 
 exsurge-domine-non-praevaleat:
@@ -1024,7 +1024,7 @@ et-sicut-oculi:
   rows:
     et-sicut:
       en: And as the eyes of a handmaid are upon her mistress’s hands, so are our eyes upon the Lord our God, until He have mercy on us.
-      es: Y como los ojos de la sierva en las manos de su señora, así están nuestros ojos en el Señor, nuestro Dios, hasta que tenga misericordia de nosotros.
+      es: Y como los ojos de la sierva en las manos de su señora, así están nuestros ojos en el Señor, nuestro Dios, hasta que tenga piedad de nosotros.
       pt: E como os olhos da serva nas mãos da sua senhora, assim estão os nossos olhos no Senhor, nosso Deus, até que tenha piedade de nós.
 
 miserere-nobis-domine:
@@ -1033,7 +1033,7 @@ miserere-nobis-domine:
   rows:
     miserere-nobis:
       en: Have mercy on us, O Lord, have mercy on us.
-      es: Ten misericordia de nosotros, Señor, ten misericordia de nosotros.
+      es: Ten piedad de nosotros, Señor, ten piedad de nosotros.
       pt: Tende piedade de nós, Senhor, tende piedade de nós.
 
 passer-invenit-sibi:
@@ -1042,8 +1042,8 @@ passer-invenit-sibi:
   rows:
     passer-invenit:
       en: 'The sparrow hath found itself a home, and the turtledove a nest where she may lay her young:'
-      es: 'El pájaro ha hallado para sí una casa, y la tórtola un nido donde poner sus polluelos:'
-      pt: 'O pássaro encontrou para si uma casa, e a rolinha um ninho onde pôr os seus filhotes:'
+      es: 'El gorrión ha hallado para sí una casa, y la tórtola un nido donde poner sus polluelos:'
+      pt: 'O pardal encontrou para si uma casa, e a rolinha um ninho onde pôr os seus filhotes:'
     altaria-tua:
       en: 'Thine altars, O Lord of hosts, my King and my God:'
       es: tus altares, Señor de los ejércitos, Rey mío y Dios mío;
@@ -1068,7 +1068,7 @@ miserere-mei-deus-conculcavit:
   rows:
     miserere-mei:
       en: 'Have mercy on me, O God, for man hath trampled on me: making war all the day, he hath afflicted me.'
-      es: Ten misericordia de mí, oh Dios, porque el hombre me ha pisoteado; combatiendo todo el día, me ha atribulado.
+      es: Ten piedad de mí, oh Dios, porque el hombre me ha pisoteado; combatiendo todo el día, me ha atribulado.
       pt: Tende piedade de mim, ó Deus, porque o homem me pisou; combatendo o dia todo, ele me atribulou.
 
 deus-vitam-meam:
@@ -1086,7 +1086,7 @@ miserere-mei-domine-conculcavit:
   rows:
     miserere-mei:
       en: 'Have mercy on me, O Lord, for man hath trampled on me: making war all the day, he hath afflicted me.'
-      es: Ten misericordia de mí, Señor, porque el hombre me ha pisoteado; combatiendo todo el día, me ha atribulado.
+      es: Ten piedad de mí, Señor, porque el hombre me ha pisoteado; combatiendo todo el día, me ha atribulado.
       pt: Tende piedade de mim, Senhor, porque o homem me pisou; combatendo o dia todo, ele me atribulou.
 
 exaudi-deus-orationem-despexeris:
@@ -1167,7 +1167,7 @@ miserere-mei-domine-infirmus:
   rows:
     miserere-mei:
       en: 'Have mercy on me, O Lord, for I am weak: heal me, O Lord.'
-      es: Ten misericordia de mí, Señor, porque estoy enfermo; sáname, Señor.
+      es: Ten piedad de mí, Señor, porque estoy enfermo; sáname, Señor.
       pt: Tende piedade de mim, Senhor, porque estou enfermo; curai-me, Senhor.
 
 conturbata-sunt-omnia:
@@ -1203,7 +1203,7 @@ salus-populi-ego-sum-dicit:
   rows:
     salus-populi:
       en: 'I am the salvation of the people, saith the Lord: from whatever tribulation they shall cry to Me, I will hear them: and I will be their Lord for ever.'
-      es: Yo soy la salvación del pueblo, dice el Señor; desde cualquier tribulación en que clamen a mí, los escucharé, y seré su Señor para siempre.
+      es: Yo soy la salvación del pueblo, dice el Señor; en cualquier tribulación en que clamen a mí, los escucharé, y seré su Señor para siempre.
       pt: Eu sou a salvação do povo, diz o Senhor; em qualquer tribulação em que clamarem a mim, eu os ouvirei, e serei o seu Senhor para sempre.
 
 attendite-popule-meus:
@@ -1571,7 +1571,7 @@ lutum-fecit-ex-sputo:
   rows:
     lutum-fecit:
       en: 'The Lord made clay of spittle, and anointed my eyes: and I went, and I washed, and I saw, and I believed God.'
-      es: El Señor hizo barro con saliva y untó mis ojos; y fui, y me lavé, y vi, y creí en Dios.
+      es: El Señor hizo barro con saliva y untó mis ojos; y fui, y me lavé, y vi, y creí a Dios.
       pt: O Senhor fez lama com a saliva e ungiu os meus olhos; e eu fui, e me lavei, e vi, e acreditei em Deus.
 
 laetetur-cor-quaerentium:
@@ -1707,4 +1707,4 @@ dominus-regit-me-et-nihil:
     dominus-regit:
       en: 'The Lord guideth me, and I shall lack nothing: in a place of pasture, there hath He set me: beside the water of refreshment He hath nurtured me.'
       es: El Señor me guía, y nada me faltará; en un lugar de pastos, allí me ha colocado; junto al agua que reconforta me ha criado.
-      pt: O Senhor me guia, e nada me faltará; num lugar de pastagens, ali me colocou; junto à água que restaura me criou.
+      pt: O Senhor me guia, e nada me faltará; num lugar de pastagens, ali me colocou; junto à água que restaura Ele me nutriu.

@@ -78,8 +78,8 @@ virgo-dei-genetrix:
     virgo-dei:
       ends: homo
       en: O Virgin, Mother of God, He whom the whole world cannot hold enclosed Himself in thy womb, being made man.
-      es: Oh Virgen, Madre de Dios, aquel a quien el orbe entero no puede contener se encerró en tus entrañas, hecho hombre.
-      pt: Ó Virgem, Mãe de Deus, aquele que o mundo inteiro não pode conter encerrou-se nas vossas entranhas, feito homem.
+      es: Oh Virgen, Madre de Dios, Aquel a quien el orbe entero no puede contener se encerró en tus entrañas, hecho hombre.
+      pt: Ó Virgem, Mãe de Deus, Aquele que o mundo inteiro não pode conter encerrou-se nas vossas entranhas, feito homem.
 
 virga-iesse-floruit:
   from: do:missa/Commune/C10c:Graduale
@@ -89,7 +89,7 @@ virga-iesse-floruit:
       ends: summis
       en: 'The rod of Jesse hath flowered: a Virgin hath borne Him who is God and man: God hath restored peace, reconciling in Himself the lowest things with the highest.'
       es: La vara de Jesé ha florecido; la Virgen ha dado a luz al que es Dios y hombre; Dios ha devuelto la paz, reconciliando en sí lo más bajo con lo más alto.
-      pt: A vara de Jessé floresceu; a Virgem deu à luz aquele que é Deus e homem; Deus restituiu a paz, reconciliando em si o mais baixo com o mais alto.
+      pt: A vara de Jessé floresceu; a Virgem deu à luz Aquele que é Deus e homem; Deus restituiu a paz, reconciliando em si o mais baixo com o mais alto.
 
 gaude-maria-virgo:
   from: do:missa/Commune/C11:Tractus
@@ -98,7 +98,7 @@ gaude-maria-virgo:
     gaude-maria:
       en: 'Rejoice, O Virgin Mary: thou alone hast destroyed all heresies.'
       es: 'Alégrate, Virgen María: tú sola has destruido todas las herejías.'
-      pt: 'Alegrai-vos, Virgem Maria: vós sozinha destruístes todas as heresias.'
+      pt: 'Alegrai-vos, Virgem Maria: só vós destruístes todas as heresias.'
 
 quae-gabrielis-archangeli:
   from: do:missa/Commune/C11:Tractus
@@ -116,7 +116,7 @@ dum-virgo-deum:
     dum-virgo:
       en: 'While yet a Virgin thou didst bear Him who is God and man: and after childbirth, O Virgin, thou didst remain inviolate.'
       es: Siendo Virgen, diste a luz al que es Dios y hombre; y después del parto, oh Virgen, permaneciste intacta.
-      pt: Sendo Virgem, destes à luz aquele que é Deus e homem; e depois do parto, ó Virgem, permanecestes intacta.
+      pt: Sendo Virgem, destes à luz Aquele que é Deus e homem; e depois do parto, ó Virgem, permanecestes intacta.
 
 dei-genetrix-intercede:
   from: do:missa/Commune/C11:Tractus
@@ -144,4 +144,4 @@ beata-es-virgo:
     beata-es:
       en: 'Blessed art thou, O Virgin Mary, who didst carry the Creator of all: thou didst bear Him who made thee, and thou remainest a Virgin for ever.'
       es: Bienaventurada eres, Virgen María, que llevaste al Creador de todas las cosas; diste a luz al que te hizo, y permaneces Virgen para siempre.
-      pt: Bem-aventurada sois, Virgem Maria, que trouxestes o Criador de todas as coisas; destes à luz aquele que vos fez, e permaneceis Virgem para sempre.
+      pt: Bem-aventurada sois, Virgem Maria, que trouxestes o Criador de todas as coisas; destes à luz Aquele que vos fez, e permaneceis Virgem para sempre.

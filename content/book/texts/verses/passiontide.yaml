@@ -3,9 +3,9 @@ iudica-me-deus:
   checksum: flksrszn
   rows:
     iudica-me:
-      en: 'Judge me, O God, and set my cause apart from an unholy nation: rescue me from the wicked and deceitful man: for Thou art my God and my strength.'
-      es: Júzgame, oh Dios, y separa mi causa de la gente no santa; líbrame del hombre inicuo y engañoso, porque Tú eres mi Dios y mi fortaleza.
-      pt: Julgai-me, ó Deus, e separai a minha causa da gente que não é santa; livrai-me do homem iníquo e enganador, porque Vós sois o meu Deus e a minha fortaleza.
+      en: 'Judge me, O God, and set my cause apart from a nation that is not holy: rescue me from the unjust and deceitful man: for Thou art my God and my strength.'
+      es: Júzgame, oh Dios, y separa mi causa de la nación que no es santa; líbrame del hombre inicuo y engañador, porque Tú eres mi Dios y mi fortaleza.
+      pt: Julgai-me, ó Deus, e separai a minha causa da nação que não é santa; livrai-me do homem iníquo e enganador, porque Vós sois o meu Deus e a minha fortaleza.
 
 emitte-lucem-tuam:
   from: do:missa/Tempora/Quad5-0:Introitus
@@ -98,7 +98,7 @@ miserere-mihi-domine:
   rows:
     miserere-mihi:
       en: 'Have mercy on me, O Lord, for man hath trampled on me: making war all the day, he hath afflicted me.'
-      es: Ten misericordia de mí, Señor, porque el hombre me ha pisoteado; combatiendo todo el día, me ha atribulado.
+      es: Ten piedad de mí, Señor, porque el hombre me ha pisoteado; combatiendo todo el día, me ha atribulado.
       pt: Tende piedade de mim, Senhor, porque o homem me pisou; combatendo o dia todo, ele me atribulou.
 
 conculcaverunt-me-inimici:
@@ -160,8 +160,8 @@ discerne-causam-meam:
   checksum: jakvwgpl
   rows:
     discerne-causam:
-      en: 'Discern my cause, O Lord: rescue me from the wicked and deceitful man.'
-      es: Discierne mi causa, Señor; líbrame del hombre inicuo y engañoso.
+      en: 'Discern my cause, O Lord: rescue me from the unjust and deceitful man.'
+      es: Discierne mi causa, Señor; líbrame del hombre inicuo y engañador.
       pt: Discerni a minha causa, Senhor; livrai-me do homem iníquo e enganador.
 
 emitte-lucem-tuam-deduxerunt:
@@ -169,7 +169,7 @@ emitte-lucem-tuam-deduxerunt:
   checksum: ynwsbzki
   rows:
     emitte-lucem:
-      en: 'Send forth Thy light and Thy truth: it is they that have guided me, and brought me to Thy holy mountain.'
+      en: 'Send forth Thy light and Thy truth: they have led me and brought me to Thy holy mountain.'
       es: 'Envía tu luz y tu verdad: ellas me guiaron y me condujeron a tu monte santo.'
       pt: 'Enviai a vossa luz e a vossa verdade: elas me guiaram e me conduziram ao vosso monte santo.'
 
@@ -232,7 +232,7 @@ lavabo-inter-innocentes:
   checksum: inkvhbhc
   rows:
     lavabo-inter:
-      en: I will wash my hands among the innocent, and will go about Thine altar, O Lord, that I may hear the voice of Thy praise, and recount all Thy wonders.
+      en: I will wash my hands among the innocent, and will go about Thine altar, O Lord, that I may hear the voice of Thy praise, and tell of all Thy wonders.
       es: Lavaré mis manos entre los inocentes, y rodearé tu altar, Señor, para oír la voz de tu alabanza y contar todas tus maravillas.
       pt: Lavarei as minhas mãos entre os inocentes, e andarei ao redor do vosso altar, Senhor, para ouvir a voz do vosso louvor e contar todas as vossas maravilhas.
 
@@ -287,7 +287,7 @@ miserere-mihi-domine-tribulor:
   rows:
     miserere-mihi:
       en: 'Have mercy on me, O Lord, for I am in tribulation: deliver me, and rescue me from the hands of my enemies, and from those who persecute me: O Lord, let me not be put to shame, for I have called upon Thee.'
-      es: Ten misericordia de mí, Señor, porque estoy atribulado; líbrame y rescátame de las manos de mis enemigos y de los que me persiguen; Señor, no quede yo confundido, porque te he invocado.
+      es: Ten piedad de mí, Señor, porque estoy atribulado; líbrame y rescátame de las manos de mis enemigos y de los que me persiguen; Señor, no quede yo confundido, porque te he invocado.
       pt: Tende piedade de mim, Senhor, porque estou atribulado; livrai-me e resgatai-me das mãos dos meus inimigos e dos que me perseguem; Senhor, não seja eu confundido, porque Vos invoquei.
 
 in-te-domine-speravi:
@@ -306,7 +306,7 @@ pacifice-loquebantur-mihi:
     pacifice-loquebantur:
       en: My enemies spoke peaceably to me, and in anger they harassed me.
       es: Mis enemigos me hablaban pacíficamente, y con ira me hostigaban.
-      pt: Os meus inimigos me falavam pacificamente, e com ira me molestavam.
+      pt: Os meus inimigos me falavam pacificamente, e com ira me hostilizavam.
 
 vidisti-domine-ne-sileas:
   from: do:missa/Tempora/Quad5-5Feria:Graduale
@@ -342,7 +342,7 @@ domine-ne-longe:
     domine-ne:
       en: 'O Lord, put not Thy help far from me; look to my defence: deliver me from the mouth of the lion, and my lowliness from the horns of the unicorns.'
       es: Señor, no alejes de mí tu auxilio; atiende a mi defensa; líbrame de la boca del león, y libra mi pequeñez de los cuernos de los unicornios.
-      pt: Senhor, não afasteis de mim o vosso auxílio; atendei à minha defesa; livrai-me da boca do leão, e dos chifres dos unicórnios a minha pequenez.
+      pt: Senhor, não afasteis de mim o vosso auxílio; atendei à minha defesa; livrai-me da boca do leão, e livrai a minha pequenez dos chifres dos unicórnios.
 
 deus-deus-meus:
   from: do:missa/Tempora/Quad6-0r:Introitus
@@ -458,7 +458,7 @@ ipsi-vero-consideraverunt:
   rows:
     ipsi-vero:
       en: 'And they gazed and stared at me: they divided my garments among them, and over my vesture they cast lots.'
-      es: Y ellos me miraron y me observaron; se repartieron mis vestidos, y sobre mi túnica echaron suertes.
+      es: Y ellos me miraron y me observaron; se repartieron mis vestiduras, y sobre mi túnica echaron suertes.
       pt: E eles me olharam e me observaram; repartiram entre si as minhas vestes, e sobre a minha túnica lançaram sortes.
 
 libera-me-de-ore-leonis:
@@ -468,7 +468,7 @@ libera-me-de-ore-leonis:
     libera-me:
       en: Deliver me from the mouth of the lion, and my lowliness from the horns of the unicorns.
       es: Líbrame de la boca del león, y libra mi pequeñez de los cuernos de los unicornios.
-      pt: Livrai-me da boca do leão, e dos chifres dos unicórnios a minha pequenez.
+      pt: Livrai-me da boca do leão, e livrai a minha pequenez dos chifres dos unicórnios.
 
 qui-timetis-dominum:
   from: do:missa/Tempora/Quad6-0r:Graduale
@@ -494,7 +494,7 @@ populo-qui-nascetur:
   rows:
     populo-qui:
       en: To a people yet to be born, whom the Lord hath made.
-      es: Al pueblo que ha de nacer, que hizo el Señor.
+      es: Al pueblo que ha de nacer, al que hizo el Señor.
       pt: Ao povo que há de nascer, que o Senhor fez.
 
 improperium-exspectavit-cor-meum:
@@ -588,7 +588,7 @@ deus-misereatur-nostri:
   rows:
     deus-misereatur:
       en: 'May God have mercy on us and bless us: may He make His countenance shine upon us, and have mercy on us.'
-      es: Que Dios tenga misericordia de nosotros y nos bendiga; que haga brillar su rostro sobre nosotros y tenga misericordia de nosotros.
+      es: Que Dios tenga piedad de nosotros y nos bendiga; que haga brillar su rostro sobre nosotros y tenga piedad de nosotros.
       pt: Que Deus tenha piedade de nós e nos abençoe; que faça brilhar o seu rosto sobre nós e tenha piedade de nós.
 
 ego-autem-dum-mihi:
@@ -598,7 +598,7 @@ ego-autem-dum-mihi:
     ego-autem:
       en: 'But I, when they harassed me, clothed myself in haircloth, and humbled my soul with fasting: and my prayer shall return into my bosom.'
       es: Pero yo, cuando me hostigaban, me vestía de cilicio y humillaba mi alma con el ayuno; y mi oración volverá a mi seno.
-      pt: Mas eu, quando me molestavam, vestia-me de cilício e humilhava a minha alma com o jejum; e a minha oração voltará ao meu seio.
+      pt: Mas eu, quando me hostilizavam, vestia-me de cilício e humilhava a minha alma com o jejum; e a minha oração voltará ao meu seio.
 
 iudica-domine-nocentes-expugna:
   from: do:missa/Tempora/Quad6-2:Graduale
@@ -706,7 +706,7 @@ tu-exsurgens-domine:
   rows:
     tu-exsurgens:
       en: 'Thou wilt arise, O Lord, and have mercy on Sion: for the time is come to have mercy on her.'
-      es: Tú te levantarás, Señor, y tendrás misericordia de Sion, porque ha llegado el tiempo de apiadarte de ella.
+      es: Tú te levantarás, Señor, y tendrás piedad de Sion, porque ha llegado el tiempo de apiadarte de ella.
       pt: Vós Vos levantareis, Senhor, e tereis piedade de Sião, porque chegou o tempo de ter piedade dela.
 
 domine-exaudi-orationem-perveniat:
@@ -724,11 +724,11 @@ potum-meum-cum-fletu:
   rows:
     potum-meum:
       en: 'I mingled my drink with weeping, for Thou hast lifted me up and dashed me down, and I have withered like grass:'
-      es: Mezclaba mi bebida con llanto, porque, después de levantarme, me estrellaste, y yo me he secado como el heno;
-      pt: Eu misturava com pranto a minha bebida, porque, depois de me erguer, me lançastes por terra, e eu sequei como o feno;
+      es: Mezclaba mi bebida con llanto, porque, después de levantarme, me arrojaste por tierra, y yo me he secado como el heno;
+      pt: Eu misturava com pranto a minha bebida, porque, depois de me erguerdes, me lançastes por terra, e eu sequei como o feno;
     tu-autem:
       en: 'but Thou, O Lord, abidest for ever: Thou wilt arise and have mercy on Sion, for the time is come to have mercy on her.'
-      es: pero Tú, Señor, permaneces para siempre; Tú te levantarás y tendrás misericordia de Sion, porque ha llegado el tiempo de apiadarte de ella.
+      es: pero Tú, Señor, permaneces para siempre; Tú te levantarás y tendrás piedad de Sion, porque ha llegado el tiempo de apiadarte de ella.
       pt: mas Vós, Senhor, permaneceis para sempre; Vós Vos levantareis e tereis piedade de Sião, porque chegou o tempo de ter piedade dela.
 
 christus-factus-est-pro-nobis:
@@ -781,6 +781,6 @@ felices-sensus-beatae:
   checksum: amdcufwr
   rows:
     felices-sensus:
-      en: Happy the senses of the blessed Virgin Mary, which without death merited the palm of martyrdom beneath the Cross of the Lord.
-      es: Dichosos los sentidos de la bienaventurada Virgen María, que sin la muerte merecieron la palma del martirio al pie de la Cruz del Señor.
-      pt: Felizes os sentidos da bem-aventurada Virgem Maria, que sem a morte mereceram a palma do martírio ao pé da Cruz do Senhor.
+      en: Happy the senses of the blessed Virgin Mary, which without dying merited the palm of martyrdom beneath the Cross of the Lord.
+      es: Dichosos los sentidos de la bienaventurada Virgen María, que sin morir merecieron la palma del martirio al pie de la Cruz del Señor.
+      pt: Felizes os sentidos da bem-aventurada Virgem Maria, que sem morrer mereceram a palma do martírio ao pé da Cruz do Senhor.

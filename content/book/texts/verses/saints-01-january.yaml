@@ -32,8 +32,8 @@ anima-nostra-sicut-erepta:
   rows:
     anima-nostra:
       en: 'Our soul, like a sparrow, hath been rescued from the hunters’ snare: the snare is broken, and we are set free.'
-      es: Nuestra alma, como un pájaro, fue librada del lazo de los cazadores; el lazo se rompió, y nosotros quedamos libres.
-      pt: A nossa alma, como um pássaro, foi arrancada do laço dos caçadores; o laço se rompeu, e nós ficamos livres.
+      es: Nuestra alma, como un gorrión, fue librada del lazo de los cazadores; el lazo se rompió, y nosotros quedamos libres.
+      pt: A nossa alma, como um pardal, foi arrancada do laço dos caçadores; o laço se rompeu, e nós ficamos livres.
 
 multitudo-languentium-et-qui-vexabantur:
   from: do:missa/Sancti/01-20:Communio
@@ -97,7 +97,7 @@ dedit-illi-deus:
     dedit-illi:
       en: God gave him wisdom, and very great prudence, and breadth of heart like the sand that is on the seashore.
       es: Dios le dio sabiduría, y prudencia muy grande, y anchura de corazón como la arena que hay en la orilla del mar.
-      pt: Deus lhe deu sabedoria, e prudência muito grande, e largueza de coração como a areia que há na praia do mar.
+      pt: Deus lhe deu sabedoria, e prudência muito grande, e largueza de coração como a areia que há na beira do mar.
 
 spera-in-domino:
   from: do:missa/Sancti/01-31:Graduale
@@ -171,5 +171,5 @@ contra-spem-in-spem:
   rows:
     contra-spem:
       en: Against hope he believed in hope, that he might become the father of many nations, according to what was said to him.
-      es: Contra la esperanza, creyó en la esperanza, para llegar a ser padre de muchas naciones, según lo que se le dijo.
-      pt: Contra a esperança, acreditou na esperança, para se tornar pai de muitas nações, segundo o que lhe foi dito.
+      es: Contra la esperanza, creyó con esperanza, para llegar a ser padre de muchas naciones, según lo que se le dijo.
+      pt: Contra a esperança, acreditou com esperança, para se tornar pai de muitas nações, segundo o que lhe foi dito.

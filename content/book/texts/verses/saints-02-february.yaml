@@ -23,7 +23,7 @@ frumentum-christi-sum-dentibus:
   rows:
     frumentum-christi:
       en: 'I am the wheat of Christ: let me be ground by the teeth of beasts, that I may be found pure bread.'
-      es: 'Soy trigo de Cristo: sea yo molido por los dientes de las fieras, para ser hallado pan limpio.'
+      es: 'Soy trigo de Cristo: sea yo molido por los dientes de las fieras, para ser hallado pan puro.'
       pt: 'Sou trigo de Cristo: seja eu moído pelos dentes das feras, para ser achado pão puro.'
 
 suscepimus-deus-misericordiam-templi:

@@ -98,8 +98,8 @@ pro-omnibus-mortuus:
     pro-omnibus:
       ends: resurrexit
       en: Christ died for all, that those also who live may live no longer for themselves, but for Him who died for them, and rose again.
-      es: Cristo murió por todos, para que también los que viven ya no vivan para sí, sino para aquel que por ellos murió y resucitó.
-      pt: Cristo morreu por todos, para que também os que vivem já não vivam para si, mas para aquele que por eles morreu e ressuscitou.
+      es: Cristo murió por todos, para que también los que viven ya no vivan para sí, sino para Aquel que por ellos murió y resucitó.
+      pt: Cristo morreu por todos, para que também os que vivem já não vivam para si, mas para Aquele que por eles morreu e ressuscitou.
 
 si-filii-et-heredes:
   from: do:missa/Sancti/04-28:Graduale
@@ -144,9 +144,9 @@ ambulate-in-dilectione:
   rows:
     ambulate-in:
       ends: suavitatis
-      en: Walk in love, as Christ also loved us, and gave Himself up for us, an offering and a victim to God, for an odour of sweetness.
-      es: Caminad en el amor, como también Cristo nos amó y se entregó a sí mismo por nosotros como ofrenda y víctima a Dios, en olor de suavidad.
-      pt: Caminhai no amor, como também Cristo nos amou e se entregou a si mesmo por nós como oferenda e vítima a Deus, em odor de suavidade.
+      en: Walk in love, as Christ also loved us, and gave Himself up for us, an offering and a victim to God, as a sweet fragrance.
+      es: Caminad en el amor, como también Cristo nos amó y se entregó a sí mismo por nosotros como ofrenda y víctima a Dios, cual suave fragancia.
+      pt: Caminhai no amor, como também Cristo nos amou e se entregou a si mesmo por nós como oferenda e vítima a Deus, qual suave perfume.
 
 communicantes-christi-passionibus:
   from: do:missa/Sancti/04-28:Communio

@@ -24,7 +24,7 @@ de-quacumque-tribulatione:
     de-quacumque:
       ends: semper
       en: From whatever tribulation they shall cry to me, I will hear them, and will be their protector always.
-      es: Desde cualquier tribulación en que clamen a mí, los escucharé, y seré siempre su protector.
+      es: En cualquier tribulación en que clamen a mí, los escucharé, y seré siempre su protector.
       pt: Em qualquer tribulação em que clamarem a mim, eu os ouvirei, e serei sempre o seu protetor.
 
 fac-nos-innocuam:
@@ -54,8 +54,8 @@ unde-huic-sapientia:
     unde-huic:
       ends: maria
       en: Whence hath this man this wisdom, and these mighty works? Is not this the carpenter’s son? Is not His mother called Mary?
-      es: ¿De dónde le vienen a este esa sabiduría y esos milagros? ¿No es este el hijo del artesano? ¿No se llama su madre María?
-      pt: De onde vêm a este essa sabedoria e esses milagres? Não é este o filho do carpinteiro? Sua mãe não se chama Maria?
+      es: ¿De dónde le vienen a este hombre esta sabiduría y estos milagros? ¿No es este el hijo del carpintero? ¿No se llama su madre María?
+      pt: De onde vêm a este homem esta sabedoria e estes milagres? Não é este o filho do carpinteiro? Sua mãe não se chama Maria?
 
 clamaverunt-ad-te-domine:
   from: do:missa/Sancti/05-01:Introitus
@@ -227,7 +227,7 @@ ipse-habet-in-vestimento:
   rows:
     ipse-habet:
       en: 'On His garment and on His thigh He beareth written: King of kings and Lord of lords.'
-      es: 'Él lleva escrito en su vestido y en su muslo: Rey de reyes y Señor de los señores.'
+      es: 'Él lleva escrito en su vestidura y en su muslo: Rey de reyes y Señor de los señores.'
       pt: 'Ele traz escrito na sua veste e na sua coxa: Rei dos reis e Senhor dos senhores.'
 
 regina-astat-ad-dexteram:

@@ -129,7 +129,7 @@ deus-auribus-nostris-narraverunt:
     deus-auribus:
       en: 'O God, with our own ears we have heard: our fathers have recounted the work that Thou didst in their days.'
       es: Oh Dios, con nuestros oídos lo hemos oído; nuestros padres narraron la obra que realizaste en sus días.
-      pt: Ó Deus, com os nossos ouvidos o ouvimos; os nossos pais narraram a obra que realizastes nos seus dias.
+      pt: Ó Deus, com os nossos ouvidos ouvimos; os nossos pais narraram a obra que realizastes nos seus dias.
 
 si-exprobramini-in-nomine:
   from: do:missa/Sancti/06-05:Graduale
@@ -139,7 +139,7 @@ si-exprobramini-in-nomine:
       ends: requiescet
       en: 'If you are reviled for the name of Christ, you shall be blessed: for that which belongeth to the honour, glory and might of God, and He who is His Spirit, shall rest upon you.'
       es: Si sois ultrajados por el nombre de Cristo, seréis bienaventurados; porque reposará sobre vosotros cuanto hay de honor, de gloria y de poder de Dios, y el que es su Espíritu.
-      pt: Se sois ultrajados pelo nome de Cristo, sereis bem-aventurados; porque repousará sobre vós o que há de honra, de glória e de poder de Deus, e aquele que é o seu Espírito.
+      pt: Se sois ultrajados pelo nome de Cristo, sereis bem-aventurados; porque repousará sobre vós o que há de honra, de glória e de poder de Deus, e Aquele que é o seu Espírito.
 
 declinabo-super-eum-quasi:
   from: do:missa/Sancti/06-05:Graduale
@@ -502,8 +502,8 @@ apud-dominum-gressus:
   rows:
     apud-dominum:
       en: With the Lord the steps of a man shall be directed, and He will delight in his way.
-      es: Ante el Señor serán dirigidos los pasos del hombre, y Él se complacerá en su camino.
-      pt: Diante do Senhor serão dirigidos os passos do homem, e Ele se agradará do seu caminho.
+      es: Por el Señor serán dirigidos los pasos del hombre, y Él se complacerá en su camino.
+      pt: Pelo Senhor serão dirigidos os passos do homem, e Ele se agradará do seu caminho.
 
 doctrinam-quasi-ante:
   from: do:missa/Sancti/06-28:Offertorium

@@ -75,7 +75,7 @@ erit-autem-sanguis:
       ends: disperdens
       en: 'And the blood shall be a sign for you: and I shall see the blood, and will pass over you, and there shall be no destroying plague among you.'
       es: Y la sangre os servirá de señal; y yo veré la sangre y pasaré de largo ante vosotros, y no habrá entre vosotros plaga exterminadora.
-      pt: E o sangue vos servirá de sinal; e eu verei o sangue e passarei por cima de vós, e não haverá entre vós praga exterminadora.
+      pt: E o sangue vos servirá de sinal; e eu verei o sangue e passarei ao largo de vós, e não haverá entre vós praga exterminadora.
 
 gratificavit-nos-deus:
   from: do:missa/Sancti/07-01:Tractus
@@ -313,8 +313,8 @@ effusum-est-in-terra:
   rows:
     effusum-est:
       en: My liver is poured out on the earth for the ruin of the daughter of my people, when the little child and the suckling fainted in the streets of the town.
-      es: Mi hígado se ha derramado por tierra ante el quebranto de la hija de mi pueblo, cuando el niño y el lactante desfallecían en las plazas de la ciudad.
-      pt: O meu fígado derramou-se por terra diante da ruína da filha do meu povo, quando o pequenino e a criança de peito desfaleciam nas praças da cidade.
+      es: Mis entrañas se han derramado por tierra ante el quebranto de la hija de mi pueblo, cuando el niño y el lactante desfallecían en las plazas de la ciudad.
+      pt: As minhas entranhas se derramaram por terra diante da ruína da filha do meu povo, quando o pequenino e a criança de peito desfaleciam nas praças da cidade.
 
 deriventur-fontes-tui-foras:
   from: do:missa/Sancti/07-20:Graduale

@@ -70,7 +70,7 @@ honora-dominum-de-tua-substantia-primitiis:
   rows:
     honora-dominum:
       en: 'Honour the Lord out of thy substance, and give Him of the first fruits of all thy crops. Hinder not from doing good him who is able: if thou canst, do good thyself also.'
-      es: Honra al Señor con tus bienes, y dale de las primicias de todos tus frutos. No impidas hacer el bien a quien puede; si eres capaz, hazlo también tú.
+      es: Honra al Señor con tus bienes, y dale de las primicias de todos tus frutos. No impidas que haga el bien quien puede; si eres capaz, hazlo también tú.
       pt: Honra o Senhor com os teus bens, e dá-lhe das primícias de todos os teus frutos. Não impeças de fazer o bem aquele que pode; se és capaz, faze-o também tu.
 
 sacerdos-magnus-qui-in-vita:
@@ -163,7 +163,7 @@ oratio-mea-munda:
     oratio-mea:
       en: 'My prayer is pure: and therefore I ask that a place be given to my voice in heaven: for there is my judge, and He who knoweth my conscience is on high: let my entreaty ascend to the Lord.'
       es: 'Mi oración es pura; y por eso pido que se dé lugar a mi voz en el cielo, porque allí está mi juez, y en las alturas el que conoce mi conciencia: suba al Señor mi súplica.'
-      pt: 'A minha oração é pura; e por isso peço que se dê lugar à minha voz no céu, porque ali está o meu juiz, e nas alturas aquele que conhece a minha consciência: suba ao Senhor a minha súplica.'
+      pt: 'A minha oração é pura; e por isso peço que se dê lugar à minha voz no céu, porque ali está o meu juiz, e nas alturas Aquele que conhece a minha consciência: suba ao Senhor a minha súplica.'
 
 probasti-domine-cor-meum:
   from: do:missa/Sancti/08-10:Graduale
@@ -255,7 +255,7 @@ beatam-me-dicent:
     beatam-me:
       en: All generations shall call me blessed, for He who is mighty hath done great things for me.
       es: Bienaventurada me llamarán todas las generaciones, porque ha hecho en mí cosas grandes el que es poderoso.
-      pt: Todas as gerações me chamarão bem-aventurada, porque fez em mim grandes coisas aquele que é poderoso.
+      pt: Todas as gerações me chamarão bem-aventurada, porque fez em mim grandes coisas Aquele que é poderoso.
 
 o-ioachim-sanctae:
   from: do:missa/Sancti/08-16:Graduale
@@ -282,8 +282,8 @@ exsultabit-cor-meum:
   rows:
     exsultabit-cor:
       en: 'My heart shall exult in Thy salvation: I will sing to the Lord, who hath bestowed good things on me: and I will sing psalms to the name of the Lord most high.'
-      es: Mi corazón se regocijará en tu salvación; cantaré al Señor, que me ha otorgado sus bienes, y entonaré salmos al nombre del Señor altísimo.
-      pt: O meu coração exultará na vossa salvação; cantarei ao Senhor, que me concedeu os seus bens, e entoarei salmos ao nome do Senhor altíssimo.
+      es: Mi corazón se regocijará en tu salvación; cantaré al Señor, que me ha otorgado beneficios, y entonaré salmos al nombre del Señor altísimo.
+      pt: O meu coração exultará na vossa salvação; cantarei ao Senhor, que me concedeu benefícios, e entoarei salmos ao nome do Senhor altíssimo.
 
 memores-erunt-nominis:
   from: do:missa/Sancti/08-22:Graduale
@@ -349,7 +349,7 @@ exsultavit-spiritus-meus:
     exsultavit-spiritus:
       en: My spirit hath exulted in God my Saviour; for He who is mighty hath done great things for me, and holy is His name.
       es: Mi espíritu se ha regocijado en Dios, mi Salvador; porque ha hecho en mí cosas grandes el que es poderoso, y santo es su nombre.
-      pt: O meu espírito exultou em Deus, meu Salvador; porque fez em mim grandes coisas aquele que é poderoso, e santo é o seu nome.
+      pt: O meu espírito exultou em Deus, meu Salvador; porque fez em mim grandes coisas Aquele que é poderoso, e santo é o seu nome.
 
 dixit-iesus-matri:
   from: do:missa/Sancti/08-22:Communio
@@ -405,7 +405,7 @@ elegerunt-apostoli-stephanum:
       ends: meum
       en: 'The Apostles chose Stephen as a levite, a man full of faith and of the Holy Ghost, whom the Jews stoned while he prayed, and said: Lord Jesus, receive my spirit.'
       es: 'Los apóstoles eligieron como levita a Esteban, lleno de fe y del Espíritu Santo, a quien los judíos apedrearon mientras oraba y decía: Señor Jesús, recibe mi espíritu.'
-      pt: 'Os apóstolos escolheram como levita Estêvão, cheio de fé e do Espírito Santo, a quem os judeus apedrejaram enquanto orava e dizia: Senhor Jesus, recebei o meu espírito.'
+      pt: 'Os apóstolos escolheram como levita a Estêvão, cheio de fé e do Espírito Santo, a quem os judeus apedrejaram enquanto orava e dizia: Senhor Jesus, recebei o meu espírito.'
 
 video-caelos-apertos-statuas:
   from: do:missa/Sancti/08-03:Communio

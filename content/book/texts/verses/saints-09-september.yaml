@@ -79,8 +79,8 @@ inimicos-eius-induam:
   rows:
     inimicos-eius:
       en: His enemies I will clothe with shame, but upon him My diadem shall shine.
-      es: A sus enemigos los cubriré de confusión, pero sobre él brillará mi diadema.
-      pt: Cobrirei de confusão os seus inimigos, mas sobre ele brilhará o meu diadema.
+      es: A sus enemigos los cubriré de vergüenza, pero sobre él brillará mi diadema.
+      pt: Cobrirei de vergonha os seus inimigos, mas sobre ele brilhará o meu diadema.
 
 caro-mea-vere-illo:
   from: do:missa/Sancti/09-03:Communio
@@ -136,8 +136,8 @@ virgo-dei-genetrix-supplicium:
     virgo-dei:
       ends: homo
       en: O Virgin Mother of God, He whom the whole world cannot hold, the author of life made man, beareth this torment of the cross.
-      es: Oh Virgen, Madre de Dios, aquel a quien el orbe entero no puede contener, el autor de la vida hecho hombre, sufre este suplicio de la cruz.
-      pt: Ó Virgem, Mãe de Deus, aquele que o mundo inteiro não pode conter, o autor da vida feito homem, sofre este suplício da cruz.
+      es: Oh Virgen, Madre de Dios, Aquel a quien el orbe entero no puede contener, el autor de la vida hecho hombre, sufre este suplicio de la cruz.
+      pt: Ó Virgem, Mãe de Deus, Aquele que o mundo inteiro não pode conter, o autor da vida feito homem, sofre este suplício da cruz.
 
 stabat-sancta-maria:
   from: do:missa/Sancti/09-15:Graduale
@@ -203,7 +203,7 @@ ego-autem-cum-mihi-induebar:
     ego-autem:
       en: 'But I, when they harassed me, was clothed in haircloth. I humbled my soul with fasting: and my prayer shall return into my bosom.'
       es: Pero yo, cuando me hostigaban, me vestía de cilicio. Humillaba mi alma con el ayuno; y mi oración volverá a mi seno.
-      pt: Mas eu, quando me molestavam, vestia-me de cilício. Humilhava a minha alma com o jejum; e a minha oração voltará ao meu seio.
+      pt: Mas eu, quando me hostilizavam, vestia-me de cilício. Humilhava a minha alma com o jejum; e a minha oração voltará ao meu seio.
 
 ego-sum-pauper:
   from: do:missa/Sancti/09-18:Communio
@@ -211,7 +211,7 @@ ego-sum-pauper:
   rows:
     ego-sum:
       en: 'I am poor and sorrowing: Thy salvation, O God, hath upheld me. I will praise the name of God with a song, and will magnify Him with praise.'
-      es: Yo soy pobre y estoy dolorido; tu salvación, oh Dios, me ha amparado. Alabaré el nombre de Dios con un cántico, y lo engrandeceré con alabanzas.
+      es: Yo soy pobre y estoy afligido; tu salvación, oh Dios, me ha amparado. Alabaré el nombre de Dios con un cántico, y lo engrandeceré con alabanzas.
       pt: Eu sou pobre e sofredor; a vossa salvação, ó Deus, me amparou. Louvarei o nome de Deus com um cântico, e o engrandecerei com louvores.
 
 sancte-michael-archangele:

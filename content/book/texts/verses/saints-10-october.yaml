@@ -43,7 +43,7 @@ habet-in-vestimento:
     habet-in:
       ends: dominantium
       en: 'On His garment and on His thigh He beareth written: King of kings and Lord of lords.'
-      es: 'Lleva escrito en su vestido y en su muslo: Rey de reyes y Señor de los señores.'
+      es: 'Lleva escrito en su vestidura y en su muslo: Rey de reyes y Señor de los señores.'
       pt: 'Ele traz escrito na sua veste e na sua coxa: Rei dos reis e Senhor dos senhores.'
 
 ipse-invocabit-me-pater:
@@ -185,7 +185,7 @@ magnificat-anima-mea-dominum-respexit:
     magnificat-anima:
       en: 'My soul magnifieth the Lord, and my spirit hath exulted in God my Saviour: for He hath looked upon the lowliness of His handmaid: He who is mighty hath done great things for me.'
       es: Mi alma engrandece al Señor, y mi espíritu se ha regocijado en Dios, mi Salvador; porque ha mirado la humildad de su sierva; ha hecho en mí cosas grandes el que es poderoso.
-      pt: A minha alma engrandece o Senhor, e o meu espírito exultou em Deus, meu Salvador; porque olhou para a humildade da sua serva; fez em mim grandes coisas aquele que é poderoso.
+      pt: A minha alma engrandece o Senhor, e o meu espírito exultou em Deus, meu Salvador; porque olhou para a humildade da sua serva; fez em mim grandes coisas Aquele que é poderoso.
 
 circumduxit-eam-et-docuit:
   from: do:missa/Sancti/10-03:Communio
@@ -289,7 +289,7 @@ quoniam-declinaverunt-in-me-iniquitates:
     quoniam-declinaverunt:
       en: For they have brought down iniquities upon me, and in anger they harassed me.
       es: Porque descargaron sobre mí iniquidades, y con ira me hostigaban.
-      pt: Porque lançaram sobre mim iniquidades, e com ira me molestavam.
+      pt: Porque lançaram sobre mim iniquidades, e com ira me hostilizavam.
 
 ego-autem-ad-deum:
   from: do:missa/Sancti/10-09:Tractus
@@ -351,7 +351,7 @@ sub-umbra-illius:
   rows:
     sub-umbra:
       en: I sat beneath the shadow of Him whom I had desired, and His fruit was sweet to my palate.
-      es: Me senté a la sombra de aquel a quien había deseado, y su fruto es dulce a mi paladar.
+      es: Me senté a la sombra de Aquel a quien había deseado, y su fruto es dulce a mi paladar.
       pt: Sentei-me à sombra daquele que eu havia desejado, e o seu fruto é doce ao meu paladar.
 
 aquae-multae-non-potuerunt:
@@ -389,8 +389,8 @@ etenim-passer-invenit:
   rows:
     etenim-passer:
       en: For the sparrow hath found itself a home, and the turtledove a nest for herself, where she may lay her young.
-      es: Pues el pájaro ha hallado para sí una casa, y la tórtola un nido donde poner sus polluelos.
-      pt: Pois o pássaro encontrou para si uma casa, e a rolinha um ninho onde pôr os seus filhotes.
+      es: Pues el gorrión ha hallado para sí una casa, y la tórtola un nido donde poner sus polluelos.
+      pt: Pois o pardal encontrou para si uma casa, e a rolinha um ninho onde pôr os seus filhotes.
 
 altaria-tua-domine:
   from: do:missa/Sancti/10-17:Tractus
@@ -416,7 +416,7 @@ ego-dilecto-meo-et-dilectus:
   rows:
     ego-dilecto:
       en: I am my Beloved’s, and my Beloved is mine, who feedeth among the lilies.
-      es: Yo soy de mi Amado, y mi Amado es mío, Él que se apacienta entre los lirios.
+      es: Yo soy de mi Amado, y mi Amado es mío, Él, que se apacienta entre los lirios.
       pt: Eu sou do meu Amado, e o meu Amado é meu, Ele que se apascenta entre os lírios.
 
 miseratio-hominis-circa:

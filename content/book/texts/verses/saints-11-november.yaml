@@ -88,9 +88,9 @@ dilexit-andream-dominus:
   rows:
     dilexit-andream:
       ends: suavitatis
-      en: The Lord loved Andrew as an odour of sweetness.
-      es: El Señor amó a Andrés como un olor de suavidad.
-      pt: O Senhor amou André como um odor de suavidade.
+      en: The Lord loved Andrew as a sweet fragrance.
+      es: El Señor amó a Andrés como suave fragancia.
+      pt: O Senhor amou André como suave perfume.
 
 venite-post-me-faciam:
   from: do:missa/Sancti/11-30:Communio

@@ -59,7 +59,7 @@ gloriosa-dicta-sunt-potens:
     gloriosa-dicta:
       en: 'Glorious things have been spoken of thee, O Mary: for He who is mighty hath done great things for thee.'
       es: Cosas gloriosas se han dicho de ti, María, porque ha hecho en ti cosas grandes el que es poderoso.
-      pt: Coisas gloriosas foram ditas de vós, ó Maria, porque fez em vós grandes coisas aquele que é poderoso.
+      pt: Coisas gloriosas foram ditas de vós, ó Maria, porque fez em vós grandes coisas Aquele que é poderoso.
 
 gaudete-iusti-in-domino-rectos:
   from: do:missa/Sancti/12-21:Graduale

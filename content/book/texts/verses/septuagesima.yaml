@@ -112,7 +112,7 @@ deus-auribus-nostris:
     deus-auribus:
       en: 'O God, with our own ears we have heard: our fathers have told us.'
       es: Oh Dios, con nuestros oídos lo hemos oído; nuestros padres nos lo han contado.
-      pt: Ó Deus, com os nossos ouvidos o ouvimos; os nossos pais nos contaram.
+      pt: Ó Deus, com os nossos ouvidos ouvimos; os nossos pais nos contaram.
 
 sciant-gentes-quoniam:
   from: do:missa/Tempora/Quadp2-0:Graduale
@@ -164,7 +164,7 @@ introibo-ad-altare:
   checksum: osgdydlh
   rows:
     introibo-ad:
-      en: I will go in to the altar of God, to God who gladdeneth my youth.
+      en: I will go in to the altar of God, to God, who giveth joy to my youth.
       es: Me acercaré al altar de Dios, al Dios que alegra mi juventud.
       pt: Irei ao altar de Deus, ao Deus que alegra a minha juventude.
 
