@@ -189,7 +189,7 @@ levita-laurentius-bonum:
   rows:
     levita-laurentius:
       ends: illuminavit
-      en: The levite Lawrence wrought a good work, for by the sign of the cross he gave light to the blind.
+      en: The Levite Lawrence wrought a good work, for by the sign of the cross he gave light to the blind.
       es: 'El levita Lorenzo hizo una buena obra: con la señal de la cruz dio la vista a los ciegos.'
       pt: 'O levita Lourenço fez uma boa obra: com o sinal da cruz deu a vista aos cegos.'
 
@@ -403,7 +403,7 @@ elegerunt-apostoli-stephanum:
   rows:
     elegerunt-apostoli:
       ends: meum
-      en: 'The Apostles chose Stephen as a levite, a man full of faith and of the Holy Ghost, whom the Jews stoned while he prayed, and said: Lord Jesus, receive my spirit.'
+      en: 'The Apostles chose Stephen as a Levite, a man full of faith and of the Holy Ghost, whom the Jews stoned while he prayed, and said: Lord Jesus, receive my spirit.'
       es: 'Los apóstoles eligieron como levita a Esteban, lleno de fe y del Espíritu Santo, a quien los judíos apedrearon mientras oraba y decía: Señor Jesús, recibe mi espíritu.'
       pt: 'Os apóstolos escolheram como levita a Estêvão, cheio de fé e do Espírito Santo, a quem os judeus apedrejaram enquanto orava e dizia: Senhor Jesus, recebei o meu espírito.'
 
