@@ -238,3 +238,8 @@
   reason: A stop is missing or misplaced.
   find: The sun returned
   replace: The sun, returned
+- in: do:horas/Psalterium/Psalmorum/Psalm69
+  language: en
+  reason: A misprint.
+  find: ’T is well, ’t is
+  replace: ’Tis well, ’tis

@@ -30,3 +30,8 @@
   reason: A misprint.
   find: soci áre
   replace: sociáre
+- in: do:horas/Appendix/Ordo Commendationis Animae:Ordo Commendationis Animae
+  language: la
+  reason: A comma is missing.
+  find: dona ei Domine
+  replace: dona ei, Dómine

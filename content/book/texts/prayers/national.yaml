@@ -234,7 +234,7 @@ suscipe-domine-munera:
   conclusion: qui-tecum
   rows:
     suscipe-domine:
-      en: Graciously receive, O Lord, the gifts that we have offered, and grant, through the pleading merits of blessed John, Thy Martyr,
+      en: Graciously receive, O Lord, the gifts that we have offered, and grant, by the pleading of the merits of blessed John, Thy Martyr,
       es: Recibe benignamente, Señor, los dones ofrecidos, y concede, por el sufragio de los méritos del bienaventurado Juan, tu mártir,
       pt: Recebei benignamente, Senhor, os dons oferecidos, e concedei, pelo sufrágio dos méritos do bem-aventurado João, vosso mártir,
     ut-passioni:
@@ -438,7 +438,7 @@ imploramus-domine-clementiam-reliquias:
       es: Imploramos, Señor, tu clemencia,
       pt: Imploramos, Senhor, a vossa clemência,
     ut-sanctorum:
-      en: that, through the pleading merits of Thy Saints whose relics we venerate, the sacrifice which we offer may be the expiation of our sins.
+      en: that, by the pleading of the merits of Thy Saints whose relics we venerate, the sacrifice which we offer may be the expiation of our sins.
       es: para que, por el sufragio de los méritos de tus santos, cuyas reliquias veneramos, la hostia que ofrecemos sea expiación de nuestros pecados.
       pt: para que, pelo sufrágio dos méritos dos vossos santos, cujas relíquias veneramos, a hóstia que oferecemos seja expiação dos nossos pecados.
 

@@ -50,3 +50,8 @@
   reason: A misprint.
   find: sáeculi
   replace: sǽculi
+- in: do:horas/Sancti/aliquibus locis/11-05-Reliquiae:Oratio
+  language: la
+  reason: Two commas are missing.
+  find: nobis Dómine
+  replace: nobis, Dómine,
