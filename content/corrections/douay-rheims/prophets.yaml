@@ -6,10 +6,16 @@
 - { in: bible:Ezech 34:12, language: en, reason: Misprint., find: hock, replace: flock }
 - { in: bible:Ier 1:10, language: en, reason: Misprint., find: the kingdoms, replace: kingdoms }
 - { in: bible:Ier 1:10, language: en, reason: Misprint., find: and pull, replace: and to pull }
+- { in: bible:Ier 7:5, language: en, reason: Misprint., find: judgement, replace: judgment }
 - { in: bible:Ier 7:6, language: en, reason: Misprint., find: opress, replace: oppress }
 - { in: bible:Ier 18:20, language: en, reason: Misprint., find: so speak, replace: to speak }
 - { in: bible:Ier 18:20, language: en, reason: Misprint., find: and turn, replace: and to turn }
 - { in: bible:Isai 11:4, language: en, reason: Misprint., find: land he, replace: and he }
+- in: bible:Isai 45:5
+  language: en
+  reason: Misprint.
+  find: God, besides
+  replace: God besides
 - in: bible:Isai 58:2
   language: en
   reason: Misprint.

@@ -9,3 +9,4 @@
   replace: he balanced
 - { in: bible:Sap 5:2, language: en, reason: Misprint., find: salvation., replace: 'salvation,' }
 - { in: bible:Sap 7:14, language: en, reason: Misprint., find: gift of, replace: gifts of }
+- { in: bible:Sap 7:14, language: en, reason: Misprint., find: men! which, replace: 'men: which' }

@@ -218,6 +218,11 @@
   reason: As in the Lisbon printing.
   find: metamo-lo
   replace: e metamo-lo
+- in: bible:Gen 37:21
+  language: pt
+  reason: Old spelling.
+  find: pelo livrar
+  replace: por o livrar
 - in: bible:Iudith 13:25
   language: pt
   reason: As in the Lisbon printing.

@@ -120,6 +120,7 @@
   reason: Misprint.
   find: cometeu nestas
   replace: cometeu, nestas
+- { in: bible:Ezech 18:24, language: pt, reason: Misprint., find: ele? de, replace: ele? De }
 - { in: bible:Ezech 18:27, language: pt, reason: Misprint., find: '[e]', replace: e }
 - { in: bible:Ezech 18:28, language: pt, reason: Misprint., find: acha. e, replace: 'acha, e' }
 - { in: bible:Ier 1:5, language: pt, reason: Misprint., find: Profeta, replace: profeta }
@@ -195,6 +196,7 @@
   reason: Misprint.
   find: carmesim ficarão
   replace: carmesim, ficarão
+- { in: bible:Isai 1:18, language: pt, reason: Misprint., find: argui-me, replace: arguí-me }
 - { in: bible:Isai 2:2, language: pt, reason: Misprint., find: a eles, replace: a ele }
 - in: bible:Isai 7:13
   language: pt
@@ -208,6 +210,7 @@
   find: '[conceberá]'
   replace: conceberá
 - { in: bible:Isai 7:14, language: pt, reason: Misprint., find: '[nome]', replace: nome }
+- { in: bible:Isai 35:2, language: pt, reason: Misprint., find: 'Saron, os', replace: 'Saron: os' }
 - in: bible:Isai 35:3
   language: pt
   reason: As in the Lisbon printing.
@@ -241,6 +244,7 @@
   find: causa de Senhor
   replace: causa do Senhor
 - { in: bible:Isai 50:7, language: pt, reason: Misprint., find: não foi, replace: não fui }
+- { in: bible:Isai 50:8, language: pt, reason: Misprint., find: chegue-se, replace: Chegue-se }
 - in: bible:Isai 55:11
   language: pt
   reason: As in the Lisbon printing.

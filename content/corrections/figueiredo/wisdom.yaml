@@ -3,6 +3,11 @@
   reason: Misprint.
   find: 'minha: pomba'
   replace: minha, pomba
+- in: bible:Cant 2:14
+  language: pt
+  reason: Old spelling.
+  find: dentro nos
+  replace: dentro dos
 - in: bible:Cant 3:4
   language: pt
   reason: As in the Lisbon printing.

@@ -174,6 +174,7 @@ deut-11-22-25:
     quae-respondit:
       verse: 3 Reg 17:12
       es: 'Ella respondió: Vive el Señor, tu Dios, que no tengo pan, sino solo la harina que cabe en un puño, en la tinaja, y un poco de aceite en la vasija; mira, estoy recogiendo dos leños para entrar y prepararlo para mí y para mi hijo, para que comamos y muramos.'
+      pt: { reword: { Viva o Senhor: Vive o Senhor } }
     ad-quam:
       verse: 3 Reg 17:13
       es: 'Elías le dijo: No temas; ve y haz como has dicho; pero hazme primero con ese poco de harina un panecillo cocido bajo la ceniza, y tráemelo; para ti y para tu hijo lo harás después.'
@@ -250,10 +251,10 @@ gen-37-6-22:
       es: Y mientras sus hermanos estaban en Siquem, apacentando los rebaños de su padre,
     dixit-ad:
       verse: Gen 37:13
-      es: 'le dijo Israel: Tus hermanos apacientan las ovejas en Siquem; ven, te enviaré a ellos. Y al responder él:'
+      es: 'le dijo Israel: Tus hermanos apacientan las ovejas en Siquem; ven, te enviaré a ellos. Él respondió:'
     praesto-sum:
       verse: Gen 37:14
-      es: 'Estoy dispuesto, le dijo: Ve y mira si todo va bien con tus hermanos y con los ganados, y vuelve a contarme lo que pasa. Enviado desde el valle de Hebrón, llegó a Siquem;'
+      es: 'Estoy dispuesto. Y su padre le dijo: Ve y mira si todo va bien con tus hermanos y con los ganados, y vuelve a contarme lo que pasa. Enviado desde el valle de Hebrón, llegó a Siquem;'
       pt: { reword: { se portam bem: passam bem, de Hebron: 'do vale de Hebron,' } }
     invenitque-eum:
       verse: Gen 37:15
@@ -310,12 +311,13 @@ gen-27-6-40:
     si-attrectaverit:
       verse: Gen 27:12
       es: si mi padre me palpa y lo nota, temo que piense que he querido burlarme de él, y que atraiga sobre mí una maldición en vez de la bendición.
+      pt: { reword: { temo não cuide: temo que cuide, e não chame: e que chame } }
     ad-quem:
       verse: Gen 27:13
       es: 'Su madre le dijo: Caiga sobre mí esa maldición, hijo mío; tú solo escucha mi voz, y ve a traer lo que he dicho.'
     abiit-et:
       verse: Gen 27:14
-      es: Fue, lo trajo y se lo dio a su madre. Ella preparó los manjares como sabía que los quería su padre.
+      es: Fue, lo trajo y se lo dio a su madre. Ella preparó los manjares como sabía que los quería el padre.
     et-vestibus:
       verse: Gen 27:15
       es: Y lo vistió con unos vestidos muy buenos de Esaú, que tenía consigo en casa;
@@ -353,6 +355,7 @@ gen-27-6-40:
     at-ille:
       verse: Gen 27:25
       es: 'Y él dijo: Tráeme los manjares de tu caza, hijo mío, para que te bendiga mi alma. Se los presentó, y, cuando los hubo comido, le ofreció también vino. Después de beberlo,'
+      pt: { reword: { 'tua caça,': 'tua caça, meu filho,' } }
     dixit-ad:
       verse: Gen 27:26
       es: 'le dijo: Acércate a mí y dame un beso, hijo mío.'
@@ -365,6 +368,7 @@ gen-27-6-40:
     et-serviant:
       verse: Gen 27:29
       es: Y que te sirvan los pueblos, y se postren ante ti las tribus; sé señor de tus hermanos, e inclínense ante ti los hijos de tu madre. El que te maldiga, sea maldito; y el que te bendiga, sea colmado de bendiciones.
+      pt: { reword: { e eles se: e as tribos se } }
     vix-isaac:
       verse: Gen 27:30
       es: Apenas había acabado Isaac de hablar, y había salido Jacob, cuando llegó Esaú,
@@ -406,7 +410,7 @@ gen-27-6-40:
   rows:
     naaman-princeps:
       verse: 4 Reg 5:1
-      es: Naamán, jefe del ejército del rey de Siria, era un hombre grande y honrado ante su señor, porque por medio de él había dado el Señor la salvación a Siria; y era hombre valiente y rico, pero leproso.
+      es: Naamán, jefe del ejército del rey de Siria, era un hombre grande y estimado ante su señor, porque por medio de él había dado el Señor la salvación a Siria; y era hombre valiente y rico, pero leproso.
     porro-de:
       verse: 4 Reg 5:2
       es: Habían salido de Siria unos salteadores, y se habían llevado cautiva de la tierra de Israel a una niña pequeña, que estaba al servicio de la mujer de Naamán.
@@ -512,7 +516,7 @@ exod-20-12-24:
       es: No dirás falso testimonio contra tu prójimo.
     non-concupisces:
       verse: Exod 20:17
-      es: No codiciarás la casa de tu prójimo, ni desearás su mujer, ni su siervo, ni su sierva, ni su buey, ni su asno, ni nada de lo que es suyo.
+      es: No codiciarás la casa de tu prójimo, ni desearás a su mujer, ni a su siervo, ni a su sierva, ni su buey, ni su asno, ni nada de lo que es suyo.
     cunctus-autem:
       verse: Exod 20:18
       es: Y todo el pueblo percibía las voces, y los relámpagos, y el sonido de la trompeta, y el monte humeante; y, aterrados y sacudidos por el pavor, se quedaron lejos,
@@ -528,6 +532,7 @@ exod-20-12-24:
     dixit-praeterea:
       verse: Exod 20:22
       es: 'Dijo además el Señor a Moisés: Esto dirás a los hijos de Israel: Vosotros habéis visto que os he hablado desde el cielo.'
+      pt: { reword: { Dirás mais: Dirás isto } }
     non-facietis:
       verse: Exod 20:23
       es: No haréis dioses de plata, ni os haréis dioses de oro.
@@ -571,7 +576,7 @@ num-20-1:
       es: 'Y dijo el Señor a Moisés y a Aarón: Porque no me habéis creído, para santificarme delante de los hijos de Israel, no introduciréis a estos pueblos en la tierra que les daré.'
     haec-est:
       verse: Num 20:13
-      es: Esta es el agua de la contradicción, donde los hijos de Israel se querellaron contra el Señor, y Él fue santificado en ellos.
+      es: Esta es el agua de la contradicción, donde los hijos de Israel contendieron con el Señor, y Él fue santificado en ellos.
 
 3-reg-3-16-28:
   from: do:missa/Tempora/Quad4-1:Lectio
@@ -616,7 +621,7 @@ num-20-1:
       es: 'dijo: Partid en dos al niño vivo, y dad una mitad a la una, y la otra mitad a la otra.'
     dixit-autem:
       verse: 3 Reg 3:26
-      es: 'Pero la mujer cuyo hijo estaba vivo dijo al rey (pues se le conmovieron las entrañas por su hijo): Te suplico, señor, dadle a ella el niño vivo, y no lo matéis. La otra, por el contrario, decía: No sea ni para mí ni para ti, sino que lo partan.'
+      es: 'Pero la mujer cuyo hijo estaba vivo dijo al rey (pues se le conmovieron las entrañas por su hijo): Os lo suplico, señor: dadle a ella el niño vivo, y no lo matéis. La otra, por el contrario, decía: No sea ni para mí ni para ti, sino que lo partan.'
     respondit-rex:
       verse: 3 Reg 3:27
       es: 'Respondió el rey y dijo: Dad a esta el niño vivo, y que no lo maten, porque esta es su madre.'
@@ -688,6 +693,7 @@ exod-32-7-14:
     porro-mater:
       verse: 4 Reg 4:30
       es: 'Pero la madre del niño dijo: Vive el Señor y vive tu alma, que no te dejaré. Él, pues, se levantó y la siguió.'
+      pt: { reword: { 'Viva o Senhor, e viva': 'Vive o Senhor, e vive' } }
     giezi-autem:
       verse: 4 Reg 4:31
       es: 'Giezi se les había adelantado, y había puesto el bastón sobre el rostro del niño, y no había en él voz ni sentido; y volvió al encuentro de Eliseo, y se lo anunció, diciendo: El niño no se ha levantado.'
@@ -786,7 +792,7 @@ levit-19-1-2:
       es: No maldecirás al sordo, ni pondrás tropiezo delante del ciego, sino que temerás al Señor, tu Dios, porque yo soy el Señor.
     non-facies-quod:
       verse: Levit 19:15
-      es: No harás lo que es inicuo, ni juzgarás injustamente. No mires a la persona del pobre, ni honres el rostro del poderoso. Juzga con justicia a tu prójimo.
+      es: No harás lo que es inicuo, ni juzgarás injustamente. No hagas acepción de la persona del pobre, ni honres el rostro del poderoso. Juzga con justicia a tu prójimo.
     non-eris:
       verse: Levit 19:16
       es: No serás difamador ni murmurador entre el pueblo. No te alzarás contra la sangre de tu prójimo. Yo soy el Señor.
@@ -1232,6 +1238,7 @@ gen-1-1-31:
     fecitque-deus:
       verse: Gen 1:16
       es: 'E hizo Dios dos grandes lumbreras: la lumbrera mayor, para que presidiera el día, y la lumbrera menor, para que presidiera la noche; y las estrellas.'
+      pt: { reword: { mais pequeno: menor } }
     et-posuit:
       verse: Gen 1:17
       es: Y las puso en el firmamento del cielo, para que brillaran sobre la tierra,

@@ -93,8 +93,8 @@ isai-19-20-22:
     et-percutiet:
       verse: Isai 19:22
       en: { reword: { and heal them: and the Lord our God shall heal them } }
-      es: Y el Señor herirá a Egipto con una plaga, y lo sanará; y se volverán al Señor, y se aplacará con ellos, y los sanará el Señor, nuestro Dios.
-      pt: { reword: { aplacado e os: 'aplacado, e o Senhor nosso Deus os' } }
+      es: Y el Señor herirá a Egipto con una plaga, y lo sanará; y se volverán al Señor, y Él se aplacará con ellos, y los sanará el Señor, nuestro Dios.
+      pt: { reword: { aplacado e os: 'aplacado, e o Senhor nosso Deus os', e a sarará: e o sarará } }
 
 isai-35-1-7:
   from: do:missa/Tempora/Adv3-6:LectioL2
@@ -166,7 +166,7 @@ isai-45-1-8:
       es: Y te daré los tesoros escondidos y las riquezas más secretas, para que sepas que yo soy el Señor, el Dios de Israel, que te llamo por tu nombre.
     propter-servum:
       verse: Isai 45:4
-      es: Por mi siervo Jacob y por Israel, mi elegido, te llamé por tu nombre; hice de ti una figura, y tú no me conociste.
+      es: Por mi siervo Jacob y por Israel, mi elegido, te llamé por tu nombre; tracé tu imagen, y tú no me conociste.
       pt: { reword: { e te chamei: te chamei } }
     ego-dominus:
       verse: Isai 45:5
@@ -305,6 +305,7 @@ isai-58-1-9:
     nonne-hoc:
       verse: Isai 58:6
       es: ¿No es más bien este el ayuno que yo elegí? Suelta las ataduras de la impiedad, desata los fardos que oprimen, deja ir libres a los quebrantados, y rompe toda carga.
+      pt: { reword: { feixinhos que deprimem: feixes que oprimem } }
     frange-esurienti:
       verse: Isai 58:7
       es: Parte tu pan con el hambriento, y haz entrar en tu casa a los pobres y a los que no tienen techo; cuando veas a un desnudo, cúbrelo, y no desprecies tu propia carne.
@@ -422,7 +423,7 @@ ezech-18-1-9:
     quid-est:
       verse: Ezech 18:2
       en: { reword: { That you use: What is the meaning that you use, edge.: edge? } }
-      es: '¿Por qué habéis convertido entre vosotros esta parábola en proverbio en la tierra de Israel, diciendo: Los padres comieron uvas agrias, y los dientes de los hijos sufren la dentera?'
+      es: '¿Por qué convertís entre vosotros esta parábola en proverbio en la tierra de Israel, diciendo: Los padres comieron uvas agrias, y los dientes de los hijos sufren la dentera?'
     vivo-ego:
       verse: Ezech 18:3
       es: Vivo yo, dice el Señor Dios, que esta parábola no os servirá más de proverbio en Israel.
@@ -435,6 +436,7 @@ ezech-18-1-9:
     in-montibus:
       verse: Ezech 18:6
       es: si no come en los montes, ni alza sus ojos a los ídolos de la casa de Israel; si no deshonra a la mujer de su prójimo, ni se acerca a una mujer en su menstruación;
+      pt: { reword: { ofender: desonrar } }
     et-hominem:
       verse: Ezech 18:7
       es: si no aflige a nadie, devuelve la prenda al deudor, nada arrebata por la fuerza, da su pan al hambriento y cubre con un vestido al desnudo;
@@ -471,7 +473,7 @@ ezech-18-20-28:
       es: Pero si el justo se aparta de su justicia, y comete la iniquidad según todas las abominaciones que suele hacer el impío, ¿acaso vivirá? No se recordará ninguna de las obras justas que había hecho; por la prevaricación en que cayó y por el pecado que cometió, por ellos morirá.
     et-dixistis:
       verse: Ezech 18:25
-      es: 'Y habéis dicho: No es justo el camino del Señor. Oíd, pues, casa de Israel: ¿Acaso no es justo mi camino, y no son más bien vuestros caminos los torcidos?'
+      es: 'Y habéis dicho: No es justo el camino del Señor. Oíd, pues, casa de Israel: ¿Acaso es mi camino el que no es justo, y no son más bien vuestros caminos los torcidos?'
     cum-enim:
       verse: Ezech 18:26
       es: Porque, cuando el justo se aparte de su justicia y cometa la iniquidad, morirá en ella; por la injusticia que cometió, morirá.
@@ -498,7 +500,7 @@ dan-9-15-19:
       pt: { starts: Senhor nosso }
     domine-in:
       verse: Dan 9:16
-      es: Señor, contra toda tu justicia. Apártense, te suplico, tu ira y tu furor de tu ciudad de Jerusalén y de tu monte santo. Porque, a causa de nuestros pecados y de las iniquidades de nuestros padres, Jerusalén y tu pueblo son el oprobio de todos los que nos rodean.
+      es: Señor, contra toda tu justicia. Apártense, te suplico, tu ira y tu furor de tu ciudad de Jerusalén y de tu monte santo. Porque, a causa de nuestros pecados y de las iniquidades de nuestros padres, Jerusalén y tu pueblo son objeto de oprobio para todos los que nos rodean.
     nunc-ergo:
       verse: Dan 9:17
       es: Ahora, pues, escucha, Dios nuestro, la oración de tu siervo y sus súplicas; y, por amor de Ti mismo, muestra tu rostro sobre tu santuario, que está desierto.
@@ -538,7 +540,7 @@ ier-17-5-10:
     ego-dominus:
       ends: suarum
       verse: Ier 17:10
-      es: Yo, el Señor, que escudriño el corazón y examino las entrañas, que doy a cada uno según su camino y según el fruto de sus designios.
+      es: Yo soy el Señor, que escudriño el corazón y examino las entrañas, que doy a cada uno según su camino y según el fruto de sus designios.
 
 ier-7-1-7:
   from: do:missa/Tempora/Quad3-4:Lectio
@@ -852,9 +854,10 @@ ion-3-1-10:
     et-surrexit:
       verse: Ion 3:3
       es: Y se levantó Jonás, y fue a Nínive, según la palabra del Señor. Y Nínive era una ciudad grande, de tres días de camino.
+      pt: { reword: { que eram necessários para se andar três: de três } }
     et-coepit:
       verse: Ion 3:4
-      es: 'Y comenzó Jonás a adentrarse en la ciudad el camino de un día; y clamó y dijo: Cuarenta días más, y Nínive será destruida.'
+      es: 'Y comenzó Jonás a adentrarse en la ciudad, caminando una jornada; y clamó y dijo: Cuarenta días más, y Nínive será destruida.'
     et-crediderunt:
       verse: Ion 3:5
       es: Y los hombres de Nínive creyeron en Dios; y proclamaron un ayuno, y se vistieron de sayal, desde el mayor hasta el menor.
@@ -864,6 +867,7 @@ ion-3-1-10:
     et-clamavit:
       verse: Ion 3:7
       es: 'E hizo pregonar y decir en Nínive, por orden del rey y de sus príncipes: Hombres y bestias, bueyes y ovejas, no prueben nada, ni salgan a pastar, ni beban agua.'
+      pt: { reword: { dele rei: do rei } }
     et-operiantur:
       verse: Ion 3:8
       es: Y cúbranse de sayal los hombres y las bestias, y clamen al Señor con fuerza, y conviértase cada uno de su mal camino y de la iniquidad que hay en sus manos.
@@ -902,6 +906,7 @@ dan-14-27-42:
     erat-autem:
       verse: Dan 14:32
       es: Estaba en Judea el profeta Habacuc, que había cocido un guiso y desmenuzado panes en una cazuela, e iba al campo a llevarlo a los segadores.
+      pt: { reword: { feito um molho: cozido um caldo } }
     dixitque-angelus:
       verse: Dan 14:33
       es: 'Y el ángel del Señor dijo a Habacuc: Lleva la comida que tienes a Babilonia, a Daniel, que está en el foso de los leones.'
@@ -961,6 +966,7 @@ dan-3-25:
     quia-domine:
       verse: Dan 3:37
       es: porque, Señor, hemos quedado más reducidos que todas las naciones, y hoy estamos humillados en toda la tierra a causa de nuestros pecados.
+      pt: { reword: { 'mais pequeno número,': menor número } }
     et-non:
       verse: Dan 3:38
       es: Y no hay en este tiempo príncipe, ni caudillo, ni profeta, ni holocausto, ni sacrificio, ni ofrenda, ni incienso, ni lugar donde presentar ante Ti las primicias,
@@ -1147,6 +1153,8 @@ isai-53-1-12:
     et-ascendet:
       verse: Isai 53:2
       es: 'Y subirá como un retoño delante de Él, y como raíz de tierra sedienta; no tiene belleza ni hermosura; y lo vimos, y no tenía aspecto para que lo deseáramos:'
+      pt:
+        reword: { 'parecença do que era, e por isso nós o estranhamos': aparência para que o desejássemos }
     despectum-et:
       verse: Isai 53:3
       es: despreciado y el último de los hombres, varón de dolores y conocedor de la flaqueza; y su rostro estaba como escondido y despreciado, por lo que no lo tuvimos en cuenta.
@@ -1174,6 +1182,7 @@ isai-53-1-12:
     pro-eo:
       verse: Isai 53:11
       es: Por lo que padeció su alma, verá y se saciará; con su conocimiento, Él, el justo, mi siervo, justificará a muchos, y Él cargará con las iniquidades de ellos.
+      pt: { reword: { as suas iniquidades: as iniquidades deles } }
     ideo-dispertiam:
       verse: Isai 53:12
       es: Por eso le daré en herencia una multitud, y repartirá los despojos de los fuertes, porque entregó su vida a la muerte y fue contado entre los malhechores; y Él llevó los pecados de muchos, y rogó por los transgresores.
@@ -1260,7 +1269,7 @@ osee-14-2-10:
       es: Conviértete, Israel, al Señor, tu Dios, porque has caído por tu iniquidad.
     tollite-vobiscum:
       verse: Osee 14:3
-      es: 'Llevad con vosotros palabras, y convertíos al Señor, y decidle: Quita toda iniquidad, acepta lo bueno; y te ofreceremos el sacrificio de nuestros labios.'
+      es: 'Llevad con vosotros palabras, y convertíos al Señor, y decidle: Quita toda iniquidad, acepta lo bueno; y te ofreceremos los novillos de nuestros labios.'
     assur-non:
       verse: Osee 14:4
       es: 'Asiria no nos salvará, no montaremos a caballo, ni diremos más: Dioses nuestros son las obras de nuestras manos; porque Tú te apiadarás del huérfano que se acoge a Ti.'
@@ -1280,6 +1289,7 @@ osee-14-2-10:
     ephraim-quid:
       verse: Osee 14:9
       es: Efraín, ¿qué tengo yo ya que ver con los ídolos? Yo lo escucharé, y yo lo haré crecer derecho como un abeto verde; de mí procede tu fruto.
+      pt: { reword: { uma viçosa faia: um viçoso abeto } }
     quis-sapiens:
       verse: Osee 14:10
       es: ¿Quién es sabio para entender estas cosas, inteligente para conocerlas? Porque los caminos del Señor son rectos, y los justos andarán por ellos; pero los prevaricadores caerán en ellos.
@@ -1302,7 +1312,7 @@ mich-7-14:
     videbunt-gentes:
       verse: Mich 7:16
       en: { before: they shall put, reword: { 'strength:': strength. } }
-      es: Lo verán las naciones, y quedarán confundidas con todo su poder.
+      es: Lo verán las naciones, y se avergonzarán de todo su poder.
       pt: { before: os povos, reword: { gentes as verão: gentes verão, 'fortaleza:': fortaleza. } }
     quis-deus:
       verse: Mich 7:18
@@ -1310,7 +1320,7 @@ mich-7-14:
       pt: { reword: { das relíquias: do resto } }
     revertetur-et:
       verse: Mich 7:19
-      es: Volverá y se apiadará de nosotros; sepultará nuestras iniquidades, y arrojará al fondo del mar todos nuestros pecados.
+      es: Volverá y se apiadará de nosotros; apartará nuestras iniquidades, y arrojará al fondo del mar todos nuestros pecados.
     dabis-veritatem:
       verse: Mich 7:20
       en: { reword: { of old.: 'of old, O Lord our God.' } }
@@ -1337,14 +1347,14 @@ zach-8-14-19:
       es: 'Estas son, pues, las cosas que haréis: Decid la verdad, cada uno a su prójimo; juzgad en vuestras puertas con verdad y con juicio de paz.'
     et-unusquisque:
       verse: Zach 8:17
-      es: Y ninguno de vosotros piense mal en su corazón contra su amigo, y no améis el juramento falso; porque todas estas son cosas que aborrezco, dice el Señor.
+      es: Y ninguno de vosotros trame el mal en su corazón contra su amigo, y no améis el juramento falso; porque todas estas son cosas que aborrezco, dice el Señor.
     et-factum:
       verse: Zach 8:18
       es: 'Y vino a mí la palabra del Señor de los ejércitos, diciendo:'
     haec-dicit-dominus:
       verse: Zach 8:19
       en: { reword: { and peace.: 'and peace, saith the Lord of hosts.' } }
-      es: 'Esto dice el Señor de los ejércitos: El ayuno del cuarto mes, y el ayuno del quinto, y el ayuno del séptimo, y el ayuno del décimo serán para la casa de Judá gozo y alegría y solemnidades espléndidas; amad tan solo la verdad y la paz, dice el Señor de los ejércitos.'
+      es: 'Esto dice el Señor de los ejércitos: El ayuno del cuarto mes, y el ayuno del quinto, y el ayuno del séptimo, y el ayuno del décimo serán para la casa de Judá gozo y alegría y solemnidades espléndidas; tan solo amad la verdad y la paz, dice el Señor de los ejércitos.'
       pt: { reword: { a paz.: 'a paz, diz o Senhor dos exércitos.' } }
 
 isai-60-1-6:
@@ -1465,7 +1475,7 @@ ier-1-4-10:
       es: Antes de formarte en el vientre, te conocí; y antes de que salieras del seno, te santifiqué, y te puse por profeta entre las naciones.
     et-dixi:
       verse: Ier 1:6
-      es: 'Y dije: Ah, ah, ah, Señor Dios; mira que no sé hablar, porque soy un niño.'
+      es: 'Y dije: ¡Ah, ah, ah, Señor Dios! Mira que no sé hablar, porque soy un niño.'
     et-dixit:
       verse: Ier 1:7
       es: 'Y el Señor me dijo: No digas: Soy un niño; porque irás a todo aquello a lo que yo te envíe, y dirás todo cuanto yo te mande.'
@@ -1612,7 +1622,7 @@ osee-6-1-6:
       verse: Osee 6:3
       en: { before: We shall know }
       es: Nos dará la vida después de dos días; al tercer día nos resucitará, y viviremos en su presencia.
-      pt: { before: Nós entraremos }
+      pt: { before: Nós entraremos, reword: { em dois dias: depois de dois dias } }
     sciemus-sequemurque:
       verse: Osee 6:3
       en: { starts: We shall know }

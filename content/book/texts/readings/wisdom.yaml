@@ -93,6 +93,7 @@ eccli-36-1-10-saeculorum:
     da-testimonium:
       verse: Eccli 36:17
       es: Da testimonio a los que desde el principio son criaturas tuyas, y haz revivir las profecías que pronunciaron en tu nombre los antiguos profetas.
+      pt: { reword: { verifica as: cumpre as } }
     da-mercedem:
       verse: Eccli 36:18
       es: Da la recompensa a los que esperan en Ti, para que tus profetas sean hallados fieles; y escucha las oraciones de tus siervos,
@@ -203,7 +204,7 @@ eccli-51-13-17:
       pt: { reword: { Tu me: 'Senhor meu Deus, tu me', arrebatado: arrebatada } }
     invocavi-dominum:
       verse: Eccli 51:14
-      es: Invoqué al Señor, Padre de mi Señor, para que no me deje sin auxilio en el día de mi tribulación y en el tiempo de los soberbios.
+      es: Invoqué al Señor, Padre de mi Señor, para que no me dejara sin auxilio en el día de mi tribulación y en el tiempo de los soberbios.
     laudabo-nomen:
       verse: Eccli 51:15
       es: Alabaré tu nombre sin cesar y lo celebraré con acción de gracias, pues fue escuchada mi oración.
@@ -226,7 +227,7 @@ eccli-51-1-8:
       verse: Eccli 51:1
       en: { starts: I will give }
       es: Te daré gracias, Señor y Rey, y te alabaré, oh Dios, Salvador mío.
-      pt: { starts: glorificar }
+      pt: { starts: glorificar, reword: { soberano rei: Senhor e Rei } }
     confitebor-nomini:
       verse: Eccli 51:2
       es: Daré gracias a tu nombre, porque te has hecho mi auxilio y mi protector,
@@ -401,6 +402,7 @@ prov-31-10-31:
     sindonem-fecit:
       verse: Prov 31:24
       es: Tejió un lienzo fino y lo vendió, y entregó un ceñidor al cananeo.
+      pt: { reword: { lenços: tecidos } }
     fortitudo-et:
       verse: Prov 31:25
       es: Fortaleza y decoro son su vestido, y reirá en el último día.
@@ -687,6 +689,7 @@ cant-2-8-14:
     flores-apparuerunt:
       verse: Cant 2:12
       es: Han aparecido las flores en nuestra tierra, ha llegado el tiempo de la poda; se ha oído en nuestra tierra la voz de la tórtola;
+      pt: { reword: { da rola: da rolinha } }
     ficus-protulit:
       verse: Cant 2:13
       es: la higuera ha echado sus brevas; las viñas en flor han dado su aroma. Levántate, amiga mía, hermosa mía, y ven;
@@ -703,6 +706,7 @@ eccli-24-23-31:
     ego-quasi:
       verse: Eccli 24:23
       es: Yo, como la vid, di fruto de suave aroma, y mis flores son frutos de honor y de riqueza.
+      pt: { reword: { lancei flores: dei frutos } }
     ego-mater:
       verse: Eccli 24:24
       es: Yo soy la madre del amor hermoso, y del temor, y del conocimiento, y de la santa esperanza.
@@ -736,13 +740,14 @@ cant-3-2-5:
   rows:
     surgam-et:
       verse: Cant 3:2
-      es: Me levantaré y recorreré la ciudad; por las calles y las plazas buscaré al que ama mi alma; lo busqué y no lo hallé.
+      es: Me levantaré y recorreré la ciudad; por las calles y las plazas buscaré a aquel a quien ama mi alma; lo busqué y no lo hallé.
     invenerunt-me:
       verse: Cant 3:3
-      es: Me encontraron los centinelas que guardan la ciudad. ¿Habéis visto acaso al que ama mi alma?
+      es: Me encontraron los centinelas que guardan la ciudad. ¿Habéis visto acaso a aquel a quien ama mi alma?
     paululum-cum:
       verse: Cant 3:4
-      es: Apenas los había dejado atrás, hallé al que ama mi alma; lo retuve, y no lo soltaré hasta hacerlo entrar en la casa de mi madre y en la alcoba de la que me dio a luz.
+      es: Apenas los había dejado atrás, hallé a aquel a quien ama mi alma; lo retuve, y no lo soltaré hasta hacerlo entrar en la casa de mi madre y en la alcoba de la que me dio a luz.
+      pt: { reword: { o não introduzir: o introduzir } }
     adiuro-vos:
       verse: Cant 3:5
       es: Os conjuro, hijas de Jerusalén, por las gacelas y los ciervos de los campos, que no despertéis ni desveléis a la amada, hasta que ella quiera.
