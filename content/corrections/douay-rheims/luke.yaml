@@ -11,6 +11,7 @@
 - { in: bible:Luc 2:49, language: en, reason: Misprint., find: father’ s, replace: father’s }
 - { in: bible:Luc 7:41, language: en, reason: Misprint., find: one who, replace: one }
 - { in: bible:Luc 8:4, language: en, reason: Misprint., find: similitude., replace: 'similitude:' }
+- { in: bible:Luc 8:5, language: en, reason: Old spelling., find: way side, replace: wayside }
 - in: bible:Luc 9:6
   language: en
   reason: Old spelling.
@@ -20,6 +21,7 @@
 - { in: bible:Luc 11:33, language: en, reason: Misprint., find: nore, replace: nor }
 - { in: bible:Luc 11:51, language: en, reason: Misprint., find: alter, replace: altar }
 - { in: bible:Luc 13:7, language: en, reason: Misprint., find: it done, replace: it down }
+- { in: bible:Luc 13:9, language: en, reason: Old spelling., find: happily, replace: haply }
 - { in: bible:Luc 14:23, language: en, reason: Misprint., find: the Lord, replace: the lord }
 - { in: bible:Luc 14:29, language: en, reason: Misprint., find: able ti, replace: able to }
 - { in: bible:Luc 16:25, language: en, reason: Misprint., find: Lazareth, replace: Lazarus }
@@ -29,6 +31,7 @@
   reason: Misprint.
   find: rather that
   replace: rather than
+- { in: bible:Luc 18:35, language: en, reason: Old spelling., find: way side, replace: wayside }
 - { in: bible:Luc 21:14, language: en, reason: Misprint., find: into your, replace: in your }
 - in: bible:Luc 21:29
   language: en

@@ -10,3 +10,8 @@
 - { in: bible:Marc 14:54, language: en, reason: Misprint., find: from afar, replace: afar }
 - { in: bible:Marc 14:71, language: en, reason: Misprint., find: saying;, replace: 'saying:' }
 - { in: bible:Marc 15:39, language: en, reason: Misprint., find: son of, replace: Son of }
+- in: bible:Marc 16:20
+  language: en
+  reason: Old spelling.
+  find: every where
+  replace: everywhere

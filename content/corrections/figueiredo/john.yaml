@@ -11,6 +11,21 @@
   find: Disseram então
   replace: Disseram-lhe então
 - { in: bible:Ioann 1:34, language: pt, reason: Misprint., find: do que, replace: de que }
+- in: bible:Ioann 1:38
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: assistes
+  replace: moras
+- in: bible:Ioann 1:39
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: assistia
+  replace: morava
+- in: bible:Ioann 2:2
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: o noivado
+  replace: as bodas
 - in: bible:Ioann 2:4
   language: pt
   reason: As in the Lisbon printing.
@@ -32,16 +47,46 @@
   reason: Misprint.
   find: Arquitriclino
   replace: arquitriclino
+- in: bible:Ioann 2:10
+  language: pt
+  reason: Misprint.
+  find: lhe apresenta
+  replace: lhes apresenta
 - in: bible:Ioann 2:11
   language: pt
   reason: As in the Lisbon printing.
   find: Por esse
   replace: Por este
+- { in: bible:Ioann 2:14, language: pt, reason: Old spelling., find: Templo, replace: templo }
+- { in: bible:Ioann 2:15, language: pt, reason: Old spelling., find: Templo, replace: templo }
+- in: bible:Ioann 2:17
+  language: pt
+  reason: Now coarse in Brazil.
+  find: comeu
+  replace: devorou
+- { in: bible:Ioann 2:19, language: pt, reason: Old spelling., find: Templo, replace: templo }
+- { in: bible:Ioann 2:20, language: pt, reason: Old spelling., find: Templo, replace: templo }
 - { in: bible:Ioann 2:21, language: pt, reason: Misprint., find: Templo, replace: templo }
 - { in: bible:Ioann 2:22, language: pt, reason: Misprint., find: 'dito:', replace: dito. }
 - { in: bible:Ioann 2:24, language: pt, reason: Misprint., find: todos., replace: 'todos,' }
 - { in: bible:Ioann 2:25, language: pt, reason: Misprint., find: E porque, replace: e porque }
+- in: bible:Ioann 3:1
+  language: pt
+  reason: As in the Lisbon printing.
+  find: um dos chefes dos
+  replace: senhor entre os
+- in: bible:Ioann 3:9
+  language: pt
+  reason: As in the Lisbon printing.
+  find: isso
+  replace: isto
+- { in: bible:Ioann 3:11, language: pt, reason: Misprint., find: contudo, replace: com tudo }
 - { in: bible:Ioann 4:10, language: pt, reason: Misprint., find: 'viva:', replace: viva. }
+- in: bible:Ioann 4:17
+  language: pt
+  reason: Misprint.
+  find: disseste, não
+  replace: 'disseste: Não'
 - in: bible:Ioann 4:41
   language: pt
   reason: Old spelling.
@@ -63,6 +108,7 @@
   find: a qual
   replace: o qual
 - { in: bible:Ioann 5:3, language: pt, reason: Misprint., find: Neste, replace: Nestes }
+- { in: bible:Ioann 5:14, language: pt, reason: Old spelling., find: Templo, replace: templo }
 - in: bible:Ioann 6:6
   language: pt
   reason: Misprint.
@@ -99,6 +145,7 @@
   find: se alimenta com a minha carne
   replace: me come a mim
 - { in: bible:Ioann 7:6, language: pt, reason: Misprint., find: Disse-lhe, replace: Disse-lhes }
+- { in: bible:Ioann 7:14, language: pt, reason: Old spelling., find: Templo, replace: templo }
 - { in: bible:Ioann 7:22, language: pt, reason: Misprint., find: (Se bem, replace: (se bem }
 - in: bible:Ioann 7:23
   language: pt
@@ -120,6 +167,11 @@
   reason: Misprint.
   find: 'não conheceis:'
   replace: não conheceis.
+- in: bible:Ioann 7:32
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: quadrilheiros
+  replace: guardas
 - in: bible:Ioann 7:35
   language: pt
   reason: Misprint.
@@ -152,7 +204,18 @@
   reason: As in the Lisbon printing.
   find: mundo, e eu
   replace: mundo, eu
+- in: bible:Ioann 8:56
+  language: pt
+  reason: Now coarse in Brazil.
+  find: gozo
+  replace: alegria
 - { in: bible:Ioann 8:59, language: pt, reason: Misprint., find: Mas Jesus, replace: mas Jesus }
+- { in: bible:Ioann 8:59, language: pt, reason: Old spelling., find: Templo, replace: templo }
+- in: bible:Ioann 9:4
+  language: pt
+  reason: Now coarse in Brazil.
+  find: pode obrar
+  replace: pode trabalhar
 - in: bible:Ioann 9:7
   language: pt
   reason: As in the Lisbon printing.
@@ -186,12 +249,18 @@
   reason: As in the Lisbon printing.
   find: um aprisco
   replace: um rebanho
+- { in: bible:Ioann 10:23, language: pt, reason: Old spelling., find: Templo, replace: templo }
 - { in: bible:Ioann 10:25, language: pt, reason: Misprint., find: Meu Pai, replace: meu Pai }
 - in: bible:Ioann 10:36
   language: pt
   reason: Old spelling.
   find: porque dizeis
   replace: por que dizeis
+- in: bible:Ioann 11:1
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: assistiam
+  replace: moravam
 - { in: bible:Ioann 11:5, language: pt, reason: Misprint., find: 'Lázaro:', replace: Lázaro. }
 - in: bible:Ioann 11:15
   language: pt
@@ -217,6 +286,12 @@
 - { in: bible:Ioann 11:51, language: pt, reason: Misprint., find: nação., replace: 'nação,' }
 - { in: bible:Ioann 11:52, language: pt, reason: Misprint., find: E não, replace: e não }
 - { in: bible:Ioann 12:11, language: pt, reason: Misprint., find: judeus;, replace: 'judeus,' }
+- in: bible:Ioann 12:12
+  language: pt
+  reason: Misprint.
+  find: 'Jerusalém:'
+  replace: Jerusalém,
+- { in: bible:Ioann 12:13, language: pt, reason: Misprint., find: Tomaram, replace: tomaram }
 - in: bible:Ioann 12:15
   language: pt
   reason: As in the Lisbon printing.
@@ -224,20 +299,33 @@
   replace: aí
 - { in: bible:Ioann 12:21, language: pt, reason: Misprint., find: 'Jesus:', replace: Jesus. }
 - { in: bible:Ioann 12:22, language: pt, reason: Misprint., find: Então, replace: então }
+- { in: bible:Ioann 12:24, language: pt, reason: Misprint., find: 'morrer:', replace: 'morrer,' }
+- { in: bible:Ioann 12:25, language: pt, reason: Misprint., find: Fica, replace: fica }
+- in: bible:Ioann 12:26
+  language: pt
+  reason: Misprint.
+  find: servir meu
+  replace: servir, meu
 - in: bible:Ioann 12:28
   language: pt
   reason: As in the Lisbon printing.
   find: ainda o
   replace: ainda segunda vez o
+- { in: bible:Ioann 12:29, language: pt, reason: Old spelling., find: Anjo, replace: anjo }
 - in: bible:Ioann 12:35
   language: pt
   reason: As in the Lisbon printing.
   find: por onde
   replace: para onde
 - { in: bible:Ioann 13:4, language: pt, reason: Misprint., find: dispôs, replace: depôs }
-- { in: bible:Ioann 13:5, language: pt, reason: Misprint., find: e limpar, replace: e a limpar }
+- in: bible:Ioann 13:5
+  language: pt
+  reason: Misprint.
+  find: e limpar
+  replace: e a limpar
 - { in: bible:Ioann 13:12, language: pt, reason: Misprint., find: a mesa, replace: à mesa }
 - { in: bible:Ioann 13:14, language: pt, reason: Misprint., find: 'outros:', replace: outros. }
+- { in: bible:Ioann 14:15, language: pt, reason: Misprint., find: 'amais:', replace: 'amais,' }
 - in: bible:Ioann 14:16
   language: pt
   reason: As in the Lisbon printing.
@@ -262,28 +350,97 @@
   find: conheça que
   replace: conheça o mundo que
 - { in: bible:Ioann 15:4, language: pt, reason: Misprint., find: si mesmo, replace: si mesma }
+- in: bible:Ioann 15:11
+  language: pt
+  reason: Now coarse in Brazil.
+  find: o meu gozo
+  replace: a minha alegria
+- in: bible:Ioann 15:11
+  language: pt
+  reason: Now coarse in Brazil.
+  find: o vosso gozo seja completo
+  replace: a vossa alegria seja completa
 - in: bible:Ioann 15:25
   language: pt
   reason: Misprint.
   find: aborrecerão
   replace: aborreceram
 - { in: bible:Ioann 15:26, language: pt, reason: Misprint., find: espírito, replace: Espírito }
-- { in: bible:Ioann 16:2, language: pt, reason: Misprint., find: Sinagogas, replace: sinagogas }
+- in: bible:Ioann 16:2
+  language: pt
+  reason: Misprint.
+  find: Sinagogas
+  replace: sinagogas
 - in: bible:Ioann 16:5
   language: pt
   reason: Misprint.
   find: 'mo pergunta: para'
   replace: 'me pergunta: Para'
+- { in: bible:Ioann 16:9, language: pt, reason: Misprint., find: Sim do, replace: 'Sim, do' }
 - { in: bible:Ioann 16:14, language: pt, reason: Misprint., find: vo-lo-á, replace: vo-lo há }
 - { in: bible:Ioann 16:16, language: pt, reason: Misprint., find: pouco;, replace: 'pouco,' }
+- in: bible:Ioann 16:20
+  language: pt
+  reason: Now coarse in Brazil.
+  find: gozo
+  replace: alegria
 - in: bible:Ioann 16:21
   language: pt
   reason: As in the Lisbon printing.
   find: 'tem: por'
   replace: tem de
+- in: bible:Ioann 16:21
+  language: pt
+  reason: Now coarse in Brazil.
+  find: pare
+  replace: dá à luz
+- in: bible:Ioann 16:21
+  language: pt
+  reason: Now coarse in Brazil.
+  find: pariu
+  replace: deu à luz
+- in: bible:Ioann 16:21
+  language: pt
+  reason: Now coarse in Brazil.
+  find: pelo gozo
+  replace: pela alegria
+- in: bible:Ioann 16:22
+  language: pt
+  reason: Now coarse in Brazil.
+  find: de gozo
+  replace: de alegria
+- in: bible:Ioann 16:22
+  language: pt
+  reason: Now coarse in Brazil.
+  find: o vosso gozo ninguém vo-lo
+  replace: a vossa alegria ninguém vo-la
 - { in: bible:Ioann 16:23, language: pt, reason: Misprint., find: vo-la-á, replace: vo-la há }
-- { in: bible:Ioann 17:8, language: pt, reason: Misprint., find: 'enviaste:', replace: enviaste. }
+- in: bible:Ioann 16:24
+  language: pt
+  reason: Now coarse in Brazil.
+  find: o vosso gozo seja completo
+  replace: a vossa alegria seja completa
+- in: bible:Ioann 17:8
+  language: pt
+  reason: Misprint.
+  find: 'enviaste:'
+  replace: enviaste.
+- in: bible:Ioann 17:13
+  language: pt
+  reason: Now coarse in Brazil.
+  find: do meu gozo
+  replace: da minha alegria
+- in: bible:Ioann 18:3
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: quadrilheiros
+  replace: guardas
 - { in: bible:Ioann 18:9, language: pt, reason: Misprint., find: destes, replace: deste }
+- in: bible:Ioann 18:12
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: quadrilheiros
+  replace: guardas
 - in: bible:Ioann 18:14
   language: pt
   reason: Misprint.
@@ -294,9 +451,20 @@
   reason: As in the Lisbon printing.
   find: porteira pois, que era escrava
   replace: escrava pois, que era porteira
+- in: bible:Ioann 18:18
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: quadrilheiros
+  replace: guardas
 - { in: bible:Ioann 18:20, language: pt, reason: Misprint., find: Sinagoga, replace: sinagoga }
+- { in: bible:Ioann 18:20, language: pt, reason: Old spelling., find: Templo, replace: templo }
 - { in: bible:Ioann 18:21, language: pt, reason: Misprint., find: Ei-los, replace: ei-los }
 - { in: bible:Ioann 18:22, language: pt, reason: Misprint., find: Jesus;, replace: 'Jesus,' }
+- in: bible:Ioann 18:22
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: quadrilheiros
+  replace: guardas
 - { in: bible:Ioann 18:36, language: pt, reason: Misprint., find: se meu, replace: se o meu }
 - in: bible:Ioann 19:6
   language: pt
@@ -316,6 +484,7 @@
 - { in: bible:Ioann 19:21, language: pt, reason: Misprint., find: mas o que, replace: mas que }
 - { in: bible:Ioann 19:24, language: pt, reason: Misprint., find: quem há, replace: quem a há }
 - { in: bible:Ioann 19:25, language: pt, reason: Misprint., find: e irmã, replace: e a irmã }
+- { in: bible:Ioann 19:25, language: pt, reason: Old spelling., find: Cruz, replace: cruz }
 - in: bible:Ioann 19:26
   language: pt
   reason: Misprint.
@@ -323,9 +492,9 @@
   replace: visto a sua
 - in: bible:Ioann 19:28
   language: pt
-  reason: Misprint.
-  find: das Escritura
-  replace: da Escritura
+  reason: Misprint. A gloss.
+  find: uma palavra, que ainda restava das Escritura
+  replace: a Escritura
 - in: bible:Ioann 19:29
   language: pt
   reason: Misprint.
@@ -353,6 +522,11 @@
 - { in: bible:Ioann 20:17, language: pt, reason: Misprint., find: Mas vai, replace: mas vai }
 - { in: bible:Ioann 20:22, language: pt, reason: Misprint., find: E disse, replace: e disse }
 - { in: bible:Ioann 20:22, language: pt, reason: Misprint., find: Recebi, replace: Recebei }
+- in: bible:Ioann 20:26
+  language: pt
+  reason: Old grammar, now misread.
+  find: às portas
+  replace: a portas
 - { in: bible:Ioann 20:31, language: pt, reason: Misprint., find: filho, replace: Filho }
 - in: bible:Ioann 21:5
   language: pt

@@ -13,6 +13,11 @@
   reason: As in the Lisbon printing.
   find: nome João
   replace: nome de João
+- in: bible:Luc 1:13
+  language: pt
+  reason: Now coarse in Brazil.
+  find: parirá
+  replace: dará à luz
 - { in: bible:Luc 1:26, language: pt, reason: Misprint., find: Nazaré., replace: 'Nazaré,' }
 - { in: bible:Luc 1:27, language: pt, reason: Misprint., find: A uma, replace: a uma }
 - { in: bible:Luc 1:28, language: pt, reason: Misprint., find: O Senhor, replace: o Senhor }
@@ -21,11 +26,6 @@
   reason: As in the Lisbon printing.
   find: quando
   replace: como
-- in: bible:Luc 1:31
-  language: pt
-  reason: As in the Lisbon printing.
-  find: darás à luz
-  replace: parirás
 - in: bible:Luc 1:40
   language: pt
   reason: As in the Lisbon printing.
@@ -42,26 +42,17 @@
 - { in: bible:Luc 1:49, language: pt, reason: Misprint., find: “Porque, replace: Porque }
 - { in: bible:Luc 1:49, language: pt, reason: Misprint., find: Santo, replace: santo }
 - { in: bible:Luc 1:50, language: pt, reason: Misprint., find: “E a, replace: E a }
-- in: bible:Luc 1:57
+- in: bible:Luc 1:59
   language: pt
-  reason: As in the Lisbon printing.
-  find: dar à luz e teve
-  replace: parir, e pariu
+  reason: Misprint.
+  find: pai Zacarias
+  replace: pai, Zacarias
 - in: bible:Luc 2:2
   language: pt
   reason: As in the Lisbon printing.
   find: recenseamento
   replace: alistamento
-- in: bible:Luc 2:6
-  language: pt
-  reason: As in the Lisbon printing.
-  find: dar à luz
-  replace: parir
-- in: bible:Luc 2:7
-  language: pt
-  reason: As in the Lisbon printing.
-  find: deu à luz
-  replace: pariu
+- { in: bible:Luc 2:7, language: pt, reason: Misprint., find: luz a seu, replace: luz o seu }
 - in: bible:Luc 2:8
   language: pt
   reason: Old spelling.
@@ -72,6 +63,11 @@
   reason: As in the Lisbon printing.
   find: com uma luz divina
   replace: a claridade de Deus
+- in: bible:Luc 2:10
+  language: pt
+  reason: Now coarse in Brazil.
+  find: um grande gozo
+  replace: uma grande alegria
 - in: bible:Luc 2:15
   language: pt
   reason: As in the Lisbon printing.
@@ -112,6 +108,11 @@
   reason: As in the Lisbon printing.
   find: pelas lages desceram-no com o
   replace: levantando as telhas, deitaram-no abaixo no mesmo
+- in: bible:Luc 5:24
+  language: pt
+  reason: A speech begins after this colon.
+  find: a ti te
+  replace: A ti te
 - { in: bible:Luc 6:6, language: pt, reason: Misprint., find: Sinagoga, replace: sinagoga }
 - { in: bible:Luc 6:14, language: pt, reason: Misprint., find: João;, replace: 'João,' }
 - { in: bible:Luc 6:15, language: pt, reason: Misprint., find: Zelador., replace: 'Zelador,' }
@@ -135,6 +136,7 @@
   find: E a outra
   replace: E outra
 - { in: bible:Luc 9:1, language: pt, reason: Misprint., find: demônios;, replace: 'demônios,' }
+- { in: bible:Luc 9:2, language: pt, reason: Old spelling., find: Reino, replace: reino }
 - in: bible:Luc 10:3
   language: pt
   reason: As in the Lisbon printing.
@@ -146,7 +148,9 @@
   reason: As in the Lisbon printing.
   find: apresentar
   replace: puser diante
+- { in: bible:Luc 10:9, language: pt, reason: Old spelling., find: Reino, replace: reino }
 - { in: bible:Luc 10:18, language: pt, reason: Misprint., find: satanás, replace: Satanás }
+- { in: bible:Luc 10:18, language: pt, reason: Old spelling., find: céu, replace: Céu }
 - in: bible:Luc 10:38
   language: pt
   reason: Misprint.
@@ -162,6 +166,11 @@
   reason: A note’s reference was left in the verse.
   find: ' Mt 10, 15.'
   replace: ''
+- in: bible:Luc 11:16
+  language: pt
+  reason: Old grammar, now misread.
+  find: pelo tentarem
+  replace: para o tentarem
 - { in: bible:Luc 11:17, language: pt, reason: Misprint., find: Reino, replace: reino }
 - { in: bible:Luc 11:18, language: pt, reason: Misprint., find: satanás, replace: Satanás }
 - in: bible:Luc 11:19
@@ -187,8 +196,16 @@
   replace: põem por obra
 - { in: bible:Luc 11:50, language: pt, reason: Misprint., find: mundo., replace: 'mundo,' }
 - { in: bible:Luc 11:51, language: pt, reason: Misprint., find: Desde, replace: desde }
+- { in: bible:Luc 11:51, language: pt, reason: Old spelling., find: Altar, replace: altar }
+- { in: bible:Luc 11:51, language: pt, reason: Old spelling., find: Templo, replace: templo }
+- { in: bible:Luc 12:5, language: pt, reason: Misprint., find: sim eu, replace: 'sim, eu' }
 - { in: bible:Luc 12:33, language: pt, reason: Misprint., find: possuis, replace: possuís }
 - { in: bible:Luc 12:33, language: pt, reason: Misprint., find: tempo., replace: 'tempo,' }
+- in: bible:Luc 12:33
+  language: pt
+  reason: Misprint.
+  find: Provei-vos
+  replace: Provede-vos
 - in: bible:Luc 12:36
   language: pt
   reason: Misprint.
@@ -216,6 +233,11 @@
   reason: Misprint.
   find: acende a candeia,
   replace: acenda a candeia, e
+- in: bible:Luc 15:15
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: casal
+  replace: sítio
 - { in: bible:Luc 15:20, language: pt, reason: Misprint., find: viu o seu, replace: viu-o seu }
 - in: bible:Luc 15:23
   language: pt
@@ -261,12 +283,32 @@
   reason: As in the Lisbon printing.
   find: são ladrões
   replace: são uns ladrões
+- in: bible:Luc 18:13
+  language: pt
+  reason: Now coarse in Brazil.
+  find: nos peitos
+  replace: no peito
 - { in: bible:Luc 18:35, language: pt, reason: Misprint., find: à Jericó, replace: a Jericó }
 - { in: bible:Luc 18:39, language: pt, reason: Misprint., find: 'ele, cada', replace: ele cada }
-- { in: bible:Luc 19:8, language: pt, reason: Misprint., find: 'Senhor: eu', replace: 'Senhor, eu' }
+- in: bible:Luc 19:8
+  language: pt
+  reason: Misprint.
+  find: 'Senhor: eu'
+  replace: Senhor, eu
 - { in: bible:Luc 19:17, language: pt, reason: Misprint., find: o Senhor, replace: o senhor }
+- in: bible:Luc 19:17
+  language: pt
+  reason: Misprint.
+  find: no pouco serás
+  replace: no pouco, serás
 - { in: bible:Luc 19:19, language: pt, reason: Misprint., find: o Senhor, replace: o senhor }
 - { in: bible:Luc 19:22, language: pt, reason: Misprint., find: o Senhor, replace: o senhor }
+- in: bible:Luc 19:46
+  language: pt
+  reason: Old spelling.
+  find: minha Casa
+  replace: minha casa
+- { in: bible:Luc 19:46, language: pt, reason: Old spelling., find: é Casa, replace: é casa }
 - { in: bible:Luc 21:12, language: pt, reason: Misprint., find: Sinagogas, replace: sinagogas }
 - { in: bible:Luc 21:12, language: pt, reason: Misprint., find: Nome, replace: nome }
 - { in: bible:Luc 21:17, language: pt, reason: Misprint., find: Nome, replace: nome }
@@ -276,6 +318,9 @@
   find: consternações
   replace: consternação
 - { in: bible:Luc 21:31, language: pt, reason: Misprint., find: sabeis, replace: sabei }
+- { in: bible:Luc 21:31, language: pt, reason: Old spelling., find: Reino, replace: reino }
+- { in: bible:Luc 22:16, language: pt, reason: Old spelling., find: Reino, replace: reino }
+- { in: bible:Luc 22:18, language: pt, reason: Old spelling., find: Reino, replace: reino }
 - in: bible:Luc 22:26
   language: pt
   reason: As in the Lisbon printing.
@@ -299,7 +344,22 @@
   find: contra eles
   replace: contra ele
 - { in: bible:Luc 22:54, language: pt, reason: Misprint., find: E Pedro, replace: e Pedro }
+- in: bible:Luc 22:64
+  language: pt
+  reason: Now coarse in Brazil.
+  find: Adivinha quem é o que te deu
+  replace: Adivinha, quem é o que te feriu
+- in: bible:Luc 23:16
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: Soltá-lo-ei logo depois
+  replace: Soltá-lo-ei, pois, depois
 - { in: bible:Luc 23:26, language: pt, reason: Misprint., find: Cruz, replace: cruz }
+- in: bible:Luc 23:27
+  language: pt
+  reason: Now coarse in Brazil.
+  find: nos peitos
+  replace: no peito
 - in: bible:Luc 23:33
   language: pt
   reason: Misprint.
@@ -313,6 +373,11 @@
   reason: Misprint.
   find: 'digo: Que hoje'
   replace: digo que hoje
+- in: bible:Luc 23:48
+  language: pt
+  reason: Now coarse in Brazil.
+  find: nos peitos
+  replace: no peito
 - in: bible:Luc 23:50
   language: pt
   reason: As in the Lisbon printing.

@@ -44,8 +44,23 @@
   find: e ela respondeu
   replace: E ela lhe respondeu
 - { in: bible:Marc 6:25, language: pt, reason: Misprint., find: grã-pressa, replace: grã pressa }
+- in: bible:Marc 6:55
+  language: pt
+  reason: Misprint.
+  find: trazerem-lhe
+  replace: trazer-lhe
 - { in: bible:Marc 6:56, language: pt, reason: Misprint., find: donde, replace: onde }
 - { in: bible:Marc 6:56, language: pt, reason: Misprint., find: à orla, replace: a orla }
+- in: bible:Marc 6:56
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: nos casais
+  replace: nos sítios
+- in: bible:Marc 7:34
+  language: pt
+  reason: Misprint.
+  find: dizer, abre-te
+  replace: 'dizer: Abre-te'
 - { in: bible:Marc 7:37, language: pt, reason: Misprint., find: Fez, replace: fez }
 - { in: bible:Marc 8:4, language: pt, reason: Old spelling., find: De donde, replace: De onde }
 - { in: bible:Marc 8:7, language: pt, reason: Misprint., find: 'pusessem:', replace: pusessem. }
@@ -105,6 +120,12 @@
   find: o príncipe dos sacerdotes o acusava
   replace: os príncipes dos sacerdotes o acusavam
 - { in: bible:Marc 15:16, language: pt, reason: Old spelling., find: páteo, replace: pátio }
+- in: bible:Marc 15:16
+  language: pt
+  reason: Old spelling.
+  find: Pretório
+  replace: pretório
+- { in: bible:Marc 15:21, language: pt, reason: Old spelling., find: Cruz, replace: cruz }
 - in: bible:Marc 15:25
   language: pt
   reason: Misprint.
@@ -112,4 +133,6 @@
   replace: crucificaram.
 - { in: bible:Marc 15:29, language: pt, reason: Misprint., find: Ó lá, replace: Olá }
 - { in: bible:Marc 15:34, language: pt, reason: Misprint., find: 'Eli, Eli', replace: 'Eloí, Eloí' }
+- { in: bible:Marc 15:46, language: pt, reason: Old spelling., find: Cruz, replace: cruz }
 - { in: bible:Marc 16:7, language: pt, reason: Misprint., find: 'disse:', replace: disse. }
+- { in: bible:Marc 16:17, language: pt, reason: Old spelling., find: Nome, replace: nome }

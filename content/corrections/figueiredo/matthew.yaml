@@ -158,15 +158,16 @@
   reason: Misprint.
   find: José antes
   replace: José, antes
-- in: bible:Matth 1:21
-  language: pt
-  reason: As in the Lisbon printing.
-  find: dará à luz
-  replace: parirá
 - { in: bible:Matth 2:1, language: pt, reason: Misprint., find: Margos, replace: Magos }
 - { in: bible:Matth 2:6, language: pt, reason: Misprint., find: tu Belém, replace: 'tu, Belém' }
 - { in: bible:Matth 2:11, language: pt, reason: Misprint., find: 'mirra:', replace: mirra. }
+- { in: bible:Matth 2:11, language: pt, reason: Old spelling., find: Mãe, replace: mãe }
 - { in: bible:Matth 2:15, language: pt, reason: Misprint., find: 'filho,', replace: filho. }
+- in: bible:Matth 2:16
+  language: pt
+  reason: Misprint.
+  find: termo que
+  replace: termo, que
 - { in: bible:Matth 2:18, language: pt, reason: Misprint., find: Vinha, replace: vinha }
 - { in: bible:Matth 4:1, language: pt, reason: Misprint., find: espírito, replace: Espírito }
 - { in: bible:Matth 4:3, language: pt, reason: Misprint., find: filho, replace: Filho }
@@ -186,6 +187,11 @@
 - { in: bible:Matth 4:19, language: pt, reason: Misprint., find: que vos, replace: que vós }
 - { in: bible:Matth 5:16, language: pt, reason: Misprint., find: pai, replace: Pai }
 - { in: bible:Matth 5:21, language: pt, reason: Misprint., find: Juízo, replace: juízo }
+- in: bible:Matth 6:2
+  language: pt
+  reason: Old spelling.
+  find: Sinagogas
+  replace: sinagogas
 - { in: bible:Matth 6:17, language: pt, reason: Misprint., find: rosto., replace: 'rosto,' }
 - { in: bible:Matth 6:18, language: pt, reason: Misprint., find: A fim, replace: a fim }
 - in: bible:Matth 8:11
@@ -198,11 +204,22 @@
   reason: Misprint.
   find: fácil dizer
   replace: fácil, dizer
+- { in: bible:Matth 9:9, language: pt, reason: Old spelling., find: Telônio, replace: telônio }
 - in: bible:Matth 9:20
   language: pt
   reason: As in the Lisbon printing.
   find: ourela
   replace: orla
+- in: bible:Matth 9:23
+  language: pt
+  reason: Old spelling.
+  find: reboliço
+  replace: rebuliço
+- in: bible:Matth 9:35
+  language: pt
+  reason: Old spelling.
+  find: evangelho
+  replace: Evangelho
 - { in: bible:Matth 10:20, language: pt, reason: Misprint., find: espírito, replace: Espírito }
 - in: bible:Matth 10:20
   language: pt
@@ -239,6 +256,11 @@
   reason: Misprint.
   find: aventurado-
   replace: aventurado
+- in: bible:Matth 11:8
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: assistem
+  replace: moram
 - in: bible:Matth 11:10
   language: pt
   reason: As in the Lisbon printing.
@@ -286,6 +308,7 @@
   reason: As in the Lisbon printing.
   find: ao mar
   replace: no mar
+- { in: bible:Matth 13:49, language: pt, reason: Old spelling., find: Anjos, replace: anjos }
 - in: bible:Matth 13:50
   language: pt
   reason: As in the Lisbon printing.
@@ -294,6 +317,11 @@
 - { in: bible:Matth 13:50, language: pt, reason: Misprint., find: choro;, replace: 'choro,' }
 - { in: bible:Matth 13:51, language: pt, reason: Misprint., find: 'Sim:', replace: Sim. }
 - { in: bible:Matth 13:55, language: pt, reason: Misprint., find: chamava, replace: chama }
+- in: bible:Matth 15:4
+  language: pt
+  reason: Misprint.
+  find: e o que amaldiçoar
+  replace: 'e: O que amaldiçoar'
 - { in: bible:Matth 15:5, language: pt, reason: Misprint., find: 'mãe, toda', replace: 'mãe: Toda' }
 - { in: bible:Matth 15:5, language: pt, reason: Misprint., find: faça, replace: faço }
 - { in: bible:Matth 15:14, language: pt, reason: Misprint., find: são o, replace: 'são, e' }
@@ -317,6 +345,11 @@
   reason: As in the Lisbon printing.
   find: isto
   replace: isso
+- in: bible:Matth 15:25
+  language: pt
+  reason: The woman says tu, as in verse 22.
+  find: valei-me
+  replace: vale-me
 - in: bible:Matth 15:27
   language: pt
   reason: As in the Lisbon printing.
@@ -367,6 +400,11 @@
   reason: As in the Lisbon printing.
   find: isso
   replace: isto
+- in: bible:Matth 19:7
+  language: pt
+  reason: Misprint.
+  find: a sua mulher
+  replace: à sua mulher
 - in: bible:Matth 19:9
   language: pt
   reason: As in the Lisbon printing.
@@ -383,6 +421,10 @@
   reason: Misprint.
   find: Honra teu
   replace: Honra a teu
+- { in: bible:Matth 19:28, language: pt, reason: Old spelling., find: Trono, replace: trono }
+- { in: bible:Matth 19:28, language: pt, reason: Old spelling., find: Glória, replace: glória }
+- { in: bible:Matth 19:28, language: pt, reason: Old spelling., find: Tribos, replace: tribos }
+- { in: bible:Matth 19:29, language: pt, reason: Old spelling., find: Nome, replace: nome }
 - in: bible:Matth 20:5
   language: pt
   reason: As in the Lisbon printing.
@@ -393,6 +435,11 @@
   reason: As in the Lisbon printing.
   find: estes também
   replace: também estes
+- in: bible:Matth 20:12
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: da calma
+  replace: do calor
 - { in: bible:Matth 20:18, language: pt, reason: Misprint., find: que e, replace: que o }
 - in: bible:Matth 20:19
   language: pt
@@ -411,7 +458,9 @@
   replace: dar a sua
 - { in: bible:Matth 21:8, language: pt, reason: Misprint., find: com ele, replace: com eles }
 - { in: bible:Matth 21:9, language: pt, reason: Misprint., find: filho, replace: Filho }
+- { in: bible:Matth 21:14, language: pt, reason: Old spelling., find: Templo, replace: templo }
 - { in: bible:Matth 21:15, language: pt, reason: Misprint., find: filho, replace: Filho }
+- { in: bible:Matth 21:15, language: pt, reason: Old spelling., find: Templo, replace: templo }
 - in: bible:Matth 21:36
   language: pt
   reason: Misprint.
@@ -434,6 +483,11 @@
   replace: ela cair
 - { in: bible:Matth 21:45, language: pt, reason: Misprint., find: 'Jesus,', replace: Jesus. }
 - { in: bible:Matth 22:2, language: pt, reason: Misprint., find: rei. que, replace: 'rei, que' }
+- in: bible:Matth 22:5
+  language: pt
+  reason: The word now misleads in Brazil.
+  find: tráfico
+  replace: negócio
 - in: bible:Matth 22:7
   language: pt
   reason: Misprint.
@@ -444,6 +498,7 @@
   reason: As in the Lisbon printing.
   find: preparadas
   replace: aparelhadas
+- { in: bible:Matth 22:30, language: pt, reason: Old spelling., find: Anjos, replace: anjos }
 - { in: bible:Matth 22:32, language: pt, reason: Misprint., find: ora Deus, replace: Ora Deus }
 - in: bible:Matth 22:37
   language: pt
@@ -465,6 +520,11 @@
   reason: As in the Lisbon printing.
   find: o seu Senhor
   replace: seu Senhor
+- in: bible:Matth 23:3
+  language: pt
+  reason: Now coarse in Brazil.
+  find: obreis
+  replace: procedais
 - in: bible:Matth 23:4
   language: pt
   reason: As in the Lisbon printing.
@@ -495,6 +555,13 @@
   reason: Misprint.
   find: em cidade.
   replace: 'em cidade:'
+- { in: bible:Matth 23:35, language: pt, reason: Old spelling., find: Templo, replace: templo }
+- { in: bible:Matth 23:35, language: pt, reason: Old spelling., find: Altar, replace: altar }
+- in: bible:Matth 23:37
+  language: pt
+  reason: Now coarse in Brazil.
+  find: pintos
+  replace: pintinhos
 - in: bible:Matth 24:7
   language: pt
   reason: Misprint.
@@ -540,6 +607,11 @@
   reason: Misprint.
   find: teu Senhor
   replace: teu senhor
+- in: bible:Matth 25:21
+  language: pt
+  reason: Now coarse in Brazil.
+  find: no gozo
+  replace: na alegria
 - in: bible:Matth 25:22
   language: pt
   reason: As in the Lisbon printing.
@@ -550,6 +622,11 @@
   reason: Misprint.
   find: Seu Senhor
   replace: Seu senhor
+- in: bible:Matth 25:23
+  language: pt
+  reason: Now coarse in Brazil.
+  find: no gozo
+  replace: na alegria
 - { in: bible:Matth 25:34, language: pt, reason: Misprint., find: possui, replace: possuí }
 - in: bible:Matth 25:41
   language: pt
@@ -563,6 +640,13 @@
   replace: destes mais pequeninos
 - { in: bible:Matth 26:40, language: pt, reason: Misprint., find: pudeste, replace: pudestes }
 - { in: bible:Matth 26:53, language: pt, reason: Misprint., find: meu pai, replace: meu Pai }
+- { in: bible:Matth 26:53, language: pt, reason: Old spelling., find: Anjos, replace: anjos }
+- { in: bible:Matth 26:55, language: pt, reason: Old spelling., find: Templo, replace: templo }
+- in: bible:Matth 26:56
+  language: pt
+  reason: Misprint.
+  find: 'profetas: então'
+  replace: profetas. Então
 - in: bible:Matth 26:62
   language: pt
   reason: Misprint.
@@ -575,6 +659,11 @@
   replace: E o príncipe dos sacerdotes
 - { in: bible:Matth 26:63, language: pt, reason: Misprint., find: filho de, replace: Filho de }
 - { in: bible:Matth 26:66, language: pt, reason: Misprint., find: Eles, replace: E eles }
+- in: bible:Matth 26:68
+  language: pt
+  reason: Now coarse in Brazil.
+  find: te deu
+  replace: te feriu
 - in: bible:Matth 27:3
   language: pt
   reason: As in the Lisbon printing.
@@ -602,9 +691,15 @@
   reason: Misprint.
   find: ': E depois'
   replace: ': e depois'
+- in: bible:Matth 27:27
+  language: pt
+  reason: Old spelling.
+  find: Pretório
+  replace: pretório
 - { in: bible:Matth 27:40, language: pt, reason: Misprint., find: filho de, replace: Filho de }
 - { in: bible:Matth 27:51, language: pt, reason: Misprint., find: abaixo, replace: a baixo }
 - { in: bible:Matth 28:1, language: pt, reason: Misprint., find: e outra, replace: e a outra }
+- { in: bible:Matth 28:5, language: pt, reason: Old spelling., find: Anjo, replace: anjo }
 - in: bible:Matth 28:7
   language: pt
   reason: As in the Lisbon printing.

@@ -59,6 +59,16 @@
   find: con el Espíritu santo
   replace: con el Espíritu Santo
 - { in: gospel:Ioann 1:34, language: es, reason: A gloss., find: ' por eso', replace: '' }
+- in: gospel:Ioann 1:40
+  language: es
+  reason: Misprint.
+  find: Andrés hermano
+  replace: Andrés, hermano
+- in: gospel:Ioann 1:42
+  language: es
+  reason: Misprint.
+  find: Simón hijo
+  replace: Simón, hijo
 - { in: gospel:Ioann 2:4, language: es, reason: Old spelling., find: aun, replace: aún }
 - { in: gospel:Ioann 2:5, language: es, reason: A gloss., find: ' entonces', replace: '' }
 - { in: gospel:Ioann 2:6, language: es, reason: A gloss., find: ' destinadas', replace: '' }
@@ -86,6 +96,11 @@
   replace: sentados,
 - { in: gospel:Ioann 2:16, language: es, reason: A gloss., find: ' hasta', replace: '' }
 - { in: gospel:Ioann 2:16, language: es, reason: Misprint., find: Casa, replace: casa }
+- in: gospel:Ioann 2:16
+  language: es
+  reason: The word now misleads.
+  find: tráfico
+  replace: negocio
 - { in: gospel:Ioann 2:18, language: es, reason: A gloss., find: ' de tu autoridad', replace: '' }
 - { in: gospel:Ioann 2:21, language: es, reason: A gloss., find: él les, replace: él }
 - { in: gospel:Ioann 2:22, language: es, reason: A gloss., find: ' con mas viva fe', replace: '' }
@@ -102,6 +117,79 @@
   replace: conocía
 - { in: gospel:Ioann 2:25, language: es, reason: A gloss., find: ' o le informase', replace: '' }
 - { in: gospel:Ioann 2:25, language: es, reason: Old spelling., find: sabia, replace: sabía }
+- in: gospel:Ioann 3:1
+  language: es
+  reason: A gloss.
+  find: de la secta de los Fariseos
+  replace: de los fariseos
+- in: gospel:Ioann 3:2
+  language: es
+  reason: A gloss.
+  find: Dios para instruirnos
+  replace: Dios
+- in: gospel:Ioann 3:3
+  language: es
+  reason: A gloss.
+  find: Pues en verdad
+  replace: En verdad
+- in: gospel:Ioann 3:3
+  language: es
+  reason: A gloss.
+  find: Dios, o tener parte en él
+  replace: Dios
+- in: gospel:Ioann 3:5
+  language: es
+  reason: A gloss.
+  find: por el bautismo del agua, y la gracia del
+  replace: del agua y del
+- { in: gospel:Ioann 3:5, language: es, reason: Misprint., find: santo, replace: Santo }
+- in: gospel:Ioann 3:6
+  language: es
+  reason: A gloss.
+  find: espíritu o espiritual
+  replace: espíritu
+- in: gospel:Ioann 3:6
+  language: es
+  reason: Old spelling.
+  find: del espíritu
+  replace: del Espíritu
+- { in: gospel:Ioann 3:7, language: es, reason: A gloss., find: Por tanto no, replace: No }
+- in: gospel:Ioann 3:8
+  language: es
+  reason: A gloss.
+  find: Pues el espíritu o el aire
+  replace: El Espíritu
+- in: gospel:Ioann 3:8
+  language: es
+  reason: Old spelling.
+  find: del espíritu
+  replace: del Espíritu
+- in: gospel:Ioann 3:11
+  language: es
+  reason: A gloss.
+  find: sabemos bien
+  replace: sabemos
+- in: gospel:Ioann 3:11
+  language: es
+  reason: A gloss.
+  find: vosotros con todo
+  replace: vosotros
+- { in: gospel:Ioann 3:13, language: es, reason: A gloss., find: Ello es así que, replace: Y }
+- in: gospel:Ioann 3:13
+  language: es
+  reason: A gloss.
+  find: cielo, a saber,
+  replace: cielo,
+- in: gospel:Ioann 3:14
+  language: es
+  reason: A gloss.
+  find: serpiente de bronce
+  replace: serpiente
+- in: gospel:Ioann 3:14
+  language: es
+  reason: Old spelling.
+  find: Desierto
+  replace: desierto
 - in: gospel:Ioann 3:16
   language: es
   reason: A gloss.
@@ -122,6 +210,11 @@
 - { in: gospel:Ioann 4:6, language: es, reason: A gloss., find: ' el pozo llamado', replace: '' }
 - { in: gospel:Ioann 4:6, language: es, reason: A gloss., find: ' a descansar', replace: '' }
 - { in: gospel:Ioann 4:6, language: es, reason: A gloss., find: el brocal de este, replace: el }
+- in: gospel:Ioann 4:6
+  language: es
+  reason: Misprint.
+  find: cerca la
+  replace: cerca de la
 - { in: gospel:Ioann 4:7, language: es, reason: A gloss., find: ' entonces', replace: '' }
 - in: gospel:Ioann 4:7
   language: es
@@ -167,10 +260,14 @@
   replace: conocéis
 - in: gospel:Ioann 4:22
   language: es
-  reason: A gloss.
+  reason: A gloss. The word now misleads.
   find: salud, o el Salvador,
-  replace: salud
-- { in: gospel:Ioann 4:24, language: es, reason: A gloss., find: ' y la misma verdad', replace: '' }
+  replace: salvación
+- in: gospel:Ioann 4:24
+  language: es
+  reason: A gloss.
+  find: ' y la misma verdad'
+  replace: ''
 - { in: gospel:Ioann 4:24, language: es, reason: A gloss., find: ' por lo mismo', replace: '' }
 - { in: gospel:Ioann 4:26, language: es, reason: A gloss., find: Y Jesús, replace: Jesús }
 - in: gospel:Ioann 4:27
@@ -203,9 +300,24 @@
   reason: A gloss.
   find: ' desde Caná a Cafarnaún'
   replace: ''
+- in: gospel:Ioann 4:50
+  language: es
+  reason: Now coarse in Mexico.
+  find: está bueno
+  replace: vive
 - { in: gospel:Ioann 4:51, language: es, reason: A gloss., find: ' hacia su casa', replace: '' }
+- in: gospel:Ioann 4:51
+  language: es
+  reason: Now coarse in Mexico.
+  find: estaba ya bueno
+  replace: vivía
 - { in: gospel:Ioann 4:52, language: es, reason: A gloss., find: ' de la mañana', replace: '' }
 - { in: gospel:Ioann 4:53, language: es, reason: A gloss., find: y así, replace: y }
+- in: gospel:Ioann 4:53
+  language: es
+  reason: Now coarse in Mexico.
+  find: está bueno
+  replace: vive
 - in: gospel:Ioann 5:2
   language: es
   reason: A gloss.
@@ -213,6 +325,16 @@
   replace: piscina,
 - { in: gospel:Ioann 5:3, language: es, reason: A gloss., find: ' pues', replace: '' }
 - { in: gospel:Ioann 5:5, language: es, reason: Old spelling., find: hacia, replace: hacía }
+- in: gospel:Ioann 5:8
+  language: es
+  reason: Now coarse in Mexico.
+  find: coge
+  replace: toma
+- in: gospel:Ioann 5:9
+  language: es
+  reason: Now coarse in Mexico.
+  find: cogió
+  replace: tomó
 - { in: gospel:Ioann 5:13, language: es, reason: Old spelling., find: sabia, replace: sabía }
 - { in: gospel:Ioann 5:14, language: es, reason: A gloss., find: peques pues, replace: peques }
 - in: gospel:Ioann 5:15
@@ -318,6 +440,11 @@
   find: Al oír esto buscaban
   replace: Buscaban
 - { in: gospel:Ioann 7:30, language: es, reason: Old spelling., find: aun, replace: aún }
+- in: gospel:Ioann 7:32
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - { in: gospel:Ioann 7:35, language: es, reason: A gloss., find: ' por el mundo', replace: '' }
 - { in: gospel:Ioann 7:35, language: es, reason: Misprint., find: ¿irase, replace: ¿Irase }
 - in: gospel:Ioann 7:37
@@ -345,6 +472,11 @@
   reason: A gloss.
   find: Cuando he aquí que los Escribas y Fariseos
   replace: Los escribas y fariseos
+- in: gospel:Ioann 8:3
+  language: es
+  reason: Now coarse in Mexico.
+  find: cogida
+  replace: sorprendida
 - { in: gospel:Ioann 8:5, language: es, reason: A gloss., find: ' a esto', replace: '' }
 - in: gospel:Ioann 8:6
   language: es
@@ -421,12 +553,12 @@
   replace: conozco
 - { in: gospel:Ioann 8:57, language: es, reason: Old spelling., find: Aun, replace: Aún }
 - { in: gospel:Ioann 8:58, language: es, reason: Old spelling., find: criado, replace: creado }
+- { in: gospel:Ioann 8:59, language: es, reason: A gloss., find: ' milagrosamente', replace: '' }
 - in: gospel:Ioann 8:59
   language: es
-  reason: A gloss.
+  reason: A gloss. Now coarse in Mexico.
   find: Al oír esto, cogieron
-  replace: Cogieron
-- { in: gospel:Ioann 8:59, language: es, reason: A gloss., find: ' milagrosamente', replace: '' }
+  replace: Tomaron
 - { in: gospel:Ioann 9:3, language: es, reason: A gloss., find: ' de el poder', replace: '' }
 - { in: gospel:Ioann 9:4, language: es, reason: A gloss., find: ' de la muerte', replace: '' }
 - { in: gospel:Ioann 9:7, language: es, reason: A gloss., find: ' allí', replace: '' }
@@ -516,6 +648,11 @@
   reason: A gloss.
   find: Al oír esto los judíos,
   replace: Los judíos
+- in: gospel:Ioann 10:31
+  language: es
+  reason: Now coarse in Mexico.
+  find: cogieron
+  replace: tomaron
 - { in: gospel:Ioann 10:33, language: es, reason: A gloss., find: 'tú, como eres,', replace: tú }
 - { in: gospel:Ioann 10:35, language: es, reason: A gloss., find: Pues si, replace: Si }
 - { in: gospel:Ioann 10:36, language: es, reason: Misprint., find: hijo, replace: Hijo }
@@ -620,6 +757,11 @@
   reason: A gloss.
   find: ' honrar de antemano'
   replace: ''
+- in: gospel:Ioann 12:13
+  language: es
+  reason: Now coarse in Mexico.
+  find: cogieron
+  replace: tomaron
 - { in: gospel:Ioann 12:19, language: es, reason: Misprint., find: he aquí, replace: He aquí }
 - in: gospel:Ioann 12:19
   language: es
@@ -711,6 +853,11 @@
 - { in: gospel:Ioann 14:19, language: es, reason: Old spelling., find: Aun, replace: Aún }
 - { in: gospel:Ioann 14:24, language: es, reason: A gloss., find: Pero el, replace: El }
 - { in: gospel:Ioann 14:24, language: es, reason: A gloss., find: ' solamente', replace: '' }
+- in: gospel:Ioann 14:25
+  language: es
+  reason: The word now misleads.
+  find: conversando
+  replace: permaneciendo
 - { in: gospel:Ioann 14:26, language: es, reason: Misprint., find: santo, replace: Santo }
 - in: gospel:Ioann 15:2
   language: es
@@ -724,6 +871,11 @@
   replace: más fruto
 - { in: gospel:Ioann 15:5, language: es, reason: A gloss., find: ' pues', replace: '' }
 - { in: gospel:Ioann 15:6, language: es, reason: A gloss., find: ' inútil', replace: '' }
+- in: gospel:Ioann 15:6
+  language: es
+  reason: Now coarse in Mexico.
+  find: cogerán
+  replace: recogerán
 - in: gospel:Ioann 15:7
   language: es
   reason: A gloss.
@@ -816,6 +968,11 @@
   reason: Old spelling.
   find: Fariseos
   replace: fariseos
+- in: gospel:Ioann 18:3
+  language: es
+  reason: The word now misleads.
+  find: hachas
+  replace: antorchas
 - { in: gospel:Ioann 18:4, language: es, reason: Old spelling., find: sabia, replace: sabía }
 - { in: gospel:Ioann 18:5, language: es, reason: Misprint., find: nazareno, replace: Nazareno }
 - { in: gospel:Ioann 18:6, language: es, reason: A gloss., find: ' todos', replace: '' }
@@ -929,6 +1086,11 @@
   replace: Nazareno
 - { in: gospel:Ioann 19:25, language: es, reason: A gloss., find: ' al mismo tiempo', replace: '' }
 - { in: gospel:Ioann 19:25, language: es, reason: A gloss., find: ' o parienta', replace: '' }
+- in: gospel:Ioann 19:25
+  language: es
+  reason: Misprint.
+  find: María mujer
+  replace: María, mujer
 - in: gospel:Ioann 19:27
   language: es
   reason: A gloss.
@@ -1011,6 +1173,11 @@
   reason: A gloss.
   find: eterna en virtud de
   replace: en
+- in: gospel:Ioann 21:3
+  language: es
+  reason: Now coarse in Mexico.
+  find: cogieron
+  replace: pescaron
 - in: gospel:Ioann 21:5
   language: es
   reason: Misprint.
@@ -1028,6 +1195,16 @@
   find: ' o en paños menores'
   replace: ''
 - { in: gospel:Ioann 21:8, language: es, reason: Misprint., find: 'peces,', replace: peces }
+- in: gospel:Ioann 21:8
+  language: es
+  reason: Old grammar, now misread.
+  find: tirando la
+  replace: tirando de la
+- in: gospel:Ioann 21:10
+  language: es
+  reason: Now coarse in Mexico.
+  find: coger
+  replace: pescar
 - { in: gospel:Ioann 21:11, language: es, reason: A gloss., find: ' al barco', replace: '' }
 - in: gospel:Ioann 21:12
   language: es

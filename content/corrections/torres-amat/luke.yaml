@@ -74,6 +74,11 @@
   find: Espíritu santo
   replace: Espíritu Santo
 - { in: gospel:Luc 1:41, language: es, reason: Misprint., find: María que, replace: 'María, que' }
+- in: gospel:Luc 1:41
+  language: es
+  reason: A gloss.
+  find: saltos de placer
+  replace: saltos
 - { in: gospel:Luc 1:42, language: es, reason: A gloss., find: ' a María', replace: '' }
 - { in: gospel:Luc 1:42, language: es, reason: A gloss., find: ' todas', replace: '' }
 - { in: gospel:Luc 1:43, language: es, reason: A gloss., find: tanto bien, replace: 'esto,' }
@@ -200,6 +205,7 @@
   replace: ''
 - { in: gospel:Luc 2:50, language: es, reason: A gloss., find: ' por entonces', replace: '' }
 - { in: gospel:Luc 3:2, language: es, reason: Misprint., find: Caifás;, replace: 'Caifás,' }
+- { in: gospel:Luc 3:2, language: es, reason: Old spelling., find: Sumos, replace: sumos }
 - in: gospel:Luc 3:3
   language: es
   reason: A gloss.
@@ -208,6 +214,7 @@
 - { in: gospel:Luc 3:4, language: es, reason: A gloss., find: ' o vaticinios', replace: '' }
 - { in: gospel:Luc 3:4, language: es, reason: Old spelling., find: Profeta, replace: profeta }
 - { in: gospel:Luc 3:4, language: es, reason: A gloss., find: Se oirá la voz, replace: Voz }
+- { in: gospel:Luc 3:4, language: es, reason: Old spelling., find: Libro, replace: libro }
 - { in: gospel:Luc 3:5, language: es, reason: Misprint., find: valle sea, replace: valle será }
 - { in: gospel:Luc 3:5, language: es, reason: A gloss., find: y así, replace: y }
 - { in: gospel:Luc 3:6, language: es, reason: A gloss., find: ' enviado', replace: '' }
@@ -229,6 +236,11 @@
   find: Profeta Eliseo
   replace: profeta Eliseo
 - { in: gospel:Luc 4:27, language: es, reason: A gloss., find: ' por este Profeta', replace: '' }
+- in: gospel:Luc 4:27
+  language: es
+  reason: Misprint.
+  find: Naamán natural
+  replace: Naamán, natural
 - { in: gospel:Luc 4:29, language: es, reason: A gloss., find: ' alborotados', replace: '' }
 - in: gospel:Luc 4:30
   language: es
@@ -307,8 +319,24 @@
   reason: A gloss.
   find: 'apóstoles) a saber:'
   replace: 'apóstoles):'
+- in: gospel:Luc 6:15
+  language: es
+  reason: Misprint.
+  find: Santiago hijo
+  replace: Santiago, hijo
+- in: gospel:Luc 6:16
+  language: es
+  reason: Misprint.
+  find: Judas hermano
+  replace: Judas, hermano
 - { in: gospel:Luc 6:17, language: es, reason: A gloss., find: ' en especial', replace: '' }
+- { in: gospel:Luc 6:18, language: es, reason: A gloss., find: eran también, replace: eran }
 - { in: gospel:Luc 6:22, language: es, reason: A gloss., find: ' de sus sinagogas', replace: '' }
+- in: gospel:Luc 6:23
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
 - in: gospel:Luc 6:38
   language: es
   reason: A gloss.
@@ -398,6 +426,11 @@
   reason: A gloss.
   find: os paréis a saludar
   replace: saludéis
+- in: gospel:Luc 10:4
+  language: es
+  reason: The word now misleads.
+  find: bolsillo
+  replace: bolsa
 - in: gospel:Luc 10:5
   language: es
   reason: Old spelling.
@@ -480,6 +513,7 @@
   reason: A gloss.
   find: ' o no se convierta en'
   replace: ''
+- { in: gospel:Luc 11:36, language: es, reason: A gloss., find: todo lo demás, replace: todo }
 - in: gospel:Luc 11:47
   language: es
   reason: Old spelling.
@@ -789,6 +823,11 @@
   reason: A gloss.
   find: ' por allí de camino'
   replace: ''
+- in: gospel:Luc 18:37
+  language: es
+  reason: Old spelling.
+  find: nazareno
+  replace: Nazareno
 - { in: gospel:Luc 18:38, language: es, reason: A gloss., find: ' al punto', replace: '' }
 - in: gospel:Luc 18:39
   language: es
@@ -866,6 +905,11 @@
   reason: Old spelling.
   find: Mi Casa
   replace: Mi casa
+- in: gospel:Luc 19:47
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
 - { in: gospel:Luc 21:9, language: es, reason: A gloss., find: ' es verdad que', replace: '' }
 - { in: gospel:Luc 21:9, language: es, reason: A gloss., find: ' por eso', replace: '' }
 - in: gospel:Luc 21:12
@@ -935,6 +979,12 @@
   find: habiendo tocado la oreja del herido
   replace: habiéndole tocado la oreja
 - { in: gospel:Luc 22:52, language: es, reason: A gloss., find: ' armados', replace: '' }
+- in: gospel:Luc 22:52
+  language: es
+  reason: Old spelling.
+  find: Ancianos
+  replace: ancianos
+- { in: gospel:Luc 22:54, language: es, reason: Old spelling., find: Sumo, replace: sumo }
 - { in: gospel:Luc 22:58, language: es, reason: A gloss., find: 'Sí, tú', replace: Tú }
 - { in: gospel:Luc 22:59, language: es, reason: A gloss., find: ' se ve que', replace: '' }
 - in: gospel:Luc 22:59
@@ -951,6 +1001,11 @@
   find: Escribas
   replace: escribas
 - { in: gospel:Luc 22:66, language: es, reason: A gloss., find: ' o Mesías', replace: '' }
+- in: gospel:Luc 22:66
+  language: es
+  reason: Old spelling.
+  find: Ancianos
+  replace: ancianos
 - in: gospel:Luc 22:69
   language: es
   reason: A gloss.
@@ -962,6 +1017,11 @@
   find: Así es, que yo soy como vosotros decís
   replace: Vosotros decís que yo soy
 - { in: gospel:Luc 22:71, language: es, reason: A gloss., find: ' buscar', replace: '' }
+- in: gospel:Luc 22:71
+  language: es
+  reason: Old grammar, now misread.
+  find: Qué necesitamos
+  replace: Para qué necesitamos
 - { in: gospel:Luc 23:1, language: es, reason: A gloss., find: ' luego', replace: '' }
 - in: gospel:Luc 23:2
   language: es
@@ -991,6 +1051,11 @@
 - { in: gospel:Luc 23:17, language: es, reason: A gloss., find: ' la celebridad de', replace: '' }
 - { in: gospel:Luc 23:26, language: es, reason: A gloss., find: ' al suplicio', replace: '' }
 - { in: gospel:Luc 23:26, language: es, reason: Old spelling., find: venia, replace: venía }
+- in: gospel:Luc 23:26
+  language: es
+  reason: Misprint.
+  find: Simón natural
+  replace: Simón, natural
 - { in: gospel:Luc 23:29, language: es, reason: A gloss., find: dichosos los, replace: los }
 - { in: gospel:Luc 23:29, language: es, reason: A gloss., find: ' presto', replace: '' }
 - { in: gospel:Luc 23:33, language: es, reason: A gloss., find: ' u Osario', replace: '' }
@@ -1027,6 +1092,11 @@
   reason: Old spelling.
   find: Profeta
   replace: profeta
+- in: gospel:Luc 24:19
+  language: es
+  reason: Old spelling.
+  find: nazareno
+  replace: Nazareno
 - { in: gospel:Luc 24:20, language: es, reason: A gloss., find: ' a Pilato', replace: '' }
 - { in: gospel:Luc 24:21, language: es, reason: A gloss., find: ' no obstante,', replace: '' }
 - in: gospel:Luc 24:25

@@ -7,8 +7,14 @@
   replace: ''
 - { in: gospel:Marc 6:21, language: es, reason: A gloss., find: ' de su corte', replace: '' }
 - { in: gospel:Marc 6:21, language: es, reason: A gloss., find: ' de sus tropas', replace: '' }
+- { in: gospel:Marc 6:21, language: es, reason: Old spelling., find: Grandes, replace: grandes }
 - { in: gospel:Marc 6:23, language: es, reason: A gloss., find: Sí; te, replace: Te }
 - { in: gospel:Marc 6:26, language: es, reason: A gloss., find: ' impío', replace: '' }
+- in: gospel:Marc 6:29
+  language: es
+  reason: Now coarse in Mexico.
+  find: cogieron
+  replace: recogieron
 - { in: gospel:Marc 6:48, language: es, reason: A gloss., find: Desde donde, replace: Y }
 - in: gospel:Marc 6:48
   language: es
@@ -20,6 +26,11 @@
   reason: Misprint.
   find: contrario)
   replace: contrario),
+- in: gospel:Marc 6:49
+  language: es
+  reason: Old grammar, now misread.
+  find: alguna fantasma
+  replace: algún fantasma
 - { in: gospel:Marc 6:51, language: es, reason: A gloss., find: ' al instante', replace: '' }
 - in: gospel:Marc 6:51
   language: es
@@ -74,6 +85,11 @@
   reason: Old spelling.
   find: vuelvas mas
   replace: vuelvas más
+- in: gospel:Marc 9:27
+  language: es
+  reason: Now coarse in Mexico.
+  find: cogiéndole
+  replace: tomándole
 - { in: gospel:Marc 9:28, language: es, reason: A gloss., find: ' el Señor', replace: '' }
 - { in: gospel:Marc 9:28, language: es, reason: A gloss., find: ' donde moraba', replace: '' }
 - { in: gospel:Marc 9:29, language: es, reason: A gloss., find: ' de demonios', replace: '' }
@@ -137,8 +153,19 @@
   reason: Misprint.
   find: Iscariote uno
   replace: Iscariote, uno
+- in: gospel:Marc 14:43
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
+- in: gospel:Marc 14:43
+  language: es
+  reason: Old spelling.
+  find: Ancianos
+  replace: ancianos
 - { in: gospel:Marc 14:45, language: es, reason: A gloss., find: ' mío', replace: '' }
 - { in: gospel:Marc 14:47, language: es, reason: A gloss., find: ' (Pedro)', replace: '' }
+- { in: gospel:Marc 14:47, language: es, reason: Old spelling., find: Sumo, replace: sumo }
 - in: gospel:Marc 14:49
   language: es
   reason: A gloss.
@@ -147,7 +174,24 @@
 - { in: gospel:Marc 14:51, language: es, reason: A gloss., find: ' solamente', replace: '' }
 - { in: gospel:Marc 14:51, language: es, reason: A gloss., find: ' o lienzo', replace: '' }
 - { in: gospel:Marc 14:51, language: es, reason: A gloss., find: ' los soldados', replace: '' }
+- in: gospel:Marc 14:51
+  language: es
+  reason: Now coarse in Mexico.
+  find: cogieron
+  replace: prendieron
 - { in: gospel:Marc 14:53, language: es, reason: A gloss., find: ' principales', replace: '' }
+- { in: gospel:Marc 14:53, language: es, reason: Old spelling., find: Sumo, replace: sumo }
+- in: gospel:Marc 14:53
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
+- in: gospel:Marc 14:53
+  language: es
+  reason: Old spelling.
+  find: Ancianos
+  replace: ancianos
+- { in: gospel:Marc 14:54, language: es, reason: Old spelling., find: Sumo, replace: sumo }
 - in: gospel:Marc 14:56
   language: es
   reason: A gloss.
@@ -155,17 +199,37 @@
   replace: ''
 - { in: gospel:Marc 14:58, language: es, reason: A gloss., find: ' de los hombres', replace: '' }
 - { in: gospel:Marc 14:60, language: es, reason: A gloss., find: ' del congreso', replace: '' }
+- { in: gospel:Marc 14:60, language: es, reason: Old spelling., find: Sumo, replace: sumo }
 - { in: gospel:Marc 14:61, language: es, reason: A gloss., find: ' o Mesías', replace: '' }
+- { in: gospel:Marc 14:61, language: es, reason: Old spelling., find: Sumo, replace: sumo }
 - { in: gospel:Marc 14:62, language: es, reason: A gloss., find: ' algún día', replace: '' }
+- { in: gospel:Marc 14:63, language: es, reason: Old spelling., find: Sumo, replace: sumo }
 - in: gospel:Marc 14:65
   language: es
   reason: A gloss.
   find: ', o adivina quién te ha dado'
   replace: ''
+- { in: gospel:Marc 14:66, language: es, reason: Old spelling., find: Sumo, replace: sumo }
+- in: gospel:Marc 14:67
+  language: es
+  reason: Old spelling.
+  find: nazareno
+  replace: Nazareno
 - { in: gospel:Marc 14:68, language: es, reason: A gloss., find: te dices, replace: dices }
 - { in: gospel:Marc 14:69, language: es, reason: A gloss., find: Sin duda este, replace: Este }
 - { in: gospel:Marc 14:72, language: es, reason: A gloss., find: ' amargamente', replace: '' }
 - { in: gospel:Marc 15:1, language: es, reason: A gloss., find: ' o sanedrín', replace: '' }
+- { in: gospel:Marc 15:1, language: es, reason: Old spelling., find: Sumos, replace: sumos }
+- in: gospel:Marc 15:1
+  language: es
+  reason: Old spelling.
+  find: Ancianos
+  replace: ancianos
+- in: gospel:Marc 15:1
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
 - { in: gospel:Marc 15:2, language: es, reason: A gloss., find: ; lo soy, replace: '' }
 - in: gospel:Marc 15:5
   language: es
@@ -196,7 +260,11 @@
   find: ' un manto de grana a manera'
   replace: ''
 - { in: gospel:Marc 15:18, language: es, reason: A gloss., find: ' diciendo', replace: '' }
-- { in: gospel:Marc 15:20, language: es, reason: Old spelling., find: a fuera, replace: afuera }
+- in: gospel:Marc 15:20
+  language: es
+  reason: Old spelling.
+  find: a fuera
+  replace: afuera
 - { in: gospel:Marc 15:20, language: es, reason: A gloss., find: ' así', replace: '' }
 - { in: gospel:Marc 15:21, language: es, reason: Old spelling., find: venia, replace: venía }
 - { in: gospel:Marc 15:22, language: es, reason: A gloss., find: ' de esta suerte', replace: '' }
@@ -212,6 +280,11 @@
   reason: A gloss.
   find: la causa de su sentencia
   replace: su causa
+- in: gospel:Marc 15:31
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
 - { in: gospel:Marc 15:34, language: es, reason: A gloss., find: ' y extraordinaria', replace: '' }
 - in: gospel:Marc 15:34
   language: es
@@ -227,6 +300,11 @@
 - { in: gospel:Marc 15:38, language: es, reason: A gloss., find: ' al mismo tiempo', replace: '' }
 - { in: gospel:Marc 15:39, language: es, reason: Misprint., find: hijo de, replace: Hijo de }
 - { in: gospel:Marc 15:40, language: es, reason: A gloss., find: ' mujer de Zebedeo', replace: '' }
+- in: gospel:Marc 15:40
+  language: es
+  reason: Misprint.
+  find: María madre
+  replace: María, madre
 - { in: gospel:Marc 15:41, language: es, reason: A gloss., find: ' con sus bienes', replace: '' }
 - in: gospel:Marc 15:42
   language: es
@@ -248,10 +326,20 @@
   replace: arrimó una piedra a
 - { in: gospel:Marc 16:2, language: es, reason: A gloss., find: ' domingo o', replace: '' }
 - { in: gospel:Marc 16:5, language: es, reason: A gloss., find: ' o cueva sepulcral', replace: '' }
+- in: gospel:Marc 16:6
+  language: es
+  reason: Old spelling.
+  find: nazareno
+  replace: Nazareno
 - { in: gospel:Marc 16:7, language: es, reason: A gloss., find: ' especialmente', replace: '' }
 - { in: gospel:Marc 16:14, language: es, reason: A gloss., find: ' apóstoles', replace: '' }
 - { in: gospel:Marc 16:15, language: es, reason: A gloss., find: Por último, replace: Y }
 - { in: gospel:Marc 16:18, language: es, reason: A gloss., find: algún licor, replace: algo }
+- in: gospel:Marc 16:18
+  language: es
+  reason: Now coarse in Mexico.
+  find: manosearán
+  replace: tomarán
 - { in: gospel:Marc 16:19, language: es, reason: A gloss., find: ' varias veces', replace: '' }
 - in: gospel:Marc 16:19
   language: es

@@ -13,7 +13,14 @@
 - { in: gospel:Matth 1:20, language: es, reason: A gloss., find: ' en tu casa', replace: '' }
 - { in: gospel:Matth 1:20, language: es, reason: Misprint., find: santo, replace: Santo }
 - { in: gospel:Matth 1:21, language: es, reason: A gloss., find: ' o librarle', replace: '' }
+- { in: gospel:Matth 2:1, language: es, reason: Old spelling., find: oriente, replace: Oriente }
 - { in: gospel:Matth 2:4, language: es, reason: A gloss., find: ' o Mesías', replace: '' }
+- in: gospel:Matth 2:4
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
+- { in: gospel:Matth 2:5, language: es, reason: Old spelling., find: Profeta, replace: profeta }
 - in: gospel:Matth 2:6
   language: es
   reason: Misprint.
@@ -22,11 +29,21 @@
 - { in: gospel:Matth 2:6, language: es, reason: A gloss., find: ' ciudades', replace: '' }
 - { in: gospel:Matth 2:7, language: es, reason: A gloss., find: ' o a solas', replace: '' }
 - { in: gospel:Matth 2:12, language: es, reason: A gloss., find: ' del cielo', replace: '' }
+- in: gospel:Matth 2:15
+  language: es
+  reason: Old spelling.
+  find: Profeta
+  replace: profeta
 - in: gospel:Matth 2:16
   language: es
   reason: A gloss.
   find: ' de la aparición de la estrella'
   replace: ''
+- in: gospel:Matth 2:17
+  language: es
+  reason: Old spelling.
+  find: Profeta
+  replace: profeta
 - { in: gospel:Matth 2:18, language: es, reason: A gloss., find: Hasta en, replace: En }
 - in: gospel:Matth 2:18
   language: es
@@ -56,6 +73,11 @@
 - { in: gospel:Matth 5:5, language: es, reason: A gloss., find: ' y humildes', replace: '' }
 - { in: gospel:Matth 5:11, language: es, reason: A gloss., find: ' los hombres', replace: '' }
 - { in: gospel:Matth 5:12, language: es, reason: A gloss., find: ' entonces', replace: '' }
+- in: gospel:Matth 5:12
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
 - in: gospel:Matth 5:17
   language: es
   reason: A gloss.
@@ -78,6 +100,16 @@
   find: mas pequeño, esto es, por nulo,
   replace: más pequeño
 - { in: gospel:Matth 5:20, language: es, reason: A gloss., find: ' mas llena y', replace: '' }
+- in: gospel:Matth 5:20
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
+- in: gospel:Matth 5:20
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - { in: gospel:Matth 5:21, language: es, reason: A gloss., find: ' a muerte', replace: '' }
 - in: gospel:Matth 5:22
   language: es
@@ -158,6 +190,11 @@
 - { in: gospel:Matth 6:32, language: es, reason: A gloss., find: ' ansiosos', replace: '' }
 - { in: gospel:Matth 6:33, language: es, reason: A gloss., find: las demás, replace: estas }
 - { in: gospel:Matth 7:16, language: es, reason: A gloss., find: ' u obras', replace: '' }
+- in: gospel:Matth 7:16
+  language: es
+  reason: Now coarse in Mexico.
+  find: cogen
+  replace: recogen
 - { in: gospel:Matth 7:21, language: es, reason: A gloss., find: ' por eso', replace: '' }
 - { in: gospel:Matth 8:9, language: es, reason: Old spelling., find: mas que, replace: más que }
 - in: gospel:Matth 8:11
@@ -182,6 +219,11 @@
   find: la ciudad de su residencia o a Cafarnaún
   replace: su ciudad
 - { in: gospel:Matth 9:2, language: es, reason: A gloss., find: ' mío', replace: '' }
+- in: gospel:Matth 9:3
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
 - in: gospel:Matth 9:5
   language: es
   reason: Old spelling.
@@ -201,6 +243,11 @@
 - { in: gospel:Matth 9:9, language: es, reason: A gloss., find: ' o mesa', replace: '' }
 - { in: gospel:Matth 9:9, language: es, reason: A gloss., find: ' luego', replace: '' }
 - { in: gospel:Matth 9:10, language: es, reason: A gloss., find: ' de Mateo', replace: '' }
+- in: gospel:Matth 9:11
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - in: gospel:Matth 9:13
   language: es
   reason: Old spelling.
@@ -225,9 +272,9 @@
 - { in: gospel:Matth 10:17, language: es, reason: A gloss., find: ' tales', replace: '' }
 - in: gospel:Matth 10:18
   language: es
-  reason: Old spelling.
-  find: de mi a
-  replace: de mí a
+  reason: Old spelling. A gloss.
+  find: testimonio de mi a
+  replace: testimonio a
 - { in: gospel:Matth 10:20, language: es, reason: A gloss., find: ' entonces', replace: '' }
 - { in: gospel:Matth 10:23, language: es, reason: A gloss., find: ' de convertir a', replace: '' }
 - in: gospel:Matth 10:24
@@ -282,6 +329,21 @@
   reason: A gloss.
   find: ' a costa de su alma'
   replace: ''
+- in: gospel:Matth 10:41
+  language: es
+  reason: Old spelling.
+  find: un Profeta
+  replace: un profeta
+- in: gospel:Matth 10:41
+  language: es
+  reason: Old spelling.
+  find: es Profeta
+  replace: es profeta
+- in: gospel:Matth 10:41
+  language: es
+  reason: Old spelling.
+  find: de Profeta
+  replace: de profeta
 - { in: gospel:Matth 10:42, language: es, reason: A gloss., find: ' mío', replace: '' }
 - { in: gospel:Matth 11:2, language: es, reason: A gloss., find: ' maravillosas', replace: '' }
 - in: gospel:Matth 11:2
@@ -297,6 +359,16 @@
   find: Decidme si no,
   replace: Pero
 - { in: gospel:Matth 11:9, language: es, reason: A gloss., find: mucho mas, replace: más }
+- in: gospel:Matth 11:9
+  language: es
+  reason: Old spelling.
+  find: algún Profeta
+  replace: algún profeta
+- in: gospel:Matth 11:9
+  language: es
+  reason: Old spelling.
+  find: que Profeta
+  replace: que profeta
 - in: gospel:Matth 11:25
   language: es
   reason: A gloss.
@@ -312,7 +384,22 @@
   reason: A gloss.
   find: Si, Padre mío, alabado seas,
   replace: Sí, Padre,
+- in: gospel:Matth 12:38
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
+- in: gospel:Matth 12:38
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - { in: gospel:Matth 12:39, language: es, reason: A gloss., find: ' el que pide,', replace: '' }
+- in: gospel:Matth 12:39
+  language: es
+  reason: Old spelling.
+  find: Profeta
+  replace: profeta
 - in: gospel:Matth 12:41
   language: es
   reason: A gloss.
@@ -343,6 +430,16 @@
   replace: más lastimoso
 - { in: gospel:Matth 12:45, language: es, reason: A gloss., find: ' de hombres', replace: '' }
 - { in: gospel:Matth 13:28, language: es, reason: A gloss., find: ' mío', replace: '' }
+- in: gospel:Matth 13:28
+  language: es
+  reason: Now coarse in Mexico.
+  find: cogerla
+  replace: recogerla
+- in: gospel:Matth 13:30
+  language: es
+  reason: Now coarse in Mexico.
+  find: Coged
+  replace: Recoged
 - { in: gospel:Matth 13:31, language: es, reason: A gloss., find: ' en su mano', replace: '' }
 - { in: gospel:Matth 13:32, language: es, reason: A gloss., find: ' a la vista', replace: '' }
 - in: gospel:Matth 13:33
@@ -351,8 +448,18 @@
   find: parábola.
   replace: 'parábola:'
 - { in: gospel:Matth 13:33, language: es, reason: A gloss., find: ' o celemines', replace: '' }
+- in: gospel:Matth 13:33
+  language: es
+  reason: Now coarse in Mexico.
+  find: cogió
+  replace: tomó
 - { in: gospel:Matth 13:35, language: es, reason: A gloss., find: ' para hablar', replace: '' }
 - { in: gospel:Matth 13:35, language: es, reason: A gloss., find: ' misteriosas', replace: '' }
+- in: gospel:Matth 13:35
+  language: es
+  reason: Old spelling.
+  find: Profeta
+  replace: profeta
 - { in: gospel:Matth 13:44, language: es, reason: A gloss., find: ' de nuevo', replace: '' }
 - in: gospel:Matth 13:48
   language: es
@@ -377,6 +484,21 @@
 - { in: gospel:Matth 13:56, language: es, reason: A gloss., find: ' primas', replace: '' }
 - { in: gospel:Matth 13:56, language: es, reason: Misprint., find: ¿y sus, replace: ¿Y sus }
 - { in: gospel:Matth 13:57, language: es, reason: A gloss., find: ' como', replace: '' }
+- in: gospel:Matth 13:57
+  language: es
+  reason: Old spelling.
+  find: Profeta
+  replace: profeta
+- in: gospel:Matth 15:1
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
+- in: gospel:Matth 15:1
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - { in: gospel:Matth 15:3, language: es, reason: A gloss., find: ' seguir', replace: '' }
 - in: gospel:Matth 15:4
   language: es
@@ -386,6 +508,11 @@
 - { in: gospel:Matth 15:6, language: es, reason: A gloss., find: ' o asistir', replace: '' }
 - { in: gospel:Matth 15:10, language: es, reason: A gloss., find: ' bien a esto', replace: '' }
 - { in: gospel:Matth 15:12, language: es, reason: A gloss., find: ' mas', replace: '' }
+- in: gospel:Matth 15:12
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - in: gospel:Matth 15:16
   language: es
   reason: A gloss.
@@ -404,6 +531,11 @@
   replace: socórreme.
 - { in: gospel:Matth 15:27, language: es, reason: A gloss., find: ' a lo menos', replace: '' }
 - { in: gospel:Matth 16:14, language: es, reason: A gloss., find: ', en fin,', replace: '' }
+- in: gospel:Matth 16:14
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
 - { in: gospel:Matth 16:16, language: es, reason: A gloss., find: ' o Mesías', replace: '' }
 - in: gospel:Matth 16:17
   language: es
@@ -521,6 +653,11 @@
   find: satisfaciera
   replace: satisficiera
 - { in: gospel:Matth 18:35, language: es, reason: A gloss., find: ' de esta manera', replace: '' }
+- in: gospel:Matth 19:3
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - in: gospel:Matth 19:4
   language: es
   reason: A gloss.
@@ -636,11 +773,21 @@
   find: otros diez apóstoles
   replace: diez
 - { in: gospel:Matth 21:1, language: es, reason: A gloss., find: ' la vista de', replace: '' }
+- in: gospel:Matth 21:1
+  language: es
+  reason: Old spelling.
+  find: Monte de los olivos
+  replace: monte de los Olivos
 - in: gospel:Matth 21:2
   language: es
   reason: Old spelling.
   find: sin mas
   replace: sin más
+- in: gospel:Matth 21:4
+  language: es
+  reason: Old spelling.
+  find: Profeta
+  replace: profeta
 - { in: gospel:Matth 21:8, language: es, reason: A gloss., find: ' u hojas', replace: '' }
 - in: gospel:Matth 21:9
   language: es
@@ -649,6 +796,11 @@
   replace: ' al Hijo'
 - { in: gospel:Matth 21:10, language: es, reason: A gloss., find: ' así', replace: '' }
 - { in: gospel:Matth 21:10, language: es, reason: A gloss., find: ' muchos', replace: '' }
+- in: gospel:Matth 21:11
+  language: es
+  reason: Old spelling.
+  find: Profeta
+  replace: profeta
 - { in: gospel:Matth 21:12, language: es, reason: A gloss., find: ' o cambiantes', replace: '' }
 - in: gospel:Matth 21:12
   language: es
@@ -656,6 +808,11 @@
   find: ' para los sacrificios'
   replace: ''
 - { in: gospel:Matth 21:15, language: es, reason: Old spelling., find: hacia, replace: hacía }
+- in: gospel:Matth 21:15
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
 - { in: gospel:Matth 21:16, language: es, reason: A gloss., find: ¿pues qué no, replace: ¿no }
 - { in: gospel:Matth 21:16, language: es, reason: A gloss., find: ' la profecía', replace: '' }
 - in: gospel:Matth 21:16
@@ -685,10 +842,30 @@
   reason: A gloss.
   find: ' en el día del juicio'
   replace: ''
+- in: gospel:Matth 21:45
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
+- in: gospel:Matth 21:46
+  language: es
+  reason: Old spelling.
+  find: Profeta
+  replace: profeta
 - { in: gospel:Matth 22:4, language: es, reason: A gloss., find: ' de su parte', replace: '' }
 - { in: gospel:Matth 22:4, language: es, reason: A gloss., find: ' demás', replace: '' }
 - { in: gospel:Matth 22:4, language: es, reason: A gloss., find: venid pues, replace: venid }
 - { in: gospel:Matth 22:5, language: es, reason: A gloss., find: ' ordinario', replace: '' }
+- in: gospel:Matth 22:5
+  language: es
+  reason: The word now misleads.
+  find: tráfico
+  replace: negocio
+- in: gospel:Matth 22:6
+  language: es
+  reason: Now coarse in Mexico.
+  find: cogieron
+  replace: prendieron
 - in: gospel:Matth 22:8
   language: es
   reason: A gloss.
@@ -700,6 +877,11 @@
   reason: A gloss.
   find: Tan cierto es que
   replace: Porque
+- in: gospel:Matth 22:15
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - { in: gospel:Matth 22:16, language: es, reason: A gloss., find: ' para esto', replace: '' }
 - { in: gospel:Matth 22:16, language: es, reason: A gloss., find: ' o la Ley', replace: '' }
 - { in: gospel:Matth 22:16, language: es, reason: A gloss., find: ' pura', replace: '' }
@@ -715,8 +897,18 @@
   replace: ''
 - { in: gospel:Matth 22:18, language: es, reason: A gloss., find: ' refinada', replace: '' }
 - { in: gospel:Matth 22:32, language: es, reason: A gloss., find: ' Ahora pues,', replace: '' }
+- in: gospel:Matth 22:34
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - { in: gospel:Matth 22:39, language: es, reason: A gloss., find: ', y es', replace: '' }
 - { in: gospel:Matth 22:41, language: es, reason: A gloss., find: ' aquí', replace: '' }
+- in: gospel:Matth 22:41
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - { in: gospel:Matth 22:42, language: es, reason: A gloss., find: ' o Mesías', replace: '' }
 - { in: gospel:Matth 22:43, language: es, reason: A gloss., find: ' profético', replace: '' }
 - in: gospel:Matth 22:46
@@ -729,6 +921,16 @@
   reason: A gloss.
   find: ', o doctores de la Ley,'
   replace: ''
+- in: gospel:Matth 23:2
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
+- in: gospel:Matth 23:2
+  language: es
+  reason: Old spelling.
+  find: Fariseos
+  replace: fariseos
 - in: gospel:Matth 23:3
   language: es
   reason: A gloss.
@@ -751,6 +953,21 @@
 - { in: gospel:Matth 23:10, language: es, reason: A gloss., find: ' preciaros de', replace: '' }
 - { in: gospel:Matth 23:11, language: es, reason: A gloss., find: 'En fin, el', replace: El }
 - { in: gospel:Matth 23:11, language: es, reason: A gloss., find: ' o criado', replace: '' }
+- in: gospel:Matth 23:34
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
+- in: gospel:Matth 23:34
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
+- in: gospel:Matth 23:37
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
 - { in: gospel:Matth 23:39, language: es, reason: A gloss., find: ' en breve', replace: '' }
 - in: gospel:Matth 23:39
   language: es
@@ -763,6 +980,11 @@
   find: ' reconociéndome por Mesías,'
   replace: ''
 - { in: gospel:Matth 24:3, language: es, reason: A gloss., find: ' algunos de', replace: '' }
+- in: gospel:Matth 24:3
+  language: es
+  reason: Old spelling.
+  find: Monte del olivar
+  replace: monte del Olivar
 - { in: gospel:Matth 24:5, language: es, reason: A gloss., find: ' o Mesías', replace: '' }
 - { in: gospel:Matth 24:6, language: es, reason: A gloss., find: ' por eso', replace: '' }
 - in: gospel:Matth 24:8
@@ -785,18 +1007,28 @@
   reason: Old spelling.
   find: veréis
   replace: viereis
-- { in: gospel:Matth 24:17, language: es, reason: A gloss., find: ' o entre', replace: '' }
-- { in: gospel:Matth 24:18, language: es, reason: A gloss., find: ' o ropa', replace: '' }
-- in: gospel:Matth 24:19
+- in: gospel:Matth 24:15
   language: es
   reason: Old spelling.
-  find: en cinta
-  replace: encinta
+  find: Profeta
+  replace: profeta
+- { in: gospel:Matth 24:17, language: es, reason: A gloss., find: ' o entre', replace: '' }
+- { in: gospel:Matth 24:18, language: es, reason: A gloss., find: ' o ropa', replace: '' }
+- in: gospel:Matth 24:18
+  language: es
+  reason: Now coarse in Mexico.
+  find: coger
+  replace: tomar
 - in: gospel:Matth 24:19
   language: es
   reason: A gloss.
   find: ', y no puedan huir aprisa'
   replace: ''
+- in: gospel:Matth 24:19
+  language: es
+  reason: Old spelling.
+  find: en cinta
+  replace: encintas
 - { in: gospel:Matth 24:20, language: es, reason: A gloss., find: ' a Dios', replace: '' }
 - in: gospel:Matth 24:20
   language: es
@@ -842,6 +1074,11 @@
   reason: A gloss.
   find: ' con su obligación'
   replace: ''
+- in: gospel:Matth 25:3
+  language: es
+  reason: Now coarse in Mexico.
+  find: coger
+  replace: tomar
 - { in: gospel:Matth 25:5, language: es, reason: A gloss., find: ' al fin', replace: '' }
 - in: gospel:Matth 25:9
   language: es
@@ -939,6 +1176,11 @@
   reason: Misprint.
   find: sacerdotes, y
   replace: sacerdotes y
+- in: gospel:Matth 26:47
+  language: es
+  reason: Old spelling.
+  find: Ancianos
+  replace: ancianos
 - { in: gospel:Matth 26:49, language: es, reason: Misprint., find: maestro, replace: Maestro }
 - { in: gospel:Matth 26:50, language: es, reason: Misprint., find: a qué, replace: ¿a qué }
 - { in: gospel:Matth 26:50, language: es, reason: A gloss., find: ' aquí', replace: '' }
@@ -954,22 +1196,45 @@
   find: mas de
   replace: más de
 - { in: gospel:Matth 26:55, language: es, reason: A gloss., find: ' o asesino', replace: '' }
+- in: gospel:Matth 26:56
+  language: es
+  reason: Old spelling.
+  find: escrituras
+  replace: Escrituras
+- in: gospel:Matth 26:56
+  language: es
+  reason: Old spelling.
+  find: Profetas
+  replace: profetas
 - in: gospel:Matth 26:57
   language: es
-  reason: A gloss.
+  reason: A gloss. Old spelling.
   find: que era Sumo pontífice en aquel año
-  replace: Sumo pontífice
+  replace: sumo pontífice
+- in: gospel:Matth 26:57
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
+- in: gospel:Matth 26:57
+  language: es
+  reason: Old spelling.
+  find: Ancianos
+  replace: ancianos
 - { in: gospel:Matth 26:58, language: es, reason: A gloss., find: ' de todo esto', replace: '' }
+- { in: gospel:Matth 26:58, language: es, reason: Old spelling., find: Sumo, replace: sumo }
 - in: gospel:Matth 26:60
   language: es
   reason: A gloss.
   find: ' suficiente para esto'
   replace: ''
+- { in: gospel:Matth 26:62, language: es, reason: Old spelling., find: Sumo, replace: sumo }
 - in: gospel:Matth 26:63
   language: es
   reason: A gloss.
   find: Cristo o Mesías
   replace: Cristo,
+- { in: gospel:Matth 26:63, language: es, reason: Old spelling., find: Sumo, replace: sumo }
 - { in: gospel:Matth 26:64, language: es, reason: A gloss., find: ', yo soy', replace: '' }
 - in: gospel:Matth 26:64
   language: es
@@ -991,6 +1256,7 @@
   reason: A gloss.
   find: ' con que se hace hijo de Dios'
   replace: ''
+- { in: gospel:Matth 26:65, language: es, reason: Old spelling., find: Sumo, replace: sumo }
 - in: gospel:Matth 26:67
   language: es
   reason: A gloss.
@@ -1004,9 +1270,19 @@
 - { in: gospel:Matth 26:68, language: es, reason: A gloss., find: ' adivina', replace: '' }
 - { in: gospel:Matth 26:70, language: es, reason: Misprint., find: le negó, replace: lo negó }
 - { in: gospel:Matth 26:70, language: es, reason: A gloss., find: te hablas, replace: hablas }
+- in: gospel:Matth 26:71
+  language: es
+  reason: Old spelling.
+  find: nazareno
+  replace: Nazareno
 - { in: gospel:Matth 26:72, language: es, reason: A gloss., find: ' afirmando', replace: '' }
 - { in: gospel:Matth 26:73, language: es, reason: A gloss., find: ' de galileo', replace: '' }
 - { in: gospel:Matth 26:74, language: es, reason: A gloss., find: ' sobre sí', replace: '' }
+- in: gospel:Matth 27:1
+  language: es
+  reason: Old spelling.
+  find: Ancianos
+  replace: ancianos
 - in: gospel:Matth 27:2
   language: es
   reason: A gloss.
@@ -1014,6 +1290,11 @@
   replace: ''
 - { in: gospel:Matth 27:2, language: es, reason: A gloss., find: ' o gobernador', replace: '' }
 - { in: gospel:Matth 27:3, language: es, reason: A gloss., find: ' de lo hecho', replace: '' }
+- in: gospel:Matth 27:3
+  language: es
+  reason: Old spelling.
+  find: Ancianos
+  replace: ancianos
 - { in: gospel:Matth 27:5, language: es, reason: A gloss., find: ' desesperado,', replace: '' }
 - { in: gospel:Matth 27:6, language: es, reason: A gloss., find: ' del Templo', replace: '' }
 - in: gospel:Matth 27:8
@@ -1021,12 +1302,22 @@
   reason: A gloss.
   find: y así se llama hoy día
   replace: hasta hoy día
+- in: gospel:Matth 27:9
+  language: es
+  reason: Old spelling.
+  find: Profeta
+  replace: profeta
 - { in: gospel:Matth 27:11, language: es, reason: A gloss., find: ': lo soy', replace: '' }
 - in: gospel:Matth 27:12
   language: es
   reason: Old spelling.
   find: por mas
   replace: por más
+- in: gospel:Matth 27:12
+  language: es
+  reason: Old spelling.
+  find: Ancianos
+  replace: ancianos
 - { in: gospel:Matth 27:15, language: es, reason: A gloss., find: ' de la Pascua', replace: '' }
 - { in: gospel:Matth 27:17, language: es, reason: A gloss., find: ' o Mesías', replace: '' }
 - in: gospel:Matth 27:18
@@ -1039,6 +1330,11 @@
   reason: A gloss.
   find: ' los príncipes de los sacerdotes'
   replace: ''
+- in: gospel:Matth 27:20
+  language: es
+  reason: Old spelling.
+  find: Ancianos
+  replace: ancianos
 - { in: gospel:Matth 27:21, language: es, reason: A gloss., find: ' otra vez', replace: '' }
 - in: gospel:Matth 27:23
   language: es
@@ -1051,6 +1347,11 @@
   find: y poniéndole en el pórtico del pretorio o palacio de Pilato
   replace: en el pretorio
 - { in: gospel:Matth 27:27, language: es, reason: A gloss., find: ' o compañía', replace: '' }
+- in: gospel:Matth 27:27
+  language: es
+  reason: Now coarse in Mexico.
+  find: cogiendo
+  replace: tomando
 - { in: gospel:Matth 27:29, language: es, reason: A gloss., find: ' por cetro', replace: '' }
 - { in: gospel:Matth 27:31, language: es, reason: A gloss., find: ' así', replace: '' }
 - { in: gospel:Matth 27:32, language: es, reason: A gloss., find: ' de la ciudad', replace: '' }
@@ -1059,6 +1360,11 @@
   reason: A gloss.
   find: ' o de las calaveras'
   replace: ''
+- in: gospel:Matth 27:33
+  language: es
+  reason: Old spelling.
+  find: calvario
+  replace: Calvario
 - { in: gospel:Matth 27:34, language: es, reason: A gloss., find: allí le, replace: le }
 - { in: gospel:Matth 27:36, language: es, reason: A gloss., find: ' junto a él', replace: '' }
 - in: gospel:Matth 27:37
@@ -1072,6 +1378,16 @@
   find: Jesús el rey de los Judíos
   replace: Jesús, el rey de los judíos
 - { in: gospel:Matth 27:39, language: es, reason: A gloss., find: ' y escarnecían', replace: '' }
+- in: gospel:Matth 27:41
+  language: es
+  reason: Old spelling.
+  find: Escribas
+  replace: escribas
+- in: gospel:Matth 27:41
+  language: es
+  reason: Old spelling.
+  find: Ancianos
+  replace: ancianos
 - in: gospel:Matth 27:43
   language: es
   reason: A gloss.
@@ -1082,8 +1398,18 @@
   reason: Misprint.
   find: lama sabactani
   replace: ¿lama sabactani
+- in: gospel:Matth 27:48
+  language: es
+  reason: Now coarse in Mexico.
+  find: dábasela a chupar
+  replace: dábale a beber
 - { in: gospel:Matth 27:50, language: es, reason: A gloss., find: ' y sonora', replace: '' }
 - { in: gospel:Matth 27:54, language: es, reason: Misprint., find: hijo de, replace: Hijo de }
+- in: gospel:Matth 27:56
+  language: es
+  reason: Misprint.
+  find: María madre
+  replace: María, madre
 - { in: gospel:Matth 27:59, language: es, reason: A gloss., find: ' de Jesús', replace: '' }
 - in: gospel:Matth 27:60
   language: es

@@ -19,7 +19,11 @@
   reason: A gloss.
   find: Al oír esto Natanael, le
   replace: Natanael le
-- { in: gospel:Ioann 1:49, language: es, reason: A gloss., find: maestro mío, replace: maestro }
+- in: gospel:Ioann 1:49
+  language: es
+  reason: A gloss. Old spelling.
+  find: maestro mío
+  replace: Maestro
 - { in: gospel:Ioann 1:50, language: es, reason: A gloss., find: ' todavía', replace: '' }
 - { in: gospel:Ioann 1:51, language: es, reason: A gloss., find: ' algún día', replace: '' }
 - in: gospel:Ioann 1:51

@@ -193,7 +193,9 @@ ioann-6-1-15:
     respondit-ei: { verse: Ioann 6:7 }
     dicit-ei: { verse: Ioann 6:8 }
     est-puer: { verse: Ioann 6:9 }
-    dixit-ergo: { verse: Ioann 6:10 }
+    dixit-ergo:
+      verse: Ioann 6:10
+      pt: { reword: { pessoas: homens } }
     accepit-ergo: { verse: Ioann 6:11 }
     ut-autem: { verse: Ioann 6:12 }
     collegerunt-ergo: { verse: Ioann 6:13 }
@@ -250,7 +252,9 @@ ioann-7-14-31:
     si-circumcisionem: { verse: Ioann 7:23 }
     nolite-iudicare: { verse: Ioann 7:24 }
     dicebant-ergo: { verse: Ioann 7:25 }
-    et-ecce: { verse: Ioann 7:26 }
+    et-ecce:
+      verse: Ioann 7:26
+      pt: { reword: { senadores: príncipes } }
     sed-hunc: { verse: Ioann 7:27 }
     clamabat-ergo: { verse: Ioann 7:28 }
     ego-scio: { verse: Ioann 7:29 }
@@ -333,7 +337,8 @@ ioann-11-1-45:
     erat-quidam:
       verse: Ioann 11:1
       en: { starts: there was }
-      pt: { reword: { Estava pois: Estava } }
+      es: { reword: { Marta sus hermanas: Marta su hermana } }
+      pt: { reword: { Estava pois: Estava, suas irmãs: sua irmã } }
     maria-autem: { verse: Ioann 11:2 }
     miserunt-ergo: { verse: Ioann 11:3 }
     audiens-autem:
@@ -773,7 +778,9 @@ ioann-16-5-14:
     de-peccato-quidem: { verse: Ioann 16:9 }
     de-iustitia: { verse: Ioann 16:10 }
     de-iudicio: { verse: Ioann 16:11 }
-    adhuc-multa: { verse: Ioann 16:12 }
+    adhuc-multa:
+      verse: Ioann 16:12
+      es: { reword: { comprenderlas: sobrellevarlas } }
     cum-autem: { verse: Ioann 16:13 }
     ille-me: { verse: Ioann 16:14 }
 

@@ -90,6 +90,7 @@ luc-3-1-6:
     et-videbit:
       verse: Luc 3:6
       es: { reword: { al Salvador: la salvación } }
+      pt: { reword: { o Salvador enviado por Deus: a salvação de Deus } }
 
 luc-2-33-40:
   from: do:missa/Tempora/Nat1-0:Evangelium
@@ -106,10 +107,14 @@ luc-2-33-40:
     et-benedixit:
       verse: Luc 2:34
       pt: { reword: { salvação: ressurreição } }
-    et-tuam: { verse: Luc 2:35 }
+    et-tuam:
+      verse: Luc 2:35
+      pt: { reword: { será esta uma espada que: uma espada } }
     et-erat: { verse: Luc 2:36 }
     et-haec: { verse: Luc 2:37 }
-    et-haec-ipsa: { verse: Luc 2:38 }
+    et-haec-ipsa:
+      verse: Luc 2:38
+      pt: { reword: { a Deus: ao Senhor } }
     et-ut: { verse: Luc 2:39 }
     puer-autem: { verse: Luc 2:40 }
 
@@ -249,7 +254,9 @@ luc-15-11-32:
       en: { reword: { I am not worthy: I am not now worthy } }
     et-surgens: { verse: Luc 15:20 }
     dixitque-ei: { verse: Luc 15:21 }
-    dixit-autem: { verse: Luc 15:22 }
+    dixit-autem:
+      verse: Luc 15:22
+      pt: { reword: { Tirai depressa o seu: Trazei depressa o } }
     et-adducite: { verse: Luc 15:23 }
     quia-hic: { verse: Luc 15:24 }
     erat-autem: { verse: Luc 15:25 }
@@ -364,7 +371,9 @@ luc-24-13-35:
       pt: { starts: no mesmo, reword: { deles: dos discípulos de Jesus } }
     et-ipsi: { verse: Luc 24:14 }
     et-factum: { verse: Luc 24:15 }
-    oculi-autem: { verse: Luc 24:16 }
+    oculi-autem:
+      verse: Luc 24:16
+      es: { reword: { deslumbrados: impedidos } }
     et-ait: { verse: Luc 24:17 }
     et-respondens: { verse: Luc 24:18 }
     quibus-ille: { verse: Luc 24:19 }
@@ -410,7 +419,9 @@ luc-24-36-47:
     adhuc-autem: { verse: Luc 24:41 }
     at-illi: { verse: Luc 24:42 }
     et-cum-manducasset: { verse: Luc 24:43 }
-    et-dixit-ad: { verse: Luc 24:44 }
+    et-dixit-ad:
+      verse: Luc 24:44
+      pt: { reword: { 'Isto que vós estais vendo, é o que queriam dizer': São estas } }
     tunc-aperuit: { verse: Luc 24:45 }
     et-dixit-eis: { verse: Luc 24:46 }
     et-praedicari:
@@ -475,7 +486,9 @@ luc-13-6-17:
     dixit-autem: { verse: Luc 13:7 }
     at-ille: { verse: Luc 13:8 }
     et-si: { verse: Luc 13:9 }
-    erat-autem: { verse: Luc 13:10 }
+    erat-autem:
+      verse: Luc 13:10
+      en: { reword: { their sabbath: the sabbath } }
     et-ecce: { verse: Luc 13:11 }
     quam-cum: { verse: Luc 13:12 }
     et-imposuit: { verse: Luc 13:13 }
@@ -785,7 +798,9 @@ luc-21-9-19:
     trademini-autem:
       verse: Luc 21:16
       es: { reword: { a muchos: a algunos } }
-    et-eritis: { verse: Luc 21:17 }
+    et-eritis:
+      verse: Luc 21:17
+      es: { reword: { amor de mí: causa de mi nombre } }
     et-capillus: { verse: Luc 21:18 }
     in-patientia: { verse: Luc 21:19 }
 
@@ -963,7 +978,9 @@ luc-2-22-32:
     nunc-dimittis:
       verse: Luc 2:29
       es: { reword: { sacas: despides } }
-    quia-viderunt: { verse: Luc 2:30 }
+    quia-viderunt:
+      verse: Luc 2:30
+      pt: { reword: { Salvador que tu nos deste: teu Salvador } }
     quod-parasti: { verse: Luc 2:31 }
     lumen-ad: { verse: Luc 2:32 }
 
@@ -1159,7 +1176,9 @@ luc-1-57-68:
       en: { starts: Elizabeth }
       es: { starts: le llegó }
       pt: { starts: a Isabel }
-    et-audierunt: { verse: Luc 1:58 }
+    et-audierunt:
+      verse: Luc 1:58
+      es: { reword: { que Dios: que el Señor } }
     et-factum: { verse: Luc 1:59 }
     et-respondens: { verse: Luc 1:60 }
     et-dixerunt: { verse: Luc 1:61 }

@@ -184,9 +184,13 @@ marc-10-13-21:
     et-complexans: { verse: Marc 10:16 }
     et-cum: { verse: Marc 10:17 }
     iesus-autem: { verse: Marc 10:18 }
-    praecepta-nosti: { verse: Marc 10:19 }
+    praecepta-nosti:
+      verse: Marc 10:19
+      es: { reword: { hacer mal a nadie: defraudar } }
     at-ille: { verse: Marc 10:20 }
-    iesus-autem-intuitus: { verse: Marc 10:21 }
+    iesus-autem-intuitus:
+      verse: Marc 10:21
+      pt: { reword: { lhe mostrou agrado: o amou } }
 
 marc-10-15-21:
   from: do:missa/Sancti/07-05:Evangelium
@@ -207,9 +211,13 @@ marc-10-15-21:
       pt: { reword: { abraçando-os: abraçando os pequeninos } }
     et-cum: { verse: Marc 10:17 }
     iesus-autem: { verse: Marc 10:18 }
-    praecepta-nosti: { verse: Marc 10:19 }
+    praecepta-nosti:
+      verse: Marc 10:19
+      es: { reword: { hacer mal a nadie: defraudar } }
     at-ille: { verse: Marc 10:20 }
-    iesus-autem-intuitus: { verse: Marc 10:21 }
+    iesus-autem-intuitus:
+      verse: Marc 10:21
+      pt: { reword: { lhe mostrou agrado: o amou } }
 
 marc-13-33-37:
   from: do:missa/Sancti/08-07o:Evangelium
@@ -254,7 +262,9 @@ marc-6-17-29:
       pt: { starts: 'Herodes, como' }
     dicebat-enim: { verse: Marc 6:18 }
     herodias-autem: { verse: Marc 6:19 }
-    herodes-enim: { verse: Marc 6:20 }
+    herodes-enim:
+      verse: Marc 6:20
+      es: { reword: { y miraba con respeto: y le custodiaba } }
     et-cum: { verse: Marc 6:21 }
     cumque-introisset: { verse: Marc 6:22 }
     et-iuravit: { verse: Marc 6:23 }

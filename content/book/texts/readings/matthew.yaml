@@ -302,7 +302,9 @@ matth-15-21-28:
     ipse-autem: { verse: Matth 15:24 }
     at-illa: { verse: Matth 15:25 }
     qui-respondens: { verse: Matth 15:26 }
-    at-illa-dixit: { verse: Matth 15:27 }
+    at-illa-dixit:
+      verse: Matth 15:27
+      es: { reword: { pero los perritos: pero también los perritos } }
     tunc-respondens: { verse: Matth 15:28 }
 
 matth-17-1-9:
@@ -548,7 +550,7 @@ matth-22-34-46:
         - 'The Pharisees came to Jesus: and'
         - { starts: one of them }
       es:
-        - Se acercaron a Jesús los Fariseos; y
+        - Se acercaron a Jesús los fariseos; y
         - { starts: uno de ellos }
       pt:
         - 'Os fariseus chegaram-se a Jesus: e'
@@ -641,7 +643,7 @@ matth-22-15-21:
     abeuntes-pharisaei:
       verse: Matth 22:15
       en: { starts: the Pharisees, reword: { ensnare him: ensnare Jesus } }
-      es: { starts: los Fariseos, reword: { sorprenderle: sorprender a Jesús } }
+      es: { starts: los fariseos, reword: { sorprenderle: sorprender a Jesús } }
       pt: { starts: retirando, reword: { o surpreenderiam: surpreenderiam a Jesus } }
     et-mittunt: { verse: Matth 22:16 }
     dic-ergo: { verse: Matth 22:17 }
@@ -744,7 +746,9 @@ matth-16-13-19:
     at-illi: { verse: Matth 16:14 }
     dicit-illis: { verse: Matth 16:15 }
     respondens-simon: { verse: Matth 16:16 }
-    respondens-autem: { verse: Matth 16:17 }
+    respondens-autem:
+      verse: Matth 16:17
+      pt: { reword: { filho de João: filho de Jonas } }
     et-ego: { verse: Matth 16:18 }
     et-tibi: { verse: Matth 16:19 }
 

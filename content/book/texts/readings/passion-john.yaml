@@ -550,7 +550,10 @@ ioann-18-1-40:
       en: { starts: We have }
       es: { starts: No tenemos }
       pt: { starts: Nós não }
-    tunc-ergo-tradidit: { verse: Ioann 19:16, mark: narrator }
+    tunc-ergo-tradidit:
+      verse: Ioann 19:16
+      mark: narrator
+      pt: { reword: { Então porém: 'Então, pois,' } }
     et-baiulans: { verse: Ioann 19:17 }
     ubi-crucifixerunt: { verse: Ioann 19:18 }
     scripsit-autem: { verse: Ioann 19:19 }
@@ -565,7 +568,7 @@ ioann-18-1-40:
       mark: others
       en: { starts: Write not }
       es: { starts: No has }
-      pt: { starts: Não escrevas }
+      pt: { starts: Não escrevas, reword: { ele diz: ele disse } }
     respondit-pilatus-2:
       verse: Ioann 19:22
       mark: narrator

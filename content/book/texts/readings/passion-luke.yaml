@@ -252,13 +252,13 @@ luc-22-39-71:
       verse: Luc 22:71
       mark: narrator
       en: { before: What need }
-      es: { before: ¿Qué necesitamos }
+      es: { before: ¿Para qué necesitamos }
       pt: { before: Que mais }
     quid-adhuc:
       verse: Luc 22:71
       mark: others
       en: { starts: What need }
-      es: { starts: ¿Qué necesitamos }
+      es: { starts: ¿Para qué necesitamos }
       pt: { starts: Que mais }
     et-surgens: { verse: Luc 23:1, mark: narrator }
     coeperunt-autem:
@@ -521,7 +521,9 @@ luc-22-39-71:
       es: { starts: Verdaderamente }
       pt: { starts: Na verdade }
     et-omnis: { verse: Luc 23:48, mark: narrator }
-    stabant-autem-omnes: { verse: Luc 23:49 }
+    stabant-autem-omnes:
+      verse: Luc 23:49
+      pt: { reword: { lá de parte: de longe } }
     et-ecce:
       verse: Luc 23:50
       es: { before: oriundo }

@@ -83,7 +83,10 @@ matth-26-36-75:
       es: { starts: Dormid }
       pt: { starts: Dormi já }
     surgite-eamus: { verse: Matth 26:46 }
-    adhuc-eo: { verse: Matth 26:47, mark: narrator }
+    adhuc-eo:
+      verse: Matth 26:47
+      mark: narrator
+      pt: { reword: { que eram os ministros enviados: enviada } }
     qui-autem:
       verse: Matth 26:48
       en: { before: Whomsoever }
@@ -556,7 +559,9 @@ matth-26-36-75:
       pt: { starts: 'Ah, tu' }
     similiter-et: { verse: Matth 27:41, mark: narrator }
     alios-salvos: { verse: Matth 27:42, mark: others }
-    confidit-in: { verse: Matth 27:43 }
+    confidit-in:
+      verse: Matth 27:43
+      pt: { reword: { 'Eu, pois, sou': Eu sou } }
     idipsum-autem: { verse: Matth 27:44, mark: narrator }
     a-sexta: { verse: Matth 27:45 }
     et-circa:

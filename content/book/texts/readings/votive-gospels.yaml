@@ -75,8 +75,10 @@ ioann-19-28-35:
       verse: Ioann 19:28
       en: { starts: Jesus }
       es: { starts: sabiendo }
-      pt: { starts: sabendo, reword: { 'uma palavra, que ainda restava da': a } }
-    vas-ergo: { verse: Ioann 19:29 }
+      pt: { starts: sabendo }
+    vas-ergo:
+      verse: Ioann 19:29
+      es: { reword: { envolviéndola a: envolviéndola en } }
     cum-ergo:
       verse: Ioann 19:30
       es: { reword: { chupó: tomó } }
@@ -134,7 +136,9 @@ ioann-1-35-51:
     erat-autem: { verse: Ioann 1:40 }
     invenit-hic: { verse: Ioann 1:41 }
     et-adduxit: { verse: Ioann 1:42 }
-    in-crastinum: { verse: Ioann 1:43 }
+    in-crastinum:
+      verse: Ioann 1:43
+      pt: { reword: { achou lá: achou } }
     erat-autem-philippus: { verse: Ioann 1:44 }
     invenit-philippus: { verse: Ioann 1:45 }
     et-dixit: { verse: Ioann 1:46 }
@@ -267,7 +271,9 @@ luc-21-34-36:
       es: { reword: { Velad pues: Velad } }
       pt: { reword: { Velai pois: Velai } }
     tamquam-laqueus: { verse: Luc 21:35 }
-    vigilate-itaque: { verse: Luc 21:36 }
+    vigilate-itaque:
+      verse: Luc 21:36
+      pt: { reword: { apresentardes com confiança: apresentardes } }
 
 marc-11-22-26:
   from: tf:missal/votivas/qualquernecessidade:7
@@ -293,7 +299,11 @@ ioann-11-21-27:
   citation: Ioann 11:21-27
   opening: in-illo-tempore
   rows:
-    dixit-martha: { verse: Ioann 11:21 }
+    dixit-martha:
+      verse: Ioann 11:21
+      en: { reword: { Martha therefore: Martha } }
+      es: { reword: { Dijo pues: Dijo } }
+      pt: { reword: { Disse então: Disse } }
     sed-et: { verse: Ioann 11:22 }
     dicit-illi: { verse: Ioann 11:23 }
     dicit-ei: { verse: Ioann 11:24 }
@@ -308,7 +318,11 @@ matth-19-3-6:
   citation: Matth 19:3-6
   opening: in-illo-tempore
   rows:
-    accesserunt-ad: { verse: Matth 19:3 }
+    accesserunt-ad:
+      verse: Matth 19:3
+      en: { starts: there came, reword: { to him: to Jesus } }
+      es: { starts: se llegaron, reword: { a él: a Jesús } }
+      pt: { starts: chegaram-se, reword: { a ele: a Jesus } }
     qui-respondens: { verse: Matth 19:4 }
     propter-hoc: { verse: Matth 19:5 }
     itaque-iam: { verse: Matth 19:6 }
@@ -320,7 +334,11 @@ luc-10-29-37:
   citation: Luc 10:29-37
   opening: in-illo-tempore
   rows:
-    legisperitus-quidam: { verse: Luc 10:29 }
+    legisperitus-quidam:
+      verse: Luc 10:29
+      en: { reword: { But he: 'A certain lawyer,' } }
+      es: { reword: { Mas él: Un doctor de la Ley } }
+      pt: { reword: { Mas ele: Um doutor da lei } }
     suscipiens-autem: { verse: Luc 10:30 }
     accidit-autem: { verse: Luc 10:31 }
     similiter-et: { verse: Luc 10:32 }
@@ -337,11 +355,19 @@ luc-22-15-20:
   citation: Luc 22:15-20
   opening: dixit-iesus-discipulis-suis
   rows:
-    desiderio-desideravi: { verse: Luc 22:15 }
+    desiderio-desideravi:
+      verse: Luc 22:15
+      en: { starts: With desire }
+      es: { starts: Ardientemente }
+      pt: { starts: Tenho desejado }
     dico-enim: { verse: Luc 22:16 }
-    et-accepto: { verse: Luc 22:17 }
+    et-accepto:
+      verse: Luc 22:17
+      es: { reword: { distribuidle: distribuidlo } }
     dico-enim-vobis: { verse: Luc 22:18 }
-    et-accepto-pane: { verse: Luc 22:19 }
+    et-accepto-pane:
+      verse: Luc 22:19
+      es: { reword: { 'le partió, y diósele': 'lo partió, y se lo dio' } }
     similiter-et: { verse: Luc 22:20 }
 
 ioann-3-1-15:
@@ -351,7 +377,10 @@ ioann-3-1-15:
   citation: Ioann 3:1-15
   opening: in-illo-tempore
   rows:
-    erat-homo: { verse: Ioann 3:1 }
+    erat-homo:
+      verse: Ioann 3:1
+      en: { starts: there was }
+      pt: { starts: havia um }
     hic-venit: { verse: Ioann 3:2 }
     respondit-iesus: { verse: Ioann 3:3 }
     dicit-ad: { verse: Ioann 3:4 }

@@ -415,6 +415,21 @@
   reason: Misprint.
   find: Qui male díxerit patri
   replace: Qui maledíxerit patri
+- in: do:missa/Sancti/03-18:Evangelium
+  language: la
+  reason: Misprint.
+  find: super Dominum suum
+  replace: super dóminum suum
+- in: do:missa/Sancti/09-09n:Evangelium
+  language: la
+  reason: The accent of the ablative.
+  find: éadem via
+  replace: eádem via
+- in: do:missa/Tempora/Quad3-0:Evangelium
+  language: la
+  reason: The accent of the present tense.
+  find: invénit eam
+  replace: ínvenit eam
 - in: do:missa/Tempora/Quad4-1:Lectio
   language: la
   reason: Misprint.
