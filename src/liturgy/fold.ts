@@ -11,3 +11,5 @@ export function fold(text: string): string {
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 }
+
+export const wordsOf = (text: string): string[] => fold(text).split(' ').filter(Boolean);
