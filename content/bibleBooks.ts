@@ -15,10 +15,10 @@ type BibleBook = v.InferOutput<typeof BookEntry>;
 
 const keyOf = (name: string): string => fold(name).replace(/[\s.]/g, '');
 
+export const BIBLE_BOOKS = readYaml(join(BOOK, 'bible-books.yaml'), v.array(BookEntry));
+
 const BOOKS = new Map(
-  readYaml(join(BOOK, 'bible-books.yaml'), v.array(BookEntry)).flatMap((book) =>
-    [book.la, book.en, ...book.also].map((name) => [keyOf(name), book] as const),
-  ),
+  BIBLE_BOOKS.flatMap((book) => [book.la, book.en, ...book.also].map((name) => [keyOf(name), book] as const)),
 );
 
 export const bookNamed = (name: string): BibleBook | undefined => BOOKS.get(keyOf(name));

@@ -5,7 +5,7 @@ import { dirname, join } from 'node:path';
 import { filesIn, projectPath } from './files';
 import { fingerprint, hashOfContents } from './fingerprint';
 import { removeLeftovers } from './partial';
-import { CONTENT, DATABASE, FETCHED_SOURCES, INCOMPLETE_DATABASE, manifestOf, MIRROR, PROJECT } from './paths';
+import { CONTENT, DATABASE, FETCHED_SOURCES, INCOMPLETE_DATABASE, LITURGY, manifestOf, MIRROR, PROJECT } from './paths';
 import pins from './pins.json';
 import { locateSources, type Sources } from './sources/locate';
 import { noticeOf } from './sources/notice';
@@ -33,7 +33,7 @@ export async function buildContent(report: (news: string) => void): Promise<stri
   mkdirSync(dirname(database), { recursive: true });
   removeLeftovers(dirname(database));
 
-  const folders = [...compact(Object.values(sources)).sort(), CONTENT];
+  const folders = [...compact(Object.values(sources)).sort(), CONTENT, LITURGY];
   const inputs = fingerprint([...folders.flatMap(filesIn), join(PROJECT, 'package-lock.json')]);
   if (!isBuiltFrom(database, inputs)) {
     // Loaded only now, so that a build with nothing to do does not wait for the importers and their libraries.

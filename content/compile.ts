@@ -12,6 +12,7 @@ import { composeHours } from './hours';
 import type { Passage } from './passage';
 import { BOOK, CONTENT } from './paths';
 import { composePropers } from './propers';
+import { piecesOf } from './search/pieces';
 import type { Sources } from './sources/locate';
 import { noticeOf } from './sources/notice';
 import { openTexts } from './texts';
@@ -44,6 +45,7 @@ export function compile(sources: Sources, databaseFile: string): number {
   writeDatabase(databaseFile, {
     passages,
     format1Rows,
+    searched: piecesOf(passages),
     notice: noticeOf(sources),
     credits: loadCredits(join(CONTENT, 'credits'), passages),
   });

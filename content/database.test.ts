@@ -5,7 +5,7 @@ import { scratchFolder } from '../test/scratchFolder';
 import { writeDatabase } from './database';
 import { openDatabase } from './openDatabase';
 
-const contentsOf = (...passages) => ({ passages, format1Rows: [], credits: { texts: [], sources: [] } });
+const contentsOf = (...passages) => ({ passages, format1Rows: [], searched: [], credits: { texts: [], sources: [] } });
 const passage = (key) => ({ key, rows: [{ id: 'amen', style: 'people', la: 'Amen.' }] });
 
 it('stores once a passage that two keys share', async () => {

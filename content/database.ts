@@ -6,6 +6,8 @@ import type { Credits } from '../src/services/content/readCredits';
 import type { Recut } from './format1Rows';
 import { partialOf } from './partial';
 import type { Passage } from './passage';
+import { writeSearchIndex } from './search';
+import type { FilledPiece } from './search/pieces';
 
 // Many Masses share a passage, so its rows are stored once, as a body that each of their keys points to.
 const SCHEMA = `
@@ -20,6 +22,7 @@ interface Contents {
   passages: readonly Passage[];
   format1Rows: readonly Recut[];
   credits: Credits;
+  searched: readonly FilledPiece[];
   /** What the build lacks, if it is not whole. */
   notice?: Translations;
 }
@@ -38,7 +41,7 @@ function insertPassages(database: Database, passages: readonly Passage[]): void 
   }
 }
 
-function fill(database: Database, { passages, format1Rows, credits, notice }: Contents): void {
+function fill(database: Database, { passages, format1Rows, credits, searched, notice }: Contents): void {
   // A reading in four languages is longer than the default page, and would be chained across several.
   database.exec(`PRAGMA page_size = 32768; BEGIN; ${SCHEMA}`);
   insertPassages(database, passages);
@@ -48,6 +51,7 @@ function fill(database: Database, { passages, format1Rows, credits, notice }: Co
   }
   database.run('INSERT INTO credits VALUES (?)', [JSON.stringify(credits)]);
   if (notice) database.run('INSERT INTO notice VALUES (?)', [JSON.stringify(notice)]);
+  writeSearchIndex(database, searched);
   database.exec('COMMIT; VACUUM');
 }
 

@@ -3,6 +3,8 @@ import { join } from 'node:path';
 export const PROJECT = join(__dirname, '..');
 export const CONTENT = join(PROJECT, 'content');
 export const BOOK = join(CONTENT, 'book');
+/** The search index follows the outlines, so the database depends on this code too. */
+export const LITURGY = join(PROJECT, 'src/liturgy');
 export const DATABASE = join(PROJECT, 'assets/content.db');
 /** A build that lacks an upstream goes here, where the release entry cannot pick it up. */
 export const INCOMPLETE_DATABASE = join(PROJECT, '.cache/incomplete/content.db');

@@ -21,7 +21,7 @@ afterEach(() => {
 function assetSaying(la) {
   const file = join(scratchFolder(), 'asset.db');
   const passages = [{ key: 'prayer', rows: [{ id: 'row', style: 'priest', la }] }];
-  writeDatabase(file, { passages, format1Rows: [], credits: { texts: [], sources: [] } });
+  writeDatabase(file, { passages, format1Rows: [], searched: [], credits: { texts: [], sources: [] } });
   return readFileSync(file);
 }
 

@@ -4,7 +4,7 @@ import type { CopyFolder } from './cacheFolder';
 import { DiskFullError, type Content } from './database';
 
 /** Android unpacks the asset before copying it, so a first read needs room for the database twice over. */
-const BYTES_NEEDED = 32_000_000;
+const BYTES_NEEDED = 40_000_000;
 
 interface Bundle {
   asset: number;
