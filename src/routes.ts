@@ -37,6 +37,7 @@ export type StackRoutes = TextRoutes & {
   hours: undefined;
   marian: undefined;
   'day-picker': { date: CivilDate };
+  search: undefined;
   sources: undefined;
   legal: { page: (typeof LEGAL_PAGES)[number] };
 };

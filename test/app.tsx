@@ -53,6 +53,13 @@ export async function tap(name, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
+/** Opens Search from Home, and types into it. */
+export async function searchFor(typed) {
+  await tap('A feast, a prayer, some words');
+  const field = await screen.findByRole('searchbox');
+  await act(async () => fireEvent.changeText(field, typed));
+}
+
 /** Waits for the reader to show its text. */
 export const textOpens = () => screen.findByTestId('text');
 

@@ -9,12 +9,13 @@ function rowOf(key) {
 export function contentOf(passages, format1Rows = {}, notice = undefined) {
   const found = (key, rows) => (rows ? [{ key, rows: JSON.stringify(rows) }] : []);
   const database = {
-    getAllAsync: async (sql, keys) =>
-      notice && sql.includes('notice')
-        ? [{ json: JSON.stringify(notice) }]
-        : keys.flatMap((key) =>
-            found(key, sql.includes('format1_rows') ? format1Rows[key] : (passages[key] ?? [rowOf(key)])),
-          ),
+    async getAllAsync(sql, keys) {
+      if (sql.includes('search_')) return [];
+      if (notice && sql.includes('notice')) return [{ json: JSON.stringify(notice) }];
+      return keys.flatMap((key) =>
+        found(key, sql.includes('format1_rows') ? format1Rows[key] : (passages[key] ?? [rowOf(key)])),
+      );
+    },
   };
   return { read: (query) => query(database) };
 }

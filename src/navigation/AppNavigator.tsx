@@ -24,6 +24,7 @@ import { OrderOfMassScreen } from '../features/ordinary-form/screens/OrderOfMass
 import { OrdinaryFormScreen } from '../features/ordinary-form/screens/OrdinaryFormScreen';
 import { MysteriesScreen } from '../features/rosary/screens/MysteriesScreen';
 import { RosaryScreen } from '../features/rosary/screens/RosaryScreen';
+import { SearchScreen } from '../features/search/screens/SearchScreen';
 import { SourcesScreen } from '../features/settings/screens/SourcesScreen';
 import { StationsScreen } from '../features/stations/screens/StationsScreen';
 import { Gate } from '../features/subscription/components/Gate';
@@ -81,6 +82,7 @@ export function AppNavigator() {
           )}
         >
           <Stack.Screen name="latin-mass" getComponent={() => LatinMassScreen} />
+          <Stack.Screen name="search" getComponent={() => SearchScreen} />
           <Stack.Screen name="hours" getComponent={() => HoursScreen} />
           <Stack.Screen name="little-office" getComponent={() => LittleOfficeScreen} />
           <Stack.Screen name="sunday-office" getComponent={() => SundayOfficeScreen} />

@@ -9,6 +9,7 @@ import { hoursScenes } from './hours';
 import { massesScenes } from './masses';
 import { ordinaryFormScenes } from './ordinaryForm';
 import { readerScenes } from './reader';
+import { searchScenes } from './search';
 import { subscriptionScenes } from './subscription';
 
 export const SCENES: Scenes = {
@@ -19,6 +20,7 @@ export const SCENES: Scenes = {
   ...ordinaryFormScenes,
   ...devotionsScenes,
   ...hoursScenes,
+  ...searchScenes,
 };
 
 /** Long enough for a sheet to fade in and a list to settle. */

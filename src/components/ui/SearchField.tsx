@@ -43,7 +43,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         autoCorrect={false}
         clearButtonMode="while-editing"
         enterKeyHint="search"
-        style={[styles.field, { fontSize, color: ink, backgroundColor: card, borderColor: gold }]}
+        style={[styles.field, { fontSize, color: ink, backgroundColor: card, borderColor: gold, outlineColor: gold }]}
       />
       <Lens />
     </View>

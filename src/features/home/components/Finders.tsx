@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/ui/Icon';
+import { SearchButton } from '../../../components/ui/SearchField';
 import { Touchable } from '../../../components/ui/Touchable';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { usePalette } from '../../../contexts/ThemeContext';
@@ -15,6 +16,9 @@ export function Finders({ today }: { today: CivilDate }) {
   const navigation = useNavigation();
   return (
     <View style={styles.finders}>
+      <View style={styles.search}>
+        <SearchButton label={t('search.field')} onPress={() => navigation.navigate('search')} />
+      </View>
       <Touchable
         aria-label={t('home.calendar')}
         onPress={() => navigation.navigate('day-picker', { date: today })}
@@ -27,6 +31,7 @@ export function Finders({ today }: { today: CivilDate }) {
 }
 
 const styles = StyleSheet.create({
-  finders: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACE.sm },
+  finders: { flexDirection: 'row', gap: SPACE.sm },
+  search: { flex: 1 },
   calendar: { width: 50, minHeight: 48, alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.lg },
 });

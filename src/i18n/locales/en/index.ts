@@ -4,6 +4,7 @@ import guide from './guide.json';
 import hours from './hours.json';
 import legal from './legal.json';
 import ordinaryForm from './ordinaryForm.json';
+import search from './search.json';
 import subscription from './subscription.json';
 
-export const en = { ...app, devotions, guide, hours, legal, ordinaryForm, subscription };
+export const en = { ...app, devotions, guide, hours, legal, ordinaryForm, search, subscription };
