@@ -75,6 +75,11 @@
   reason: As in the Lisbon printing.
   find: rebanho.
   replace: rebanho com uma virtude sincera.
+- in: bible:1 Petr 5:3
+  language: pt
+  reason: As in the Lisbon printing.
+  find: herança do Senhor
+  replace: clerezia
 - in: bible:1 Petr 5:5
   language: pt
   reason: The Latin has senioribus.

@@ -82,6 +82,11 @@
   replace: perdição,
 - { in: bible:2 Thess 2:3, language: pt, reason: Misprint., find: antés, replace: antes }
 - { in: bible:2 Thess 2:4, language: pt, reason: Misprint., find: Aquele, replace: aquele }
+- in: bible:2 Thess 2:7
+  language: pt
+  reason: As in the Lisbon printing.
+  find: se opera
+  replace: se obra
 - in: bible:2 Tim 2:2
   language: pt
   reason: Misprint.
@@ -347,6 +352,16 @@
   reason: The word is now coarse in Brazil.
   find: não pares
   replace: não dás à luz
+- in: bible:Gal 4:30
+  language: pt
+  reason: As in the Lisbon printing.
+  find: Mas o que
+  replace: Mas que é o que
+- in: bible:Gal 5:20
+  language: pt
+  reason: As in the Lisbon printing.
+  find: envenenamentos
+  replace: empeçonhamentos
 - in: bible:Gal 5:21
   language: pt
   reason: As in the Lisbon printing.

@@ -33,6 +33,7 @@ cœc-: cæc-
 cœl-: cæl-
 cœna-: cena-
 cœnæ: cenæ
+cœnávit: cenávit
 -úmdem: -úndem
 evæ: hevæ
 extin-: exstin-

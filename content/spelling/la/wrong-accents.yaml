@@ -35,6 +35,7 @@ fámilia: família
 fámiliam: famíliam
 félicis: felícis
 féstinat: festínat
+frigóre: frígore
 háberent: habérent
 háberet: habéret
 hæc eádem: hæc éadem
@@ -87,6 +88,7 @@ reddíta: réddita
 rédemit: redémit
 respóndere: respondére
 robóre: róbore
+sol non occídat: sol non óccidat
 sǽculáribus: sæculáribus
 sicúti: sícuti
 Sínite utráque: Sínite útraque

@@ -499,7 +499,7 @@ act-9-1-22:
       es: 'Y el Señor a él: Levántate y ve a la calle que se llama Recta, y busca en casa de Judas a uno de Tarso llamado Saulo; porque he aquí que está orando.'
     et-vidit:
       verse: Act 9:12
-      es: Y vio Saulo a un hombre llamado Ananías, que entraba y le imponía las manos para que recobrara la vista.
+      es: (Y vio a un hombre llamado Ananías, que entraba y le imponía las manos para que recobrara la vista).
     respondit-autem:
       verse: Act 9:13
       es: 'Respondió Ananías: Señor, he oído a muchos decir de este hombre cuántos males ha hecho a tus santos en Jerusalén;'

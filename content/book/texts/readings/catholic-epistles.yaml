@@ -117,7 +117,7 @@
       es: Él no cometió pecado, ni se halló engaño en su boca;
     qui-cum:
       verse: 1 Petr 2:23
-      es: cuando le maldecían, no maldecía; cuando padecía, no amenazaba, sino que se entregaba al que le juzgaba injustamente.
+      es: cuando lo maldecían, no maldecía; cuando padecía, no amenazaba, sino que se entregaba al que lo juzgaba injustamente.
     qui-peccata:
       verse: 1 Petr 2:24
       es: Él mismo llevó nuestros pecados en su cuerpo sobre el madero, para que, muertos a los pecados, vivamos para la justicia; por sus llagas fuisteis sanados.
@@ -450,7 +450,7 @@ iac-1-12-18:
   rows:
     beatus-vir:
       verse: Iac 1:12
-      es: Bienaventurado el hombre que soporta la tentación, porque, una vez probado, recibirá la corona de la vida, que Dios prometió a los que le aman.
+      es: Bienaventurado el hombre que soporta la tentación, porque, una vez probado, recibirá la corona de la vida, que Dios prometió a los que lo aman.
     nemo-cum:
       verse: Iac 1:13
       es: Nadie, cuando es tentado, diga que es tentado por Dios; porque Dios no es tentador para el mal, y Él no tienta a nadie.
@@ -677,7 +677,7 @@ iud-1-17-21:
       pt: { starts: não vos }
     accipiens-enim:
       verse: 2 Petr 1:17
-      es: 'Porque recibió de Dios Padre honor y gloria, cuando desde la gloria magnífica descendió a Él esta voz: Este es mi Hijo amado, en quien me he complacido; escuchadle.'
+      es: 'Porque recibió de Dios Padre honor y gloria, cuando desde la gloria magnífica descendió a Él esta voz: Este es mi Hijo amado, en quien me he complacido; escuchadlo.'
     et-hanc:
       verse: 2 Petr 1:18
       es: Y nosotros oímos esta voz venida del cielo, cuando estábamos con Él en el monte santo.
@@ -726,7 +726,7 @@ iac-1-2-12:
       es: pues salió el sol con su ardor y secó el heno, y cayó su flor, y pereció la hermosura de su aspecto; así también se marchitará el rico en sus caminos.
     beatus-vir:
       verse: Iac 1:12
-      es: Bienaventurado el hombre que soporta la tentación, porque, una vez probado, recibirá la corona de la vida, que Dios prometió a los que le aman.
+      es: Bienaventurado el hombre que soporta la tentación, porque, una vez probado, recibirá la corona de la vida, que Dios prometió a los que lo aman.
 
 iac-2-12-17:
   from: do:missa/Sancti/10-20:Lectio

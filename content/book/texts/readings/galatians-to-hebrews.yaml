@@ -761,7 +761,7 @@ philipp-1-6-11:
     confidimus-in:
       verse: Philipp 1:6
       en: { reword: { Being confident of this very thing: We are confident in the Lord Jesus } }
-      es: Confiamos en el Señor Jesús que el que comenzó en vosotros la obra buena la llevará a término hasta el día de Cristo Jesús.
+      es: Tenemos en el Señor Jesús la confianza de que el que comenzó en vosotros la obra buena la llevará a término hasta el día de Cristo Jesús.
       pt: { reword: { 'Tendo por certo isto mesmo,': Confiamos no Senhor Jesus } }
     sicut-est:
       verse: Philipp 1:7
@@ -1383,7 +1383,7 @@ gal-1-11-20:
       es: predica la palabra, insiste a tiempo y a destiempo; reprende, ruega, increpa con toda paciencia y doctrina.
     erit-enim:
       verse: 2 Tim 4:3
-      es: Porque vendrá un tiempo en que no soportarán la sana doctrina, sino que, con comezón de oír, se amontonarán maestros conforme a sus deseos,
+      es: Porque vendrá un tiempo en que no soportarán la sana doctrina, sino que, con comezón de oír, acumularán para sí maestros conforme a sus deseos,
     et-a:
       verse: 2 Tim 4:4
       es: y apartarán el oído de la verdad, y se volverán a las fábulas.
@@ -1584,6 +1584,7 @@ ephes-3-8-9:
     et-illuminare:
       verse: Ephes 3:9
       es: e iluminar a todos sobre cuál es la dispensación del misterio escondido desde los siglos en Dios, que creó todas las cosas;
+      pt: { reword: { 'criou,': criou. } }
     huius-rei:
       verse: Ephes 3:14
       es: Por esta causa doblo mis rodillas ante el Padre de nuestro Señor Jesucristo,
@@ -1777,7 +1778,7 @@ hebr-1-1-2:
       en:
         - { from: bible:Hebr 1:1, starts: last of all }
         - { from: bible:Hebr 1:2, reword: { In these: in these } }
-      es: últimamente, en estos días, nos ha hablado por el Hijo, a quien constituyó heredero de todas las cosas, por quien hizo también los siglos;
+      es: por último, en estos días, nos ha hablado por el Hijo, a quien constituyó heredero de todas las cosas, por quien hizo también los siglos;
 
 philipp-2-5-7:
   from: do:horas/Sancti/05-03:Capitulum Laudes
@@ -1790,7 +1791,7 @@ philipp-2-5-7:
       es: Tened, pues, en vosotros el mismo sentir que hubo en Cristo Jesús,
     qui-cum:
       verse: Philipp 2:6
-      es: el cual, siendo de forma divina, no consideró usurpación el ser igual a Dios,
+      es: el cual, existiendo en forma de Dios, no consideró usurpación el ser igual a Dios,
     sed-semetipsum:
       verse: Philipp 2:7
       es: sino que se anonadó a sí mismo, tomando forma de siervo, hecho semejante a los hombres, y hallado en su porte como hombre.
@@ -1891,7 +1892,7 @@ tit-2-11-12:
       pt: { starts: a graça }
     erudiens-nos:
       verse: Tit 2:12
-      es: enseñándonos a que, renunciando a la impiedad y a los deseos mundanos, vivamos sobria, justa y piadosamente en este mundo,
+      es: enseñándonos que, renunciando a la impiedad y a los deseos mundanos, vivamos sobria, justa y piadosamente en este mundo,
 
 hebr-9-11-12:
   from: do:horas/Tempora/Quad5-0:Capitulum Laudes

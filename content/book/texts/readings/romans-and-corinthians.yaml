@@ -289,7 +289,7 @@ rom-13-8-10:
       es: El Dios y Padre de nuestro Señor Jesucristo, que es bendito por los siglos, sabe que no miento.
     damasci-praepositus:
       verse: 2 Cor 11:32
-      es: En Damasco, el gobernador de la nación por el rey Aretas tenía vigilada la ciudad de los damascenos para prenderme;
+      es: En Damasco, el gobernador de la nación puesto por el rey Aretas tenía vigilada la ciudad de los damascenos para prenderme;
     et-per:
       verse: 2 Cor 11:33
       es: y por una ventana fui descolgado en una cesta por el muro, y así escapé de sus manos.
@@ -410,7 +410,7 @@ rom-13-8-10:
 
 1-cor-11-20-32:
   from: do:missa/Tempora/Quad6-4:Lectio
-  checksum: qiadguck
+  checksum: luybktis
   title: corinth
   citation: 1 Cor 11:20-32
   opening: fratres

@@ -751,7 +751,7 @@ propter-quod-et-deus:
 
 dominus-iesus-postquam:
   from: do:missa/Tempora/Quad6-4:Communio
-  checksum: ndaxhieh
+  checksum: sawldact
   rows:
     dominus-iesus:
       en: 'The Lord Jesus, after He had supped with His disciples, washed their feet, and said to them: Do you know what I, your Lord and Master, have done to you? I have given you an example, that you also may do likewise.'
