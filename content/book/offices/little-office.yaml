@@ -201,7 +201,7 @@ little-office-christmas:
   vespers/versicle: [diffusa-est-gratia-tuis, propterea-benedixit-te-deus]
 
 little-office-paschaltide:
-  compline/canticle-antiphon: { text: regina-caeli-laetare, alleluias: 1 }
+  compline/canticle-antiphon: { text: regina-caeli-laetare-meruisti, alleluias: 0 }
   compline/chapter: eccli-24-24
   compline/collect: beatae-et-gloriosae
   compline/hymn: memento-rerum-conditor
@@ -211,7 +211,7 @@ little-office-paschaltide:
   lauds/antiphon-3: in-odorem-unguentorum
   lauds/antiphon-4: benedicta-filia-tu-a-domino
   lauds/antiphon-5: pulchra-es-et-decora
-  lauds/canticle-antiphon: { text: regina-caeli-laetare, alleluias: 1 }
+  lauds/canticle-antiphon: { text: regina-caeli-laetare-meruisti, alleluias: 0 }
   lauds/chapter: cant-6-8
   lauds/collect: deus-qui-de-beatae
   lauds/hymn: o-gloriosa-virginum
@@ -256,7 +256,7 @@ little-office-paschaltide:
   vespers/antiphon-3: nigra-sum-sed-formosa
   vespers/antiphon-4: iam-hiems-transiit-recessit
   vespers/antiphon-5: speciosa-facta-es-et-suavis
-  vespers/canticle-antiphon: { text: regina-caeli-laetare, alleluias: 1 }
+  vespers/canticle-antiphon: { text: regina-caeli-laetare-meruisti, alleluias: 0 }
   vespers/chapter: eccli-24-14
   vespers/collect: concede-nos-famulos
   vespers/hymn: ave-maris-stella

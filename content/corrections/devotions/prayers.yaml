@@ -69,3 +69,9 @@
   find: Alegra-te e exulta
   replace: Alegrai-vos e exultai
   reason: Brazil says “vós” to Our Lady.
+
+- in: pr:rosary:prayers.almaRedemptorisMater
+  language: es
+  find: Santo creador
+  replace: santo Creador
+  reason: A capital is misplaced.

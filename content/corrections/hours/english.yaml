@@ -166,11 +166,6 @@
   reason: A capital is missing or misplaced.
   find: thy presence
   replace: Thy presence
-- in: do:missa/Tempora/Quad6-5r:Prelude
-  language: en
-  reason: A stop is missing or misplaced.
-  find: Wood the ruin,
-  replace: Wood, the ruin
 - in: do:horas/Psalterium/Mariaant:Advent
   language: en
   reason: A stop is missing or misplaced.
@@ -243,3 +238,103 @@
   reason: A misprint.
   find: ’T is well, ’t is
   replace: ’Tis well, ’tis
+- in: do:horas/Sancti/12-25:Hymnus Laudes
+  language: en
+  reason: A capital is missing or misplaced.
+  find: born to thee
+  replace: born to Thee
+- in: do:horas/Sancti/01-06:Hymnus Vespera
+  language: en
+  reason: A capital is missing or misplaced.
+  find: to thee we
+  replace: to Thee we
+- in: do:horas/Sancti/01-06:Hymnus Vespera
+  language: en
+  reason: A capital is missing or misplaced.
+  find: thine Epiphany
+  replace: Thine Epiphany
+- in: do:horas/Sancti/01-06:Hymnus Laudes
+  language: en
+  reason: A capital is missing or misplaced.
+  find: His birth
+  replace: his birth
+- in: do:horas/Tempora/Nat2-0:Hymnus Laudes
+  language: en
+  reason: A capital is missing or misplaced.
+  find: Thou
+  replace: thou
+- in: do:horas/Tempora/Nat2-0:Hymnus Vespera
+  language: en
+  reason: A capital is missing or misplaced.
+  find: Thou
+  replace: thou
+- in: do:horas/Tempora/Epi1-0:Hymnus Vespera
+  language: en
+  reason: A capital is missing or misplaced.
+  find: nursed him
+  replace: nursed Him
+- in: do:horas/Psalterium/Special/Major Special:Hymnus Pasch Vespera
+  language: en
+  reason: A capital is missing or misplaced.
+  find: in Thee
+  replace: in thee
+- in: do:horas/Psalterium/Special/Major Special:Hymnus Pasch Vespera
+  language: en
+  reason: A stop is missing or misplaced.
+  find: set free,
+  replace: set free
+- in: do:horas/Sancti/07-01:Hymnus Vespera
+  language: en
+  reason: A stop is missing or misplaced.
+  find: dear Son,
+  replace: dear Son
+- in: do:horas/Sancti/03-19:Hymnus Vespera
+  language: en
+  reason: A stop is missing or misplaced.
+  find: new-born Lord,
+  replace: new-born Lord
+- in: do:horas/Commune/C8:Hymnus Vespera
+  language: en
+  reason: A stop is missing or misplaced.
+  find: shed on thee
+  replace: shed on thee,
+- in: do:horas/Commune/C8:Hymnus Vespera
+  language: en
+  reason: A stop is missing or misplaced.
+  find: glittering stand
+  replace: glittering stand,
+- in: do:horas/Commune/C11:Hymnus Vespera
+  language: en
+  reason: A stop is missing or misplaced.
+  find: equal glory
+  replace: equal glory,
+- in: do:horas/Sancti/08-06:Hymnus Vespera
+  language: en
+  reason: A stop is missing or misplaced.
+  find: King is here
+  replace: King is here,
+- in: do:horas/Sancti/08-06:Hymnus Vespera
+  language: en
+  reason: A capital is missing or misplaced.
+  find: gentiles
+  replace: Gentiles
+- in: do:horas/Psalterium/Psalmorum/Psalm86
+  language: en
+  reason: A capital is missing or misplaced.
+  find: The Lord loveth
+  replace: the Lord loveth
+- in: do:horas/Psalterium/Psalmorum/Psalm148
+  language: en
+  reason: A stop is missing or misplaced.
+  find: above the heavens,
+  replace: above the heavens
+- in: do:horas/Psalterium/Psalmorum/Psalm148
+  language: en
+  reason: A stop is missing or misplaced.
+  find: the younger,
+  replace: the younger
+- in: do:horas/Psalterium/Psalmorum/Psalm210
+  language: en
+  reason: A stop is missing or misplaced.
+  find: 'ye heavens, bless the Lord:'
+  replace: ye heavens, bless the Lord.

@@ -27,9 +27,9 @@ sources:
       pt: Os capítulos e as leituras em português
   - id: ember
     gives:
-      en: The Our Father and the Glory Be in English and Portuguese
-      es: El padrenuestro y el Gloria al Padre en inglés y portugués
-      pt: O Pai-Nosso e o Glória ao Pai em inglês e português
+      en: The Our Father, the Glory Be and the Regina Caeli in English and Portuguese
+      es: El padrenuestro, el Gloria al Padre y el Regina Caeli en inglés y portugués
+      pt: O Pai-Nosso, o Glória ao Pai e o Regina Caeli em inglês e português
   - id: prosary
     gives:
       en: The Glory Be in Spanish

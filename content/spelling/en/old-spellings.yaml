@@ -20,5 +20,6 @@ stiffnecked: stiff-necked
 stumblingblock: stumbling block
 thrashingfloor: threshing floor
 to day: today
+to-day: today
 turtledoves: turtle doves
 waterpot-: water pot-

@@ -114,8 +114,8 @@ ioannes-autem-cum-audisset:
   rows:
     ioannes-autem:
       en: 'Now John, when he had heard in prison of the works of Christ, sent two of his disciples and said to Him: Art Thou He that is to come, or look we for another?'
-      es: 'Y Juan, habiendo oído en la prisión las obras de Cristo, envió a dos de sus discípulos a decirle: ¿Eres Tú el que ha de venir, o esperamos a otro?'
-      pt: 'E João, tendo ouvido falar na prisão das obras de Cristo, enviou dois dos seus discípulos para lhe dizer: Sois Vós aquele que há de vir, ou esperamos outro?'
+      es: 'Y Juan, habiendo oído hablar, en la prisión, de las obras de Cristo, envió a dos de sus discípulos a decirle: ¿Eres Tú el que ha de venir, o esperamos a otro?'
+      pt: 'E João, tendo ouvido falar, na prisão, das obras de Cristo, enviou dois dos seus discípulos para lhe dizer: Sois Vós aquele que há de vir, ou esperamos outro?'
 
 tu-es-qui-venturus:
   from: do:horas/Tempora/Adv2-0:Ant 3

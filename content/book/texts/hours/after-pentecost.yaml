@@ -34,7 +34,7 @@ exi-cito-in-plateas:
       ends: mea
       en: Go out quickly into the streets and lanes of the city, and compel the poor and the feeble, the blind and the lame to come in, that my house may be filled.
       es: Sal enseguida a las plazas y calles de la ciudad, y obliga a entrar a los pobres y lisiados, a los ciegos y cojos, para que se llene mi casa.
-      pt: Sai depressa pelas praças e ruas da cidade, e obriga a entrar os pobres e os aleijados, os cegos e os coxos, para que se encha a minha casa.
+      pt: Sai depressa pelas praças e ruas da cidade, e obriga a entrar os pobres e os inválidos, os cegos e os coxos, para que se encha a minha casa.
 
 quis-ex-vobis:
   from: do:horas/Tempora/Pent03-0:Ant 2
@@ -71,7 +71,7 @@ praeceptor-per-totam:
   rows:
     praeceptor-per:
       en: Master, we have laboured all the night and have taken nothing; but at Thy word I will let down the net.
-      es: Maestro, hemos trabajado toda la noche y no hemos pescado nada; pero en tu palabra echaré la red.
+      es: Maestro, hemos trabajado toda la noche y no hemos pescado nada; pero, por tu palabra, echaré la red.
       pt: Mestre, trabalhamos a noite toda e nada apanhamos; mas, pela vossa palavra, lançarei a rede.
 
 audistis-quia-dictum:
@@ -153,7 +153,7 @@ quid-faciam-quia:
   rows:
     quid-faciam:
       en: What shall I do, because my lord taketh away from me the stewardship? To dig I am not able, to beg I am ashamed. I know what I will do, that when I shall be removed from the stewardship, they may receive me into their houses.
-      es: ¿Qué haré, pues mi señor me quita la administración? Cavar no puedo, mendigar me avergüenza. Ya sé lo que haré, para que, cuando sea removido de la administración, me reciban en sus casas.
+      es: ¿Qué haré, pues mi señor me quita la administración? Cavar no puedo, mendigar me avergüenza. Ya sé lo que haré, para que, cuando sea destituido de la administración, me reciban en sus casas.
       pt: Que farei, já que o meu senhor me tira a administração? Cavar não posso, de mendigar tenho vergonha. Já sei o que farei, para que, quando for afastado da administração, me recebam nas suas casas.
 
 cum-appropinquaret-dominus:
@@ -190,7 +190,7 @@ stans-a-longe:
     stans-a:
       en: 'The publican, standing afar off, would not lift up his eyes to heaven, but struck his breast, saying: O God, be merciful to me, a sinner.'
       es: 'El publicano, quedándose lejos, no quería levantar los ojos al cielo, sino que se golpeaba el pecho, diciendo: Oh Dios, sé propicio a mí, pecador.'
-      pt: 'O publicano, ficando de longe, não queria levantar os olhos ao céu, mas batia no peito, dizendo: Ó Deus, sede propício a mim, pecador.'
+      pt: 'O publicano, ficando à distância, não queria levantar os olhos ao céu, mas batia no peito, dizendo: Ó Deus, sede propício a mim, pecador.'
 
 descendit-hic-iustificatus:
   from: do:horas/Tempora/Pent10-0:Ant 3
@@ -245,7 +245,7 @@ cum-transiret-iesus:
     cum-transiret:
       en: 'As Jesus was passing through a certain town, there met Him ten men that were lepers, who stood afar off and lifted up their voice, saying: Jesus, Master, have mercy on us.'
       es: 'Al pasar Jesús por una aldea, le salieron al encuentro diez hombres leprosos, que se detuvieron a lo lejos y alzaron la voz, diciendo: Jesús, Maestro, ten misericordia de nosotros.'
-      pt: 'Quando Jesus passava por uma aldeia, vieram ao seu encontro dez homens leprosos, que pararam de longe e levantaram a voz, dizendo: Jesus, Mestre, tende misericórdia de nós.'
+      pt: 'Quando Jesus passava por uma aldeia, vieram ao seu encontro dez homens leprosos, que pararam à distância e levantaram a voz, dizendo: Jesus, Mestre, tende misericórdia de nós.'
 
 unus-autem-ex-illis:
   from: do:horas/Tempora/Pent13-0:Ant 3_
@@ -335,7 +335,7 @@ quid-vobis-videtur:
     quomodo-david:
       en: 'How doth David in spirit call Him Lord, saying: The Lord said to my Lord: Sit Thou at My right hand?'
       es: '¿Cómo David, en espíritu, lo llama Señor, diciendo: Dijo el Señor a mi Señor: Siéntate a mi derecha?'
-      pt: 'Como é que Davi, em espírito, o chama Senhor, dizendo: Disse o Senhor ao meu Senhor: Sentai-Vos à minha direita?'
+      pt: 'Como é que Davi, em espírito, o chama Senhor, dizendo: Disse o Senhor ao meu Senhor: Senta-te à minha direita?'
 
 dixit-dominus-paralytico:
   from: do:horas/Tempora/Pent18-0:Ant 2
@@ -371,7 +371,7 @@ intravit-autem-rex-ut-videret:
   rows:
     intravit-autem:
       en: 'And the king went in to see the guests, and he saw there a man who had not on a wedding garment, and said to him: Friend, how camest thou in hither, not having a wedding garment?'
-      es: 'Y entró el rey para ver a los comensales, y vio allí a un hombre que no llevaba vestido de boda, y le dijo: Amigo, ¿cómo has entrado aquí sin tener vestido de boda?'
+      es: 'Y entró el rey para ver a los comensales, y vio allí a un hombre que no llevaba traje de boda, y le dijo: Amigo, ¿cómo has entrado aquí sin tener traje de boda?'
       pt: 'E o rei entrou para ver os que estavam à mesa, e viu ali um homem que não trazia a veste nupcial, e lhe disse: Amigo, como entraste aqui sem ter a veste nupcial?'
 
 erat-quidam-regulus:

@@ -482,7 +482,7 @@ et-dicebant-unde:
   rows:
     et-dicebant:
       en: 'And they said: Whence hath this man this wisdom and these mighty works? Is not this the carpenter’s son?'
-      es: 'Y decían: ¿De dónde le vienen a este esta sabiduría y estos milagros? ¿No es este el hijo del carpintero?'
+      es: 'Y decían: ¿De dónde le vienen a este hombre esta sabiduría y estos milagros? ¿No es este el hijo del carpintero?'
       pt: 'E diziam: De onde vêm a este homem esta sabedoria e estes milagres? Não é este o filho do carpinteiro?'
 
 illumina-nos-domine:

@@ -171,7 +171,7 @@ cum-audisset-salutationem:
     cum-audisset:
       ends: me
       en: 'When Elizabeth had heard the greeting of Mary, she cried out with a loud voice and said: Whence is this to me, that the Mother of my Lord should come to me?'
-      es: 'Al oír Isabel el saludo de María, exclamó con gran voz y dijo: ¿De dónde a mí esto, que venga a mí la Madre de mi Señor?'
+      es: 'Al oír Isabel el saludo de María, exclamó con gran voz y dijo: ¿De dónde me viene esto, que venga a mí la Madre de mi Señor?'
       pt: 'Ao ouvir a saudação de Maria, Isabel exclamou em alta voz e disse: De onde me vem isto, que venha a mim a Mãe do meu Senhor?'
 
 in-craticula-te-deum:
@@ -415,7 +415,7 @@ hi-sunt-qui-cum-mulieribus:
   rows:
     hi-sunt:
       en: 'These are they who were not defiled with women: for they are virgins, and follow the Lamb whithersoever He goeth.'
-      es: Estos son los que no se mancharon con mujeres, porque son vírgenes, y siguen al Cordero adondequiera que vaya.
+      es: Estos son los que no se mancharon con mujeres, porque son vírgenes, y siguen al Cordero adondequiera que va.
       pt: Estes são os que não se mancharam com mulheres, porque são virgens, e seguem o Cordeiro aonde quer que Ele vá.
 
 herodes-iratus-occidit:

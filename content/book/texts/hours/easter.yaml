@@ -134,9 +134,9 @@ et-valde-mane:
   rows:
     et-valde:
       ends: sole
-      en: And very early in the morning, the first day of the week, they come to the sepulchre, the sun being now risen.
-      es: Y muy de mañana, el primer día de la semana, vienen al sepulcro, salido ya el sol.
-      pt: E de manhã muito cedo, no primeiro dia da semana, elas vêm ao sepulcro, já nascido o sol.
+      en: And very early in the morning, on the first day of the week, they come to the sepulchre, the sun being now risen.
+      es: Y muy de mañana, el primer día de la semana, llegan al sepulcro, salido ya el sol.
+      pt: E de manhã bem cedo, no primeiro dia da semana, chegam ao sepulcro, já nascido o sol.
 
 et-respicientes-viderunt:
   from: do:horas/Tempora/Pasc0-0:Ant 3

@@ -48,8 +48,8 @@ te-gloriosus-apostolorum-confitentur:
   checksum: zfyytcpu
   rows:
     te-gloriosus:
-      en: Thee the glorious choir of the Apostles, Thee the praiseworthy number of the Prophets, Thee the white-robed army of Martyrs doth praise; Thee all the Saints and the elect confess with one voice, O blessed Trinity, one God.
-      es: A Ti te alaba el glorioso coro de los apóstoles, a Ti la loable multitud de los profetas, a Ti el blanco ejército de los mártires; a Ti te confiesan con voz unánime todos los santos y elegidos, oh bienaventurada Trinidad, un solo Dios.
+      en: Thee the glorious choir of the Apostles, Thee the praiseworthy company of the Prophets, Thee the white-robed army of the Martyrs doth praise; Thee all the Saints and the elect confess with one voice, O blessed Trinity, one God.
+      es: A Ti te alaba el glorioso coro de los apóstoles, a Ti la loable multitud de los profetas, a Ti el ejército de los mártires, vestido de blanco; a Ti te confiesan con voz unánime todos los santos y elegidos, oh bienaventurada Trinidad, un solo Dios.
       pt: A Vós louva o glorioso coro dos apóstolos, a Vós a louvável multidão dos profetas, a Vós o exército dos mártires vestidos de branco; a Vós confessam com voz unânime todos os santos e eleitos, ó bem-aventurada Trindade, um só Deus.
 
 exsultabunt-sancti-in-gloria-2:
@@ -104,7 +104,7 @@ in-odorem-unguentorum:
     in-odorem:
       en: 'We run after the fragrance of thine ointments: young maidens have loved thee exceedingly.'
       es: 'Corremos al olor de tus perfumes: las doncellas te han amado sobremanera.'
-      pt: 'Corremos ao aroma dos vossos perfumes: as donzelas vos amaram sobremaneira.'
+      pt: 'Corremos ao aroma dos teus perfumes: as donzelas te amaram sobremaneira.'
 
 benedicta-filia-tu-a-domino:
   from: do:horas/Sancti/08-15t:Ant Vespera
@@ -122,7 +122,7 @@ pulchra-es-et-decora:
     pulchra-es:
       en: Thou art beautiful and comely, O daughter of Jerusalem, terrible as an army set in array.
       es: Hermosa eres y agraciada, hija de Jerusalén, terrible como un ejército en orden de batalla.
-      pt: Sois bela e graciosa, filha de Jerusalém, terrível como um exército em ordem de batalha.
+      pt: És bela e graciosa, filha de Jerusalém, terrível como um exército em ordem de batalha.
 
 virgo-prudentissima-quo-progrederis:
   from: do:horas/Sancti/08-15t:Ant 1
@@ -285,7 +285,7 @@ ecce-dedi-te-in-lucem:
     ecce-dedi:
       en: Behold, I have given Thee to be the light of the Gentiles, that Thou mayest be My salvation even to the farthest part of the earth.
       es: He aquí que te he puesto por luz de las naciones, para que seas mi salvación hasta el extremo de la tierra.
-      pt: Eis que Vos constituí luz das nações, para que sejais a minha salvação até a extremidade da terra.
+      pt: Eis que te constituí luz das nações, para que sejas a minha salvação até a extremidade da terra.
 
 habet-in-vestimento-femore:
   from: do:horas/Sancti/10-DU:Ant 3
@@ -330,7 +330,7 @@ lapides-pretiosi-omnes:
     lapides-pretiosi:
       en: All thy walls are precious stones, and the towers of Jerusalem shall be built of gems.
       es: Piedras preciosas son todos tus muros, y las torres de Jerusalén serán edificadas con gemas.
-      pt: Pedras preciosas são todos os teus muros, e as torres de Jerusalém serão edificadas com joias.
+      pt: Pedras preciosas são todos os teus muros, e as torres de Jerusalém serão edificadas com gemas.
 
 zachaee-festinans-descende:
   from: do:horas/Commune/C8:Ant 2
@@ -533,7 +533,7 @@ hodie-egressa-est-virga:
       ends: antiqui
       en: This day a rod hath come forth out of the root of Jesse; this day Mary was conceived without any stain of sin; this day the head of the old serpent was crushed by her.
       es: Hoy ha brotado una vara de la raíz de Jesé; hoy ha sido concebida María sin mancha alguna de pecado; hoy ha sido quebrantada por ella la cabeza de la antigua serpiente.
-      pt: Hoje brotou uma vara da raiz de Jessé; hoje Maria foi concebida sem mancha alguma de pecado; hoje foi esmagada por ela a cabeça da antiga serpente.
+      pt: Hoje brotou um ramo da raiz de Jessé; hoje Maria foi concebida sem mancha alguma de pecado; hoje foi esmagada por ela a cabeça da antiga serpente.
 
 ipse-praeibit-ante:
   from: do:horas/Sancti/06-24:Ant Vespera
@@ -559,8 +559,8 @@ ex-utero-senectutis:
   rows:
     ex-utero:
       en: From an aged and barren womb was born John, the forerunner of the Lord.
-      es: De un seno anciano y estéril nació Juan, el precursor del Señor.
-      pt: De um seio idoso e estéril nasceu João, o precursor do Senhor.
+      es: De un vientre anciano y estéril nació Juan, el precursor del Señor.
+      pt: De um ventre idoso e estéril nasceu João, o precursor do Senhor.
 
 iste-puer-magnus:
   from: do:horas/Sancti/06-24:Ant Vespera
@@ -955,8 +955,8 @@ in-omnem-terram-sonus:
   rows:
     in-omnem:
       en: Their sound hath gone forth into all the earth.
-      es: Por toda la tierra se extendió su sonido.
-      pt: Por toda a terra se espalhou o seu som.
+      es: Por toda la tierra se ha extendido su voz.
+      pt: Por toda a terra se espalhou a sua voz.
 
 et-in-fines:
   from: do:horas/Commune/C1:Versum 1
@@ -1000,8 +1000,8 @@ iuravit-dominus-et-non-paenitebit-sacerdos:
   rows:
     iuravit-dominus:
       en: 'The Lord hath sworn, and He will not repent: Thou art a priest for ever.'
-      es: 'Juró el Señor, y no se arrepentirá: Tú eres sacerdote para siempre.'
-      pt: 'O Senhor jurou, e não se arrependerá: Vós sois sacerdote para sempre.'
+      es: 'El Señor ha jurado, y no se arrepentirá: Tú eres sacerdote para siempre.'
+      pt: 'O Senhor jurou, e não se arrependerá: Tu és sacerdote para sempre.'
 
 collocet-eum-dominus:
   from: do:horas/Commune/C1:Ant Vespera 3
@@ -1082,7 +1082,7 @@ torcular-calcavi-solus:
   rows:
     torcular-calcavi:
       en: I have trodden the winepress alone, and of the Gentiles there is not a man with Me.
-      es: Yo solo he pisado el lagar, y de las naciones no hay hombre alguno conmigo.
+      es: He pisado el lagar yo solo, y de las naciones no hay hombre alguno conmigo.
       pt: Pisei sozinho o lagar, e das nações não há homem algum comigo.
 
 accessistis-ad-sion:
@@ -1164,7 +1164,7 @@ erit-sanguis-agni:
     erit-sanguis:
       en: The blood of the Lamb shall be unto you for a sign, saith the Lord; and I shall see the blood, and shall pass over you, and the destroying plague shall not be upon you.
       es: La sangre del Cordero os servirá de señal, dice el Señor; y veré la sangre, y pasaré de largo ante vosotros, y no habrá entre vosotros plaga exterminadora.
-      pt: O sangue do Cordeiro vos servirá de sinal, diz o Senhor; e verei o sangue, e passarei por cima de vós, e não haverá entre vós praga exterminadora.
+      pt: O sangue do Cordeiro vos servirá de sinal, diz o Senhor; e verei o sangue, e passarei adiante de vós, e não haverá entre vós praga exterminadora.
 
 iustificati-in-sanguine:
   from: do:horas/Sancti/07-01:Versum 2
@@ -1198,7 +1198,7 @@ te-ergo-quaesumus:
   checksum: fvozpqdq
   rows:
     te-ergo:
-      en: We beseech Thee, therefore, help Thy servants.
+      en: We therefore beseech Thee, help Thy servants.
       es: Te rogamos, pues, que socorras a tus siervos.
       pt: 'Nós Vos pedimos, pois: socorrei os vossos servos.'
 
@@ -1207,9 +1207,9 @@ quos-pretioso-sanguine:
   checksum: hnsgbopb
   rows:
     quos-pretioso:
-      en: Whom Thou hast redeemed with Thy precious blood.
-      es: A quienes redimiste con tu preciosa sangre.
-      pt: Que redimistes com o vosso precioso sangue.
+      en: Whom Thou hast redeemed with Thy precious Blood.
+      es: A quienes redimiste con tu preciosa Sangre.
+      pt: Que remistes com o vosso precioso Sangue.
 
 simeon-iustus-et-timoratus:
   from: do:horas/Sancti/02-02:Ant Laudes
@@ -1254,7 +1254,7 @@ cum-inducerent-puerum:
     cum-inducerent:
       en: 'When His parents brought in the Child Jesus, Simeon took Him into his arms, and blessed God, saying: Now Thou dost dismiss Thy servant in peace.'
       es: 'Cuando sus padres entraban con el niño Jesús, Simeón lo tomó en sus brazos y bendijo a Dios, diciendo: Ahora dejas ir a tu siervo en paz.'
-      pt: 'Quando os pais entravam com o menino Jesus, Simeão o tomou nos braços e bendisse a Deus, dizendo: Agora deixais partir o vosso servo em paz.'
+      pt: 'Quando os pais entravam com o menino Jesus, Simeão o tomou nos braços e bendisse a Deus, dizendo: Agora deixais ir o vosso servo em paz.'
 
 hodie-beata-virgo:
   from: do:horas/Sancti/02-02:Ant 3

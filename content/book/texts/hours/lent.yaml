@@ -216,7 +216,7 @@ cum-sublevasset-oculos:
     hoc-autem:
       en: And this He said to try him; for He Himself knew what He would do.
       es: Y decía esto para probarlo, pues Él sabía lo que iba a hacer.
-      pt: E dizia isto para prová-lo, pois Ele sabia o que ia fazer.
+      pt: E dizia isto para pô-lo à prova, pois Ele sabia o que ia fazer.
 
 subiit-ergo-in-montem:
   from: do:horas/Tempora/Quad4-0:Ant 3

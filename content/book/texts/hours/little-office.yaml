@@ -48,9 +48,9 @@ ecce-ancilla-domini:
   checksum: wvfybqbv
   rows:
     ecce-ancilla:
-      en: 'Behold the handmaid of the Lord: be it done to me according to thy word.'
-      es: 'He aquí la sierva del Señor: hágase en mí según tu palabra.'
-      pt: 'Eis a serva do Senhor: faça-se em mim segundo a tua palavra.'
+      en: 'Behold the handmaid of the Lord: be it done unto me according to thy word.'
+      es: 'He aquí la esclava del Señor: hágase en mí según tu palabra.'
+      pt: 'Eis aqui a serva do Senhor: faça-se em mim segundo a vossa palavra.'
 
 benedicta-tu-in-mulieribus-2:
   from: do:horas/Commune/C10:Versum 2
@@ -228,9 +228,9 @@ quomodo-fiet-istud:
   checksum: arxfwkem
   rows:
     quomodo-fiet:
-      en: How shall this be done, because I know not man? And the Angel, answering, said to her.
-      es: ¿Cómo será esto, pues no conozco varón? Y el ángel, respondiendo, le dijo.
-      pt: Como se fará isto, pois não conheço varão? E o anjo, respondendo, lhe disse.
+      en: 'How shall this be done, because I know not man? And the Angel, answering, said to her:'
+      es: '¿Cómo será esto, pues no conozco varón? Y el ángel, respondiendo, le dijo:'
+      pt: 'Como se fará isto, pois não conheço varão? E o anjo, respondendo, lhe disse:'
 
 suscipe-verbum-virgo:
   from: do:horas/Sancti/03-25:Responsory3
@@ -259,7 +259,7 @@ diffusa-est-gratia-tuis:
     diffusa-est:
       en: Grace is poured abroad in thy lips.
       es: La gracia se ha derramado en tus labios.
-      pt: A graça se derramou nos vossos lábios.
+      pt: A graça se derramou nos teus lábios.
 
 propterea-benedixit-te-deus:
   from: do:horas/Commune/C6:Versum 2
@@ -268,7 +268,7 @@ propterea-benedixit-te-deus:
     propterea-benedixit:
       en: Therefore hath God blessed thee for ever.
       es: Por eso te bendijo Dios para siempre.
-      pt: Por isso Deus vos abençoou para sempre.
+      pt: Por isso Deus te abençoou para sempre.
 
 dignare-me-laudare-sacrata:
   from: do:horas/Commune/C11:Versum 1
@@ -358,8 +358,8 @@ ecce-maria-genuit:
     ecce-maria:
       ends: mundi
       en: 'Behold, Mary hath borne us the Saviour, and John, seeing Him, cried out, saying: Behold the Lamb of God, behold Him who taketh away the sins of the world.'
-      es: 'He aquí que María nos ha dado a luz al Salvador, y Juan, al verlo, exclamó, diciendo: He aquí el Cordero de Dios, he aquí el que quita los pecados del mundo.'
-      pt: 'Eis que Maria nos deu à luz o Salvador, e João, ao vê-lo, exclamou, dizendo: Eis o Cordeiro de Deus, eis aquele que tira os pecados do mundo.'
+      es: 'He aquí que María ha dado a luz para nosotros al Salvador, y Juan, al verlo, exclamó, diciendo: He aquí el Cordero de Dios, he aquí el que quita los pecados del mundo.'
+      pt: 'Eis que Maria deu à luz para nós o Salvador, e João, ao vê-lo, exclamou, dizendo: Eis o Cordeiro de Deus, eis aquele que tira os pecados do mundo.'
 
 mirabile-mysterium-declaratur:
   from: do:horas/Sancti/01-01:Ant 2
@@ -427,8 +427,8 @@ felix-namque-es-sacra-dignissima:
   rows:
     felix-namque:
       ends: noster
-      en: 'For happy art thou, O sacred Virgin Mary, and most worthy of all praise: * Because out of thee arose the Sun of justice, Christ our God.'
-      es: 'Pues dichosa eres, sagrada Virgen María, y dignísima de toda alabanza: * Porque de ti nació el Sol de justicia, Cristo, nuestro Dios.'
+      en: 'For thou art happy, O holy Virgin Mary, and most worthy of all praise: * Because from thee hath risen the Sun of justice, Christ our God.'
+      es: 'Pues eres dichosa, sagrada Virgen María, y dignísima de toda alabanza: * Porque de ti nació el Sol de justicia, Cristo, nuestro Dios.'
       pt: 'Pois sois feliz, sagrada Virgem Maria, e digníssima de todo louvor: * Porque de vós nasceu o Sol da justiça, Cristo, nosso Deus.'
 
 ora-pro-populo:
@@ -446,7 +446,7 @@ quia-ex-te-ortus:
   checksum: josfrinx
   rows:
     quia-ex:
-      en: Because out of thee arose the Sun of justice.
+      en: Because from thee hath risen the Sun of justice.
       es: Porque de ti nació el Sol de justicia.
       pt: Porque de vós nasceu o Sol da justiça.
 
@@ -458,16 +458,6 @@ post-partum-virgo-permansisti:
       en: After childbirth, O Virgin, thou didst remain inviolate.
       es: Después del parto, oh Virgen, permaneciste intacta.
       pt: Depois do parto, ó Virgem, permanecestes inviolada.
-
-regina-caeli-laetare:
-  from: do:horas/Commune/C10:Ant 1_Pasch
-  checksum: khsqdvsd
-  rows:
-    regina-caeli:
-      ends: deum
-      en: 'O Queen of heaven, rejoice, alleluia; for He whom thou wast worthy to bear, alleluia, is risen, as He said, alleluia: pray for us to God.'
-      es: 'Reina del cielo, alégrate, aleluya; porque aquel a quien mereciste llevar, aleluya, ha resucitado, como dijo, aleluya: ruega a Dios por nosotros.'
-      pt: 'Rainha do céu, alegrai-vos, aleluia; porque aquele que merecestes trazer, aleluia, ressuscitou, como disse, aleluia: rogai a Deus por nós.'
 
 dum-esset-rex-in-accubitu:
   from: do:horas/Commune/C11:Ant Vespera
@@ -503,7 +493,7 @@ iam-hiems-transiit-recessit:
     iam-hiems:
       en: 'Winter is now past, the rain is over and gone: arise, My love, and come.'
       es: 'Ya pasó el invierno, la lluvia cesó y se fue: levántate, amiga mía, y ven.'
-      pt: 'Já passou o inverno, a chuva cessou e se foi: levantai-vos, amiga minha, e vinde.'
+      pt: 'Já passou o inverno, a chuva cessou e se foi: levanta-te, minha amiga, e vem.'
 
 speciosa-facta-es-et-suavis:
   from: do:horas/Commune/C11:Ant Vespera

@@ -161,8 +161,8 @@ angelis-suis-deus-mandavit:
   rows:
     angelis-suis:
       en: God hath given His Angels charge over thee.
-      es: Dios ha mandado a sus ángeles acerca de ti.
-      pt: Deus ordenou aos seus anjos a teu respeito.
+      es: Dios ha dado a sus ángeles orden acerca de ti.
+      pt: Deus deu aos seus anjos ordem a teu respeito.
 
 ut-custodiant-te-in-omnibus:
   from: do:horas/Psalterium/Special/Major Special:Quad Versum 3
@@ -170,8 +170,8 @@ ut-custodiant-te-in-omnibus:
   rows:
     ut-custodiant:
       en: To keep thee in all thy ways.
-      es: Que te guarden en todos tus caminos.
-      pt: Que te guardem em todos os teus caminhos.
+      es: Para que te guarden en todos tus caminos.
+      pt: Para que te guardem em todos os teus caminhos.
 
 dixit-dominus-domino-sede:
   from: do:horas/Psalterium/Psalmi/Psalmi major:Day0 Vespera
@@ -180,7 +180,7 @@ dixit-dominus-domino-sede:
     dixit-dominus:
       en: 'The Lord said to my Lord: Sit Thou at My right hand.'
       es: 'Dijo el Señor a mi Señor: Siéntate a mi derecha.'
-      pt: 'Disse o Senhor ao meu Senhor: Sentai-Vos à minha direita.'
+      pt: 'Disse o Senhor ao meu Senhor: Senta-te à minha direita.'
 
 magna-opera-domini:
   from: do:horas/Psalterium/Psalmi/Psalmi major:Day0 Vespera
@@ -347,7 +347,7 @@ salva-nos-domine:
     salva-nos:
       en: Save us, O Lord, while we wake, guard us while we sleep, that we may watch with Christ, and rest in peace.
       es: Sálvanos, Señor, cuando velamos, guárdanos cuando dormimos, para que velemos con Cristo y descansemos en paz.
-      pt: Salvai-nos, Senhor, quando velamos, guardai-nos quando dormimos, para que vigiemos com Cristo e descansemos em paz.
+      pt: Salvai-nos, Senhor, quando vigiamos, guardai-nos quando dormimos, para que vigiemos com Cristo e descansemos em paz.
 
 custodi-nos-domine:
   from: do:horas/Psalterium/Special/Minor Special:Versum 4

@@ -71,8 +71,8 @@ miserere-mei-deus-delicto:
   rows:
     miserere-mei:
       en: Have mercy on me, O God, and cleanse me from my sin; for to Thee only have I sinned.
-      es: Ten misericordia de mí, oh Dios, y límpiame de mi delito, porque contra Ti solo he pecado.
-      pt: Tende misericórdia de mim, ó Deus, e purificai-me do meu delito, porque só contra Vós pequei.
+      es: Ten piedad de mí, oh Dios, y límpiame de mi delito, porque contra Ti solo he pecado.
+      pt: Tende piedade de mim, ó Deus, e purificai-me do meu delito, porque só contra Vós pequei.
 
 confitebor-tibi-quoniam:
   from: do:horas/Tempora/Quadp1-0:Ant Laudes
@@ -134,8 +134,8 @@ secundum-magnam-misericordiam:
   rows:
     secundum-magnam:
       en: According to Thy great mercy, have mercy on me, O God.
-      es: Según tu gran misericordia, ten misericordia de mí, oh Dios.
-      pt: Segundo a vossa grande misericórdia, tende misericórdia de mim, ó Deus.
+      es: Según tu gran misericordia, ten piedad de mí, oh Dios.
+      pt: Segundo a vossa grande misericórdia, tende piedade de mim, ó Deus.
 
 si-mihi-dominus:
   from: do:horas/Tempora/Quadp2-0:Ant Laudes

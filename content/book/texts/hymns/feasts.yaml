@@ -113,12 +113,12 @@ placare-christe-servulis:
       es: |-
         Apóstoles y profetas,
         ante el severo Juez,
-        para el llanto sincero de los culpables
+        para los culpables que de verdad lloran
         implorad el perdón.
       pt: |-
         Apóstolos e profetas,
         junto ao severo Juiz,
-        para o pranto sincero dos culpados
+        para os culpados que de verdade choram
         implorai o perdão.
     vos-purpurati:
       en: { from: do:horas/Sancti/11-01:Hymnus Vespera, lines: 13-16 }
@@ -935,10 +935,16 @@ caelestis-urbs-ierusalem:
 lustra-sex-qui-iam-peregit:
   from: do:horas/Psalterium/Special/Major Special:Hymnus Quad5 Laudes
   keep: lines
-  checksum: izlszihm
+  checksum: vnwpaxrj
   rows:
     lustra-sex:
-      en: { from: do:horas/Psalterium/Special/Major Special:Hymnus Quad5 Laudes, lines: 1-6 }
+      en: |-
+        Having now lived thirty years,
+        Fulfilling His time in the body,
+        The Redeemer, of His own free will
+        Given over to His Passion,
+        Is lifted up as the Lamb
+        To be sacrificed on the tree of the Cross.
       es: |-
         Cumplidos ya seis lustros,
         al completar el tiempo de su vida corporal,
@@ -954,7 +960,13 @@ lustra-sex-qui-iam-peregit:
         como Cordeiro é levantado
         no madeiro da Cruz para ser imolado.
     felle-potus:
-      en: { from: do:horas/Psalterium/Special/Major Special:Hymnus Quad5 Laudes, lines: 7-12 }
+      en: |-
+        Behold, given gall to drink, He groweth faint;
+        Thorn, nails and lance
+        Have pierced His gentle body;
+        Water floweth forth, and blood:
+        Earth, sea, stars and world,
+        In what a river are they washed!
       es: |-
         Vedlo desfallecer, con hiel por bebida;
         las espinas, los clavos, la lanza
@@ -970,7 +982,13 @@ lustra-sex-qui-iam-peregit:
         a terra, o mar, os astros, o mundo,
         em que rio são lavados!
     crux-fidelis:
-      en: { from: do:horas/Psalterium/Special/Major Special:Hymnus Quad5 Laudes, lines: 13-18 }
+      en: |-
+        Faithful Cross, the one
+        Noble tree among all:
+        No forest bringeth forth its like
+        In leaf, in flower, in fruit.
+        Sweet iron and sweet wood
+        Bear a sweet burden.
       es: |-
         Cruz fiel, entre todos
         el único árbol noble:
@@ -986,7 +1004,13 @@ lustra-sex-qui-iam-peregit:
         Doce ferro, doce lenho
         um doce peso sustentam.
     flecte-ramos:
-      en: { from: do:horas/Psalterium/Special/Major Special:Hymnus Quad5 Laudes, lines: 19-24 }
+      en: |-
+        Bend thy branches, O lofty tree,
+        Loosen thy taut fibres,
+        And let that hardness soften
+        Which thy birth gave thee;
+        And stretch the limbs of the heavenly King
+        Upon a gentle trunk.
       es: |-
         Inclina tus ramas, árbol excelso,
         afloja tus tensas entrañas,
@@ -1002,9 +1026,15 @@ lustra-sex-qui-iam-peregit:
         e os membros do Rei celeste,
         estende-os num tronco suave.
     sola-digna:
-      en: { from: do:horas/Psalterium/Special/Major Special:Hymnus Quad5 Laudes, lines: 25-30 }
+      en: |-
+        Thou alone wast worthy
+        To bear the Victim of the world,
+        And, as an ark, to prepare
+        A harbour for the shipwrecked world,
+        Thou whom the sacred blood anointed,
+        Shed from the body of the Lamb.
       es: |-
-        Solo tú fuiste digna
+        Solo tú fuiste digno
         de llevar a la Víctima del mundo,
         y de preparar, como arca,
         un puerto al mundo náufrago,
@@ -1019,7 +1049,14 @@ lustra-sex-qui-iam-peregit:
         derramado do corpo do Cordeiro.
     sempiterna-sit:
       ends: amen
-      en: { from: do:horas/Psalterium/Special/Major Special:Hymnus Quad5 Laudes, lines: 31-37 }
+      en: |-
+        To the blessed Trinity
+        Be everlasting glory:
+        The same to the Father and the Son,
+        Equal honour to the Paraclete;
+        Let the universe praise
+        The name of Him who is One and Three.
+        Amen.
       es: |-
         Sea dada a la bienaventurada
         Trinidad gloria sempiterna:
@@ -1215,23 +1252,23 @@ ut-queant-laxis:
       es: |-
         Para que con voz libre puedan cantar
         tus siervos las maravillas de tus hechos,
-        desata la culpa de los labios manchados,
+        absuelve la culpa de los labios manchados,
         oh san Juan.
       pt: |-
         Para que com voz livre possam cantar
         os vossos servos as maravilhas dos vossos feitos,
-        desatai a culpa dos lábios manchados,
+        absolvei a culpa dos lábios manchados,
         ó São João.
     nuntius-celso:
       en: { from: do:horas/Sancti/06-24:Hymnus Vespera, lines: 5-8 }
       es: |-
         Un mensajero venido del alto cielo
-        revela por orden a tu padre
+        revela a tu padre, punto por punto,
         que has de nacer y ser grande, tu nombre
         y el curso de la vida que has de llevar.
       pt: |-
         Um mensageiro vindo do alto céu
-        revela por ordem a vosso pai
+        revela a vosso pai, ponto por ponto,
         que haveis de nascer e ser grande, o vosso nome
         e o curso da vida que haveis de levar.
     ille-promissi:
@@ -1375,13 +1412,13 @@ te-ioseph-celebrent:
     tu-natum:
       en: { from: do:horas/Sancti/03-19:Hymnus Vespera, lines: 9-12 }
       es: |-
-        Tú estrechas al Señor recién nacido; a las extrañas
-        tierras de Egipto lo sigues en su huida;
+        Tú estrechas al Señor recién nacido; a las tierras
+        extranjeras de Egipto lo sigues en su huida;
         perdido en Jerusalén, lo buscas y lo hallas,
         mezclando el gozo con el llanto.
       pt: |-
-        Vós abraçais o Senhor recém-nascido; às estrangeiras
-        terras do Egito o seguis na sua fuga;
+        Vós abraçais o Senhor recém-nascido; às terras
+        estrangeiras do Egito o seguis na sua fuga;
         perdido em Jerusalém, vós o buscais e o encontrais,
         misturando a alegria com o pranto.
     post-mortem:
@@ -1856,7 +1893,7 @@ festivis-resonent-compita:
       ends: amen
       en: { from: do:horas/Sancti/07-01:Hymnus Vespera, lines: 25-29 }
       es: |-
-        Senos propicio, Padre poderoso,
+        Sé propicio con nosotros, Padre poderoso,
         para que a los que con la sangre de tu Hijo unigénito
         compraste, y con tu apacible Espíritu renuevas,
         los lleves a las cumbres del cielo.
@@ -1936,12 +1973,12 @@ salvete-christi-vulnera:
     postquam-sed:
       en: { from: do:horas/Sancti/07-01:Hymnus Laudes, lines: 21-24 }
       es: |-
-        Mas después que Él entregó
+        Mas, después de entregar Él
         con amor y de buen grado su espíritu,
         su pecho es herido por la lanza,
         y brota un doble raudal.
       pt: |-
-        Mas, depois que Ele entregou
+        Mas, depois de Ele entregar
         com amor e de bom grado o espírito,
         o seu peito é ferido pela lança,
         e jorra uma dupla torrente.
@@ -1949,12 +1986,12 @@ salvete-christi-vulnera:
       en: { from: do:horas/Sancti/07-01:Hymnus Laudes, lines: 25-28 }
       es: |-
         Para que sea plena la redención,
-        es exprimido en el lagar;
+        Él es prensado en el lagar;
         y Jesús, olvidado de sí,
         nada se reserva de su sangre.
       pt: |-
         Para que seja plena a redenção,
-        é espremido no lagar;
+        Ele é prensado no lagar;
         e Jesus, esquecido de si,
         nada reserva para si do seu sangue.
     venite-quotquot:

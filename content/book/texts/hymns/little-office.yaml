@@ -63,7 +63,7 @@ quem-terra-pontus:
     cui-luna:
       en: { from: do:horas/Commune/C11:Hymnus Matutinum, lines: 5-8 }
       es: |-
-        A aquel a quien la luna, el sol y todas las cosas
+        A Aquel a quien la luna, el sol y todas las cosas
         sirven a lo largo de los tiempos,
         lo llevan las entrañas de una doncella,
         inundadas de la gracia del cielo.

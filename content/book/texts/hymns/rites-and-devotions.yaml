@@ -1,11 +1,17 @@
 pange-lingua-gloriosi:
   from: do:missa/Tempora/Quad6-5r:Prelude
   keep: lines
-  checksum: tqtffdrz
+  checksum: vhgfibas
   rows:
     pange-lingua:
       ends: vicerit
-      en: { from: do:missa/Tempora/Quad6-5r:Prelude, lines: 136-141 }
+      en: |-
+        Sing, O tongue, the laurel
+        Of the glorious combat,
+        And over the trophy of the Cross
+        Tell of the noble triumph:
+        How the Redeemer of the world,
+        Being sacrificed, hath conquered.
       es: |-
         Canta, lengua, el laurel
         del glorioso combate,
@@ -24,11 +30,17 @@ pange-lingua-gloriosi:
 de-parentis-protoplasti:
   from: do:missa/Tempora/Quad6-5r:Prelude
   keep: lines
-  checksum: qjrsjxds
+  checksum: edhbhkwl
   rows:
     de-parentis:
       ends: solveret
-      en: { from: do:missa/Tempora/Quad6-5r:Prelude, lines: 144-149 }
+      en: |-
+        The Maker, grieving over the beguiling
+        Of our first-formed father,
+        When by a bite of the harmful fruit
+        He fell headlong into death,
+        Himself then marked out the tree
+        To undo the harm of the tree.
       es: |-
         El Creador, compadecido
         del engaño que sufrió el primer padre,
@@ -47,11 +59,17 @@ de-parentis-protoplasti:
 hoc-opus-nostrae:
   from: do:missa/Tempora/Quad6-5r:Prelude
   keep: lines
-  checksum: jfjvstix
+  checksum: jcpibvvg
   rows:
     hoc-opus:
       ends: laeserat
-      en: { from: do:missa/Tempora/Quad6-5r:Prelude, lines: 152-157 }
+      en: |-
+        The order of our salvation
+        Had demanded this work:
+        That art should outwit the art
+        Of the betrayer of many shapes,
+        And bring healing from the very thing
+        With which the foe had wounded.
       es: |-
         Esta obra la había exigido
         el orden de nuestra salvación:
@@ -70,11 +88,17 @@ hoc-opus-nostrae:
 quando-venit-ergo:
   from: do:missa/Tempora/Quad6-5r:Prelude
   keep: lines
-  checksum: swnhajdk
+  checksum: lrtnrnjq
   rows:
     quando-venit:
       ends: prodiit
-      en: { from: do:missa/Tempora/Quad6-5r:Prelude, lines: 160-165 }
+      en: |-
+        When, therefore, there came
+        The fullness of the sacred time,
+        From the Father’s citadel was sent
+        The Son, the Creator of the world,
+        And from a virgin womb
+        He came forth, clothed in flesh.
       es: |-
         Así, cuando llegó
         la plenitud del tiempo sagrado,
@@ -93,11 +117,17 @@ quando-venit-ergo:
 vagit-infans-inter:
   from: do:missa/Tempora/Quad6-5r:Prelude
   keep: lines
-  checksum: nsbuovgz
+  checksum: fiynqqyc
   rows:
     vagit-infans:
       ends: fascia
-      en: { from: do:missa/Tempora/Quad6-5r:Prelude, lines: 168-173 }
+      en: |-
+        The Infant crieth, laid
+        Within a narrow manger;
+        His limbs, wrapped in swaddling clothes,
+        The Virgin Mother bindeth,
+        And a tight band encircleth
+        The hands and feet of God.
       es: |-
         Llora el Niño, puesto
         en un estrecho pesebre;

@@ -36,7 +36,7 @@ en-clara-vox-redarguit:
         pidamos indulgencia,
       pt: |-
         Eis que nos é enviado o Cordeiro
-        para perdoar de graça a dívida:
+        para perdoar gratuitamente a dívida:
         todos juntos, com lágrimas,
         peçamos indulgência,
     ut-cum:
@@ -231,7 +231,7 @@ a-solis-ortus:
         Soportó yacer sobre el heno,
         no desdeñó el pesebre,
         y con un poco de leche fue alimentado
-        aquel por quien ni el ave pasa hambre.
+        Aquel por quien ni el ave pasa hambre.
       pt: |-
         Suportou jazer sobre o feno,
         não desdenhou o presépio,
@@ -366,12 +366,12 @@ o-sola-magnarum:
     videre-postquam:
       en: { from: do:horas/Sancti/01-06:Hymnus Laudes, lines: 9-12 }
       es: |-
-        Después que los magos lo vieron,
+        Los magos, después de verlo,
         sacan sus dones de Oriente,
         y, postrados, le ofrecen con sus votos
         incienso, mirra y oro real.
       pt: |-
-        Depois que os magos o viram,
+        Os magos, depois de vê-lo,
         apresentam os seus dons do Oriente,
         e, prostrados, oferecem com os seus votos
         incenso, mirra e ouro régio.
@@ -424,12 +424,12 @@ o-gente-felix:
       en: { from: do:horas/Tempora/Epi1-0:Hymnus Laudes, lines: 5-8 }
       es: |-
         El sol, que con su luz dorada
-        recorre las tierras extendidas,
+        recorre la extensión de la tierra,
         nada vio a través de los siglos
         más grato ni más santo que esta casa.
       pt: |-
         O sol, que com a sua luz dourada
-        percorre as terras estendidas,
+        percorre a extensão da terra,
         nada viu através dos séculos
         mais amável nem mais santo que esta casa.
     ad-hanc:
@@ -827,12 +827,12 @@ beata-nobis-gaudia:
     dudum-sacrata:
       en: |-
         Of old Thou didst fill
-        Those hallowed breasts with Thy grace:
+        Those hallowed hearts with Thy grace:
         Forgive our sins,
         And give us quiet times.
       es: |-
         En otro tiempo llenaste
-        con tu gracia aquellos pechos consagrados:
+        con tu gracia aquellos corazones consagrados:
         perdona nuestros pecados
         y danos tiempos tranquilos.
       pt: |-

@@ -18,7 +18,7 @@ victimae-paschali-laudes:
     dic-nobis:
       en: Tell us, Mary, what didst thou see on the way?
       es: Dinos, María, ¿qué viste en el camino?
-      pt: Dizei-nos, Maria, que vistes no caminho?
+      pt: 'Dizei-nos, Maria: o que vistes no caminho?'
     sepulcrum-christi:
       en: I saw the sepulchre of the living Christ, and the glory of His rising;
       es: Vi el sepulcro de Cristo vivo y la gloria del Resucitado,
@@ -313,11 +313,11 @@ lauda-sion-salvatorem:
         Which are signs only, and not the things themselves,
         Most excellent things lie hidden.
       es: |-
-        Bajo diversas especies,
+        Bajo especies diferentes,
         que son solo signos, y no realidades,
         se ocultan realidades sublimes.
       pt: |-
-        Sob diversas espécies,
+        Sob espécies diferentes,
         que são apenas sinais, e não realidades,
         ocultam-se realidades sublimes.
     caro-cibus:
@@ -568,7 +568,7 @@ dies-irae-dies:
         Whatever is hidden shall appear:
         Nothing shall remain unpunished.
       es: |-
-        Así, cuando el Juez se siente,
+        Así, cuando el Juez tome asiento,
         todo lo oculto aparecerá:
         nada quedará sin castigo.
       pt: |-
@@ -599,7 +599,7 @@ dies-irae-dies:
         sálvame, fuente de piedad.
       pt: |-
         Rei de tremenda majestade,
-        que salvais de graça os que hão de ser salvos,
+        que salvais gratuitamente os que hão de ser salvos,
         salvai-me, fonte de bondade.
     recordare-iesu:
       en: |-
@@ -635,11 +635,11 @@ dies-irae-dies:
       es: |-
         Justo Juez del castigo,
         concede el don del perdón
-        antes del día de la cuenta.
+        antes del día de rendir cuentas.
       pt: |-
         Justo Juiz do castigo,
         concedei o dom do perdão
-        antes do dia das contas.
+        antes do dia de prestar contas.
     ingemisco-tamquam:
       en: |-
         I groan as one who is guilty;

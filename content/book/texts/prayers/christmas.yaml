@@ -644,7 +644,7 @@ da-quaesumus-omnipotens-anastasiae:
     ut-qui:
       en: that we who keep the solemnity of blessed Anastasia, Thy Martyr,
       es: que quienes celebramos la solemnidad de la bienaventurada Anastasia, tu mártir,
-      pt: que, celebrando a solenidade da bem-aventurada Anastásia, vossa mártir,
+      pt: que, celebrando a solenidade da bem-aventurada Anastácia, vossa mártir,
     eius-apud:
       en: may feel her patronage before Thee.
       es: sintamos su patrocinio ante Ti.
@@ -662,4 +662,4 @@ accipe-quaesumus-domine-anastasiae:
     et-beatae:
       en: and grant that, by the pleading merits of blessed Anastasia, Thy Martyr, they may become a help to our salvation.
       es: y concede que, por el sufragio de los méritos de la bienaventurada Anastasia, tu mártir, sirvan de auxilio para nuestra salvación.
-      pt: e concedei que, pelo sufrágio dos méritos da bem-aventurada Anastásia, vossa mártir, sirvam de auxílio para a nossa salvação.
+      pt: e concedei que, pelo sufrágio dos méritos da bem-aventurada Anastácia, vossa mártir, sirvam de auxílio para a nossa salvação.

@@ -34,7 +34,7 @@ canticle-benedicite:
     benedicite-glacies:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm210, lines: 8 }
       es: Hielos y nieves, bendecid al Señor; * noches y días, bendecid al Señor.
-      pt: Geleiras e neves, bendizei o Senhor; * noites e dias, bendizei o Senhor.
+      pt: Gelos e neves, bendizei o Senhor; * noites e dias, bendizei o Senhor.
     benedicite-lux:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm210, lines: 9 }
       es: Luz y tinieblas, bendecid al Señor; * relámpagos y nubes, bendecid al Señor.
@@ -226,7 +226,7 @@ canticle-nunc-dimittis:
     nunc-dimittis:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm233, lines: 1 }
       es: Ahora, Señor, dejas ir ✠ a tu siervo * en paz, según tu palabra,
-      pt: Agora, Senhor, deixais partir ✠ o vosso servo * em paz, segundo a vossa palavra,
+      pt: Agora, Senhor, deixais ir ✠ o vosso servo * em paz, segundo a vossa palavra,
     quia-viderunt:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm233, lines: 2 }
       es: porque mis ojos han visto * tu salvación,
@@ -234,8 +234,8 @@ canticle-nunc-dimittis:
     quod-parasti:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm233, lines: 3 }
       es: 'que has preparado * ante la faz de todos los pueblos:'
-      pt: 'que preparastes * diante de todos os povos:'
+      pt: 'que preparastes * diante da face de todos os povos:'
     lumen-ad:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm233, lines: 4 }
-      es: luz para revelación a las naciones * y gloria de tu pueblo Israel.
-      pt: luz para revelação às nações * e glória do vosso povo, Israel.
+      es: luz para revelación a los gentiles * y gloria de tu pueblo Israel.
+      pt: luz para revelação aos gentios * e glória do vosso povo Israel.

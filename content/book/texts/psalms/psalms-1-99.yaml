@@ -9,8 +9,8 @@ psalm-4:
       pt: Quando o invoquei, ouviu-me o Deus da minha justiça; * na tribulação me destes alívio.
     miserere-mei:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm4, lines: 2 }
-      es: Ten misericordia de mí * y escucha mi oración.
-      pt: Tende misericórdia de mim * e ouvi a minha oração.
+      es: Ten piedad de mí * y escucha mi oración.
+      pt: Tende piedade de mim * e ouvi a minha oração.
     filii-hominum:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm4, lines: 3 }
       es: Hijos de los hombres, ¿hasta cuándo seréis duros de corazón? * ¿Por qué amáis la vanidad y buscáis la mentira?
@@ -51,7 +51,7 @@ psalm-8:
   rows:
     domine-dominus:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm8, lines: 1 }
-      es: Señor, Señor nuestro, * ¡cuán admirable es tu nombre en toda la tierra!
+      es: Señor, Señor nuestro, * ¡qué admirable es tu nombre en toda la tierra!
       pt: Senhor, Senhor nosso, * como é admirável o vosso nome em toda a terra!
     quoniam-elevata:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm8, lines: 2 }
@@ -83,7 +83,7 @@ psalm-8:
       pt: as aves do céu e os peixes do mar, * que percorrem as veredas do mar.
     domine-dominus-noster:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm8, lines: 9 }
-      es: Señor, Señor nuestro, * ¡cuán admirable es tu nombre en toda la tierra!
+      es: Señor, Señor nuestro, * ¡qué admirable es tu nombre en toda la tierra!
       pt: Senhor, Senhor nosso, * como é admirável o vosso nome em toda a terra!
 
 psalm-18:
@@ -105,8 +105,8 @@ psalm-18:
       pt: Não há línguas nem idiomas * em que não se ouçam as suas vozes.
     in-omnem:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm18, lines: 4 }
-      es: Por toda la tierra se extendió su sonido, * y hasta los confines del orbe sus palabras.
-      pt: Por toda a terra se espalhou o seu som, * e até os confins do mundo as suas palavras.
+      es: Por toda la tierra se ha extendido su voz, * y hasta los confines del orbe sus palabras.
+      pt: Por toda a terra se espalhou a sua voz, * e até os confins do mundo as suas palavras.
     in-sole:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm18, lines: 5 }
       es: En el sol puso su tienda, * y él, como esposo que sale de su tálamo,
@@ -145,8 +145,8 @@ psalm-18:
       pt: Quem conhece as suas faltas? Purificai-me das que me são ocultas, * e das alheias preservai o vosso servo.
     si-mei:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm18, lines: 14 }
-      es: Si no me dominan, entonces seré sin mancha * y quedaré limpio del mayor pecado.
-      pt: Se elas não me dominarem, então serei sem mancha * e ficarei limpo do maior pecado.
+      es: Si no me dominan, entonces estaré sin mancha, * y quedaré limpio del mayor delito.
+      pt: Se elas não me dominarem, então estarei sem mancha, * e ficarei purificado do maior delito.
     et-erunt:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm18, lines: 15 }
       es: Y serán gratas las palabras de mi boca, * y la meditación de mi corazón estará siempre en tu presencia,
@@ -163,8 +163,8 @@ psalm-23:
   rows:
     domini-est:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm23, lines: 1 }
-      es: Del Señor es la tierra y todo lo que la llena, * el orbe y todos los que en él habitan.
-      pt: Do Senhor é a terra e tudo o que a enche, * o mundo e todos os que nele habitam.
+      es: Del Señor es la tierra y cuanto la llena, * el orbe y todos los que en él habitan.
+      pt: Do Senhor é a terra e tudo o que ela contém, * o mundo e todos os que nele habitam.
     quia-ipse:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm23, lines: 2 }
       es: Porque Él lo fundó sobre los mares * y lo asentó sobre los ríos.
@@ -311,7 +311,7 @@ psalm-45:
       pt: O ímpeto do rio alegra a cidade de Deus; * o Altíssimo santificou o seu tabernáculo.
     deus-in:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm45, lines: 5 }
-      es: Dios está en medio de ella, no será conmovida; * Dios la ayudará al despuntar la mañana.
+      es: Dios está en medio de ella, no vacilará; * Dios la ayudará al despuntar la mañana.
       pt: Deus está no meio dela, não será abalada; * Deus a ajudará ao romper da manhã.
     conturbatae-sunt:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm45, lines: 6 }
@@ -345,8 +345,8 @@ psalm-50:
   rows:
     miserere-mei:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm50, lines: 1 }
-      es: Ten misericordia de mí, oh Dios, * según tu gran misericordia.
-      pt: Tende misericórdia de mim, ó Deus, * segundo a vossa grande misericórdia.
+      es: Ten piedad de mí, oh Dios, * según tu gran misericordia.
+      pt: Tende piedade de mim, ó Deus, * segundo a vossa grande misericórdia.
     et-secundum:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm50, lines: 2 }
       es: Y según la multitud de tus piedades, * borra mi iniquidad.
@@ -497,7 +497,7 @@ psalm-62:
       pt: E ao abrigo das vossas asas exultarei; a minha alma se apegou a Vós; * a vossa destra me amparou.
     ipsi-vero:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm62, lines: 9 }
-      es: Mas ellos en vano buscaron mi alma; entrarán en las profundidades de la tierra, * serán entregados al poder de la espada, serán presa de las zorras.
+      es: Mas ellos en vano buscaron mi alma; entrarán en las profundidades de la tierra, * serán entregados al poder de la espada, serán presa de los zorros.
       pt: Mas eles em vão buscaram a minha alma; entrarão nas profundezas da terra, * serão entregues ao poder da espada, serão presa das raposas.
     rex-vero:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm62, lines: 10 }
@@ -531,8 +531,8 @@ psalm-84:
       pt: Acaso estareis irado conosco para sempre, * ou estendereis a vossa ira de geração em geração?
     deus-tu:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm84, lines: 6 }
-      es: Oh Dios, Tú te volverás y nos darás vida, * y tu pueblo se alegrará en Ti.
-      pt: Ó Deus, Vós Vos voltareis e nos dareis vida, * e o vosso povo se alegrará em Vós.
+      es: Oh Dios, Tú te volverás a nosotros y nos darás vida, * y tu pueblo se alegrará en Ti.
+      pt: Ó Deus, voltando-Vos para nós, Vós nos dareis a vida, * e o vosso povo se alegrará em Vós.
     ostende-nobis:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm84, lines: 7 }
       es: Muéstranos, Señor, tu misericordia * y danos tu salvación.
@@ -578,7 +578,7 @@ psalm-86:
     gloriosa-dicta:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm86, lines: 2 }
       es: Cosas gloriosas se han dicho de ti, * ciudad de Dios.
-      pt: Coisas gloriosas foram ditas de ti, * cidade de Deus.
+      pt: Coisas gloriosas foram ditas de ti, * ó cidade de Deus.
     memor-ero:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm86, lines: 3 }
       es: Me acordaré de Rahab y de Babilonia, * que me conocen.
@@ -607,20 +607,20 @@ psalm-90:
   rows:
     qui-habitat:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm90, lines: 1 }
-      es: El que habita bajo el auxilio del Altísimo * morará bajo la protección del Dios del cielo.
-      pt: Quem habita sob o auxílio do Altíssimo * morará sob a proteção do Deus do céu.
+      es: El que habita al amparo del Altísimo * morará bajo la protección del Dios del cielo.
+      pt: Quem habita ao amparo do Altíssimo * morará sob a proteção do Deus do céu.
     dicet-domino:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm90, lines: 2 }
-      es: 'Dirá al Señor: Tú eres mi amparo y mi refugio; * mi Dios, en Él esperaré.'
-      pt: 'Dirá ao Senhor: Vós sois o meu amparo e o meu refúgio; * o meu Deus, nele esperarei.'
+      es: 'Dirá al Señor: Tú eres mi amparo y mi refugio; * es mi Dios, en Él esperaré.'
+      pt: 'Dirá ao Senhor: Vós sois o meu amparo e o meu refúgio; * é o meu Deus, nele esperarei.'
     quoniam-ipse:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm90, lines: 3 }
-      es: Porque Él me libró del lazo de los cazadores * y de la palabra áspera.
+      es: Porque Él me ha librado del lazo de los cazadores * y de la palabra áspera.
       pt: Porque Ele me livrou do laço dos caçadores * e da palavra áspera.
     scapulis-suis:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm90, lines: 4 }
-      es: Con sus espaldas te dará sombra, * y bajo sus alas esperarás.
-      pt: Com os seus ombros te fará sombra, * e debaixo das suas asas esperarás.
+      es: Con sus espaldas te hará sombra, * y bajo sus alas esperarás.
+      pt: Com os seus ombros Ele te fará sombra, * e debaixo das suas asas esperarás.
     scuto-circumdabit:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm90, lines: 5 }
       es: Su verdad te rodeará con un escudo; * no temerás el terror de la noche,
@@ -647,19 +647,19 @@ psalm-90:
       pt: O mal não chegará a ti, * nem o flagelo se aproximará da tua tenda.
     quoniam-angelis:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm90, lines: 11 }
-      es: Porque a sus ángeles ha mandado acerca de ti * que te guarden en todos tus caminos.
-      pt: Porque aos seus anjos ordenou a teu respeito * que te guardem em todos os teus caminhos.
+      es: Porque ha dado a sus ángeles orden acerca de ti, * para que te guarden en todos tus caminos.
+      pt: Porque Ele deu aos seus anjos ordem a teu respeito, * para que te guardem em todos os teus caminhos.
     in-manibus:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm90, lines: 12 }
       es: En sus manos te llevarán, * no sea que tropiece tu pie en la piedra.
       pt: Eles te levarão nas mãos, * para que o teu pé não tropece na pedra.
     super-aspidem:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm90, lines: 13 }
-      es: Sobre el áspid y el basilisco andarás, * y pisotearás al león y al dragón.
-      pt: Sobre a áspide e o basilisco andarás, * e pisarás o leão e o dragão.
+      es: Caminarás sobre el áspid y el basilisco, * y pisotearás al león y al dragón.
+      pt: Caminharás sobre a áspide e o basilisco, * e calcarás aos pés o leão e o dragão.
     quoniam-in:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm90, lines: 14 }
-      es: Porque esperó en mí, lo libraré; * lo protegeré, porque conoció mi nombre.
+      es: Porque ha esperado en mí, lo libraré; * lo protegeré, porque ha conocido mi nombre.
       pt: Porque esperou em mim, eu o livrarei; * eu o protegerei, porque conheceu o meu nome.
     clamabit-ad:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm90, lines: 15 }
@@ -681,7 +681,7 @@ psalm-92:
       pt: O Senhor reinou, vestiu-se de beleza; * o Senhor vestiu-se de fortaleza e cingiu-se.
     etenim-firmavit:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm92, lines: 2 }
-      es: Pues afirmó el orbe de la tierra, * que no será conmovido.
+      es: Pues afirmó el orbe de la tierra, * que no vacilará.
       pt: Pois firmou o orbe da terra, * que não será abalado.
     parata-sedes:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm92, lines: 3 }
@@ -747,7 +747,7 @@ psalm-95:
       pt: Estremeça diante da sua face toda a terra; * dizei entre as nações que o Senhor reinou.
     etenim-correxit:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm95, lines: 10 }
-      es: Pues enderezó el orbe de la tierra, que no será conmovido; * juzgará a los pueblos con equidad.
+      es: Pues enderezó el orbe de la tierra, que no vacilará; * juzgará a los pueblos con equidad.
       pt: Pois aprumou o orbe da terra, que não será abalado; * julgará os povos com equidade.
     laetentur-caeli:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm95, lines: 11 }
@@ -831,8 +831,8 @@ psalm-97:
       pt: Cantai ao Senhor um cântico novo, * porque fez maravilhas.
     salvavit-sibi:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm97, lines: 2 }
-      es: Para Él han obrado la salvación su diestra * y su santo brazo.
-      pt: Para Ele realizaram a salvação a sua destra * e o seu santo braço.
+      es: Su diestra ha obrado para Él la salvación, * y también su santo brazo.
+      pt: A sua destra operou para Ele a salvação, * e também o seu santo braço.
     notum-fecit:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm97, lines: 3 }
       es: El Señor ha dado a conocer su salvación; * a la vista de las naciones ha revelado su justicia.
@@ -907,7 +907,7 @@ psalm-21:
       pt: Meu Deus, clamarei de dia, e não ouvireis; * e de noite, e não me será tido por insensatez.
     tu-autem:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 3 }
-      es: Mas Tú habitas en el santuario, * oh alabanza de Israel.
+      es: Pero Tú habitas en el santuario, * oh alabanza de Israel.
       pt: Mas Vós habitais no santuário, * ó louvor de Israel.
     in-te:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 4 }
@@ -919,15 +919,15 @@ psalm-21:
       pt: A Vós clamaram, e foram salvos; * em Vós esperaram, e não foram confundidos.
     ego-autem:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 6 }
-      es: Mas yo soy gusano, y no hombre, * oprobio de los hombres y desecho del pueblo.
-      pt: Mas eu sou verme, e não homem, * opróbrio dos homens e refugo do povo.
+      es: Pero yo soy un gusano, y no un hombre, * oprobio de los hombres y desecho del pueblo.
+      pt: Mas eu sou um verme, e não um homem, * opróbrio dos homens e refugo do povo.
     omnes-videntes:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 7 }
       es: 'Todos los que me veían se burlaron de mí; * hablaron con los labios y menearon la cabeza:'
       pt: 'Todos os que me viam zombaram de mim; * falaram com os lábios e menearam a cabeça:'
     speravit-in:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 8 }
-      es: Esperó en el Señor, que Él lo libre; * que lo salve, puesto que lo quiere.
+      es: Esperó en el Señor, que Él lo libre; * que lo salve, ya que lo quiere.
       pt: Esperou no Senhor, que Ele o livre; * que o salve, já que lhe quer bem.
     quoniam-tu:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 9 }
@@ -1058,7 +1058,7 @@ psalm-22:
     virga-tua:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm22, lines: 5 }
       es: Tu vara y tu cayado, * ellos me han consolado.
-      pt: A vossa vara e o vosso cajado, * eles me consolaram.
+      pt: A vossa vara e o vosso cajado, * foram eles que me consolaram.
     parasti-in:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm22, lines: 6 }
       es: Has preparado ante mí una mesa, * frente a los que me afligen.
@@ -1099,8 +1099,8 @@ psalm-71:
       pt: Ele julgará os pobres do povo, e salvará os filhos dos pobres, * e humilhará o caluniador.
     et-permanebit:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm71, lines: 5 }
-      es: Y permanecerá con el sol, y ante la luna, * de generación en generación.
-      pt: E permanecerá com o sol, e diante da lua, * de geração em geração.
+      es: Y permanecerá con el sol, y desde antes de la luna, * de generación en generación.
+      pt: E permanecerá com o sol, e desde antes da lua, * de geração em geração.
     descendet-sicut:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm71, lines: 6 }
       es: Descenderá como la lluvia sobre el vellón, * y como la llovizna que gotea sobre la tierra.
@@ -1169,8 +1169,8 @@ domini-est-terra-fundavit:
   rows:
     domini-est:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm23, lines: 1 }
-      es: Del Señor es la tierra y todo lo que la llena, * el orbe y todos los que en él habitan.
-      pt: Do Senhor é a terra e tudo o que a enche, * o mundo e todos os que nele habitam.
+      es: Del Señor es la tierra y cuanto la llena, * el orbe y todos los que en él habitan.
+      pt: Do Senhor é a terra e tudo o que ela contém, * o mundo e todos os que nele habitam.
     quia-ipse:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm23, lines: 2 }
       es: Porque Él lo fundó sobre los mares * y lo asentó sobre los ríos.
@@ -1216,8 +1216,8 @@ psalm-46:
       pt: Nações todas, batei palmas; * aclamai a Deus com vozes de júbilo.
     quoniam-dominus:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm46, lines: 2 }
-      es: Porque el Señor es excelso, temible, * Rey grande sobre toda la tierra.
-      pt: Porque o Senhor é excelso, temível, * grande Rei sobre toda a terra.
+      es: Porque el Señor es excelso y temible, * Rey grande sobre toda la tierra.
+      pt: Porque o Senhor é excelso e temível, * grande Rei sobre toda a terra.
 
 subiecit-populos-nobis:
   from: do:horas/Psalterium/Psalmorum/Psalm46
@@ -1227,7 +1227,7 @@ subiecit-populos-nobis:
     subiecit-populos:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm46, lines: 3 }
       es: Nos sometió los pueblos, * y puso las naciones bajo nuestros pies.
-      pt: Submeteu-nos os povos, * e pôs as nações debaixo dos nossos pés.
+      pt: Submeteu a nós os povos, * e pôs as nações debaixo dos nossos pés.
     elegit-nobis:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm46, lines: 4 }
       es: Eligió para nosotros su heredad, * la hermosura de Jacob, que Él amó.

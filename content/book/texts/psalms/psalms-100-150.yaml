@@ -6,27 +6,27 @@ psalm-109:
     dixit-dominus:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm109, lines: 1 }
       es: 'Dijo el Señor a mi Señor: * Siéntate a mi derecha,'
-      pt: 'Disse o Senhor ao meu Senhor: * Sentai-Vos à minha direita,'
+      pt: 'Disse o Senhor ao meu Senhor: * Senta-te à minha direita,'
     donec-ponam:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm109, lines: 2 }
       es: hasta que ponga a tus enemigos * por estrado de tus pies.
-      pt: até que eu ponha os vossos inimigos * por escabelo dos vossos pés.
+      pt: até que eu ponha os teus inimigos * por escabelo dos teus pés.
     virgam-virtutis:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm109, lines: 3 }
       es: 'El Señor extenderá desde Sion el cetro de tu poder: * domina en medio de tus enemigos.'
-      pt: 'O Senhor estenderá de Sião o cetro do vosso poder: * dominai no meio dos vossos inimigos.'
+      pt: 'O Senhor estenderá de Sião o cetro do teu poder: * domina no meio dos teus inimigos.'
     tecum-principium:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm109, lines: 4 }
-      es: Contigo está el principado en el día de tu poder, entre los resplandores de los santos; * de mi seno, antes del lucero, te engendré.
-      pt: Convosco está o principado no dia do vosso poder, entre os esplendores dos santos; * do meu seio, antes da estrela da manhã, eu Vos gerei.
+      es: Contigo está el principado en el día de tu poder, entre los esplendores de los santos; * de mi seno, antes del lucero, te engendré.
+      pt: Contigo está o principado no dia do teu poder, entre os esplendores dos santos; * do meu seio, antes da estrela da manhã, eu te gerei.
     iuravit-dominus:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm109, lines: 5 }
-      es: 'Juró el Señor, y no se arrepentirá: * Tú eres sacerdote para siempre según el orden de Melquisedec.'
-      pt: 'O Senhor jurou, e não se arrependerá: * Vós sois sacerdote para sempre segundo a ordem de Melquisedeque.'
+      es: 'El Señor ha jurado, y no se arrepentirá: * Tú eres sacerdote para siempre, según el orden de Melquisedec.'
+      pt: 'O Senhor jurou, e não se arrependerá: * Tu és sacerdote para sempre, segundo a ordem de Melquisedeque.'
     dominus-a:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm109, lines: 6 }
       es: El Señor, a tu derecha, * quebrantó a los reyes en el día de su ira.
-      pt: O Senhor, à vossa direita, * esmagou os reis no dia da sua ira.
+      pt: O Senhor, à tua direita, * esmagou os reis no dia da sua ira.
     iudicabit-in:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm109, lines: 7 }
       es: Juzgará entre las naciones, amontonará ruinas; * aplastará cabezas en la tierra de muchos.
@@ -98,26 +98,26 @@ psalm-111:
     gloria-et:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm111, lines: 3 }
       es: Gloria y riquezas hay en su casa, * y su justicia permanece por los siglos de los siglos.
-      pt: Glória e riquezas há na sua casa, * e a sua justiça permanece pelos séculos dos séculos.
+      pt: Há glória e riquezas na sua casa, * e a sua justiça permanece pelos séculos dos séculos.
     exortum-est:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm111, lines: 4 }
       es: 'Ha nacido en las tinieblas una luz para los rectos: * el misericordioso, compasivo y justo.'
       pt: 'Nasceu nas trevas uma luz para os retos: * o misericordioso, compassivo e justo.'
     iucundus-homo:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm111, lines: 5 }
-      es: Dichoso el hombre que se compadece y presta; ordenará sus palabras con juicio, * porque jamás será conmovido.
-      pt: Feliz o homem que se compadece e empresta; ordenará as suas palavras com juízo, * porque jamais será abalado.
+      es: Dichoso el hombre que se compadece y presta; dispondrá sus palabras con juicio, * porque jamás vacilará.
+      pt: Feliz o homem que se compadece e empresta; disporá as suas palavras com juízo, * porque jamais será abalado.
     in-memoria:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm111, lines: 6 }
-      es: El justo estará en memoria eterna; * no temerá las malas noticias.
-      pt: O justo ficará em memória eterna; * não temerá as más notícias.
+      es: Eterna será la memoria del justo; * no temerá las malas noticias.
+      pt: Eterna será a memória do justo; * ele não temerá as más notícias.
     paratum-cor:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm111, lines: 7 }
       es: Su corazón está dispuesto a esperar en el Señor, firme está su corazón; * no vacilará, hasta que mire desde lo alto a sus enemigos.
       pt: O seu coração está pronto para esperar no Senhor, firme está o seu coração; * não vacilará, até que veja do alto os seus inimigos.
     dispersit-dedit:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm111, lines: 8 }
-      es: Repartió, dio a los pobres; su justicia permanece por los siglos de los siglos; * su poder será ensalzado con gloria.
+      es: Repartió, dio a los pobres; su justicia permanece por los siglos de los siglos; * su poder será exaltado en la gloria.
       pt: Repartiu, deu aos pobres; a sua justiça permanece pelos séculos dos séculos; * o seu poder será exaltado na glória.
     peccator-videbit:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm111, lines: 9 }
@@ -169,8 +169,8 @@ psalm-113:
   rows:
     in-exitu:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm113, lines: 1 }
-      es: Cuando Israel salió de Egipto, * la casa de Jacob de un pueblo bárbaro,
-      pt: Quando Israel saiu do Egito, * a casa de Jacó de um povo bárbaro,
+      es: Cuando Israel salió de Egipto, * y la casa de Jacob de un pueblo bárbaro,
+      pt: Quando Israel saiu do Egito, * e a casa de Jacó do meio de um povo bárbaro,
     facta-est:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm113, lines: 2 }
       es: Judea vino a ser su santuario, * Israel su dominio.
@@ -403,8 +403,8 @@ psalm-117:
       pt: Não morrerei, mas viverei, * e contarei as obras do Senhor.
     castigans-castigavit:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm117, lines: 18 }
-      es: Con rigor me castigó el Señor, * mas no me entregó a la muerte.
-      pt: Com rigor me castigou o Senhor, * mas não me entregou à morte.
+      es: Duramente me castigó el Señor, * pero no me entregó a la muerte.
+      pt: Duramente me castigou o Senhor, * mas não me entregou à morte.
     aperite-mihi:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm117, lines: 19 }
       es: Abridme las puertas de la justicia; entraré por ellas y alabaré al Señor. * Esta es la puerta del Señor, los justos entrarán por ella.
@@ -419,7 +419,7 @@ psalm-117:
       pt: A pedra que os construtores rejeitaram, * esta se tornou a pedra angular.
     a-domino:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm117, lines: 22 }
-      es: Esto lo ha hecho el Señor, * y es admirable a nuestros ojos.
+      es: El Señor es quien ha hecho esto, * y es admirable a nuestros ojos.
       pt: Foi o Senhor quem fez isto, * e é admirável aos nossos olhos.
     haec-est:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm117, lines: 23 }
@@ -457,8 +457,8 @@ psalm-119:
   rows:
     ad-dominum:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm119, lines: 1 }
-      es: En mi tribulación clamé al Señor, * y Él me escuchó.
-      pt: Na minha tribulação clamei ao Senhor, * e Ele me ouviu.
+      es: Cuando estaba atribulado, clamé al Señor, * y Él me escuchó.
+      pt: Quando estava atribulado, clamei ao Senhor, * e Ele me ouviu.
     domine-libera:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm119, lines: 2 }
       es: Señor, libra mi alma de los labios inicuos * y de la lengua engañosa.
@@ -525,8 +525,8 @@ psalm-121:
   rows:
     laetatus-sum:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm121, lines: 1 }
-      es: 'Me alegré con lo que se me dijo: * Iremos a la casa del Señor.'
-      pt: 'Alegrei-me com o que me foi dito: * Iremos à casa do Senhor.'
+      es: 'Me alegré por lo que me dijeron: * Iremos a la casa del Señor.'
+      pt: 'Alegrei-me com o que me disseram: * Iremos à casa do Senhor.'
     stantes-erant:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm121, lines: 2 }
       es: Nuestros pies estaban firmes * en tus atrios, Jerusalén.
@@ -546,15 +546,15 @@ psalm-121:
     rogate-quae:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm121, lines: 6 }
       es: Pedid lo que conduce a la paz de Jerusalén, * y haya abundancia para los que te aman.
-      pt: Rogai pelo que conduz à paz de Jerusalém, * e haja abundância para os que te amam.
+      pt: Pedi o que conduz à paz de Jerusalém, * e haja abundância para os que te amam.
     fiat-pax:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm121, lines: 7 }
       es: Haya paz en tu fortaleza * y abundancia en tus torres.
       pt: Haja paz na tua fortaleza * e abundância nas tuas torres.
     propter-fratres:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm121, lines: 8 }
-      es: Por mis hermanos y mis prójimos, * yo hablaba de paz acerca de ti.
-      pt: Por causa dos meus irmãos e dos meus próximos, * eu falava de paz a teu respeito.
+      es: Por amor de mis hermanos y de mis prójimos, * decía de ti palabras de paz.
+      pt: Por amor dos meus irmãos e dos meus próximos, * eu dizia de ti palavras de paz.
     propter-domum:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm121, lines: 9 }
       es: Por la casa del Señor, nuestro Dios, * he procurado bienes para ti.
@@ -631,12 +631,12 @@ psalm-124:
   rows:
     qui-confidunt:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm124, lines: 1 }
-      es: Los que confían en el Señor son como el monte Sion; * jamás será conmovido el que habita en Jerusalén.
-      pt: Os que confiam no Senhor são como o monte Sião; * jamais será abalado o que habita em Jerusalém.
+      es: Los que confían en el Señor son como el monte Sion; * no vacilará jamás el que habita en Jerusalén.
+      pt: Os que confiam no Senhor são como o monte Sião; * jamais será abalado quem habita em Jerusalém.
     montes-in:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm124, lines: 2 }
-      es: Hay montes alrededor de ella, * y el Señor está alrededor de su pueblo, desde ahora y para siempre.
-      pt: Há montes ao redor dela, * e o Senhor está ao redor do seu povo, desde agora e para sempre.
+      es: Los montes la rodean, * y el Señor rodea a su pueblo, desde ahora y para siempre.
+      pt: Os montes a rodeiam, * e o Senhor rodeia o seu povo, desde agora e para sempre.
     quia-non:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm124, lines: 3 }
       es: Porque el Señor no dejará el cetro de los pecadores sobre la heredad de los justos, * para que los justos no extiendan sus manos a la iniquidad.
@@ -715,8 +715,8 @@ psalm-126:
       pt: Como setas na mão do poderoso, * assim são os filhos dos desterrados.
     beatus-vir:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm126, lines: 6 }
-      es: Bienaventurado el varón que con ellos colmó su deseo; * no quedará confundido cuando hable a sus enemigos en la puerta.
-      pt: Bem-aventurado o homem que com eles satisfez o seu desejo; * não será confundido quando falar aos seus inimigos à porta.
+      es: Bienaventurado el varón que con ellos vio colmado su anhelo; * no quedará confundido cuando hable a sus enemigos en la puerta.
+      pt: Bem-aventurado o homem que com eles viu cumprido o seu anseio; * não será confundido quando falar aos seus inimigos à porta.
 
 psalm-127:
   from: do:horas/Psalterium/Psalmorum/Psalm127
@@ -734,10 +734,10 @@ psalm-127:
     uxor-tua:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm127, lines: 3 }
       es: Tu esposa será como vid fecunda * a los lados de tu casa.
-      pt: A tua esposa será como videira fecunda * aos lados da tua casa.
+      pt: A tua esposa será como videira fecunda * junto às paredes da tua casa.
     filii-tui:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm127, lines: 4 }
-      es: Tus hijos, como renuevos de olivo * alrededor de tu mesa.
+      es: Tus hijos, como retoños de olivo * alrededor de tu mesa.
       pt: Os teus filhos, como rebentos de oliveira * ao redor da tua mesa.
     ecce-sic:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm127, lines: 5 }
@@ -746,7 +746,7 @@ psalm-127:
     benedicat-tibi:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm127, lines: 6 }
       es: Que el Señor te bendiga desde Sion, * y veas los bienes de Jerusalén todos los días de tu vida.
-      pt: Que o Senhor te abençoe de Sião, * e vejas os bens de Jerusalém todos os dias da tua vida.
+      pt: Que o Senhor te abençoe desde Sião, * e vejas os bens de Jerusalém todos os dias da tua vida.
     et-videas-filios:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm127, lines: 7 }
       es: Y veas a los hijos de tus hijos, * y la paz sobre Israel.
@@ -877,7 +877,7 @@ psalm-131:
       pt: nem repouso às minhas têmporas, até que encontre um lugar para o Senhor, * um tabernáculo para o Deus de Jacó.
     ecce-audivimus:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm131, lines: 6 }
-      es: He aquí que oímos de ella en Efrata; * la hallamos en los campos del bosque.
+      es: He aquí que oímos hablar de ella en Efrata; * la hallamos en los campos del bosque.
       pt: Eis que ouvimos falar dela em Éfrata; * nós a encontramos nos campos da floresta.
     introibimus-in:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm131, lines: 7 }
@@ -1039,16 +1039,16 @@ psalm-138:
       pt: também para lá me conduzirá a vossa mão, * e a vossa destra me segurará.
     et-dixi:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm138, lines: 10 }
-      es: 'Y dije: Quizá las tinieblas me cubrirán; * y la noche será mi luz en mis delicias.'
-      pt: 'E eu disse: Talvez as trevas me cubram; * e a noite será a minha luz nas minhas delícias.'
+      es: 'Y dije: Quizá las tinieblas me aplastarán; * y la noche será mi luz en mis delicias.'
+      pt: 'E eu disse: Talvez as trevas me esmaguem; * e a noite será a minha luz nas minhas delícias.'
     quia-tenebrae:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm138, lines: 11 }
       es: Porque las tinieblas no serán oscuras para Ti, y la noche se iluminará como el día; * como son sus tinieblas, así es también su luz.
       pt: Porque as trevas não serão escuras para Vós, e a noite se iluminará como o dia; * como são as suas trevas, assim é também a sua luz.
     quia-tu:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm138, lines: 12 }
-      es: Porque Tú has poseído mis entrañas; * me has amparado desde el seno de mi madre.
-      pt: Porque Vós possuístes as minhas entranhas; * Vós me amparastes desde o seio de minha mãe.
+      es: Porque Tú has tomado posesión de mis entrañas; * me has amparado desde el seno de mi madre.
+      pt: Porque Vós tomastes posse das minhas entranhas; * Vós me amparastes desde o seio de minha mãe.
     confitebor-tibi:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm138, lines: 13 }
       es: Te alabaré, porque te has mostrado temiblemente grande; * admirables son tus obras, y mi alma lo sabe muy bien.
@@ -1243,8 +1243,8 @@ psalm-103:
       pt: Vós estendeis o céu como uma tenda, * e cobris de águas as suas alturas.
     qui-ponis:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm103, lines: 4 }
-      es: Tú haces de la nube tu carro, * y caminas sobre las alas de los vientos.
-      pt: Vós fazeis da nuvem o vosso carro, * e andais sobre as asas dos ventos.
+      es: Tú haces de la nube tu carroza, * y caminas sobre las alas de los vientos.
+      pt: Vós fazeis da nuvem a vossa carruagem, * e andais sobre as asas dos ventos.
     qui-facis:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm103, lines: 5 }
       es: Tú haces a tus ángeles espíritus, * y a tus ministros fuego abrasador.

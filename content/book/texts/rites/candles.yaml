@@ -214,8 +214,8 @@ responsum-accepit-simeon-facerent:
   rows:
     responsum-accepit:
       en: 'Simeon received an answer from the Holy Ghost, that he should not see death until he had seen the Christ of the Lord:'
-      es: Simeón había recibido del Espíritu Santo la respuesta de que no vería la muerte sin ver antes al Cristo del Señor;
-      pt: Simeão recebera do Espírito Santo a resposta de que não veria a morte sem ver antes o Cristo do Senhor;
+      es: Simeón recibió del Espíritu Santo la respuesta de que no vería la muerte sin haber visto al Cristo del Señor;
+      pt: Simeão recebeu do Espírito Santo a resposta de que não veria a morte sem ter visto o Cristo do Senhor;
     et-cum:
       en: 'and when they brought the Child into the temple, he took Him into his arms, and blessed God, and said: Now Thou dost dismiss Thy servant, O Lord, in peace.'
       es: 'y cuando entraban con el Niño en el templo, lo tomó en sus brazos, bendijo a Dios y dijo: Ahora, Señor, dejas ir a tu siervo en paz.'
@@ -232,7 +232,7 @@ obtulerunt-pro-eo-domino-turturum:
   checksum: rqgqhbrs
   rows:
     obtulerunt-pro:
-      en: 'They offered for Him to the Lord a pair of turtledoves, or two young pigeons: * As it is written in the law of the Lord.'
+      en: 'They offered for Him to the Lord a pair of turtle doves, or two young pigeons: * As it is written in the law of the Lord.'
       es: 'Ofrecieron por Él al Señor un par de tórtolas o dos pichones: * Como está escrito en la ley del Señor.'
       pt: 'Ofereceram por Ele ao Senhor um par de rolinhas ou dois pombinhos: * Como está escrito na lei do Senhor.'
 

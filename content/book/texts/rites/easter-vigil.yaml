@@ -172,8 +172,8 @@ o-mira-circa:
       pt: 'e: “A noite é a minha luz nas minhas delícias.”'
     huius-igitur:
       en: Therefore the hallowing of this night putteth crimes to flight, washeth away faults,
-      es: Así, la santidad de esta noche ahuyenta los crímenes, lava las culpas,
-      pt: Assim, a santidade desta noite afugenta os crimes, lava as culpas,
+      es: Así, la santificación de esta noche ahuyenta los crímenes, lava las culpas,
+      pt: Assim, a santificação desta noite afugenta os crimes, lava as culpas,
     et-reddit:
       en: and restoreth innocence to the fallen and gladness to the sorrowful.
       es: y devuelve la inocencia a los caídos y la alegría a los tristes.
@@ -785,7 +785,7 @@ sancta-agatha-ora-pro-nobis:
     sancta-anastasia:
       en: Saint Anastasia, pray for us.
       es: Santa Anastasia, ruega por nosotros.
-      pt: Santa Anastásia, rogai por nós.
+      pt: Santa Anastácia, rogai por nós.
     omnes-sanctae:
       en: All ye holy Virgins and Widows, pray for us.
       es: Todas las santas vírgenes y viudas, rogad por nosotros.
@@ -1364,8 +1364,8 @@ totamque-huius-aquae:
   rows:
     totamque-huius:
       en: And may it make the whole substance of this water fruitful with the power to regenerate.
-      es: Y fecunde toda la sustancia de esta agua con la eficacia de regenerar.
-      pt: E fecunde toda a substância desta água com a eficácia de regenerar.
+      es: Y fecunde toda la sustancia de esta agua con el poder de regenerar.
+      pt: E fecunde toda a substância desta água com o poder de regenerar.
 
 hic-omnium-peccatorum:
   from: do:missa/Tempora/Quad6-6r:Prelude

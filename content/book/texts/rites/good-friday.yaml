@@ -366,8 +366,8 @@ eripe-me-domine-iniquo:
   rows:
     eripe-me:
       en: 'Rescue me, O Lord, from the evil man: deliver me from the unjust man.'
-      es: Sálvame, Señor, del hombre malvado; líbrame del varón inicuo.
-      pt: Salvai-me, Senhor, do homem mau; livrai-me do homem iníquo.
+      es: Líbrame, Señor, del hombre malo; libérame del varón inicuo.
+      pt: Livrai-me, Senhor, do homem mau; libertai-me do homem iníquo.
 
 qui-cogitaverunt-malitias:
   from: do:missa/Tempora/Quad6-5r:Prelude
