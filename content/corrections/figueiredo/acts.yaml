@@ -79,6 +79,11 @@
 - { in: bible:Act 5:15, language: pt, reason: Misprint., find: De maneira, replace: de maneira }
 - { in: bible:Act 5:15, language: pt, reason: Misprint., find: alguns, replace: algum }
 - { in: bible:Act 6:9, language: pt, reason: Misprint., find: Sinagoga, replace: sinagoga }
+- in: bible:Act 7:54
+  language: pt
+  reason: Old spelling.
+  find: dentro nos
+  replace: dentro dos
 - in: bible:Act 7:57
   language: pt
   reason: As in the Lisbon printing.

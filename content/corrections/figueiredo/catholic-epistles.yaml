@@ -11,6 +11,11 @@
   find: amarmo-nos
   replace: amar-nos
 - { in: bible:1 Ioann 4:15, language: pt, reason: Misprint., find: é Filho, replace: é o Filho }
+- in: bible:1 Ioann 4:20
+  language: pt
+  reason: Misprint.
+  find: pois, eu amo
+  replace: 'pois: Eu amo'
 - in: bible:1 Ioann 5:7
   language: pt
   reason: As in the Lisbon printing.

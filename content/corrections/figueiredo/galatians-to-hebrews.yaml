@@ -53,6 +53,11 @@
   find: do mal
   replace: de mal
 - { in: bible:1 Tim 4:10, language: pt, reason: Misprint., find: Pois que, replace: Pois por }
+- in: bible:1 Tim 5:3
+  language: pt
+  reason: Misprint.
+  find: viúvas, que
+  replace: viúvas que
 - { in: bible:1 Tim 5:9, language: pt, reason: Misprint., find: marido., replace: 'marido,' }
 - { in: bible:1 Tim 5:10, language: pt, reason: Misprint., find: Aprovada, replace: aprovada }
 - { in: bible:1 Tim 5:10, language: pt, reason: Misprint., find: Santos, replace: santos }

@@ -10,6 +10,11 @@
   reason: Misprint.
   find: 'crucificado: Que'
   replace: crucificado, que
+- in: bible:1 Cor 1:24
+  language: pt
+  reason: Misprint.
+  find: chamados assim judeus, como
+  replace: chamados, assim judeus como
 - { in: bible:1 Cor 1:28, language: pt, reason: Misprint., find: 'vis, e', replace: vis e }
 - in: bible:1 Cor 4:1
   language: pt
@@ -122,6 +127,11 @@
   find: dos milagres
   replace: de milagres
 - { in: bible:1 Cor 12:11, language: pt, reason: Misprint., find: espírito, replace: 'Espírito,' }
+- in: bible:1 Cor 13:3
+  language: pt
+  reason: Old spelling.
+  find: em o sustento
+  replace: no sustento
 - in: bible:1 Cor 13:4
   language: pt
   reason: Misprint.
@@ -268,6 +278,7 @@
   reason: As in the Lisbon printing.
   find: esse tal
   replace: este tal
+- { in: bible:2 Cor 12:7, language: pt, reason: Misprint., find: satanás, replace: Satanás }
 - { in: bible:Rom 1:1, language: pt, reason: Misprint., find: Deus., replace: 'Deus,' }
 - { in: bible:Rom 1:2, language: pt, reason: Misprint., find: O qual, replace: o qual }
 - { in: bible:Rom 1:3, language: pt, reason: Misprint., find: carne., replace: 'carne,' }

@@ -35,7 +35,7 @@ act-10-37-43:
       en:
         - 'Peter standing in the midst of the people, said: Men, brethren,'
         - { reword: { You know: you know } }
-      es: 'Pedro, de pie en medio del pueblo, dijo: Varones hermanos, vosotros sabéis la palabra que se divulgó por toda Judea, comenzando desde Galilea, después del bautismo que predicó Juan:'
+      es: 'Pedro, de pie en medio del pueblo, dijo: Varones hermanos, vosotros conocéis la palabra que se divulgó por toda Judea, comenzando desde Galilea, después del bautismo que predicó Juan:'
       pt:
         - 'Pedro, posto em pé no meio do povo, disse: Varões irmãos,'
         - { reword: { Vós sabeis: vós sabeis } }
@@ -144,11 +144,11 @@ act-8-26-40:
     angelus-domini:
       verse: Act 8:26
       en: { starts: an angel }
-      es: 'Un ángel del Señor habló a Felipe, diciendo: Levántate y ve hacia el mediodía, al camino que baja de Jerusalén a Gaza, la que está desierta.'
+      es: 'Un ángel del Señor habló a Felipe, diciendo: Levántate y ve hacia el sur, al camino que baja de Jerusalén a Gaza, la que está desierta.'
       pt: { starts: o anjo }
     et-surgens:
       verse: Act 8:27
-      es: Y, levantándose, se fue. Y he aquí que un hombre etíope, eunuco, dignatario de Candace, reina de los etíopes, que estaba al frente de todos sus tesoros, había venido a adorar a Jerusalén;
+      es: Y, levantándose, se fue. Y he aquí que un hombre etíope, eunuco, dignatario de Candace, reina de los etíopes, el cual estaba al frente de todos sus tesoros, había venido a Jerusalén para adorar;
     et-revertebatur:
       verse: Act 8:28
       es: y volvía sentado en su carro, leyendo al profeta Isaías.
@@ -219,12 +219,13 @@ act-1-1-11:
     dixit-autem:
       verse: Act 1:7
       es: 'Y les dijo: No os toca a vosotros conocer los tiempos ni los momentos que el Padre ha puesto bajo su potestad;'
+      pt: { reword: { Não é da vossa conta: Não vos pertence } }
     sed-accipietis:
       verse: Act 1:8
       es: pero recibiréis la fuerza del Espíritu Santo, que vendrá sobre vosotros, y seréis mis testigos en Jerusalén, y en toda Judea y Samaria, y hasta el confín de la tierra.
     et-cum:
       verse: Act 1:9
-      es: Y, dicho esto, a la vista de ellos se elevó, y una nube lo recibió, quitándolo de sus ojos.
+      es: Y, dicho esto, a la vista de ellos se elevó, y una nube lo recibió, ocultándolo a sus ojos.
     cumque-intuerentur:
       verse: Act 1:10
       es: Y mientras lo miraban irse al cielo, he aquí que se pusieron junto a ellos dos varones con vestiduras blancas,
@@ -282,7 +283,7 @@ act-2-1-11:
       es: y de repente vino del cielo un ruido, como de un viento impetuoso que llega, y llenó toda la casa donde estaban sentados.
     et-apparuerunt:
       verse: Act 2:3
-      es: Y se les aparecieron, repartidas, unas lenguas como de fuego, que se posó sobre cada uno de ellos;
+      es: Y se les aparecieron, repartidas, unas lenguas como de fuego, y se posó una sobre cada uno de ellos;
     et-repleti:
       verse: Act 2:4
       es: y todos quedaron llenos del Espíritu Santo, y comenzaron a hablar en diversas lenguas, según el Espíritu Santo les concedía expresarse.
@@ -424,6 +425,7 @@ act-5-12-16:
     concurrebat-autem:
       verse: Act 5:16
       es: Acudía también a Jerusalén una multitud de las ciudades vecinas, trayendo enfermos y atormentados por espíritus inmundos; y todos eran curados.
+      pt: { reword: { enxames deles: multidões } }
 
 act-8-5-8:
   from: do:missa/Tempora/Pasc7-4:Lectio
@@ -473,6 +475,7 @@ act-9-1-22:
     et-cum:
       verse: Act 9:3
       es: Y, yendo de viaje, sucedió que se acercaba a Damasco; y de repente lo envolvió el resplandor de una luz del cielo.
+      pt: { reword: { foi coisa factível que se avizinhasse: aconteceu que se avizinhou } }
     et-cadens:
       verse: Act 9:4
       es: 'Y, cayendo en tierra, oyó una voz que le decía: Saulo, Saulo, ¿por qué me persigues?'
@@ -572,7 +575,7 @@ act-1-15-26:
       es: para ocupar el puesto de este ministerio y apostolado, del que desertó Judas para irse a su lugar.
     et-dederunt:
       verse: Act 1:26
-      es: Y les echaron suertes, y la suerte cayó sobre Matías, y fue contado con los once apóstoles.
+      es: Y echaron suertes entre ellos, y la suerte cayó sobre Matías, y fue contado con los once apóstoles.
 
 act-11-21-26:
   from: do:missa/Sancti/06-11:Lectio
@@ -662,7 +665,7 @@ act-12-1-11:
       verse: Act 12:1
       en: { starts: Herod }
       es: El rey Herodes echó mano a algunos de la Iglesia para maltratarlos.
-      pt: { starts: enviou }
+      pt: { starts: enviou, reword: { enviou o rei Herodes tropas: estendeu o rei Herodes as mãos } }
     occidit-autem:
       verse: Act 12:2
       es: Y mató a espada a Santiago, el hermano de Juan.
@@ -711,7 +714,7 @@ act-17-22-34:
       es: 'Porque, al pasar y ver vuestras imágenes, hallé también un altar en el que estaba escrito: Al Dios desconocido. Pues lo que adoráis sin conocerlo, eso os anuncio yo.'
     deus-qui:
       verse: Act 17:24
-      es: El Dios que hizo el mundo y todo lo que hay en él, siendo Señor del cielo y de la tierra, no habita en templos hechos a mano,
+      es: El Dios que hizo el mundo y todo lo que hay en él, siendo Señor del cielo y de la tierra, no habita en templos hechos por mano de hombre,
     nec-manibus:
       verse: Act 17:25
       es: ni es servido por manos humanas, como si necesitara de algo, pues Él mismo da a todos la vida y el aliento y todas las cosas;
@@ -809,7 +812,7 @@ act-12-1-3:
       verse: Act 12:1
       en: { starts: Herod }
       es: El rey Herodes echó mano a algunos de la Iglesia para maltratarlos.
-      pt: { starts: enviou }
+      pt: { starts: enviou, reword: { enviou o rei Herodes tropas: estendeu o rei Herodes as mãos } }
     occidit-autem:
       verse: Act 12:2
       es: Y mató a espada a Santiago, el hermano de Juan.

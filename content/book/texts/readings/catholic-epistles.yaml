@@ -271,6 +271,7 @@ iac-1-22-27:
     in-hoc-cognoscimus:
       verse: 1 Ioann 4:13
       es: 'En esto conocemos que permanecemos en Él, y Él en nosotros: en que nos ha dado de su Espíritu.'
+      pt: { reword: { No em que nós conhecemos: Nisto conhecemos, é em nos ter: em nos ter } }
     et-nos:
       verse: 1 Ioann 4:14
       es: Y nosotros hemos visto y atestiguamos que el Padre envió a su Hijo como Salvador del mundo.

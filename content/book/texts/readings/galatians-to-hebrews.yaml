@@ -37,7 +37,7 @@ philipp-4-4-7:
       es: que no os dejéis apartar fácilmente de vuestro sentir, ni os alarméis, ni por espíritu, ni por palabra, ni por carta supuestamente enviada por nosotros, como si fuera inminente el día del Señor.
     ne-quis:
       verse: 2 Thess 2:3
-      es: Que nadie os engañe de ningún modo; porque no será sin que venga primero la apostasía y se manifieste el hombre del pecado, el hijo de la perdición,
+      es: Que nadie os engañe de ningún modo; porque no llegará sin que venga primero la apostasía y se manifieste el hombre del pecado, el hijo de la perdición,
     qui-adversatur:
       verse: 2 Thess 2:4
       es: que se opone y se alza sobre todo lo que se llama Dios o es adorado, hasta sentarse en el templo de Dios, mostrándose como si fuera Dios.
@@ -50,6 +50,9 @@ philipp-4-4-7:
     nam-mysterium:
       verse: 2 Thess 2:7
       es: Porque el misterio de la iniquidad ya está obrando; solo falta que el que ahora retiene siga reteniendo, hasta que sea quitado de en medio.
+      pt:
+        reword:
+          tem, tenha, até que este homem seja destruído: retém, retenha, até que seja tirado do meio
     et-tunc:
       verse: 2 Thess 2:8
       en: { before: 'him,' }
@@ -66,7 +69,7 @@ gal-4-1-7:
       verse: Gal 4:1
       en: { starts: as long }
       es: Mientras el heredero es niño, en nada se diferencia de un siervo, aunque es señor de todo,
-      pt: { starts: quanto tempo }
+      pt: { starts: quanto tempo, reword: { quanto tempo: enquanto } }
     sed-sub:
       verse: Gal 4:2
       es: sino que está bajo tutores y administradores hasta el tiempo fijado por el padre;
@@ -135,6 +138,9 @@ col-3-12-17:
     scientes-fratres:
       verse: 1 Thess 1:4
       es: conociendo, hermanos amados de Dios, vuestra elección;
+      pt:
+        reword:
+          sabemos, amados irmãos, que a vossa eleição é de Deus: conhecemos, irmãos amados de Deus, a vossa eleição
     quia-evangelium:
       verse: 1 Thess 1:5
       es: porque nuestro Evangelio no llegó a vosotros solo con palabras, sino también con poder, y con el Espíritu Santo, y con gran plenitud, como sabéis de qué modo estuvimos entre vosotros por vuestro bien.
@@ -318,14 +324,14 @@ hebr-9-11-15:
     christus-assistens:
       verse: Hebr 9:11
       en: { starts: Christ }
-      es: Cristo, presentándose como pontífice de los bienes futuros, a través de un tabernáculo más amplio y más perfecto, no hecho a mano, esto es, no de esta creación,
+      es: Cristo, presentándose como pontífice de los bienes futuros, a través de un tabernáculo más amplio y más perfecto, no hecho por mano de hombre, esto es, no de esta creación,
       pt: { starts: estando }
     neque-per:
       verse: Hebr 9:12
       es: y no por sangre de machos cabríos o de becerros, sino por su propia sangre, entró una sola vez en el Santuario, habiendo obtenido una redención eterna.
     si-enim:
       verse: Hebr 9:13
-      es: Porque, si la sangre de machos cabríos y de toros, y la ceniza de una becerra, rociada, santifica a los manchados para la purificación de la carne,
+      es: Porque, si la sangre de machos cabríos y de toros, y la ceniza de una becerra, rociada, santifican a los manchados para la purificación de la carne,
     quanto-magis:
       verse: Hebr 9:14
       es: ¿cuánto más la sangre de Cristo, que por el Espíritu Santo se ofreció a sí mismo inmaculado a Dios, purificará nuestra conciencia de las obras muertas, para servir al Dios vivo?
@@ -475,7 +481,7 @@ hebr-9-2-12:
       es: y en diversas abluciones, y en preceptos de la carne, impuestos hasta el tiempo de la corrección.
     christus-autem:
       verse: Hebr 9:11
-      es: Pero Cristo, presentándose como pontífice de los bienes futuros, a través de un tabernáculo más amplio y más perfecto, no hecho a mano, esto es, no de esta creación,
+      es: Pero Cristo, presentándose como pontífice de los bienes futuros, a través de un tabernáculo más amplio y más perfecto, no hecho por mano de hombre, esto es, no de esta creación,
     neque-per:
       verse: Hebr 9:12
       es: y no por sangre de machos cabríos o de becerros, sino por su propia sangre, entró una sola vez en el Santuario, habiendo obtenido una redención eterna.
@@ -655,7 +661,7 @@ ephes-4-1-6:
     unus-deus:
       verse: Ephes 4:6
       en: { reword: { in us all.: in us all. Who is blessed for ever and ever. Amen. } }
-      es: Un solo Dios y Padre de todos, que está sobre todos, y por todas las cosas, y en todos nosotros. Él es bendito por los siglos de los siglos. Amén.
+      es: Un solo Dios y Padre de todos, que está sobre todos, y a través de todas las cosas, y en todos nosotros. Él es bendito por los siglos de los siglos. Amén.
       pt: { reword: { todos nós.: todos nós. O qual é bendito pelos séculos dos séculos. Amém. } }
 
 ephes-4-23-28:
@@ -696,7 +702,7 @@ ephes-5-15-21:
     videte-quomodo:
       verse: Ephes 5:15
       en: { reword: { 'See therefore, brethren,': See } }
-      es: 'Mirad con qué cautela camináis: no como necios,'
+      es: 'Cuidad de caminar con cautela: no como necios,'
       pt: { starts: vede, reword: { 'vede, irmãos,': vede } }
     sed-ut:
       verse: Ephes 5:16
@@ -1352,7 +1358,7 @@ gal-1-11-20:
       es: y no vi a ningún otro de los apóstoles, sino a Santiago, el hermano del Señor.
     quae-autem:
       verse: Gal 1:20
-      es: Y en lo que os escribo, he aquí, delante de Dios, que no miento.
+      es: Y en lo que os escribo, he aquí que, delante de Dios, no miento.
 
 2-tim-3-14-17:
   from: do:missa/Sancti/06-28:Lectio
@@ -1557,7 +1563,7 @@ gal-6-14-18:
   rows:
     mihi-autem:
       verse: Gal 6:14
-      es: Lejos de mí el gloriarme, si no es en la cruz de nuestro Señor Jesucristo, por quien el mundo está crucificado para mí, y yo para el mundo.
+      es: Mas lejos de mí el gloriarme, si no es en la cruz de nuestro Señor Jesucristo, por quien el mundo está crucificado para mí, y yo para el mundo.
     in-christo:
       verse: Gal 6:15
       es: Porque en Cristo Jesús ni la circuncisión vale nada, ni la incircuncisión, sino la nueva criatura.
@@ -1621,7 +1627,7 @@ hebr-5-1-6:
       es: y puede compadecerse de los que ignoran y yerran, porque también él está rodeado de flaqueza;
     et-propterea:
       verse: Hebr 5:3
-      es: y por eso debe ofrecer por los pecados, lo mismo que por el pueblo, también por sí mismo.
+      es: y por eso debe hacer ofrenda por los pecados, tanto por el pueblo como también por sí mismo.
     nec-quisquam:
       verse: Hebr 5:4
       es: Y nadie toma para sí este honor, sino el que es llamado por Dios, como Aarón.
@@ -1778,7 +1784,7 @@ hebr-1-1-2:
       en:
         - { from: bible:Hebr 1:1, starts: last of all }
         - { from: bible:Hebr 1:2, reword: { In these: in these } }
-      es: por último, en estos días, nos ha hablado por el Hijo, a quien constituyó heredero de todas las cosas, por quien hizo también los siglos;
+      es: por último, en estos días, nos ha hablado por el Hijo, a quien constituyó heredero de todas las cosas, por quien hizo también los siglos.
 
 philipp-2-5-7:
   from: do:horas/Sancti/05-03:Capitulum Laudes
@@ -1892,7 +1898,7 @@ tit-2-11-12:
       pt: { starts: a graça }
     erudiens-nos:
       verse: Tit 2:12
-      es: enseñándonos que, renunciando a la impiedad y a los deseos mundanos, vivamos sobria, justa y piadosamente en este mundo,
+      es: enseñándonos que, renunciando a la impiedad y a los deseos mundanos, vivamos sobria, justa y piadosamente en este mundo.
 
 hebr-9-11-12:
   from: do:horas/Tempora/Quad5-0:Capitulum Laudes
@@ -1903,7 +1909,7 @@ hebr-9-11-12:
     christus-assistens:
       verse: Hebr 9:11
       en: { starts: Christ }
-      es: Cristo, presentándose como pontífice de los bienes futuros, a través de un tabernáculo más amplio y más perfecto, no hecho a mano, esto es, no de esta creación,
+      es: Cristo, presentándose como pontífice de los bienes futuros, a través de un tabernáculo más amplio y más perfecto, no hecho por mano de hombre, esto es, no de esta creación,
       pt: { starts: estando }
     neque-per:
       verse: Hebr 9:12
@@ -1918,7 +1924,7 @@ hebr-9-11-12-inventa:
     christus-assistens:
       verse: Hebr 9:11
       en: { starts: Christ }
-      es: Cristo, presentándose como pontífice de los bienes futuros, a través de un tabernáculo más amplio y más perfecto, no hecho a mano, esto es, no de esta creación,
+      es: Cristo, presentándose como pontífice de los bienes futuros, a través de un tabernáculo más amplio y más perfecto, no hecho por mano de hombre, esto es, no de esta creación,
       pt: { starts: estando }
     neque-per:
       verse: Hebr 9:12
@@ -1934,7 +1940,7 @@ gal-4-1-2:
       verse: Gal 4:1
       en: { starts: as long }
       es: Mientras el heredero es niño, en nada se diferencia de un siervo, aunque es señor de todo,
-      pt: { starts: quanto tempo }
+      pt: { starts: quanto tempo, reword: { quanto tempo: enquanto } }
     sed-sub:
       verse: Gal 4:2
       es: sino que está bajo tutores y administradores hasta el tiempo fijado por el padre;

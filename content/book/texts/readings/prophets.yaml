@@ -1228,7 +1228,7 @@ ioel-2-28-32:
       es: Y también sobre mis siervos y mis siervas derramaré mi Espíritu en aquellos días.
     et-dabo:
       verse: Ioël 2:30
-      es: 'Y haré prodigios en el cielo y en la tierra: sangre, fuego y nubes de humo.'
+      es: 'Y haré prodigios en el cielo y en la tierra: sangre, fuego y vapor de humo.'
     sol-convertetur:
       verse: Ioël 2:31
       es: El sol se convertirá en tinieblas y la luna en sangre, antes de que venga el día del Señor, grande y terrible.

@@ -201,6 +201,7 @@ rom-13-8-10:
     dilectio-proximi:
       verse: Rom 13:10
       es: El amor al prójimo no obra el mal. La plenitud de la ley es, pues, el amor.
+      pt: { reword: { o complemento: a plenitude } }
 
 1-cor-9-24-27:
   from: do:missa/Tempora/Quadp1-0:Lectio
@@ -233,6 +234,7 @@ rom-13-8-10:
     et-omnes-eundem:
       verse: 1 Cor 10:4
       es: y todos bebieron la misma bebida espiritual; pues bebían de la roca espiritual que los seguía, y la roca era Cristo.
+      pt: { reword: { misteriosa: espiritual } }
     sed-non:
       verse: 1 Cor 10:5
       en: { before: for they }
@@ -271,7 +273,7 @@ rom-13-8-10:
       es: Tres veces fui azotado con varas, una vez fui apedreado, tres veces naufragué, una noche y un día estuve en lo profundo del mar;
     in-itineribus:
       verse: 2 Cor 11:26
-      es: en viajes, muchas veces; en peligros de ríos, peligros de ladrones, peligros de los de mi linaje, peligros de los gentiles, peligros en la ciudad, peligros en despoblado, peligros en el mar, peligros entre falsos hermanos;
+      es: en viajes, muchas veces; en peligros de ríos, peligros de ladrones, peligros de parte de mi linaje, peligros de parte de los gentiles, peligros en la ciudad, peligros en despoblado, peligros en el mar, peligros entre falsos hermanos;
     in-labore:
       verse: 2 Cor 11:27
       es: en trabajo y fatiga, en muchas vigilias, en hambre y sed, en muchos ayunos, en frío y desnudez;
@@ -398,12 +400,14 @@ rom-13-8-10:
     in-verbo:
       verse: 2 Cor 6:7
       es: en la palabra de la verdad, en el poder de Dios, con las armas de la justicia a derecha y a izquierda;
+      pt: { reword: { 'na prosperidade, e na adversidade': à direita e à esquerda } }
     per-gloriam:
       verse: 2 Cor 6:8
       es: en gloria y en deshonra, en mala y en buena fama; como engañadores, siendo veraces; como desconocidos, siendo conocidos;
     quasi-morientes:
       verse: 2 Cor 6:9
       es: como moribundos, y he aquí que vivimos; como castigados, mas no muertos;
+      pt: { reword: { amortecidos: mortos } }
     quasi-tristes:
       verse: 2 Cor 6:10
       es: como tristes, pero siempre alegres; como necesitados, pero enriqueciendo a muchos; como quienes nada tienen, y todo lo poseen.
@@ -423,6 +427,7 @@ rom-13-8-10:
     unusquisque-enim:
       verse: 1 Cor 11:21
       es: Porque cada uno se adelanta a comer su propia cena. Y uno pasa hambre, mientras otro está ebrio.
+      pt: { reword: { mui fartos: embriagados } }
     numquid-domos:
       verse: 1 Cor 11:22
       es: ¿Acaso no tenéis casas para comer y beber? ¿O despreciáis a la Iglesia de Dios, y avergonzáis a los que no tienen? ¿Qué os diré? ¿Os alabo? En esto no os alabo.
@@ -470,6 +475,7 @@ rom-13-8-10:
     itaque-epulemur:
       verse: 1 Cor 5:8
       es: Celebremos, pues, el banquete, no con levadura vieja, ni con levadura de malicia y de maldad, sino con ázimos de sinceridad y de verdad.
+      pt: { reword: { convite: banquete } }
 
 rom-5-1-5:
   from: do:missa/Tempora/Pasc7-6:Lectio
@@ -697,6 +703,7 @@ rom-8-12-17:
     tentatio-vos:
       verse: 1 Cor 10:13
       es: Que no os alcance tentación que no sea humana; y fiel es Dios, que no permitirá que seáis tentados por encima de lo que podéis, sino que con la tentación dará también la salida, para que podáis resistir.
+      pt: { reword: { Vós ainda não experimentastes: Não vos sobrevenham } }
 
 1-cor-12-2-11:
   from: do:missa/Tempora/Pent10-0:Lectio
@@ -977,7 +984,7 @@ rom-1-1-6:
       verse: Rom 1:6
       en: { reword: { Jesus Christ: Jesus Christ our Lord } }
       es: entre las cuales estáis también vosotros, los llamados de Jesucristo, nuestro Señor.
-      pt: { reword: { Jesus Cristo: 'Jesus Cristo, nosso Senhor' } }
+      pt: { reword: { Jesus Cristo: 'Jesus Cristo, nosso Senhor', os quais: as quais } }
 
 rom-8-35-39:
   from: do:missa/Sancti/02-01:Lectio
@@ -1180,6 +1187,7 @@ rom-8-35-39:
       verse: 2 Cor 8:15
       en: { starts: He that had much }
       es: Al que tenía mucho, no le sobró; y al que tenía poco, no le faltó.
+      pt: { reword: { dele colheu: colheu } }
 
 1-cor-4-9-15:
   from: do:missa/Sancti/07-25:Lectio
@@ -1192,7 +1200,9 @@ rom-8-35-39:
       verse: 1 Cor 4:9
       en: { starts: I think }
       es: Pienso que Dios nos ha mostrado a nosotros, los apóstoles, como los últimos, como destinados a la muerte; porque hemos sido hechos espectáculo para el mundo, y para los ángeles y los hombres.
-      pt: { starts: entendo }
+      pt:
+        starts: entendo
+        reword: { posto pelos últimos dos Apóstolos: 'posto a nós, os Apóstolos, pelos últimos' }
     nos-stulti:
       verse: 1 Cor 4:10
       es: Nosotros, necios por Cristo, y vosotros, prudentes en Cristo; nosotros, débiles, y vosotros, fuertes; vosotros, nobles, y nosotros, despreciados.
@@ -1211,6 +1221,7 @@ rom-8-35-39:
     nam-si:
       verse: 1 Cor 4:15
       es: Porque, aunque tengáis diez mil pedagogos en Cristo, no tenéis muchos padres. Pues yo os engendré en Cristo Jesús por el Evangelio.
+      pt: { reword: { teríeis: tereis } }
 
 2-cor-6-4-10:
   from: do:missa/Sancti/07-30:Lectio
@@ -1233,12 +1244,14 @@ rom-8-35-39:
     in-verbo:
       verse: 2 Cor 6:7
       es: en la palabra de la verdad, en el poder de Dios, con las armas de la justicia a derecha y a izquierda;
+      pt: { reword: { 'na prosperidade, e na adversidade': à direita e à esquerda } }
     per-gloriam:
       verse: 2 Cor 6:8
       es: en gloria y en deshonra, en mala y en buena fama; como engañadores, siendo veraces; como desconocidos, siendo conocidos;
     quasi-morientes:
       verse: 2 Cor 6:9
       es: como moribundos, y he aquí que vivimos; como castigados, mas no muertos;
+      pt: { reword: { amortecidos: mortos } }
     quasi-tristes:
       verse: 2 Cor 6:10
       es: como tristes, pero siempre alegres; como necesitados, pero enriqueciendo a muchos; como quienes nada tienen, y todo lo poseen.
@@ -1385,7 +1398,7 @@ rom-8-35-39:
       pt: { reword: { mas indo ele estando: mas estando ele } }
     misimus-etiam:
       verse: 2 Cor 8:18
-      es: Hemos enviado también con él al hermano que es alabado por el Evangelio en todas las iglesias;
+      es: Hemos enviado también con él al hermano que es alabado a causa del Evangelio en todas las iglesias;
     non-solum:
       verse: 2 Cor 8:19
       es: y no solo eso, sino que además fue designado por las iglesias como compañero de nuestro viaje para esta gracia, que nosotros administramos para gloria del Señor y muestra de nuestra decidida voluntad;
@@ -1447,7 +1460,7 @@ rom-10-10-18:
       es: Porque con el corazón se cree para la justicia, y con la boca se confiesa para la salvación.
     dicit-enim:
       verse: Rom 10:11
-      es: 'Pues dice la Escritura: Ninguno que crea en Él será confundido.'
+      es: 'Pues dice la Escritura: Nadie que crea en Él será confundido.'
     non-enim:
       verse: Rom 10:12
       es: Porque no hay distinción entre judío y griego, pues uno mismo es el Señor de todos, rico para todos los que lo invocan.
@@ -1462,7 +1475,7 @@ rom-10-10-18:
       es: '¿Y cómo predicarán, si no son enviados? Como está escrito: ¡Qué hermosos los pies de los que anuncian la paz, de los que anuncian los bienes!'
     sed-non:
       verse: Rom 10:16
-      es: 'Pero no todos obedecen al Evangelio. Porque Isaías dice: Señor, ¿quién ha creído lo que nos ha oído?'
+      es: 'Pero no todos obedecen al Evangelio. Porque Isaías dice: Señor, ¿quién ha creído nuestro anuncio?'
     ergo-fides:
       verse: Rom 10:17
       es: Luego la fe viene del oír, y el oír, por la palabra de Cristo.
