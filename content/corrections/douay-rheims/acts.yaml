@@ -3,7 +3,7 @@
   reason: Misprint.
   find: this chariot
   replace: his chariot
-- { in: bible:Act 9:11, language: en, reason: Misprint., find: Stait, replace: Strait }
+- { in: bible:Act 9:11, language: en, reason: Misprint., find: Stait, replace: Straight }
 - { in: bible:Act 17:27, language: en, reason: Misprint., find: happily, replace: haply }
 - in: bible:Act 17:30
   language: en

@@ -76,7 +76,7 @@ hebr-5-1-11:
       es: y puede compadecerse de los que ignoran y yerran, porque también él está rodeado de flaqueza;
     et-propterea:
       verse: Hebr 5:3
-      es: y por eso debe ofrecer por los pecados, lo mismo que por el pueblo, también por sí mismo.
+      es: y por eso debe hacer ofrenda por los pecados, tanto por el pueblo como también por sí mismo.
     nec-quisquam:
       verse: Hebr 5:4
       es: Y nadie toma para sí este honor, sino el que es llamado por Dios, como Aarón.
@@ -178,7 +178,7 @@ hebr-4-16-5-7:
       es: y puede compadecerse de los que ignoran y yerran, porque también él está rodeado de flaqueza;
     et-propterea:
       verse: Hebr 5:3
-      es: y por eso debe ofrecer por los pecados, lo mismo que por el pueblo, también por sí mismo.
+      es: y por eso debe hacer ofrenda por los pecados, tanto por el pueblo como también por sí mismo.
     nec-quisquam:
       verse: Hebr 5:4
       es: Y nadie toma para sí este honor, sino el que es llamado por Dios, como Aarón.
