@@ -27,8 +27,8 @@ function rowsOfBow({ id, bowAt }: TextRow): Row[] {
   const rubric = {
     la: `Ad «${bowAt}» caput inclinátur.`,
     en: `Bow at “${bowAt}”.`,
-    es: `Inclinación a «${bowAt}».`,
-    pt: `Inclinação a “${bowAt}”.`,
+    es: `Se inclina la cabeza en «${bowAt}».`,
+    pt: `Inclina-se a cabeça em “${bowAt}”.`,
   };
   return [{ id: `bow-in-${id}`, style: 'rubric', ...rubric }];
 }

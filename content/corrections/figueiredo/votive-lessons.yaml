@@ -33,16 +33,6 @@
   reason: As in the Lisbon printing.
   find: 'Não te chamei, meu filho: volta'
   replace: Meu filho, eu não te chamei, volta,
-- in: bible:1 Reg 3:7
-  language: pt
-  reason: As in the Lisbon printing.
-  find: Mas Samuel
-  replace: O caso é que Samuel
-- in: bible:1 Reg 3:7
-  language: pt
-  reason: As in the Lisbon printing.
-  find: porque lhe
-  replace: porque até então lhe
 - in: bible:1 Reg 3:8
   language: pt
   reason: As in the Lisbon printing.
@@ -124,11 +114,6 @@
   reason: Misprint.
   find: de milhares.
   replace: de milhares,
-- in: bible:Apoc 12:5
-  language: pt
-  reason: As in the Lisbon printing.
-  find: deu à luz
-  replace: pariu
 - { in: bible:Ephes 4:17, language: pt, reason: Misprint., find: sentido., replace: 'sentido,' }
 - { in: bible:Ephes 4:18, language: pt, reason: Misprint., find: mesmos., replace: 'mesmos,' }
 - { in: bible:Ephes 4:20, language: pt, reason: Misprint., find: Cristo., replace: 'Cristo,' }
@@ -150,17 +135,17 @@
   find: Todo Poderoso
   replace: Todo-Poderoso
 - { in: bible:Gen 49:25, language: pt, reason: Old spelling., find: debaixo, replace: de baixo }
-- in: bible:Gen 49:25
-  language: pt
-  reason: As in the Lisbon printing.
-  find: dos peitos, e do seio
-  replace: das tetas, e do fruto da madre
 - in: bible:Hebr 5:7
   language: pt
   reason: As in the Lisbon printing.
   find: pelo seu humilde respeito
   replace: pela sua reverência
 - { in: bible:Iac 5:7, language: pt, reason: Misprint., find: 'irmão,', replace: 'irmãos,' }
+- in: bible:Iac 5:14
+  language: pt
+  reason: Old spelling.
+  find: Presbíteros da igreja
+  replace: presbíteros da Igreja
 - { in: bible:Ier 42:12, language: pt, reason: Misprint., find: do vós, replace: de vós }
 - in: bible:Isai 55:5
   language: pt

@@ -35,3 +35,8 @@
   reason: A comma is missing.
   find: dona ei Domine
   replace: dona ei, Dómine
+- in: do:horas/Appendix/Ordo Commendationis Animae:Ordo Commendationis Animae
+  language: la
+  reason: Two commas are missing.
+  find: Subveníte Sancti Dei, occúrrite
+  replace: Subveníte, Sancti Dei, occúrrite,

@@ -663,6 +663,16 @@
   reason: A gloss.
   find: un solo hombre y una sola mujer; y que se dijo
   replace: un hombre y una mujer? Y dijo
+- in: gospel:Matth 19:4
+  language: es
+  reason: Old spelling.
+  find: crio al linaje humano, crio
+  replace: creó al linaje humano, creó
+- in: gospel:Matth 19:5
+  language: es
+  reason: Old spelling.
+  find: unirse ha
+  replace: se unirá
 - { in: gospel:Matth 19:9, language: es, reason: A gloss., find: ' aun en este caso', replace: '' }
 - { in: gospel:Matth 19:11, language: es, reason: A gloss., find: ' de lo alto', replace: '' }
 - in: gospel:Matth 19:12

@@ -49,9 +49,9 @@ confession/after:
     la: null
     en:
       - Lord Jesus, I thank Thee. Thou didst seek me when I had strayed, and through Thy priest Thou hast forgiven me. Let me never forget what this pardon cost Thee, nor doubt that it is mine.
-      - I mean to sin no more, but Thou knowest my weakness. Keep me from what leads me astray, help me to mend the harm I have done, and make me as ready to forgive others as Thou hast been to forgive me. Amen.
+      - I mean to sin no more, but Thou knowest my weakness. Keep me from what leadeth me astray, help me to mend the harm I have done, and make me as ready to forgive others as Thou hast been to forgive me. Amen.
     es:
-      - Señor Jesús, te doy gracias. Me buscaste cuando andaba perdido y, por medio de tu sacerdote, me has perdonado. Que nunca olvide lo que te costó este perdón, ni dude de haberlo recibido.
+      - Señor Jesús, te doy gracias. Me buscaste cuando me alejé y, por medio de tu sacerdote, me has perdonado. Que nunca olvide lo que te costó este perdón, ni dude de haberlo recibido.
       - Me propongo no pecar más, pero Tú conoces mi debilidad. Apártame de lo que me hace caer, ayúdame a reparar el daño que he causado y hazme tan pronto para perdonar a los demás como Tú lo has sido conmigo. Amén.
     pt:
       - Senhor Jesus, eu Vos agradeço. Vós me procurastes quando me afastei e, por meio do vosso sacerdote, me perdoastes. Que eu nunca esqueça quanto Vos custou este perdão, nem duvide de tê-lo recebido.

@@ -12,7 +12,7 @@ rite/funeral/subvenite:
     style: rubric
     la: 'Sacérdos córpori occúrrit illúdque aqua benedícta aspérgit. Dum in ecclésiam infértur, cantátur:'
     en: 'The priest meets the coffin and sprinkles it with holy water. As it is borne into the church, the choir sings:'
-    es: 'El sacerdote recibe el féretro y lo rocía con agua bendita. Mientras lo entran en la iglesia, se canta:'
+    es: 'El sacerdote recibe el féretro y lo rocía con agua bendita. Mientras es llevado al interior de la iglesia, se canta:'
     pt: 'O sacerdote recebe o caixão e o asperge com água benta. Enquanto é levado para dentro da igreja, canta-se:'
   - { id: subvenite, text: subvenite-sancti-dei, style: hymn, mark: response }
   - { id: suscipientes, text: suscipientes-animam-eius, style: hymn }
@@ -30,8 +30,8 @@ rite/funeral/non-intres:
     style: rubric
     la: 'Omísso último Evangélio, sacérdos, pluviáli nigro indútus, ad féretrum accédit et dicit:'
     en: 'There is no Last Gospel. The priest puts on a black cope, goes to the coffin and says:'
-    es: 'No hay último Evangelio. El sacerdote se pone la capa negra, va junto al féretro y dice:'
-    pt: 'Não há último Evangelho. O sacerdote veste a capa preta, vai até o caixão e diz:'
+    es: 'No hay último Evangelio. El sacerdote se pone la capa pluvial negra, va junto al féretro y dice:'
+    pt: 'Não há último Evangelho. O sacerdote veste o pluvial preto, vai até o caixão e diz:'
   - { id: non-intres, text: non-intres-in-iudicium }
   - { id: conclusion, text: qui-vivis-et-regnas }
   - { id: non-intres, use: common/amen }

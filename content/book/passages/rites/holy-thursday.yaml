@@ -3,7 +3,7 @@
 rite/holy-thursday/bells:
   - id: rubric
     style: rubric
-    la: Ad «Glória» pulsántur campánæ et órganum, quæ deínde silent usque ad Vigíliam paschálem. Loco campánulæ crótalus adhibéri potest.
+    la: Ad «Glória» pulsántur campánæ et órganum, quæ deínde silent usque ad Vigíliam paschálem. Loco campánulæ crótalum adhibéri potest.
     en: The bells and the organ sound at the Gloria, and are then silent until the Easter Vigil. A wooden clapper may take the place of the bell.
     es: Al Gloria suenan las campanas y el órgano, que callan después hasta la Vigilia pascual. La matraca puede sustituir a la campanilla.
     pt: Ao Glória tocam os sinos e o órgão, que depois se calam até a Vigília pascal. A matraca pode substituir a campainha.

@@ -13,7 +13,7 @@ rite/procession/hymn:
     la: 'Omíssis benedictióne et último Evangélio, sacérdos Sacraméntum incénsat et in processióne defert, dum cánitur:'
     en: 'There is no blessing or Last Gospel. The priest incenses the Blessed Sacrament and carries it in procession, while all sing:'
     es: 'No hay bendición ni último Evangelio. El sacerdote inciensa el Santísimo y lo lleva en procesión, mientras se canta:'
-    pt: 'Não há bênção nem último Evangelho. O sacerdote incensa o Santíssimo e O leva em procissão, enquanto se canta:'
+    pt: 'Não há bênção nem último Evangelho. O sacerdote incensa o Santíssimo e o leva em procissão, enquanto se canta:'
   - { id: pange-lingua, text: pange-lingua-gloriosi-sanguinisque, style: hymn }
   - { id: nobis-datus, text: nobis-datus-nobis, style: hymn }
   - { id: in-supremae, text: in-supremae-nocte, style: hymn }

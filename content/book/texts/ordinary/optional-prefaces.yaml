@@ -48,7 +48,7 @@ qui-remotis-carnalium:
       ends: datur
       en: in which He Himself is received as our food, the memory of His Passion is recalled, the soul is filled with grace, and a pledge of future glory is given to us.
       es: en el que Él mismo es recibido como alimento nuestro, se renueva la memoria de su pasión, el alma se llena de gracia y se nos da la prenda de la gloria futura.
-      pt: no qual Ele mesmo é recebido como nosso alimento, renova-se a memória da sua paixão, a alma se enche de graça e nos é dado o penhor da glória futura.
+      pt: no qual Ele mesmo é recebido como nosso alimento, se renova a memória da sua paixão, a alma se enche de graça e nos é dado o penhor da glória futura.
 
 qui-glorificaris-in-concilio:
   from: do:missa/Ordo/Prefationes:Sanctis
@@ -102,16 +102,16 @@ qui-hanc-orationis-domum:
       pt: o templo onde habita a vossa glória, a sede da verdade imutável, o santuário da caridade eterna.
     haec-est-arca:
       en: She is the ark that bringeth us, rescued from the flood of the world, into the harbour of salvation.
-      es: Ella es el arca que, rescatados del diluvio del mundo, nos conduce al puerto de la salvación.
+      es: Ella es el arca que nos conduce, rescatados del diluvio del mundo, al puerto de la salvación.
       pt: Ela é a arca que nos conduz, resgatados do dilúvio do mundo, ao porto da salvação.
     haec-est-dilecta:
       en: She is the beloved and only bride, whom Christ purchased with His Blood, to whom He giveth life by His Spirit;
-      es: Ella es la esposa amada y única, que Cristo adquirió con su Sangre, a la que vivifica con su Espíritu;
-      pt: Ela é a esposa amada e única, que Cristo adquiriu com o seu Sangue, que Ele vivifica com o seu Espírito;
+      es: Ella es la esposa amada y única, que Cristo adquirió con su Sangre y vivifica con su Espíritu;
+      pt: Ela é a esposa amada e única, que Cristo adquiriu com o seu Sangue e vivifica com o seu Espírito;
     cuius-in:
-      en: in whose bosom, born again by Thy grace, we are fed with the milk of the word, strengthened with the bread of life, and cherished with the help of Thy mercy.
-      es: en cuyo seno, renacidos por tu gracia, somos alimentados con la leche de la palabra, fortalecidos con el pan de vida y confortados con los auxilios de tu misericordia.
-      pt: em cujo seio, renascidos pela vossa graça, somos alimentados com o leite da palavra, fortalecidos com o pão da vida e confortados com os auxílios da vossa misericórdia.
+      en: in her bosom, born again by Thy grace, we are fed with the milk of the word, strengthened with the bread of life, and cherished with the help of Thy mercy.
+      es: en el seno de ella, renacidos por tu gracia, somos alimentados con la leche de la palabra, fortalecidos con el pan de vida y confortados con los auxilios de tu misericordia.
+      pt: no seio dela, renascidos pela vossa graça, somos alimentados com o leite da palavra, fortalecidos com o pão da vida e confortados com os auxílios da vossa misericórdia.
     haec-fideliter:
       ends: triumphat
       en: On earth, with her Bridegroom’s aid, she fighteth faithfully, and in heaven, crowned by Him, she triumpheth for ever.

@@ -150,9 +150,9 @@ domine-iesu-christe-xaveriam:
       es: 'y por ella suscitaste en tu Iglesia una nueva familia de vírgenes: te rogamos'
       pt: 'e por ela suscitastes na vossa Igreja uma nova família de virgens: nós Vos pedimos'
     ut-ipsa:
-      en: that through her intercession we may be clothed with the virtues of that same Heart of Thine, and be worthy to reach the eternal haven of blessedness.
-      es: que, por su intercesión, nos revistamos de las virtudes de ese mismo Corazón tuyo y merezcamos llegar al puerto eterno de la bienaventuranza.
-      pt: que, pela sua intercessão, nos revistamos das virtudes desse vosso mesmo Coração e mereçamos chegar ao porto eterno da bem-aventurança.
+      en: 'that through her intercession we may be clothed with the virtues of that same Heart of Thine, and be worthy to reach the eternal haven of blessedness:'
+      es: 'que, por su intercesión, nos revistamos de las virtudes de ese mismo Corazón tuyo y merezcamos llegar al puerto eterno de la bienaventuranza:'
+      pt: 'que, pela sua intercessão, nos revistamos das virtudes desse mesmo Coração vosso e mereçamos chegar ao porto eterno da bem-aventurança:'
 
 deus-qui-sub-beatissimae:
   from: do:missa/Sancti/12-12n:Oratio
@@ -174,7 +174,7 @@ acceptae-sint-tibi:
   conclusion: per-dominum
   rows:
     acceptae-sint:
-      en: May the offerings of praise which we humbly sacrifice be acceptable to Thee, O Lord, steeped as they are in the fragrance of the blessed Virgin Rose,
+      en: May the offerings of praise which we humbly sacrifice be acceptable to Thee, O Lord, steeped as they are in the fragrance of blessed Rose the Virgin,
       es: Que te sean gratas, Señor, las hostias de alabanza que humildemente inmolamos, impregnadas de la fragancia de la bienaventurada virgen Rosa,
       pt: Que Vos sejam agradáveis, Senhor, as hóstias de louvor que humildemente imolamos, impregnadas da fragrância da bem-aventurada virgem Rosa,
     ut-illi:
@@ -238,9 +238,9 @@ suscipe-domine-munera:
       es: Recibe benignamente, Señor, los dones ofrecidos, y concede, por el sufragio de los méritos del bienaventurado Juan, tu mártir,
       pt: Recebei benignamente, Senhor, os dons oferecidos, e concedei, pelo sufrágio dos méritos do bem-aventurado João, vosso mártir,
     ut-passioni:
-      en: that, conformed to the Passion and death of Thine only-begotten Son, we may be worthy to be made sharers also in His Resurrection and glory.
-      es: que, configurados con la pasión y la muerte de tu Hijo unigénito, merezcamos ser hechos partícipes también de su resurrección y de su gloria.
-      pt: que, configurados à paixão e à morte do vosso Filho unigênito, mereçamos tornar-nos participantes também da sua ressurreição e da sua glória.
+      en: 'that, conformed to the Passion and death of Thine only-begotten Son, we may be worthy to be made sharers also in His Resurrection and glory:'
+      es: 'que, configurados con la pasión y la muerte de tu Hijo unigénito, merezcamos ser hechos partícipes también de su resurrección y de su gloria:'
+      pt: 'que, configurados à paixão e à morte do vosso Filho unigênito, mereçamos tornar-nos participantes também da sua ressurreição e da sua glória:'
 
 redemptionis-humanae-pignore:
   from: do:horas/Sancti/Brasilia/02-04-JoannisdeBritto:Postcommunio

@@ -70,7 +70,7 @@ deus-cuius-dextera:
     et-coapostolum:
       en: 'and delivered his fellow Apostle Paul, shipwrecked for the third time, from the depth of the sea:'
       es: 'y libró de lo profundo del mar a Pablo, su compañero en el apostolado, cuando naufragaba por tercera vez:'
-      pt: 'e livrou das profundezas do mar Paulo, seu companheiro no apostolado, quando naufragava pela terceira vez:'
+      pt: 'e das profundezas do mar livrou Paulo, seu companheiro no apostolado, quando naufragava pela terceira vez:'
     exaudi-nos:
       en: graciously hear us, and grant
       es: escúchanos propicio, y concede
@@ -357,8 +357,8 @@ deus-cuius-misericordiae-piissimae:
     ut-qui:
       ends: disponas
       en: that Thou, who grantest their requests to those who ask, wouldst not forsake them, but prepare them for the rewards to come.
-      es: que Tú, que concedes lo pedido a quienes te ruegan, no los abandones y los dispongas para los premios futuros.
-      pt: que Vós, que concedeis aos que pedem o que solicitam, não os abandoneis e os disponhais para os prêmios futuros.
+      es: que Tú, que concedes lo pedido a quienes te ruegan, no los abandones, sino que los dispongas para los premios futuros.
+      pt: que Vós, que concedeis aos que pedem o que solicitam, não os abandoneis, mas os disponhais para os prêmios futuros.
 
 odorem-domine-sacrificii:
   from: tf:missal/votivas/accaogracas:2
@@ -443,7 +443,7 @@ pretiosi-corporis-et-sanguinis-refectos:
   rows:
     pretiosi-corporis:
       en: Now that we are refreshed, O Lord, by the sacrament of Thy precious Body and Blood, may the wondrous grace of Thy majesty gladden us with the gift of such a Supreme Pontiff
-      es: Alimentados, Señor, con el sacramento de tu precioso Cuerpo y Sangre, que la admirable gracia de tu majestad nos alegre con el don de un sumo pontífice
+      es: A nosotros, Señor, alimentados con el sacramento de tu precioso Cuerpo y Sangre, alégrenos la admirable gracia de tu majestad con el don de un sumo pontífice
       pt: A nós, Senhor, alimentados com o sacramento do vosso precioso Corpo e Sangue, alegre-nos a admirável graça da vossa majestade com o dom de um sumo pontífice
     qui-et:
       ends: perfundat
@@ -866,9 +866,9 @@ propitiare-domine-supplicationibus:
       pt: para que dirijais o seu caminho precedendo-os com a vossa graça, e Vos digneis acompanhá-los seguindo-os com ela,
     ut-de:
       ends: gaudeamus
-      en: so that, under the protection of Thy mercy, we may rejoice in their undertaking and their safety.
-      es: de modo que, por el amparo de tu misericordia, nos alegremos de su empresa y de verlos sanos y salvos.
-      pt: de modo que, pelo amparo da vossa misericórdia, nos alegremos com o seu empreendimento e por vê-los sãos e salvos.
+      en: so that, under the protection of Thy mercy, we may rejoice in their success and their safety.
+      es: de modo que, por el amparo de tu misericordia, nos alegremos de su buen éxito y de verlos sanos y salvos.
+      pt: de modo que, pelo amparo da vossa misericórdia, nos alegremos pelo seu bom êxito e por vê-los sãos e salvos.
 
 tua-domine-sacramenta:
   from: tf:missal/votivas/peregrinosviajantes:11
@@ -1070,7 +1070,7 @@ deus-cui-proprium-famuli:
       ends: possideat
       en: that, because it hoped and believed in Thee, it may not suffer the pains of hell, but possess eternal joys.
       es: para que, pues esperó y creyó en Ti, no sufra las penas del infierno, sino que posea los gozos eternos.
-      pt: para que, porque esperou e creu em Vós, não sofra as penas do inferno, mas possua as alegrias eternas.
+      pt: para que, já que esperou e creu em Vós, não sofra as penas do inferno, mas possua as alegrias eternas.
 
 propitiare-quaesumus-domine-famuli:
   from: tf:ritual/requiem:4
@@ -1131,7 +1131,7 @@ deus-cui-proprium-famulae:
       ends: possideat
       en: that, because it hoped and believed in Thee, it may not suffer the pains of hell, but possess eternal joys.
       es: para que, pues esperó y creyó en Ti, no sufra las penas del infierno, sino que posea los gozos eternos.
-      pt: para que, porque esperou e creu em Vós, não sofra as penas do inferno, mas possua as alegrias eternas.
+      pt: para que, já que esperou e creu em Vós, não sofra as penas do inferno, mas possua as alegrias eternas.
 
 propitiare-quaesumus-domine-famulae:
   from: tf:ritual/requiem:4
@@ -1381,7 +1381,7 @@ propitiare-domine-supplicationibus-famuli:
   conclusion: per-dominum
   rows:
     propitiare-domine:
-      en: Be favourable, O Lord, to our supplications for the soul of Thy servant N., whose anniversary is kept this day,
+      en: Be gracious, O Lord, to our supplications for the soul of Thy servant N., whose anniversary is kept this day,
       es: Sé propicio, Señor, a nuestras súplicas por el alma de tu siervo N., cuyo aniversario se cumple hoy,
       pt: Sede propício, Senhor, às nossas súplicas pela alma do vosso servo N., cujo aniversário hoje se recorda,
     pro-qua:
@@ -1435,7 +1435,7 @@ propitiare-domine-supplicationibus-famulae:
   conclusion: per-dominum
   rows:
     propitiare-domine:
-      en: Be favourable, O Lord, to our supplications for the soul of Thy handmaid N., whose anniversary is kept this day,
+      en: Be gracious, O Lord, to our supplications for the soul of Thy handmaid N., whose anniversary is kept this day,
       es: Sé propicio, Señor, a nuestras súplicas por el alma de tu sierva N., cuyo aniversario se cumple hoy,
       pt: Sede propício, Senhor, às nossas súplicas pela alma da vossa serva N., cujo aniversário hoje se recorda,
     pro-qua:
@@ -1487,8 +1487,8 @@ suscipe-quaesumus-domine-conubii:
   rows:
     suscipe-quaesumus:
       en: Receive, we beseech Thee, O Lord, the gift offered for the sacred law of marriage,
-      es: Recibe, te rogamos, Señor, el don ofrecido por la sagrada ley del matrimonio,
-      pt: Recebei, nós Vos pedimos, Senhor, o dom oferecido pela sagrada lei do matrimônio,
+      es: Recibe, te rogamos, Señor, el don que ofrecemos por la sagrada ley del matrimonio,
+      pt: Recebei, nós Vos pedimos, Senhor, o dom que oferecemos pela sagrada lei do matrimônio,
     et-cuius:
       ends: dispositor
       en: and be the guide of the work of which Thou art the giver.

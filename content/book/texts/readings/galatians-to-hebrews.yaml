@@ -1621,7 +1621,7 @@ hebr-5-1-6:
       verse: Hebr 5:1
       en: { starts: every high }
       es: Todo pontífice, tomado de entre los hombres, es constituido en favor de los hombres en lo que se refiere a Dios, para ofrecer dones y sacrificios por los pecados;
-      pt: { starts: todo o }
+      pt: { starts: todo o, reword: { 'assunto de entre os homens,': tomado dentre os homens } }
     qui-condolere:
       verse: Hebr 5:2
       es: y puede compadecerse de los que ignoran y yerran, porque también él está rodeado de flaqueza;

@@ -24,7 +24,7 @@ apoc-5-11-14:
     audivi-vocem:
       verse: Apoc 5:11
       en: { starts: I heard }
-      es: Oí la voz de muchos ángeles alrededor del trono, y de los vivientes, y de los ancianos; y su número era millares de millares,
+      es: Oí la voz de muchos ángeles alrededor del trono, y de los vivientes, y de los ancianos; y su número era de millares de millares,
       pt: { starts: ouvi a voz }
     dicentium-voce:
       verse: Apoc 5:12
@@ -45,19 +45,26 @@ gen-49-22-26:
     filius-accrescens:
       verse: Gen 49:22
       es: Hijo que crece es José, hijo que crece, y de hermoso aspecto; las doncellas corrieron sobre el muro.
+      pt: { reword: { discorreram: correram } }
     sed-exasperaverunt:
       verse: Gen 49:23
       es: Pero lo exasperaron, y riñeron con él, y lo envidiaron los que tenían dardos.
+      pt:
+        reword:
+          dardos, o picaram: dardos o provocaram
+          lhe cobraram uma inveja mortal: lhe tiveram inveja
     sedit-in:
       verse: Gen 49:24
       es: Su arco se apoyó en el Fuerte, y las ataduras de sus brazos y de sus manos fueron desatadas por las manos del Poderoso de Jacob; de allí salió como pastor, piedra de Israel.
-      pt: { reword: { a força de: a pedra de } }
+      pt: { reword: { a força de: a pedra de, teve-se no forte: apoiou-se no forte } }
     deus-patris:
       verse: Gen 49:25
       es: El Dios de tu padre será tu auxilio, y el Todopoderoso te bendecirá con bendiciones de lo alto del cielo, con bendiciones del abismo que yace abajo, con bendiciones de los pechos y del seno materno.
+      pt: { reword: { e do seio: e do ventre } }
     benedictiones-patris:
       verse: Gen 49:26
       es: Las bendiciones de tu padre han sido reforzadas con las bendiciones de sus padres, hasta que venga el Deseo de los collados eternos; recaigan sobre la cabeza de José, y sobre la coronilla del nazareo entre sus hermanos.
+      pt: { reword: { excedem as que: são reforçadas pelas que } }
 
 hebr-5-1-11:
   from: tf:missal/votivas/jesuseternosacerdote:3
@@ -70,7 +77,7 @@ hebr-5-1-11:
       verse: Hebr 5:1
       en: { starts: every }
       es: Todo pontífice, tomado de entre los hombres, es constituido en favor de los hombres en lo que se refiere a Dios, para ofrecer dones y sacrificios por los pecados;
-      pt: { starts: todo o }
+      pt: { starts: todo o, reword: { 'assunto de entre os homens,': tomado dentre os homens } }
     qui-condolere:
       verse: Hebr 5:2
       es: y puede compadecerse de los que ignoran y yerran, porque también él está rodeado de flaqueza;
@@ -140,7 +147,7 @@ zach-12-10-11:
       verse: Zach 12:10
       en: { starts: I will pour }
       es: Derramaré sobre la casa de David y sobre los habitantes de Jerusalén un espíritu de gracia y de súplicas; y me mirarán a mí, a quien traspasaron, y lo llorarán con llanto como por un hijo único, y se dolerán por él como suele uno dolerse en la muerte del primogénito.
-      pt: { starts: eu derramarei }
+      pt: { starts: eu derramarei, reword: { terão dele um sentimento: terão por ele uma dor } }
     in-die:
       verse: Zach 12:11
       en: { before: the lamentation of, reword: { Jerusalem like: 'Jerusalem,' } }
@@ -156,7 +163,9 @@ zach-12-10-11:
       verse: Zach 13:7
       en: { before: and I will turn }
       es: Espada, despierta contra mi pastor, y contra el varón que está unido a mí, dice el Señor de los ejércitos; hiere al pastor, y se dispersarán las ovejas.
-      pt: { before: e eu voltarei, reword: { desarranjar-se-ão: dispersar-se-ão } }
+      pt:
+        before: e eu voltarei
+        reword: { desarranjar-se-ão: dispersar-se-ão, sempre anda adito: está unido }
 
 hebr-4-16-5-7:
   from: tf:missal/votivas/eleicaopapa:3
@@ -173,6 +182,7 @@ hebr-4-16-5-7:
     omnis-namque:
       verse: Hebr 5:1
       es: Porque todo pontífice, tomado de entre los hombres, es constituido en favor de los hombres en lo que se refiere a Dios, para ofrecer dones y sacrificios por los pecados;
+      pt: { reword: { 'assunto de entre os homens,': tomado dentre os homens } }
     qui-condolere:
       verse: Hebr 5:2
       es: y puede compadecerse de los que ignoran y yerran, porque también él está rodeado de flaqueza;
@@ -222,12 +232,14 @@ hebr-4-16-5-7:
     porro-samuel:
       verse: 1 Reg 3:7
       es: Ahora bien, Samuel aún no conocía al Señor, ni le había sido revelada la palabra del Señor.
+      pt: { reword: { porque lhe não tinha: nem lhe tinha } }
     et-adiecit-dominus:
       verse: 1 Reg 3:8
       es: Y volvió el Señor a llamar a Samuel todavía por tercera vez. Él, levantándose, fue a Helí,
     et-ait:
       verse: 1 Reg 3:9
       es: 'y dijo: Aquí estoy, porque me has llamado. Comprendió entonces Helí que el Señor llamaba al niño, y dijo a Samuel: Ve y duerme; y si te llama de nuevo, dirás: Habla, Señor, porque tu siervo escucha. Se fue, pues, Samuel, y se durmió en su lugar.'
+      pt: { reword: { se te chamarem: se te chamar } }
     et-venit:
       verse: 1 Reg 3:10
       es: 'Y vino el Señor, y se detuvo, y llamó como había llamado, por dos veces: ¡Samuel, Samuel! Y dijo Samuel: Habla, Señor, porque tu siervo escucha.'
@@ -268,6 +280,7 @@ ephes-4-1-7:
     ut-iam:
       verse: Ephes 4:14
       es: para que ya no seamos niños que fluctúan, ni nos dejemos llevar de acá para allá por todo viento de doctrina, por la malicia de los hombres, por la astucia para envolver en el error.
+      pt: { reword: { meninos flutuantes: meninos inconstantes, em roda de todo: em roda por todo } }
     veritatem-autem:
       verse: Ephes 4:15
       es: Antes bien, obrando la verdad en la caridad, crezcamos en todo en Aquel que es la cabeza, Cristo,
@@ -322,7 +335,7 @@ ier-42-1-12:
     vocavitque-omnes:
       verse: Ier 42:8
       en: { reword: { 'Johanan the son of Caree, and all': all, 'men that were with him,': 'men,' } }
-      es: Y él llamó a todos los jefes de los guerreros, y a todo el pueblo, desde el más pequeño hasta el grande.
+      es: Y él llamó a todos los jefes de los guerreros, y a todo el pueblo, desde el más pequeño hasta el más grande.
       pt:
         reword: { 'a Joanã, filho de Careia, e a todos': a todos, 'guerra, que estavam com ele,': 'guerra,' }
     et-dixit:
@@ -393,6 +406,7 @@ ier-42-1-12:
       verse: 2 Reg 24:25
       en: { reword: { David built there: he built } }
       es: Y edificó un altar al Señor, y ofreció holocaustos y sacrificios pacíficos; y el Señor se mostró propicio a la tierra, y la plaga fue apartada de Israel.
+      pt: { reword: { edificou ali: edificou } }
 
 rom-7-22-25:
   from: tf:missal/votivas/remissaopecados:3
@@ -465,6 +479,7 @@ gen-28-10-22:
     et-lapis:
       verse: Gen 28:22
       es: y esta piedra, que he erigido como monumento, se llamará casa de Dios; y de todo lo que me des te ofreceré los diezmos.
+      pt: { reword: { 'esta Pedra, que erigi em Título': 'esta pedra, que erigi em padrão' } }
 
 iac-5-13-16:
   from: tf:missal/votivas/enfermos:3
@@ -549,7 +564,7 @@ iac-5-16-20:
       verse: Iac 5:16
       en: { reword: { Confess therefore: Confess } }
       es: Confesaos unos a otros vuestros pecados, y orad los unos por los otros, para que seáis salvos; porque mucho puede la oración asidua del justo.
-      pt: { reword: { Confessai pois: Confessai } }
+      pt: { reword: { Confessai pois: Confessai, sendo fervorosa: sendo assídua } }
     elias-homo:
       verse: Iac 5:17
       es: Elías era un hombre semejante a nosotros, sujeto a padecer; y oró con insistencia para que no lloviera sobre la tierra, y no llovió durante tres años y seis meses.
@@ -559,6 +574,7 @@ iac-5-16-20:
     fratres-mei:
       verse: Iac 5:19
       es: Hermanos míos, si alguno de vosotros se desvía de la verdad, y otro lo convierte,
+      pt: { reword: { o meter a caminho: o converter } }
     scire-debet:
       verse: Iac 5:20
       es: debe saber que quien haga que un pecador se convierta del error de su camino salvará de la muerte el alma de este, y cubrirá multitud de pecados.
@@ -626,7 +642,7 @@ ephes-5-22-33:
       es: para santificarla, purificándola con el baño del agua en la palabra de vida,
     ut-exhiberet:
       verse: Ephes 5:27
-      es: para presentarse Él a sí mismo una Iglesia gloriosa, que no tenga mancha, ni arruga, ni cosa semejante, sino que sea santa e inmaculada.
+      es: para presentar Él ante sí mismo una Iglesia gloriosa, que no tenga mancha, ni arruga, ni cosa semejante, sino que sea santa e inmaculada.
     ita-et:
       verse: Ephes 5:28
       es: Así también los maridos deben amar a sus esposas como a sus propios cuerpos. El que ama a su esposa se ama a sí mismo.
@@ -657,7 +673,7 @@ isai-58-6-10:
       verse: Isai 58:6
       en: { starts: loose the bands }
       es: Suelta las ataduras de la impiedad, desata los fardos que oprimen, deja ir libres a los quebrantados, y rompe toda carga.
-      pt: { starts: Rompe as }
+      pt: { starts: Rompe as, reword: { feixinhos que deprimem: feixes que oprimem } }
     frange-esurienti:
       verse: Isai 58:7
       es: Parte tu pan con el hambriento, y haz entrar en tu casa a los pobres y a los que no tienen techo; cuando veas a un desnudo, cúbrelo, y no desprecies tu propia carne.
@@ -688,12 +704,17 @@ isai-58-6-10:
     signa-tamen:
       verse: 2 Cor 12:12
       es: Con todo, las señales de mi apostolado se realizaron entre vosotros con toda paciencia, con signos, prodigios y milagros.
+      pt: { reword: { tolerância: paciência } }
     quid-est:
       verse: 2 Cor 12:13
       es: Pues ¿qué habéis tenido de menos que las demás iglesias, sino que yo mismo no os fui gravoso? Perdonadme este agravio.
     ecce-tertio:
       verse: 2 Cor 12:14
       es: He aquí que por tercera vez estoy dispuesto a ir a vosotros; y no os seré gravoso. Porque no busco lo vuestro, sino a vosotros; pues no deben los hijos atesorar para los padres, sino los padres para los hijos.
+      pt:
+        reword:
+          pronto terceira vez: pronto pela terceira vez
+          vos não gravarei: não vos serei pesado
     ego-autem:
       verse: 2 Cor 12:15
       en: { reword: { most gladly: gladly } }
@@ -720,6 +741,7 @@ iac-5-7-18:
     confitemini-ergo:
       verse: Iac 5:16
       es: Confesaos, pues, unos a otros vuestros pecados, y orad los unos por los otros, para que seáis salvos; porque mucho puede la oración asidua del justo.
+      pt: { reword: { sendo fervorosa: sendo assídua } }
     elias-homo:
       verse: Iac 5:17
       es: Elías era un hombre semejante a nosotros, sujeto a padecer; y oró con insistencia para que no lloviera sobre la tierra, y no llovió durante tres años y seis meses.
@@ -818,6 +840,7 @@ apoc-12-1-16:
     et-misit:
       verse: Apoc 12:15
       es: Y la serpiente arrojó de su boca, detrás de la mujer, agua como un río, para hacer que fuera arrastrada por el río.
+      pt: { reword: { arrebatada da corrente: arrebatada pela corrente } }
     et-adiuvit:
       verse: Apoc 12:16
       es: Y la tierra ayudó a la mujer, y abrió la tierra su boca, y se tragó el río que el dragón había arrojado de su boca.

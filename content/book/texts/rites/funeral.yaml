@@ -110,8 +110,8 @@ non-intres-in-iudicium:
       pt: Nós Vos pedimos, pois, que a vossa sentença de juiz não oprima a quem a verdadeira súplica da fé cristã Vos recomenda;
     sed-gratia:
       en: but, by the help of Thy grace, may Thy servant be worthy to escape the judgement of vengeance,
-      es: antes bien, con el socorro de tu gracia, merezca escapar del juicio de castigo
-      pt: mas, com o socorro da vossa graça, mereça escapar do juízo de castigo
+      es: antes bien, con el socorro de tu gracia, merezca escapar de la sentencia de castigo
+      pt: mas, com o socorro da vossa graça, mereça escapar da sentença de castigo
     qui-dum:
       ends: trinitatis
       en: 'having in life been marked with the seal of the Holy Trinity:'

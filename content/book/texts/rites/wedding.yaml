@@ -9,21 +9,17 @@ ego-coniungo-vos:
 
 benedic-domine-anulum:
   from: tf:ritual/matrimonio:2
-  checksum: jeaeuzaw
+  checksum: auphmxue
   rows:
     benedic-domine:
-      en: Bless, ✠ O Lord, this ring, which we bless in Thy name,
-      es: Bendice, ✠ Señor, este anillo, que nosotros bendecimos en tu nombre,
-      pt: Abençoai, ✠ Senhor, esta aliança, que nós abençoamos em vosso nome,
-    ut-quae:
-      en: ✠ that she who shall wear it, keeping unbroken faith with her husband,
-      es: ✠ para que la que lo lleve, guardando entera fidelidad a su esposo,
-      pt: ✠ para que aquela que a usar, guardando inteira fidelidade ao seu esposo,
-    in-pace:
+      en: Bless, ✠ O Lord, this ring, which we bless ✠ in Thy name, that she who shall wear it,
+      es: Bendice, ✠ Señor, este anillo, que nosotros bendecimos ✠ en tu nombre, para que la que lo lleve,
+      pt: Abençoai, ✠ Senhor, esta aliança, que nós abençoamos ✠ em vosso nome, para que aquela que a usar,
+    fidelitatem-integram:
       ends: vivat
-      en: may abide in Thy peace and in Thy will, and ever live in mutual love.
-      es: permanezca en tu paz y en tu voluntad, y viva siempre en mutuo amor.
-      pt: permaneça na vossa paz e na vossa vontade, e viva sempre em mútuo amor.
+      en: keeping unbroken faith with her husband, may abide in Thy peace and in Thy will, and ever live in mutual love.
+      es: guardando entera fidelidad a su esposo, permanezca en tu paz y en tu voluntad, y viva siempre en mutuo amor.
+      pt: guardando inteira fidelidade ao seu esposo, permaneça na vossa paz e na vossa vontade, e viva sempre em mútuo amor.
 
 confirma-hoc-deus-sancto:
   from: tf:ritual/matrimonio:3
@@ -127,8 +123,8 @@ deus-qui-potestate:
       pt: Que o seu jugo seja de amor e de paz; que, fiel e casta, ela se case em Cristo, e seja sempre imitadora das santas mulheres.
     sit-amabilis:
       en: May she be dear to her husband, like Rachel; wise, like Rebecca; long-lived and faithful, like Sara.
-      es: Que sea amable para su marido, como Raquel; sabia, como Rebeca; de larga vida y fiel, como Sara.
-      pt: Que seja amável para o seu marido, como Raquel; sábia, como Rebeca; de longa vida e fiel, como Sara.
+      es: Que sea querida por su marido, como Raquel; sabia, como Rebeca; de larga vida y fiel, como Sara.
+      pt: Que seja querida pelo seu marido, como Raquel; sábia, como Rebeca; de longa vida e fiel, como Sara.
     nihil-in:
       en: May that author of transgression lay claim to none of his works in her; may she remain bound to the faith and the commandments.
       es: Que aquel autor de la prevaricación no reclame en ella ninguna obra suya; que ella permanezca ligada a la fe y a los mandamientos.

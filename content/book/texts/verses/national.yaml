@@ -188,7 +188,7 @@ gaudeamus-omnes-in-domino-rosae:
   checksum: asruivdh
   rows:
     gaudeamus-omnes:
-      en: Let us all rejoice in the Lord, keeping a feast day in honour of the blessed Virgin Rose, at whose solemnity the Angels rejoice, and together praise the Son of God.
+      en: Let us all rejoice in the Lord, keeping a feast day in honour of blessed Rose the Virgin, at whose solemnity the Angels rejoice, and together praise the Son of God.
       es: Alegrémonos todos en el Señor, celebrando un día de fiesta en honor de la bienaventurada virgen Rosa, de cuya solemnidad se alegran los ángeles, y alaban a una al Hijo de Dios.
       pt: Alegremo-nos todos no Senhor, celebrando um dia de festa em honra da bem-aventurada virgem Rosa, por cuja solenidade os anjos se alegram e juntos louvam o Filho de Deus.
 

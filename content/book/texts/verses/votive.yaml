@@ -795,7 +795,7 @@ filii-tui-sicut:
   checksum: vtulhoxi
   rows:
     filii-tui:
-      en: Thy children like young olive plants round about thy table.
+      en: Thy children shall be like young olive plants round about thy table.
       es: Tus hijos, como retoños de olivo alrededor de tu mesa.
       pt: Os teus filhos, como rebentos de oliveira ao redor da tua mesa.
 

@@ -30,3 +30,13 @@
   reason: The prayer runs on into its conclusion.
   find: valeámus.
   replace: 'valeámus:'
+- in: do:horas/Sancti/11-13n:Oratio
+  language: la
+  reason: The prayer runs on into its conclusion.
+  find: mereámur.
+  replace: 'mereámur:'
+- in: do:horas/Sancti/Brasilia/02-04-JoannisdeBritto:Secreta
+  language: la
+  reason: The prayer runs on into its conclusion.
+  find: mereámur.
+  replace: 'mereámur:'
