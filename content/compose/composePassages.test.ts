@@ -58,6 +58,28 @@ it('includes another passage under ids of its own', () => {
   expect(outer.rows).toEqual([{ id: 'first-all', style: 'posture', posture: 'kneel' }]);
 });
 
+describe('rewording a passage that it uses', () => {
+  const DAY = 'day: [{ id: word, la: Dies, en: Day, es: Día, pt: Dia }]';
+  const reworded = (changes) => composeFile(`${DAY}\nnight: [{ id: dark, use: day, reword: { ${changes} } }]`)[1].rows;
+
+  it('changes the Latin with its three translations', () => {
+    expect(reworded('la: { Dies: Nox }, en: { Day: Night }, es: { Día: Noche }, pt: { Dia: Noite }')).toMatchObject([
+      { la: 'Nox', en: 'Night', es: 'Noche', pt: 'Noite' },
+    ]);
+  });
+
+  it('changes one translation alone', () => {
+    expect(reworded('en: { Day: Daytime }')).toMatchObject([{ la: 'Dies', en: 'Daytime' }]);
+  });
+
+  it.each([
+    ['left out', 'la: { Dies: Nox }, en: { Day: Night }, es: { Día: Noche }'],
+    ['left empty', 'la: { Dies: Nox }, en: {}, es: { Día: Noche }, pt: { Dia: Noite }'],
+  ])('refuses to change the Latin when a translation is %s', (_, changes) => {
+    expect(() => reworded(changes)).toThrow(/song\.yaml.*"dark" rewords the Latin/s);
+  });
+});
+
 it('names the rows of a text after the entry', () => {
   const [{ rows }] = composeFile('song: [{ id: verse, text: psalm }]');
   expect(rows.map(({ id }) => id)).toEqual(['verse', 'verse:duo']);

@@ -1,6 +1,7 @@
+import isEmpty from 'lodash/isEmpty';
 import * as v from 'valibot';
 
-import { TEXT_LANGUAGES } from '../../src/liturgy/languages';
+import { LANGUAGES, TEXT_LANGUAGES } from '../../src/liturgy/languages';
 import { BELLS, MARKS, POSTURES, STYLES } from '../../src/liturgy/text';
 
 export const Words = v.pipe(v.string(), v.trim(), v.nonEmpty());
@@ -40,7 +41,7 @@ const Piece = v.union([Words, SelectionEntry]);
 const Pieces = v.optional(v.union([v.array(Piece), Piece, v.null()]));
 
 /** Makes a row for each line that it selects. A language set to null has no such row. */
-export const PassageEntry = v.strictObject({
+const EntryFields = v.strictObject({
   /** The id of the first row; those after it are `id:<the text's own id for it>`, or are numbered `id-2`, `id-3`. */
   id: Id,
   /** Without it, a response is the people's and any other line the priest's. */
@@ -68,4 +69,16 @@ export const PassageEntry = v.strictObject({
   es: Pieces,
   pt: Pieces,
 });
-export type Entry = v.InferOutput<typeof PassageEntry>;
+export type Entry = v.InferOutput<typeof EntryFields>;
+
+function rewordsTranslationsWithLatin({ use, reword }: Entry): boolean {
+  return !use || isEmpty(reword?.la) || LANGUAGES.every((language) => !isEmpty(reword?.[language]));
+}
+
+export const PassageEntry = v.pipe(
+  EntryFields,
+  v.check(
+    rewordsTranslationsWithLatin,
+    ({ input }) => `"${input.id}" rewords the Latin of the passage that it uses, so it must reword en, es and pt too`,
+  ),
+);
