@@ -12,6 +12,12 @@
 
 - in: em:practices/litany-loreto/flow.json:sections[6].verses
   language: pt
+  find: inviolada
+  replace: intacta
+  reason: As Brazil says it.
+
+- in: em:practices/litany-loreto/flow.json:sections[6].verses
+  language: pt
   find: não violada
   replace: imaculada
   reason: As Brazil says it.

@@ -75,3 +75,9 @@
   find: Santo creador
   replace: santo Creador
   reason: A capital is misplaced.
+
+- in: 'mr:sacerdotale/sacerdotale_port.html:#exp_ptbr .lengua2'
+  language: pt
+  find: seu lugar,
+  replace: seu lugar.
+  reason: A comma stands for a stop.

@@ -135,7 +135,7 @@ marian/litany-invocations:
     lines: 5-6
     join: true
     pt: { from: *our-lady, lines: 21-22, join: true }
-    checksum: lajvzflj
+    checksum: sbvcaltf
   - id: mater-intemerata
     from: 'pr:litanyOfLoreto:prayers.step06Body'
     lines: 1-2

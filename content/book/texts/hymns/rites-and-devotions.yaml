@@ -238,50 +238,24 @@ verbum-caro-panem:
 tantum-ergo-sacramentum:
   from: do:horas/Tempora/Pent01-4:Hymnus Vespera
   keep: lines
-  checksum: voezacfy
+  checksum: wppdwfde
   rows:
     tantum-ergo:
       ends: defectui
       en: { from: do:horas/Tempora/Pent01-4:Hymnus Vespera, lines: 25-30 }
-      es: |-
-        Veneremos, pues, postrados
-        tan gran Sacramento,
-        y la antigua figura
-        ceda el puesto al nuevo rito;
-        que la fe venga a suplir
-        la insuficiencia de los sentidos.
-      pt: |-
-        Veneremos, pois, prostrados
-        tão grande Sacramento,
-        e a antiga figura
-        ceda lugar ao novo rito;
-        venha a fé suprir
-        a insuficiência dos sentidos.
+      es: { from: mr:sacerdotale/sacerdotale_cast_new.html:#exp_cast .lengua2, lines: 8-15 }
+      pt: { from: mr:sacerdotale/sacerdotale_port.html:#exp_ptbr .lengua2, lines: 7-12 }
 
 genitori-genitoque-laus:
   from: do:horas/Tempora/Pent01-4:Hymnus Vespera
   keep: lines
-  checksum: dvairfir
+  checksum: ziarfcmv
   rows:
     genitori-genitoque:
       ends: amen
       en: { from: do:horas/Tempora/Pent01-4:Hymnus Vespera, lines: 31-37 }
-      es: |-
-        Al Padre y al Hijo
-        sean dados alabanza y júbilo,
-        salvación, honor, y también poder
-        y bendición;
-        al que procede de ambos
-        sea dada igual alabanza.
-        Amén.
-      pt: |-
-        Ao Pai e ao Filho
-        sejam dados louvor e júbilo,
-        salvação, honra, e também poder
-        e bênção;
-        ao que procede de ambos
-        seja dado igual louvor.
-        Amém.
+      es: { from: mr:sacerdotale/sacerdotale_cast_new.html:#exp_cast .lengua2, lines: 16-22 }
+      pt: { from: mr:sacerdotale/sacerdotale_port.html:#exp_ptbr .lengua2, lines: 13-19 }
 
 o-salutaris-hostia:
   from: do:horas/Tempora/Pent01-4:Hymnus Laudes
