@@ -798,6 +798,11 @@
   find: ' el sonido de esta voz'
   replace: ''
 - { in: gospel:Ioann 12:31, language: es, reason: A gloss., find: Ahora mismo, replace: Ahora }
+- in: gospel:Ioann 12:32
+  language: es
+  reason: The Latin has "from the earth", and today's Spanish wants the subjunctive.
+  find: seré levantado en alto en
+  replace: sea levantado de
 - { in: gospel:Ioann 12:34, language: es, reason: A gloss., find: ' o crucificado', replace: '' }
 - { in: gospel:Ioann 12:35, language: es, reason: Old spelling., find: aun, replace: aún }
 - in: gospel:Ioann 12:35

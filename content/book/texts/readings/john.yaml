@@ -586,9 +586,7 @@ ioann-12-10-36:
     turba-ergo: { verse: Ioann 12:29 }
     respondit-iesus: { verse: Ioann 12:30 }
     nunc-iudicium: { verse: Ioann 12:31 }
-    et-ego:
-      verse: Ioann 12:32
-      es: { reword: { en alto en la tierra: en alto de la tierra } }
+    et-ego: { verse: Ioann 12:32 }
     hoc-autem: { verse: Ioann 12:33 }
     respondit-ei: { verse: Ioann 12:34 }
     dixit-ergo: { verse: Ioann 12:35 }
@@ -1282,9 +1280,7 @@ ioann-12-31-36:
   opening: dixit-iesus-turbis-iudaeorum
   rows:
     nunc-iudicium: { verse: Ioann 12:31 }
-    et-ego:
-      verse: Ioann 12:32
-      es: { reword: { en alto en la tierra: en alto de la tierra } }
+    et-ego: { verse: Ioann 12:32 }
     hoc-autem: { verse: Ioann 12:33 }
     respondit-ei: { verse: Ioann 12:34 }
     dixit-ergo: { verse: Ioann 12:35 }
