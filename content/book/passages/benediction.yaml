@@ -79,7 +79,8 @@ benediction/reposition:
   - { id: before, use: benediction/adoremus }
   - { id: stand, posture: stand }
   - { id: psalm, text: psalm-116, style: hymn }
-  - { id: psalm, style: hymn, use: common/gloria-patri }
+  # The Divine Praises have just said "Holy Spirit".
+  - { id: psalm, style: hymn, use: common/gloria-patri, reword: { en: { Holy Ghost: Holy Spirit } } }
   - { id: after, use: benediction/adoremus }
 
 benediction/adoremus:

@@ -244,7 +244,7 @@ cum-transiret-iesus:
   rows:
     cum-transiret:
       en: 'As Jesus was passing through a certain town, there met Him ten men that were lepers, who stood afar off and lifted up their voice, saying: Jesus, Master, have mercy on us.'
-      es: 'Al pasar Jesús por una aldea, le salieron al encuentro diez hombres leprosos, que se detuvieron a lo lejos y alzaron la voz, diciendo: Jesús, Maestro, ten misericordia de nosotros.'
+      es: 'Al pasar Jesús por una aldea, le salieron al encuentro diez hombres leprosos, que se detuvieron a lo lejos y alzaron la voz, diciendo: Jesús, Maestro, ten piedad de nosotros.'
       pt: 'Quando Jesus passava por uma aldeia, vieram ao seu encontro dez homens leprosos, que pararam à distância e levantaram a voz, dizendo: Jesus, Mestre, tende misericórdia de nós.'
 
 unus-autem-ex-illis:

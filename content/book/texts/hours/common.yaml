@@ -53,7 +53,7 @@ gloria-patri-et-filio-spiritui:
       en:
         from: em:practices/glory-be/manifest.json:flow.sections[0].inline
         lines: 1
-        reword: { 'Son,': 'Son, *' }
+        reword: { 'Son,': 'Son, *', Holy Spirit: Holy Ghost }
       es: { from: pr:rosary:prayers.invitatoryBodyLent, lines: 3, reword: { 'Hijo,': 'Hijo, *' } }
       pt:
         from: em:practices/glory-be/manifest.json:flow.sections[0].inline
@@ -68,7 +68,7 @@ gloria-patri-et-filio-spiritui:
       pt:
         from: em:practices/glory-be/manifest.json:flow.sections[0].inline
         lines: 2-3
-        reword: { 'princípio,': 'princípio, *' }
+        reword: { sempre.: 'sempre, * e pelos séculos dos séculos.' }
 
 tu-autem-domine:
   from: do:horas/Psalterium/Common/Prayers:Tu autem_

@@ -402,7 +402,7 @@ salva-nos-christe:
   rows:
     salva-nos:
       en: 'Save us, O Christ our Saviour, by the power of the Cross: Thou who didst save Peter in the sea, have mercy on us.'
-      es: 'Sálvanos, Cristo Salvador, por el poder de la Cruz: Tú que salvaste a Pedro en el mar, ten misericordia de nosotros.'
+      es: 'Sálvanos, Cristo Salvador, por el poder de la Cruz: Tú que salvaste a Pedro en el mar, ten piedad de nosotros.'
       pt: 'Salvai-nos, Cristo Salvador, pelo poder da Cruz: Vós que salvastes Pedro no mar, tende misericórdia de nós.'
 
 ecce-crucem-domini:
@@ -1225,7 +1225,7 @@ responsum-accepit-simeon-visurum:
   checksum: eookokcf
   rows:
     responsum-accepit:
-      en: Simeon received an answer from the Holy Ghost, that he should not see death until he had seen the Lord.
+      en: Simeon received an answer from the Holy Ghost, that he would not see death until he had seen the Lord.
       es: Simeón recibió del Espíritu Santo la respuesta de que no vería la muerte sin haber visto al Señor.
       pt: Simeão recebeu do Espírito Santo a resposta de que não veria a morte sem ter visto o Senhor.
 
@@ -1279,7 +1279,7 @@ non-visurum-se-mortem:
   checksum: sjmdguyx
   rows:
     non-visurum:
-      en: That he should not see death until he had seen the Christ of the Lord.
+      en: That he would not see death until he had seen the Christ of the Lord.
       es: Que no vería la muerte sin haber visto al Cristo del Señor.
       pt: Que não veria a morte sem ter visto o Cristo do Senhor.
 

@@ -183,16 +183,12 @@ ut-benedicta-dicaris:
 missus-est-gabriel-nuntians:
   from: do:horas/Sancti/03-25:Responsory1
   keep: pauses
-  checksum: efjlmfqa
+  checksum: jusnmmjo
   rows:
     missus-est:
-      en: 'The Angel Gabriel was sent to the Virgin Mary, who was espoused to Joseph, announcing the word to her; and the Virgin is afraid at the light: Fear not, Mary, thou hast found grace with the Lord: *'
-      es: 'El ángel Gabriel fue enviado a la Virgen María, desposada con José, para anunciarle la palabra; y la Virgen se asusta de la luz: No temas, María, has hallado gracia ante el Señor: *'
-      pt: 'O anjo Gabriel foi enviado à Virgem Maria, desposada com José, para lhe anunciar a palavra; e a Virgem se assusta com a luz: Não temais, Maria, achastes graça diante do Senhor: *'
-    ecce-concipies:
-      en: Behold, thou shalt conceive and bring forth, and He shall be called the Son of the Most High.
-      es: He aquí que concebirás y darás a luz, y Él será llamado Hijo del Altísimo.
-      pt: Eis que concebereis e dareis à luz, e Ele será chamado Filho do Altíssimo.
+      en: 'The Angel Gabriel was sent to the Virgin Mary, who was espoused to Joseph, announcing the word to her; and the Virgin is afraid at the light: Fear not, Mary, thou hast found grace with the Lord: * Behold, thou shalt conceive and bring forth, and He shall be called the Son of the Most High.'
+      es: 'El ángel Gabriel fue enviado a la Virgen María, desposada con José, para anunciarle la palabra; y la Virgen se asusta de la luz: No temas, María, has hallado gracia ante el Señor: * He aquí que concebirás y darás a luz, y Él será llamado Hijo del Altísimo.'
+      pt: 'O anjo Gabriel foi enviado à Virgem Maria, desposada com José, para lhe anunciar a palavra; e a Virgem se assusta com a luz: Não temais, Maria, achastes graça diante do Senhor: * Eis que concebereis e dareis à luz, e Ele será chamado Filho do Altíssimo.'
 
 dabit-ei-dominus-regnabit:
   from: do:horas/Sancti/03-25:Responsory1

@@ -683,7 +683,7 @@ te-saeculorum-principem:
       pt: |-
         Para isto, da árvore ensanguentada
         pendeis de braços abertos,
-        e mostrais, traspassado por cruel lança,
+        e mostrais, transpassado por cruel lança,
         o Coração que arde em chamas.
     ad-hoc-in:
       en: |-
@@ -977,7 +977,7 @@ lustra-sex-qui-iam-peregit:
       pt: |-
         Eis que desfalece, com fel por bebida;
         os espinhos, os cravos, a lança
-        traspassaram o seu manso corpo;
+        transpassaram o seu manso corpo;
         manam água e sangue:
         a terra, o mar, os astros, o mundo,
         em que rio são lavados!
@@ -1969,7 +1969,7 @@ salvete-christi-vulnera:
         Ó dor! Uma coroa de espinhos
         fere a sua formosa fronte;
         cravos de ponta embotada
-        lhe traspassam os pés e as mãos.
+        lhe transpassam os pés e as mãos.
     postquam-sed:
       en: { from: do:horas/Sancti/07-01:Hymnus Laudes, lines: 21-24 }
       es: |-

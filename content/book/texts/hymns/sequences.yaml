@@ -34,7 +34,7 @@ victimae-paschali-laudes:
     scimus-christum:
       ends: amen
       en: 'We know that Christ is truly risen from the dead: do Thou, O victorious King, have mercy on us. Amen.'
-      es: 'Sabemos que Cristo ha resucitado verdaderamente de entre los muertos: Tú, Rey vencedor, ten misericordia de nosotros. Amén.'
+      es: 'Sabemos que Cristo ha resucitado verdaderamente de entre los muertos: Tú, Rey vencedor, ten piedad de nosotros. Amén.'
       pt: 'Sabemos que Cristo ressuscitou verdadeiramente dos mortos: Vós, Rei vencedor, tende misericórdia de nós. Amém.'
 
 veni-sancte-spiritus-radium:
@@ -458,7 +458,7 @@ lauda-sion-salvatorem:
         In the land of the living.
       es: |-
         Buen Pastor, pan verdadero,
-        Jesús, ten misericordia de nosotros:
+        Jesús, ten piedad de nosotros:
         apaciéntanos Tú, protégenos,
         haznos Tú ver los bienes
         en la tierra de los vivientes.
@@ -779,7 +779,7 @@ stabat-mater-dolorosa:
       pt: |-
         A sua alma, que gemia,
         contristada e dolorida,
-        uma espada a traspassou.
+        uma espada a transpassou.
     o-quam:
       en: |-
         O how sad and afflicted

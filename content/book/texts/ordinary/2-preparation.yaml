@@ -5,7 +5,7 @@ in-nomine-patris:
     in-nomine:
       en:
         from: em:practices/sign-of-cross/manifest.json:flow.sections[0].inline
-        reword: { 'Father,': 'Father, ✠' }
+        reword: { 'Father,': 'Father, ✠', Holy Spirit: Holy Ghost }
       es: { from: mr:devocionario.html:#rosario_cast, lines: 3, reword: { 'Padre,': 'Padre, ✠' } }
       pt:
         from: em:practices/sign-of-cross/manifest.json:flow.sections[0].inline

@@ -21,13 +21,19 @@ gloria-patri:
   checksum: eogxcing
   rows:
     gloria-patri:
-      en: { from: 'em:practices/glory-be/manifest.json:flow.sections[0].inline', lines: 1 }
+      en:
+        from: em:practices/glory-be/manifest.json:flow.sections[0].inline
+        lines: 1
+        reword: { Holy Spirit: Holy Ghost }
       es: { from: pr:rosary:prayers.invitatoryBodyLent, lines: 3 }
       pt: { from: 'em:practices/glory-be/manifest.json:flow.sections[0].inline', lines: 1 }
     sicut-erat:
       en: { from: 'em:practices/glory-be/manifest.json:flow.sections[0].inline', lines: 2-4 }
       es: { from: pr:rosary:prayers.invitatoryBodyLent, lines: 4-5 }
-      pt: { from: 'em:practices/glory-be/manifest.json:flow.sections[0].inline', lines: 2-3 }
+      pt:
+        from: em:practices/glory-be/manifest.json:flow.sections[0].inline
+        lines: 2-3
+        reword: { sempre.: 'sempre, e pelos séculos dos séculos.' }
 
 dominus-vobiscum:
   from: do:missa/Ordo/Prayers:Dominus vobiscum

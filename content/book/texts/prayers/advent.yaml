@@ -47,7 +47,7 @@ excita-domine-corda:
       pt: Despertai, Senhor, os nossos corações para preparar os caminhos do vosso Unigênito,
     ut-per:
       en: 'that through His coming we may be worthy to serve Thee with purified minds:'
-      es: 'a fin de que, por su venida, merezcamos servirte con el alma purificada:'
+      es: 'de modo que, gracias a su venida, merezcamos servirte con el alma purificada:'
       pt: 'a fim de que, pela sua vinda, mereçamos servir-Vos com a alma purificada:'
 
 placare-quaesumus-domine:

@@ -1183,7 +1183,7 @@ immortalitatis-alimoniam-consecuti:
   rows:
     immortalitatis-alimoniam:
       en: Having obtained the food of immortality, we beseech Thee, O Lord,
-      es: Habiendo obtenido el alimento de la inmortalidad, te rogamos, Señor,
+      es: Después de alcanzar el sustento de la inmortalidad, te rogamos, Señor,
       pt: Tendo obtido o alimento da imortalidade, nós Vos pedimos, Senhor,
     ut-quod:
       en: that what we have received with our lips we may follow with a pure mind.

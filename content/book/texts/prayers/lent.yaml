@@ -1339,7 +1339,7 @@ miserere-domine-populo:
   rows:
     miserere-domine:
       en: Have mercy on Thy people, O Lord, and, as they labour under continual tribulations, graciously grant them relief.
-      es: Ten misericordia, Señor, de tu pueblo, y, pues sufre continuas tribulaciones, concédele propicio hallar alivio.
+      es: Ten piedad, Señor, de tu pueblo, y, pues sufre continuas tribulaciones, concédele propicio hallar alivio.
       pt: Tende misericórdia, Senhor, do vosso povo, e, já que sofre contínuas tribulações, concedei propício que encontre alívio.
 
 deus-qui-et-iustis:
@@ -1349,7 +1349,7 @@ deus-qui-et-iustis:
   rows:
     deus-qui:
       en: O God, who givest to the just the rewards of their merits, and to sinners pardon through fasting, have mercy on Thy suppliants,
-      es: 'Oh Dios, que das a los justos el premio de sus méritos, y a los pecadores, por el ayuno, el perdón: ten misericordia de los que te suplican,'
+      es: 'Oh Dios, que das a los justos el premio de sus méritos, y a los pecadores, por el ayuno, el perdón: ten piedad de los que te suplican,'
       pt: 'Ó Deus, que dais aos justos o prêmio dos seus méritos, e aos pecadores, pelo jejum, o perdão: tende misericórdia dos que Vos suplicam,'
     ut-reatus:
       en: that the confession of our guilt may be able to obtain the forgiveness of our offences.

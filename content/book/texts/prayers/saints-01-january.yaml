@@ -92,7 +92,7 @@ preces-populi-tui-quaesumus-marcelli:
   conclusion: per-dominum
   rows:
     preces-populi:
-      en: Mercifully hear, we beseech Thee, O Lord, the prayers of Thy people,
+      en: Mercifully hear the prayers of Thy people, we beseech Thee, O Lord,
       es: Escucha con clemencia, te rogamos, Señor, las preces de tu pueblo,
       pt: Ouvi com clemência, nós Vos pedimos, Senhor, as preces do vosso povo,
     ut-beati:

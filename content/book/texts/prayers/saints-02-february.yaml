@@ -115,7 +115,7 @@ exaudi-domine-preces-impende:
       pt: Ouvi, Senhor, as nossas preces,
     et-ut:
       en: and, that the gifts which we offer before the eyes of Thy majesty may be worthy, bestow on us the help of Thy loving-kindness.
-      es: y, para que sean dignos los dones que ofrecemos ante los ojos de tu majestad, otórganos el auxilio de tu bondad.
+      es: y, a fin de que los dones que ofrecemos a la mirada de tu majestad sean dignos, préstanos el socorro de tu bondad.
       pt: e, para que sejam dignos os dons que oferecemos aos olhos da vossa majestade, concedei-nos o auxílio da vossa bondade.
 
 quaesumus-domine-deus-reparationis:

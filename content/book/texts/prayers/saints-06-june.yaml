@@ -481,8 +481,8 @@ salutaris-tui-domine-marco:
   rows:
     salutaris-tui:
       en: Filled with the gift of Thy salvation, O Lord, we humbly entreat
-      es: Saciados con el don de tu salvación, Señor, te suplicamos humildemente
-      pt: Saciados com o dom da vossa salvação, Senhor, humildemente Vos suplicamos
+      es: Saciados, Señor, con el don de tu salvación, te suplicamos humildemente
+      pt: Saciados, Senhor, com o dom da vossa salvação, humildemente Vos suplicamos
     ut-cuius:
       en: that, as we rejoice in its taste, so through the intercession of Thy holy Martyrs Mark and Marcellian we may be renewed by its effect.
       es: que, así como nos alegra su sabor, nos renueve su efecto, por intercesión de tus santos mártires Marcos y Marceliano.

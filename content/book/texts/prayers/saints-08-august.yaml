@@ -364,7 +364,7 @@ accipe-quaesumus-domine-laurentii:
   conclusion: per-dominum
   rows:
     accipe-quaesumus:
-      en: Graciously accept, we beseech Thee, O Lord, the gifts which we have offered,
+      en: Graciously accept, we beseech Thee, O Lord, the gifts we have offered,
       es: Dígnate aceptar, te rogamos, Señor, los dones ofrecidos,
       pt: Dignai-Vos aceitar, nós Vos pedimos, Senhor, os dons oferecidos,
     et-beati:

@@ -33,11 +33,11 @@ immortalitatis-alimoniam-consecuti-vexillis:
   rows:
     immortalitatis-alimoniam:
       en: Having obtained the food of immortality, we beseech Thee, O Lord,
-      es: Habiendo obtenido el alimento de la inmortalidad, te rogamos, Señor,
+      es: Después de alcanzar el sustento de la inmortalidad, te rogamos, Señor,
       pt: Tendo obtido o alimento da imortalidade, nós Vos pedimos, Senhor,
     ut-qui:
       en: 'that we who glory in fighting under the banners of Christ the King may be able to reign with Him for ever in the heavenly abode:'
-      es: 'que quienes nos gloriamos de militar bajo las banderas de Cristo Rey podamos reinar con Él sin fin en la morada celestial:'
+      es: 'que quienes nos gloriamos de militar bajo los estandartes de Cristo Rey podamos reinar sin fin con Él en la morada celestial:'
       pt: 'que, gloriando-nos de militar sob os estandartes de Cristo Rei, possamos reinar com Ele sem fim na morada celeste:'
 
 deus-qui-ineffabili:

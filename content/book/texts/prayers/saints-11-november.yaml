@@ -402,7 +402,7 @@ sacrificiis-praesentibus-domine-alberti:
   conclusion: per-eundem
   rows:
     sacrificiis-praesentibus:
-      en: Be appeased, we beseech Thee, O Lord, and look upon these present sacrifices,
+      en: Be appeased, O Lord, we beseech Thee, and look upon these present sacrifices,
       es: Mira aplacado, te rogamos, Señor, los presentes sacrificios,
       pt: Olhai aplacado, nós Vos pedimos, Senhor, para os presentes sacrifícios,
     ut-quod:

@@ -220,7 +220,7 @@ da-nobis-quaesumus-persecutoribus:
   conclusion: qui-tecum
   rows:
     da-nobis:
-      en: Grant us, we beseech Thee, O Lord, to imitate what we revere,
+      en: Grant us, O Lord, we beseech Thee, to imitate what we honour,
       es: Concédenos, te rogamos, Señor, imitar lo que veneramos,
       pt: Concedei-nos, nós Vos pedimos, Senhor, imitar o que veneramos,
     ut-discamus:
@@ -228,7 +228,7 @@ da-nobis-quaesumus-persecutoribus:
       es: para que aprendamos a amar incluso a los enemigos,
       pt: para que aprendamos a amar também os inimigos,
     quia-eius:
-      en: 'for we celebrate the heavenly birthday of him who knew how to plead even for his persecutors with our Lord Jesus Christ, Thy Son:'
+      en: 'since we are celebrating the heavenly birthday of one who, even for his persecutors, knew how to entreat our Lord Jesus Christ, Thy Son:'
       es: 'pues celebramos el nacimiento al cielo de aquel que supo rogar hasta por sus perseguidores a nuestro Señor Jesucristo, tu Hijo:'
       pt: 'pois celebramos o nascimento para o céu daquele que soube rogar até pelos seus perseguidores a nosso Senhor Jesus Cristo, vosso Filho:'
 
@@ -319,4 +319,4 @@ refecti-cibo-potuque-deprecamur:
     ut-in:
       en: that we may also be defended by the prayers of him in whose commemoration we have received them.
       es: que nos defiendan también los ruegos de aquel en cuya conmemoración los hemos recibido.
-      pt: que também nos defendam as preces daquele em cuja comemoração os recebemos.
+      pt: que nos defendam também as preces daquele em cuja comemoração os recebemos.

@@ -105,12 +105,12 @@ psalm-18:
       pt: Não há línguas nem idiomas * em que não se ouçam as suas vozes.
     in-omnem:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm18, lines: 4 }
-      es: Por toda la tierra se ha extendido su voz, * y hasta los confines del orbe sus palabras.
-      pt: Por toda a terra se espalhou a sua voz, * e até os confins do mundo as suas palavras.
+      es: Por toda la tierra se ha extendido su voz, * y sus palabras hasta los confines del orbe.
+      pt: Por toda a terra se espalhou a sua voz, * e as suas palavras até os confins do mundo.
     in-sole:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm18, lines: 5 }
-      es: En el sol puso su tienda, * y él, como esposo que sale de su tálamo,
-      pt: No sol pôs a sua tenda, * e ele, como esposo que sai do seu tálamo,
+      es: En el sol puso su tabernáculo, * y él, como esposo que sale de su tálamo,
+      pt: No sol pôs o seu tabernáculo, * e ele, como esposo que sai do seu tálamo,
     exsultavit-ut:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm18, lines: 6 }
       es: saltó de gozo como un gigante para correr su camino. * Desde un extremo del cielo es su salida,
@@ -210,7 +210,7 @@ psalm-44:
     eructavit-cor:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm44, lines: 1 }
       es: De mi corazón ha brotado una palabra buena; * yo digo mis obras al Rey.
-      pt: Do meu coração brotou uma palavra boa; * eu digo as minhas obras ao Rei.
+      pt: Do meu coração brotou uma boa palavra; * eu digo ao Rei as minhas obras.
     lingua-mea:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm44, lines: 2 }
       es: Mi lengua es pluma de escriba * que escribe velozmente.
@@ -225,11 +225,11 @@ psalm-44:
       pt: Cingi a vossa espada sobre a coxa, * ó poderosíssimo.
     specie-tua:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm44, lines: 5 }
-      es: Con tu gallardía y tu hermosura, * disponte, avanza prósperamente y reina,
+      es: Con tu hermosura y tu belleza * ponte en marcha, avanza prósperamente y reina,
       pt: Com o vosso esplendor e a vossa beleza, * preparai-Vos, avançai prosperamente e reinai,
     propter-veritatem:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm44, lines: 6 }
-      es: por la verdad, la mansedumbre y la justicia; * y tu diestra te guiará admirablemente.
+      es: por la verdad, la mansedumbre y la justicia; * y tu diestra te conducirá admirablemente.
       pt: pela verdade, pela mansidão e pela justiça; * e a vossa destra Vos guiará admiravelmente.
     sagittae-tuae:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm44, lines: 7 }
@@ -269,12 +269,12 @@ psalm-44:
       pt: Toda a glória da filha do Rei está no seu interior; * com franjas de ouro, ela se veste de variados adornos.
     adducentur-regi:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm44, lines: 16 }
-      es: Tras ella serán llevadas vírgenes al Rey; * sus compañeras te serán presentadas.
-      pt: Após ela serão levadas virgens ao Rei; * as suas companheiras Vos serão apresentadas.
+      es: Tras ella serán conducidas vírgenes al Rey; * sus compañeras serán llevadas a Ti.
+      pt: Após ela serão conduzidas virgens ao Rei; * as suas companheiras serão levadas a Vós.
     afferentur-in:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm44, lines: 17 }
-      es: Serán presentadas con alegría y regocijo; * serán llevadas al templo del Rey.
-      pt: Serão apresentadas com alegria e exultação; * serão levadas ao templo do Rei.
+      es: Serán llevadas con alegría y regocijo; * serán conducidas al templo del Rey.
+      pt: Serão levadas com alegria e exultação; * serão conduzidas ao templo do Rei.
     pro-patribus:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm44, lines: 18 }
       es: En lugar de tus padres te han nacido hijos; * los constituirás príncipes sobre toda la tierra.
@@ -436,7 +436,7 @@ psalm-53:
     deus-exaudi:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm53, lines: 2 }
       es: Oh Dios, escucha mi oración; * presta oído a las palabras de mi boca.
-      pt: Ó Deus, ouvi a minha oração; * prestai ouvidos às palavras da minha boca.
+      pt: Ó Deus, escutai a minha oração; * dai ouvidos às palavras da minha boca.
     quoniam-alieni:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm53, lines: 3 }
       es: Porque extraños se han levantado contra mí, y poderosos han buscado mi alma, * y no han puesto a Dios ante sus ojos.
@@ -677,8 +677,8 @@ psalm-92:
   rows:
     dominus-regnavit:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm92, lines: 1 }
-      es: El Señor ha reinado, se ha vestido de hermosura; * el Señor se ha vestido de fortaleza y se ha ceñido.
-      pt: O Senhor reinou, vestiu-se de beleza; * o Senhor vestiu-se de fortaleza e cingiu-se.
+      es: El Señor ha reinado, se ha vestido de belleza; * el Señor se ha vestido de fortaleza y se ha ceñido.
+      pt: O Senhor reinou, revestiu-se de beleza; * o Senhor revestiu-se de fortaleza e cingiu-se.
     etenim-firmavit:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm92, lines: 2 }
       es: Pues afirmó el orbe de la tierra, * que no vacilará.
@@ -723,11 +723,11 @@ psalm-95:
       pt: Anunciai entre as nações a sua glória, * em todos os povos as suas maravilhas.
     quoniam-magnus:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm95, lines: 4 }
-      es: Porque grande es el Señor y digno de suma alabanza; * es temible sobre todos los dioses.
-      pt: Porque grande é o Senhor e digno de sumo louvor; * é temível acima de todos os deuses.
+      es: Porque grande es el Señor y muy digno de alabanza; * es temible sobre todos los dioses.
+      pt: Porque grande é o Senhor e muito digno de louvor; * é temível acima de todos os deuses.
     quoniam-omnes:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm95, lines: 5 }
-      es: Porque todos los dioses de las naciones son demonios, * mas el Señor hizo los cielos.
+      es: Porque todos los dioses de las naciones son demonios; * pero el Señor hizo los cielos.
       pt: Porque todos os deuses das nações são demônios, * mas o Senhor fez os céus.
     confessio-et:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm95, lines: 6 }
@@ -828,7 +828,7 @@ psalm-97:
     cantate-domino:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm97, lines: 1 }
       es: Cantad al Señor un cántico nuevo, * porque ha hecho maravillas.
-      pt: Cantai ao Senhor um cântico novo, * porque fez maravilhas.
+      pt: Cantai ao Senhor um cântico novo, * porque Ele fez maravilhas.
     salvavit-sibi:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm97, lines: 2 }
       es: Su diestra ha obrado para Él la salvación, * y también su santo brazo.
@@ -881,8 +881,8 @@ psalm-99:
       pt: Entrai na sua presença * com exultação.
     scitote-quoniam:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm99, lines: 3 }
-      es: Sabed que el Señor es Dios; * Él nos hizo, y no nosotros a nosotros mismos.
-      pt: Sabei que o Senhor é Deus; * Ele nos fez, e não nós a nós mesmos.
+      es: 'Sabed que el Señor mismo es Dios: * Él nos hizo, y no nosotros a nosotros mismos.'
+      pt: 'Sabei que o Senhor mesmo é Deus: * Ele nos fez, e não nós a nós mesmos.'
     populus-eius:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm99, lines: 4 }
       es: Pueblo suyo y ovejas de su prado, * entrad por sus puertas con alabanza, en sus atrios con himnos; alabadlo.
@@ -968,10 +968,10 @@ psalm-21:
     foderunt-manus:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 18 }
       es: Han traspasado mis manos y mis pies; * han contado todos mis huesos.
-      pt: Traspassaram as minhas mãos e os meus pés; * contaram todos os meus ossos.
+      pt: Transpassaram as minhas mãos e os meus pés; * contaram todos os meus ossos.
     ipsi-vero:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 19 }
-      es: Y ellos me miraron y me observaron; * se repartieron mis vestidos, y sobre mi túnica echaron suertes.
+      es: Y ellos me miraron y me observaron; * se repartieron mis vestiduras, y sobre mi túnica echaron suertes.
       pt: E eles me olharam e me observaram; * repartiram entre si as minhas vestes, e sobre a minha túnica lançaram sortes.
     tu-autem-domine:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 20 }
@@ -992,11 +992,11 @@ psalm-21:
     qui-timetis:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 24 }
       es: Los que teméis al Señor, alabadlo; * descendencia toda de Jacob, glorificadlo.
-      pt: Vós que temeis o Senhor, louvai-o; * descendência toda de Jacó, glorificai-o.
+      pt: Vós que temeis o Senhor, louvai-o; * toda a descendência de Jacó, glorificai-o.
     timeat-eum:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 25 }
       es: Témalo toda la descendencia de Israel, * porque no desdeñó ni despreció la súplica del pobre,
-      pt: Tema-o toda a descendência de Israel, * porque não desdenhou nem desprezou a súplica do pobre,
+      pt: Tema-o toda a descendência de Israel, * porque Ele não desdenhou nem desprezou a súplica do pobre,
     nec-avertit:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 26 }
       es: ni apartó de mí su rostro, * y cuando clamé a Él, me escuchó.
@@ -1135,8 +1135,8 @@ psalm-71:
       pt: Terá piedade do pobre e do desvalido, * e salvará as almas dos pobres.
     ex-usuris:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm71, lines: 14 }
-      es: De la usura y de la iniquidad redimirá sus almas, * y el nombre de ellos será honroso ante Él.
-      pt: Da usura e da iniquidade resgatará as suas almas, * e o nome deles será honrado na sua presença.
+      es: De la usura y de la iniquidad rescatará sus almas, * y el nombre de ellos será honroso ante Él.
+      pt: Da usura e da iniquidade resgatará as suas almas, * e o nome deles será honrado diante dele.
     et-vivet:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm71, lines: 15 }
       es: Y vivirá, y se le dará del oro de Arabia, y por Él adorarán siempre; * todo el día lo bendecirán.
@@ -1212,8 +1212,8 @@ psalm-46:
   rows:
     omnes-gentes:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm46, lines: 1 }
-      es: Naciones todas, batid palmas; * aclamad a Dios con voces de júbilo.
-      pt: Nações todas, batei palmas; * aclamai a Deus com vozes de júbilo.
+      es: Naciones todas, batid palmas; * aclamad a Dios con voces de regocijo.
+      pt: Nações todas, batei palmas; * aclamai a Deus com vozes de exultação.
     quoniam-dominus:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm46, lines: 2 }
       es: Porque el Señor es excelso y temible, * Rey grande sobre toda la tierra.

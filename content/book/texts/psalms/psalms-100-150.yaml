@@ -93,8 +93,8 @@ psalm-111:
       pt: Bem-aventurado o homem que teme o Senhor; * nos seus mandamentos terá grande prazer.
     potens-in:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm111, lines: 2 }
-      es: Poderosa será en la tierra su descendencia; * la generación de los rectos será bendecida.
-      pt: Poderosa será na terra a sua descendência; * a geração dos retos será abençoada.
+      es: Poderosa en la tierra será su descendencia; * la generación de los rectos será bendecida.
+      pt: Poderosa na terra será a sua descendência; * a geração dos retos será abençoada.
     gloria-et:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm111, lines: 3 }
       es: Gloria y riquezas hay en su casa, * y su justicia permanece por los siglos de los siglos.
@@ -321,8 +321,8 @@ psalm-116:
   rows:
     laudate-dominum:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm116, lines: 1 }
-      es: Alabad al Señor, naciones todas; * alabadlo, pueblos todos.
-      pt: Louvai o Senhor, nações todas; * louvai-o, povos todos.
+      es: Alabad al Señor, todas las naciones; * alabadlo, todos los pueblos.
+      pt: Louvai o Senhor, todas as nações; * louvai-o, todos os povos.
     quoniam-confirmata:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm116, lines: 2 }
       es: Porque se ha confirmado sobre nosotros su misericordia, * y la verdad del Señor permanece para siempre.
@@ -335,20 +335,20 @@ psalm-117:
   rows:
     confitemini-domino:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm117, lines: 1 }
-      es: Alabad al Señor, porque es bueno, * porque es eterna su misericordia.
-      pt: Louvai o Senhor, porque Ele é bom, * porque é eterna a sua misericórdia.
+      es: Alabad al Señor, porque es bueno, * porque su misericordia dura para siempre.
+      pt: Louvai o Senhor, porque Ele é bom, * porque a sua misericórdia dura para sempre.
     dicat-nunc:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm117, lines: 2 }
-      es: Diga ahora Israel que Él es bueno, * que es eterna su misericordia.
-      pt: Diga agora Israel que Ele é bom, * que é eterna a sua misericórdia.
+      es: Diga ahora Israel que Él es bueno, * que su misericordia dura para siempre.
+      pt: Diga agora Israel que Ele é bom, * que a sua misericórdia dura para sempre.
     dicat-nunc-domus:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm117, lines: 3 }
-      es: Diga ahora la casa de Aarón * que es eterna su misericordia.
-      pt: Diga agora a casa de Aarão * que é eterna a sua misericórdia.
+      es: Diga ahora la casa de Aarón * que su misericordia dura para siempre.
+      pt: Diga agora a casa de Aarão * que a sua misericórdia dura para sempre.
     dicant-nunc:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm117, lines: 4 }
-      es: Digan ahora los que temen al Señor * que es eterna su misericordia.
-      pt: Digam agora os que temem o Senhor * que é eterna a sua misericórdia.
+      es: Digan ahora los que temen al Señor * que su misericordia dura para siempre.
+      pt: Digam agora os que temem o Senhor * que a sua misericórdia dura para sempre.
     de-tribulatione:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm117, lines: 5 }
       es: En la tribulación invoqué al Señor, * y el Señor me escuchó y me puso en lugar espacioso.
@@ -395,8 +395,8 @@ psalm-117:
       pt: Vozes de júbilo e de salvação * há nas tendas dos justos.
     dextera-domini:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm117, lines: 16 }
-      es: La diestra del Señor ha hecho proezas, la diestra del Señor me ha ensalzado; * la diestra del Señor ha hecho proezas.
-      pt: A destra do Senhor fez proezas, a destra do Senhor me exaltou; * a destra do Senhor fez proezas.
+      es: La diestra del Señor ha obrado con poder, la diestra del Señor me ha exaltado; * la diestra del Señor ha obrado con poder.
+      pt: A destra do Senhor agiu com poder, a destra do Senhor me exaltou; * a destra do Senhor agiu com poder.
     non-moriar:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm117, lines: 17 }
       es: No moriré, sino que viviré, * y contaré las obras del Señor.
@@ -447,8 +447,8 @@ psalm-117:
       pt: Eu Vos louvarei porque me ouvistes * e Vos fizestes a minha salvação.
     confitemini-domino-quoniam:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm117, lines: 29 }
-      es: Alabad al Señor, porque es bueno, * porque es eterna su misericordia.
-      pt: Louvai o Senhor, porque Ele é bom, * porque é eterna a sua misericórdia.
+      es: Alabad al Señor, porque es bueno, * porque su misericordia dura para siempre.
+      pt: Louvai o Senhor, porque Ele é bom, * porque a sua misericórdia dura para sempre.
 
 psalm-119:
   from: do:horas/Psalterium/Psalmorum/Psalm119
@@ -567,7 +567,7 @@ psalm-122:
   rows:
     ad-te:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm122, lines: 1 }
-      es: Levanté mis ojos a Ti, * que habitas en los cielos.
+      es: He levantado mis ojos a Ti, * que habitas en los cielos.
       pt: Levantei os meus olhos para Vós, * que habitais nos céus.
     ecce-sicut:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm122, lines: 2 }
@@ -575,11 +575,11 @@ psalm-122:
       pt: Eis que, como os olhos dos servos * estão postos nas mãos dos seus senhores,
     sicut-oculi-ancillae:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm122, lines: 3 }
-      es: como los ojos de la sierva en las manos de su señora, * así nuestros ojos en el Señor, nuestro Dios, hasta que tenga misericordia de nosotros.
+      es: como los ojos de la sierva en las manos de su señora, * así nuestros ojos en el Señor, nuestro Dios, hasta que tenga piedad de nosotros.
       pt: como os olhos da serva nas mãos da sua senhora, * assim os nossos olhos no Senhor, nosso Deus, até que tenha misericórdia de nós.
     miserere-nostri:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm122, lines: 4 }
-      es: Ten misericordia de nosotros, Señor, ten misericordia de nosotros, * porque estamos muy colmados de desprecio;
+      es: Ten piedad de nosotros, Señor, ten piedad de nosotros, * porque estamos muy colmados de desprecio;
       pt: Tende misericórdia de nós, Senhor, tende misericórdia de nós, * porque estamos muito fartos de desprezo;
     quia-multum-repleta:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm122, lines: 5 }
@@ -613,8 +613,8 @@ psalm-123:
       pt: Bendito seja o Senhor, * que não nos entregou como presa aos dentes deles.
     anima-nostra:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm123, lines: 6 }
-      es: Nuestra alma fue librada como un pájaro * del lazo de los cazadores;
-      pt: A nossa alma foi libertada como um pássaro * do laço dos caçadores;
+      es: Nuestra alma, como un gorrión, fue librada * del lazo de los cazadores;
+      pt: A nossa alma, como um pardal, foi arrancada * do laço dos caçadores;
     laqueus-contritus:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm123, lines: 7 }
       es: el lazo se rompió, * y nosotros quedamos libres.
@@ -677,16 +677,16 @@ psalm-125:
       pt: Fazei voltar, Senhor, os nossos cativos, * como a torrente no sul.
     qui-seminant:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm125, lines: 6 }
-      es: Los que siembran con lágrimas * cosecharán con júbilo.
-      pt: Os que semeiam com lágrimas * colherão com júbilo.
+      es: Los que siembran con lágrimas * segarán con regocijo.
+      pt: Os que semeiam com lágrimas * ceifarão com exultação.
     euntes-ibant:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm125, lines: 7 }
       es: Al ir, iban llorando, * esparciendo sus semillas.
       pt: Ao partir, iam chorando, * lançando as suas sementes.
     venientes-autem:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm125, lines: 8 }
-      es: Mas al volver, vendrán con júbilo, * trayendo sus gavillas.
-      pt: Mas, ao voltar, virão com júbilo, * trazendo os seus feixes.
+      es: Pero, al volver, vendrán con regocijo, * trayendo sus gavillas.
+      pt: Mas, ao voltar, virão com exultação, * trazendo os seus feixes.
 
 psalm-126:
   from: do:horas/Psalterium/Psalmorum/Psalm126
@@ -801,12 +801,12 @@ psalm-129:
       pt: Estejam atentos os vossos ouvidos * à voz da minha súplica.
     si-iniquitates:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm129, lines: 3 }
-      es: Si tomas en cuenta las iniquidades, Señor, * Señor, ¿quién resistirá?
-      pt: Se levardes em conta as iniquidades, Senhor, * Senhor, quem resistirá?
+      es: Si tienes en cuenta las iniquidades, Señor, * ¿quién, Señor, resistirá?
+      pt: Se levardes em conta as iniquidades, Senhor, * quem, Senhor, resistirá?
     quia-apud:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm129, lines: 4 }
-      es: Porque en Ti está el perdón, * y por tu ley te he aguardado, Señor.
-      pt: Porque em Vós está o perdão, * e por causa da vossa lei eu Vos aguardei, Senhor.
+      es: Porque en Ti está el perdón, * y a causa de tu ley he esperado en Ti, Señor.
+      pt: Porque em Vós está o perdão, * e por causa da vossa lei esperei em Vós, Senhor.
     sustinuit-anima:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm129, lines: 5 }
       es: Mi alma ha confiado en su palabra; * mi alma ha esperado en el Señor.
@@ -885,12 +885,12 @@ psalm-131:
       pt: Entraremos no seu tabernáculo; * adoraremos no lugar onde pousaram os seus pés.
     surge-domine:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm131, lines: 8 }
-      es: Levántate, Señor, hacia tu reposo, * Tú y el arca de tu santidad.
+      es: Levántate, Señor, hacia tu descanso, * Tú y el arca de tu santidad.
       pt: Levantai-Vos, Senhor, para o vosso repouso, * Vós e a arca da vossa santidade.
     sacerdotes-tui:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm131, lines: 9 }
-      es: Vístanse de justicia tus sacerdotes, * y regocíjense tus santos.
-      pt: Revistam-se de justiça os vossos sacerdotes, * e exultem os vossos santos.
+      es: Que tus sacerdotes se revistan de justicia, * y tus santos se regocijen.
+      pt: Que os vossos sacerdotes se revistam de justiça, * e os vossos santos exultem.
     propter-david:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm131, lines: 10 }
       es: Por amor de David, tu siervo, * no rechaces el rostro de tu Ungido.
@@ -921,7 +921,7 @@ psalm-131:
       pt: Cumularei de bênçãos a sua viúva; * saciarei de pão os seus pobres.
     sacerdotes-eius:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm131, lines: 17 }
-      es: A sus sacerdotes los vestiré de salvación, * y sus santos se regocijarán con gran júbilo.
+      es: A sus sacerdotes los revestiré de salvación, * y sus santos se regocijarán con gran júbilo.
       pt: Revestirei de salvação os seus sacerdotes, * e os seus santos exultarão com grande júbilo.
     illuc-producam:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm131, lines: 18 }
@@ -1133,8 +1133,8 @@ psalm-147:
       pt: Ele anuncia a sua palavra a Jacó, * os seus mandamentos e os seus juízos a Israel.
     non-fecit:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm147, lines: 9 }
-      es: No ha obrado así con ninguna otra nación, * ni les ha manifestado sus juicios.
-      pt: Não fez assim com nenhuma outra nação, * nem lhes manifestou os seus juízos.
+      es: No ha hecho cosa igual con ninguna otra nación, * ni les ha manifestado sus juicios.
+      pt: Não fez coisa igual com nenhuma outra nação, * nem lhes manifestou os seus juízos.
 
 psalm-148:
   from: do:horas/Psalterium/Psalmorum/Psalm148
@@ -1382,7 +1382,7 @@ psalm-102:
     benedic-anima:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm102, lines: 1 }
       es: Bendice, alma mía, al Señor, * y todo lo que hay en mí bendiga su santo nombre.
-      pt: Bendize, ó minha alma, o Senhor, * e tudo o que há em mim bendiga o seu santo nome.
+      pt: Bendize, ó minha alma, o Senhor, * e tudo o que há dentro de mim bendiga o seu santo nome.
     benedic-anima-mea:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm102, lines: 2 }
       es: Bendice, alma mía, al Señor, * y no olvides ninguno de sus beneficios.

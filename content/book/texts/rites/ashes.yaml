@@ -55,8 +55,8 @@ deus-qui-non-mortem:
   rows:
     deus-qui:
       en: O God, who desirest not the death of sinners, but their repentance,
-      es: 'Oh Dios, que no deseas la muerte de los pecadores, sino su arrepentimiento:'
-      pt: 'Ó Deus, que não desejais a morte dos pecadores, mas o seu arrependimento:'
+      es: 'Oh Dios, que no deseas la muerte de los pecadores, sino su penitencia:'
+      pt: 'Ó Deus, que não desejais a morte dos pecadores, mas a sua penitência:'
     fragilitatem-condicionis:
       en: look most kindly upon the frailty of man’s condition,
       es: mira con suma benignidad la fragilidad de la condición humana,

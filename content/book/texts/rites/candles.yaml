@@ -213,7 +213,7 @@ responsum-accepit-simeon-facerent:
   checksum: ucvsdast
   rows:
     responsum-accepit:
-      en: 'Simeon received an answer from the Holy Ghost, that he should not see death until he had seen the Christ of the Lord:'
+      en: 'Simeon received an answer from the Holy Ghost, that he would not see death until he had seen the Christ of the Lord:'
       es: Simeón recibió del Espíritu Santo la respuesta de que no vería la muerte sin haber visto al Cristo del Señor;
       pt: Simeão recebeu do Espírito Santo a resposta de que não veria a morte sem ter visto o Cristo do Senhor;
     et-cum:

@@ -245,8 +245,8 @@ psalm-69:
   rows:
     deus-in:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm69, lines: 1 }
-      es: Oh Dios, acude en mi auxilio; * Señor, apresúrate a socorrerme.
-      pt: Ó Deus, vinde em meu auxílio; * Senhor, apressai-Vos em me socorrer.
+      es: Oh Dios, ven en mi auxilio; * Señor, date prisa en socorrerme.
+      pt: Ó Deus, vinde em meu auxílio; * Senhor, apressai-Vos em socorrer-me.
     confundantur-et:
       en: { from: do:horas/Psalterium/Psalmorum/Psalm69, lines: 2 }
       es: Queden confundidos y avergonzados * los que atentan contra mi vida.
@@ -438,7 +438,7 @@ omnipotens-sempiterne-deus-pontifici:
   rows:
     omnipotens-sempiterne:
       en: Almighty and everlasting God, have mercy on Thy servant N., our Pontiff,
-      es: Dios todopoderoso y eterno, ten misericordia de tu siervo N., nuestro pontífice,
+      es: Dios todopoderoso y eterno, ten piedad de tu siervo N., nuestro pontífice,
       pt: Deus onipotente e eterno, tende piedade do vosso servo N., nosso pontífice,
     et-dirige:
       en: and direct him according to Thy clemency into the way of eternal salvation,

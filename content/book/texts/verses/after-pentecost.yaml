@@ -87,7 +87,9 @@ gloria-patri-et-filio:
   rows:
     gloria-patri:
       en:
-        - { from: 'em:practices/glory-be/manifest.json:flow.sections[0].inline', lines: 1 }
+        - from: em:practices/glory-be/manifest.json:flow.sections[0].inline
+          lines: 1
+          reword: { Holy Spirit: Holy Ghost }
         - To Him who is worthy of praise and glorious for ever.
       es:
         - { from: pr:rosary:prayers.invitatoryBodyLent, lines: 3 }
@@ -108,7 +110,9 @@ sicut-erat-in-principio:
         - { from: pr:rosary:prayers.invitatoryBodyLent, lines: 4-5 }
         - Al que es digno de alabanza y glorioso por los siglos.
       pt:
-        - { from: 'em:practices/glory-be/manifest.json:flow.sections[0].inline', lines: 2-3 }
+        - from: em:practices/glory-be/manifest.json:flow.sections[0].inline
+          lines: 2-3
+          reword: { sempre.: 'sempre, e pelos séculos dos séculos.' }
         - Ao que é digno de louvor e glorioso pelos séculos.
 
 perfice-gressus-meos:
@@ -636,10 +640,10 @@ circuibo-et-immolabo:
 
 quoniam-dominus-excelsus:
   from: do:missa/Tempora/Pent07-0:Introitus
-  checksum: cznpdjhh
+  checksum: ygarvoha
   rows:
     quoniam-dominus:
-      en: For the Lord is high and terrible, a great King over all the earth.
+      en: { from: do:horas/Psalterium/Psalmorum/Psalm46, lines: 2, reword: { ' *': '', king: King } }
       es: Porque el Señor es excelso y temible, Rey grande sobre toda la tierra.
       pt: Porque o Senhor é excelso e temível, grande Rei sobre toda a terra.
 

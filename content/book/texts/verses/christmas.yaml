@@ -495,10 +495,10 @@ hodie-scietis-quia:
 
 domini-est-terra:
   from: do:missa/Sancti/12-24:Introitus
-  checksum: vmfyzivw
+  checksum: merjajqi
   rows:
     domini-est:
-      en: 'The earth is the Lord’s, and its fullness: the world, and all who dwell in it.'
+      en: { from: do:horas/Psalterium/Psalmorum/Psalm23, lines: 1, reword: { ' *': '' } }
       es: Del Señor es la tierra y cuanto la llena, el orbe y todos los que en él habitan.
       pt: Do Senhor é a terra e tudo o que ela contém, o mundo e todos os que nele habitam.
 
@@ -653,10 +653,13 @@ ecce-advenit-dominator:
 
 deus-iudicium-tuum:
   from: do:missa/Sancti/01-06:Introitus
-  checksum: noyiorzx
+  checksum: uwqikrad
   rows:
     deus-iudicium:
-      en: O God, give Thy judgement to the King, and Thy justice to the King’s Son.
+      en:
+        from: do:horas/Psalterium/Psalmorum/Psalm71
+        lines: 1
+        reword: { ' *': '', thy: Thy, king: King, son: Son, 'justice:': justice. }
       es: Oh Dios, da tu juicio al Rey, y tu justicia al Hijo del Rey.
       pt: Ó Deus, dai o vosso juízo ao Rei, e a vossa justiça ao Filho do Rei.
 

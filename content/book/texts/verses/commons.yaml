@@ -946,8 +946,8 @@ benedicite-omnia-opera:
   rows:
     benedicite-omnia:
       en: 'Bless the Lord, all ye works of the Lord: praise Him and highly exalt Him for ever.'
-      es: Bendecid al Señor, obras todas del Señor; alabadlo y ensalzadlo sobre todas las cosas por los siglos.
-      pt: Bendizei o Senhor, todas as obras do Senhor; louvai-o e exaltai-o acima de tudo pelos séculos.
+      es: Obras todas del Señor, bendecid al Señor; alabadlo y ensalzadlo sobremanera por los siglos.
+      pt: Obras todas do Senhor, bendizei o Senhor; louvai-o e exaltai-o acima de tudo pelos séculos.
 
 gloria-et-honore-coronasti:
   from: do:missa/Commune/C2-1:Graduale
@@ -1188,7 +1188,7 @@ cognovi-domine-quia:
     cognovi-domine:
       en: 'I have known, O Lord, that Thy judgements are equity, and in Thy truth Thou hast humbled me: pierce my flesh with the fear of Thee; I have stood in awe of Thy commandments.'
       es: 'He conocido, Señor, que tus juicios son equidad, y que en tu verdad me has humillado; traspasa mi carne con tu temor: he temido tus mandamientos.'
-      pt: 'Reconheci, Senhor, que os vossos juízos são equidade, e que na vossa verdade me humilhastes; traspassai a minha carne com o vosso temor: temi os vossos mandamentos.'
+      pt: 'Reconheci, Senhor, que os vossos juízos são equidade, e que na vossa verdade me humilhastes; transpassai a minha carne com o vosso temor: temi os vossos mandamentos.'
 
 diffusa-est-gratia-labiis:
   from: do:missa/Commune/C7a:Graduale

@@ -517,8 +517,8 @@ salvavit-sibi-dextera:
   rows:
     salvavit-sibi:
       en: His right hand and His holy arm have wrought salvation for Him.
-      es: Su diestra y su santo brazo han obrado para Él la salvación.
-      pt: A sua destra e o seu santo braço operaram para Ele a salvação.
+      es: Su diestra ha obrado para Él la salvación, y también su santo brazo.
+      pt: A sua destra operou para Ele a salvação, e também o seu santo braço.
 
 christus-resurgens-ex-mortuis-dominabitur:
   from: do:missa/Tempora/Pasc4-0:Graduale
@@ -592,10 +592,10 @@ viri-galilaei-quid:
 
 omnes-gentes-plaudite:
   from: do:missa/Tempora/Pasc5-4:Introitus
-  checksum: zjnlqvsj
+  checksum: ryinpvbr
   rows:
     omnes-gentes:
-      en: 'Clap your hands, all ye nations: shout to God with a voice of exultation.'
+      en: { from: do:horas/Psalterium/Psalmorum/Psalm46, lines: 1, reword: { ' *': '', 'joy,': joy. } }
       es: Naciones todas, batid palmas; aclamad a Dios con voces de regocijo.
       pt: Nações todas, batei palmas; aclamai a Deus com vozes de exultação.
 
@@ -873,7 +873,7 @@ benedic-anima-mea-domino-intra:
   rows:
     benedic-anima:
       en: Bless the Lord, O my soul, and all that is within me, bless His holy name.
-      es: Bendice, alma mía, al Señor, y bendiga su santo nombre todo lo que hay dentro de mí.
+      es: Bendice, alma mía, al Señor, y todo lo que hay en mí bendiga su santo nombre.
       pt: Bendize, ó minha alma, o Senhor, e tudo o que há dentro de mim bendiga o seu santo nome.
 
 spiritus-est-qui-vivificat:

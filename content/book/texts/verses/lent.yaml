@@ -251,8 +251,8 @@ scuto-circumdabit-te-veritas:
   rows:
     scuto-circumdabit:
       en: 'His truth shall surround thee with a shield: thou shalt not fear the terror of the night.'
-      es: Su verdad te rodeará como un escudo; no temerás el terror de la noche.
-      pt: A sua verdade te cercará como um escudo; não temerás o terror da noite.
+      es: Su verdad te rodeará con un escudo; no temerás el terror de la noche.
+      pt: A sua verdade te cercará com um escudo; não temerás o terror da noite.
 
 a-sagitta-volante:
   from: do:missa/Tempora/Quad1-0:Graduale
@@ -864,7 +864,7 @@ deus-in-adiutorium:
     deus-in:
       en: 'O God, come to my aid: O Lord, hasten to help me: let my enemies, who seek my life, be put to shame and abashed.'
       es: Oh Dios, acude en mi auxilio; Señor, apresúrate a socorrerme; queden confundidos y avergonzados mis enemigos, que atentan contra mi vida.
-      pt: Ó Deus, vinde em meu auxílio; Senhor, apressai-Vos em me socorrer; sejam confundidos e envergonhados os meus inimigos, que atentam contra a minha vida.
+      pt: Ó Deus, vinde em meu auxílio; Senhor, apressai-Vos em socorrer-me; sejam confundidos e envergonhados os meus inimigos, que atentam contra a minha vida.
 
 avertantur-retrorsum-et-erubescant:
   from: do:missa/Tempora/Quad2-4:Introitus
@@ -1015,8 +1015,8 @@ ecce-sicut-oculi:
   rows:
     ecce-sicut:
       en: Behold, as the eyes of servants are upon their masters’ hands.
-      es: 'Mira: como los ojos de los siervos están puestos en las manos de sus señores.'
-      pt: 'Vede: como os olhos dos servos estão postos nas mãos dos seus senhores.'
+      es: He aquí que, como los ojos de los siervos están puestos en las manos de sus señores.
+      pt: Eis que, como os olhos dos servos estão postos nas mãos dos seus senhores.
 
 et-sicut-oculi:
   from: do:missa/Tempora/Quad3-0:Graduale
@@ -1334,10 +1334,10 @@ si-ambulem-in-medio:
 
 virga-tua-et-baculus:
   from: do:missa/Tempora/Quad3-6:Graduale
-  checksum: fdepkmzv
+  checksum: hzfplbsj
   rows:
     virga-tua:
-      en: Thy rod and Thy staff, these have comforted me.
+      en: { from: do:horas/Psalterium/Psalmorum/Psalm22, lines: 5, reword: { ' *': '', thy: Thy } }
       es: Tu vara y tu cayado, ellos me han consolado.
       pt: A vossa vara e o vosso cajado, foram eles que me consolaram.
 
@@ -1617,7 +1617,7 @@ domine-ad-adiuvandum:
     domine-ad:
       en: 'O Lord, hasten to help me: let all who plot evils against Thy servants be put to shame.'
       es: Señor, apresúrate a socorrerme; queden confundidos todos los que traman males contra tus siervos.
-      pt: Senhor, apressai-Vos em me socorrer; sejam confundidos todos os que tramam males contra os vossos servos.
+      pt: Senhor, apressai-Vos em socorrer-me; sejam confundidos todos os que tramam males contra os vossos servos.
 
 domine-memorabor-iustitiae:
   from: do:missa/Tempora/Quad4-4:Communio

@@ -18,11 +18,11 @@ liberabit-pauperem-a-potente:
 
 ex-usuris-et-iniquitate:
   from: do:missa/Sancti/09-09n:Graduale
-  checksum: hnuneoxs
+  checksum: ndrdbqqv
   rows:
     ex-usuris:
       ends: illo
-      en: From usury and iniquity he shall redeem their souls, and their name shall be honourable before him.
+      en: { from: do:horas/Psalterium/Psalmorum/Psalm71, lines: 14, reword: { ' *': '' } }
       es: De la usura y de la iniquidad rescatará sus almas, y el nombre de ellos será honroso ante él.
       pt: Da usura e da iniquidade resgatará as suas almas, e o nome deles será honrado diante dele.
 

@@ -346,10 +346,13 @@ domine-ne-longe:
 
 deus-deus-meus:
   from: do:missa/Tempora/Quad6-0r:Introitus
-  checksum: mvesvcoc
+  checksum: dqzqoajo
   rows:
     deus-deus:
-      en: 'O God, my God, look upon me: why hast Thou forsaken me? The words of my sins are far from my salvation.'
+      en:
+        from: do:horas/Psalterium/Psalmorum/Psalm21
+        lines: 1
+        reword: { ' *': '', thou: Thou, God my: 'God, my' }
       es: 'Oh Dios, Dios mío, mírame: ¿por qué me has abandonado? Lejos de mi salvación están las palabras de mis delitos.'
       pt: 'Ó Deus, meu Deus, olhai para mim: por que me abandonastes? Longe da minha salvação estão as palavras dos meus delitos.'
 
@@ -400,37 +403,40 @@ deus-meus-clamabo:
 
 tu-autem-in-sancto:
   from: do:missa/Tempora/Quad6-0r:Graduale
-  checksum: nmguqbjb
+  checksum: qwhaunkv
   rows:
     tu-autem:
-      en: But Thou dwellest in the holy place, O praise of Israel.
+      en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 3, reword: { ' *': '', thou: Thou } }
       es: Pero Tú habitas en el santuario, oh alabanza de Israel.
       pt: Mas Vós habitais no santuário, ó louvor de Israel.
 
 in-te-speraverunt:
   from: do:missa/Tempora/Quad6-0r:Graduale
-  checksum: mgjdnhag
+  checksum: zdpgrgft
   rows:
     in-te:
-      en: 'In Thee our fathers hoped: they hoped, and Thou didst deliver them.'
+      en:
+        from: do:horas/Psalterium/Psalmorum/Psalm21
+        lines: 4
+        reword: { ' *': '', thee: Thee, thou: Thou }
       es: En Ti esperaron nuestros padres; esperaron, y los libraste.
       pt: Em Vós esperaram os nossos pais; esperaram, e Vós os livrastes.
 
 ad-te-clamaverunt:
   from: do:missa/Tempora/Quad6-0r:Graduale
-  checksum: mubpepgq
+  checksum: vaodmeqd
   rows:
     ad-te:
-      en: 'To Thee they cried, and were saved: in Thee they hoped, and were not put to shame.'
+      en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 5, reword: { ' *': '', thee: Thee } }
       es: A Ti clamaron, y fueron salvados; en Ti esperaron, y no quedaron confundidos.
       pt: A Vós clamaram, e foram salvos; em Vós esperaram, e não foram confundidos.
 
 ego-autem-sum-vermis:
   from: do:missa/Tempora/Quad6-0r:Graduale
-  checksum: rzdjmbsw
+  checksum: zqpzagel
   rows:
     ego-autem:
-      en: 'But I am a worm, and not a man: the reproach of men, and the outcast of the people.'
+      en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 6, reword: { ' *': '' } }
       es: Pero yo soy un gusano, y no un hombre; oprobio de los hombres y desecho del pueblo.
       pt: Mas eu sou um verme, e não um homem; opróbrio dos homens e refugo do povo.
 
@@ -445,19 +451,19 @@ omnes-qui-videbant:
 
 speravit-in-domino:
   from: do:missa/Tempora/Quad6-0r:Graduale
-  checksum: jfkahasf
+  checksum: lggevyfk
   rows:
     speravit-in:
-      en: 'He hoped in the Lord; let Him rescue him: let Him save him, since He delighteth in him.'
+      en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 8, reword: { ' *': '', let him: let Him } }
       es: 'Esperó en el Señor: que Él lo libre; que lo salve, ya que lo quiere.'
       pt: 'Esperou no Senhor: que Ele o livre; que o salve, já que lhe quer bem.'
 
 ipsi-vero-consideraverunt:
   from: do:missa/Tempora/Quad6-0r:Graduale
-  checksum: rduyqboa
+  checksum: xucsxuks
   rows:
     ipsi-vero:
-      en: 'And they gazed and stared at me: they divided my garments among them, and over my vesture they cast lots.'
+      en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 19, reword: { ' *': '' } }
       es: Y ellos me miraron y me observaron; se repartieron mis vestiduras, y sobre mi túnica echaron suertes.
       pt: E eles me olharam e me observaram; repartiram entre si as minhas vestes, e sobre a minha túnica lançaram sortes.
 

@@ -60,8 +60,8 @@ nunc-dimittis-servum:
   rows:
     nunc-dimittis:
       en: Now, O Lord, Thou lettest Thy servant go in peace, according to Thy word.
-      es: Ahora, Señor, dejas ir en paz a tu siervo, según tu palabra.
-      pt: Agora, Senhor, deixais ir em paz o vosso servo, segundo a vossa palavra.
+      es: Ahora, Señor, dejas ir a tu siervo en paz, según tu palabra.
+      pt: Agora, Senhor, deixais ir o vosso servo em paz, segundo a vossa palavra.
 
 quia-viderunt-oculi:
   from: do:missa/Sancti/02-02:Tractus
@@ -78,7 +78,7 @@ quod-parasti-ante:
   rows:
     quod-parasti:
       en: Which Thou hast made ready before the face of all peoples.
-      es: La que has preparado ante la faz de todos los pueblos.
+      es: Que has preparado ante la faz de todos los pueblos.
       pt: Que preparastes diante da face de todos os povos.
 
 lumen-ad-revelationem:

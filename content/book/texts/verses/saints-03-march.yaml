@@ -257,19 +257,22 @@ ego-autem-in-domino-gaudebo:
 
 qui-timetis-dominum-glorificate:
   from: do:missa/Sancti/03-28:Graduale
-  checksum: bllpxooi
+  checksum: jgoaworf
   rows:
     qui-timetis:
-      en: 'Ye who fear the Lord, praise Him: all ye seed of Jacob, glorify Him.'
+      en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 24, reword: { ' *': '', him: Him } }
       es: Los que teméis al Señor, alabadlo; descendencia toda de Jacob, glorificadlo.
       pt: Vós que temeis o Senhor, louvai-o; toda a descendência de Jacó, glorificai-o.
 
 timeat-eum-omne:
   from: do:missa/Sancti/03-28:Graduale
-  checksum: kespaatm
+  checksum: vdgbyvvy
   rows:
     timeat-eum:
-      en: 'Let all the seed of Israel fear Him: for He hath not spurned nor despised the entreaty of the poor man.'
+      en:
+        from: do:horas/Psalterium/Psalmorum/Psalm21
+        lines: 25
+        reword: { ' *': '', him: Him, he hath: He hath }
       es: Témalo toda la descendencia de Israel, porque no desdeñó ni despreció la súplica del pobre.
       pt: Tema-o toda a descendência de Israel, porque Ele não desdenhou nem desprezou a súplica do pobre.
 

@@ -231,8 +231,8 @@ in-conspectu-angelorum:
   rows:
     in-conspectu:
       en: 'In the sight of the Angels I will sing psalms to Thee: I will adore towards Thy holy temple, and will give praise to Thy name.'
-      es: En presencia de los ángeles te cantaré salmos; me postraré hacia tu santo templo, y alabaré tu nombre.
-      pt: Na presença dos anjos Vos cantarei salmos; eu me prostrarei em direção ao vosso santo templo, e louvarei o vosso nome.
+      es: En presencia de los ángeles te cantaré salmos; adoraré vuelto hacia tu santo templo, y alabaré tu nombre.
+      pt: Na presença dos anjos Vos cantarei salmos; adorarei voltado para o vosso santo templo, e louvarei o vosso nome.
 
 imitatores-mei-estote:
   from: do:missa/Sancti/07-05:Communio

@@ -154,7 +154,7 @@ dispersit-dedit-pauperibus-exaltabitur:
     dispersit-dedit:
       en: 'He hath scattered abroad, he hath given to the poor: his justice abideth for ever and ever: his horn shall be exalted in glory.'
       es: Repartió, dio a los pobres; su justicia permanece por los siglos de los siglos; su poder será exaltado en la gloria.
-      pt: Distribuiu, deu aos pobres; a sua justiça permanece pelos séculos dos séculos; o seu poder será exaltado na glória.
+      pt: Repartiu, deu aos pobres; a sua justiça permanece pelos séculos dos séculos; o seu poder será exaltado na glória.
 
 oratio-mea-munda:
   from: do:missa/Sancti/08-09t:Offertorium

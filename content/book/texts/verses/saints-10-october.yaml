@@ -18,11 +18,11 @@ dominabitur-a-mari:
 
 et-adorabunt-eum-omnes:
   from: do:missa/Sancti/10-DU:Graduale
-  checksum: sblygeij
+  checksum: eakglysd
   rows:
     et-adorabunt:
       ends: ei
-      en: 'And all the kings of the earth shall adore Him: all nations shall serve Him.'
+      en: { from: do:horas/Psalterium/Psalmorum/Psalm71, lines: 11, reword: { ' *': '', him: Him } }
       es: Y lo adorarán todos los reyes de la tierra; todas las naciones le servirán.
       pt: E todos os reis da terra o adorarão; todas as nações o servirão.
 

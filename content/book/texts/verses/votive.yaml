@@ -173,7 +173,7 @@ tuam-crucem-adoramus:
   rows:
     tuam-crucem:
       en: 'We adore Thy Cross, O Lord, we recall Thy glorious Passion: have mercy on us, Thou who didst suffer for us.'
-      es: Adoramos tu cruz, Señor, recordamos tu gloriosa pasión; ten misericordia de nosotros, Tú que padeciste por nosotros.
+      es: Adoramos tu cruz, Señor, recordamos tu gloriosa pasión; ten piedad de nosotros, Tú que padeciste por nosotros.
       pt: Adoramos a vossa cruz, Senhor, recordamos a vossa gloriosa paixão; tende piedade de nós, Vós que padecestes por nós.
 
 humiliavit-semetipsum-dominus:
@@ -645,7 +645,7 @@ miserere-mihi-domine-infirmus:
   rows:
     miserere-mihi:
       en: 'Have mercy on me, O Lord, for I am weak: heal me, O Lord.'
-      es: Ten misericordia de mí, Señor, porque estoy enfermo; sáname, Señor.
+      es: Ten piedad de mí, Señor, porque estoy enfermo; sáname, Señor.
       pt: Tende piedade de mim, Senhor, porque estou enfermo; curai-me, Senhor.
 
 miserere-mei-domine-conturbatus:
@@ -654,7 +654,7 @@ miserere-mei-domine-conturbatus:
   rows:
     miserere-mei:
       en: 'Have mercy on me, O Lord, for I am afflicted: my eye is troubled with wrath, my soul and my inmost parts.'
-      es: Ten misericordia de mí, Señor, porque estoy atribulado; se han turbado por la ira mis ojos, mi alma y mis entrañas.
+      es: Ten piedad de mí, Señor, porque estoy atribulado; se han turbado por la ira mis ojos, mi alma y mis entrañas.
       pt: Tende piedade de mim, Senhor, porque estou atribulado; perturbaram-se com a ira os meus olhos, a minha alma e as minhas entranhas.
 
 quoniam-defecit-in-dolore:
