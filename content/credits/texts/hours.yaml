@@ -27,9 +27,9 @@ sources:
       pt: Os capítulos e as leituras em português
   - id: ember
     gives:
-      en: The Our Father, the Glory Be and the Regina Caeli in English and Portuguese
-      es: El padrenuestro, el Gloria al Padre y el Regina Caeli en inglés y portugués
-      pt: O Pai-Nosso, o Glória ao Pai e o Regina Caeli em inglês e português
+      en: The Our Father, the Glory Be and the Regina Caeli in English and Portuguese, with “Holy Ghost” for “Holy Spirit”
+      es: El padrenuestro, el Gloria al Padre y el Regina Caeli en inglés y portugués, con «Holy Ghost» en lugar de «Holy Spirit»
+      pt: O Pai-Nosso, o Glória ao Pai e o Regina Caeli em inglês e português, com “Holy Ghost” em lugar de “Holy Spirit”
   - id: prosary
     gives:
       en: The Glory Be in Spanish
@@ -42,6 +42,6 @@ sources:
       pt: O Pai-Nosso em espanhol, em seu texto habitual, de origem não verificada
   - id: hodie
     gives:
-      en: All the rest is model-translated from the Latin, the Spanish and Portuguese psalms and hymns included. The headings and rubrics are model-written.
-      es: Todo lo demás fue traducido del latín por un modelo, incluidos los salmos e himnos en español y portugués. Los encabezados y las rúbricas fueron escritos por un modelo.
-      pt: Todo o resto foi traduzido do latim por um modelo, inclusive os salmos e hinos em espanhol e português. Os cabeçalhos e as rubricas foram escritos por um modelo.
+      en: All the rest is model-translated from the Latin, the Spanish and Portuguese psalms and hymns included. The headings and rubrics are model-written, and the Latin of a few short formulas is model-supplied.
+      es: Todo lo demás fue traducido del latín por un modelo, incluidos los salmos e himnos en español y portugués. Los encabezados y las rúbricas fueron escritos por un modelo, que aportó también el latín de algunas fórmulas breves.
+      pt: Todo o resto foi traduzido do latim por um modelo, inclusive os salmos e hinos em espanhol e português. Os cabeçalhos e as rubricas foram escritos por um modelo, que forneceu também o latim de algumas fórmulas breves.

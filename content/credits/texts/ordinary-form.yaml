@@ -12,6 +12,6 @@ sources:
       pt: Todas as orações e respostas, nas quatro línguas. Elas têm direitos autorais.
   - id: hodie
     gives:
-      en: Headings and rubrics
-      es: Encabezados y rúbricas
-      pt: Cabeçalhos e rubricas
+      en: Headings, rubrics and the example of a response to the intercessions
+      es: Encabezados, rúbricas y el ejemplo de respuesta a las peticiones
+      pt: Cabeçalhos, rubricas e o exemplo de resposta às preces

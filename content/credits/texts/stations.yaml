@@ -7,9 +7,9 @@ passages: [stations/]
 sources:
   - id: ember
     gives:
-      en: The meditations and prayers in English and Portuguese. In the fifth station, “the Jews” is changed to “the executioners”.
-      es: Las meditaciones y oraciones en inglés y portugués. En la quinta estación, «los judíos» se ha cambiado por «los verdugos».
-      pt: As meditações e orações em inglês e português. Na quinta estação, “os judeus” foi trocado por “os algozes”.
+      en: The meditations and prayers in English and Portuguese, and the Latin of the common prayers. In the fifth station, “the Jews” is changed to “the executioners”.
+      es: Las meditaciones y oraciones en inglés y portugués, y el latín de las oraciones comunes. En la quinta estación, «los judíos» se ha cambiado por «los verdugos».
+      pt: As meditações e orações em inglês e português, e o latim das orações comuns. Na quinta estação, “os judeus” foi trocado por “os algozes”.
   - id: divinum-officium
     gives:
       en: The Latin of the Stabat Mater and of the closing collect
