@@ -118,6 +118,13 @@ describe('confession', () => {
   });
 });
 
+it.each([
+  ['en', 'and to the Holy Spirit.'],
+  ['pt', 'agora e sempre. Amém.'],
+])('keeps the customary Glory Be in the Rosary, in %s', async (language, words) => {
+  expect(await wordsOf(outlineOfRosaryPage('opening'), '', language)).toContainEqual(expect.stringContaining(words));
+});
+
 describe('the Litany', () => {
   it.each([
     ['la', 'ora pro nobis'],
@@ -135,7 +142,7 @@ describe('the Litany', () => {
     ['sedes-sapientiae', 'Sede da sabedoria'],
     ['causa-nostrae', 'Causa da nossa alegria'],
     ['vas-spirituale', 'Vaso espiritual'],
-    ['regina-pacis', 'Rainha da Paz'],
+    ['regina-pacis', 'Rainha da paz'],
   ])('pairs %s with %s', async (title, portuguese) => {
     expect(await wordsOf(LITANY, `litany/invocation-${title}`, 'pt')).toEqual([expect.stringContaining(portuguese)]);
   });

@@ -1,6 +1,7 @@
 import { wordsOf } from '../../../content/finish/words';
 import { LANGUAGES, TEXT_LANGUAGES } from '../../../src/liturgy/languages';
-import { storedPassages, storedRows } from './storedRows';
+import { isSpoken } from '../../../src/liturgy/text';
+import { found, storedPassages, storedRows } from './storedRows';
 
 let rows;
 beforeAll(async () => {
@@ -16,20 +17,28 @@ it.each(TEXT_LANGUAGES)('gives every citation in %s, as a book with its chapter 
   expect(ofStyle('citation').filter((row) => !clean.test(row[language]))).toEqual([]);
 });
 
-it('keeps nine rows of Scripture in ten to 50 Latin words', () => {
-  const short = ofStyle('scripture').filter(({ la }) => lengthOf(la) <= 50);
-  expect(short.length / ofStyle('scripture').length).toBeGreaterThan(0.9);
+it.each(['scripture', 'priest', 'people', 'hymn'])('keeps nineteen %s rows in twenty to 30 Latin words', (style) => {
+  const short = ofStyle(style).filter(({ la }) => lengthOf(la) <= 30);
+  expect(short.length / ofStyle(style).length).toBeGreaterThan(0.95);
 });
 
-it('leaves no row of more than 120 Latin words', () => {
-  expect(rows.filter(({ la }) => lengthOf(la) > 120)).toEqual([]);
+it('leaves no spoken row of more than 50 Latin words', () => {
+  expect(rows.filter((row) => isSpoken(row) && lengthOf(row.la) > 50)).toEqual([]);
 });
 
-it.each(LANGUAGES)('keeps each piece of a long row near the length of its Latin in %s', (language) => {
-  const pieces = rows.filter(({ id }) => /\.\d+$/.test(id));
-  const isLopsided = (row) => row[language].length > 2 * row.la.length || row.la.length > 2 * row[language].length;
-  expect(pieces.length).toBeGreaterThan(1000);
-  expect(pieces.filter(isLopsided)).toEqual([]);
+it.each(['mass/', 'proper/', 'rite/', 'hours/'])(
+  'keeps each translation in %s near the length of its Latin',
+  async (start) => {
+    const clauses = (await storedRows(start)).filter((row) => isSpoken(row) && lengthOf(row.la) >= 8);
+    const isLopsided = (row) =>
+      LANGUAGES.map((language) => row[language].length / row.la.length).some((ratio) => ratio < 0.5 || ratio > 2);
+    expect(clauses.length).toBeGreaterThan(100);
+    expect(clauses.filter(isLopsided)).toEqual([]);
+  },
+);
+
+it.each(TEXT_LANGUAGES)('leaves no pause at either end of a row in %s', (language) => {
+  expect(found(rows, language, /^\*|\*$/)).toEqual([]);
 });
 
 it.each(TEXT_LANGUAGES)('opens no row with a dash in %s', (language) => {

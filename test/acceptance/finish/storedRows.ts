@@ -2,16 +2,19 @@ import { openDatabase } from '../../../content/openDatabase';
 import type { TextLanguage } from '../../../src/liturgy/languages';
 import { withoutSoftHyphens, type Row } from '../../../src/liturgy/text';
 
-/** The rows of every distinct passage in the database, as stored. */
-export async function storedPassages(): Promise<string[]> {
+/** The rows of every distinct passage whose key begins so, as stored. */
+export async function storedPassages(start = ''): Promise<string[]> {
   const database = openDatabase();
-  const bodies = await database.getAllAsync<{ rows: string }>('SELECT rows FROM bodies', []);
+  const bodies = await database.getAllAsync<{ rows: string }>(
+    'SELECT rows FROM bodies WHERE id IN (SELECT body FROM passages WHERE key LIKE ?)',
+    [`${start}%`],
+  );
   database.close();
   return bodies.map(({ rows }) => rows);
 }
 
-export async function storedRows(): Promise<Row[]> {
-  return (await storedPassages()).flatMap((rows) => JSON.parse(withoutSoftHyphens(rows)) as Row[]);
+export async function storedRows(start = ''): Promise<Row[]> {
+  return (await storedPassages(start)).flatMap((rows) => JSON.parse(withoutSoftHyphens(rows)) as Row[]);
 }
 
 /** Each distinct piece of a language's text that the pattern finds, with the rest of the words that it touches. */

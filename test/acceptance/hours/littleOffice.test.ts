@@ -68,9 +68,17 @@ it('kneels for the first stanza of "Ave maris stella", whose lines stay apart', 
 it.each([
   ['compline', 'psalm-129', 'a custodia', 'espere israel'],
   ['terce', 'psalm-119', 'heu mihi', 'destierro'],
-  ['lauds', 'benedicite', 'benedicat israel', 'bendiga israel al senor ensalcelo'],
-])('at %s pairs the Spanish of %s, which the source divides otherwise', async (hour, part, latin, spanish) => {
+  ['lauds', 'benedicite', 'benedicat israel', 'bendiga israel al senor alabelo y ensalcelo'],
+])('at %s keeps the Spanish of %s beside its Latin', async (hour, part, latin, spanish) => {
   const verses = (await littleOffice(THROUGH_THE_YEAR, hour)).inPart(part);
   const verse = verses.find((block) => wordsOf([block]).startsWith(latin));
   expect(wordsOf([verse], 'es')).toContain(spanish);
+});
+
+it.each([
+  ['en', 'and to the holy ghost'],
+  ['pt', 'sempre e pelos seculos dos seculos'],
+])('words the Gloria Patri of a psalm as the Mass does, in %s', async (language, words) => {
+  const { inPart } = await littleOffice(THROUGH_THE_YEAR, 'terce');
+  expect(wordsOf(inPart('psalm-119'), language)).toContain(words);
 });

@@ -15,6 +15,16 @@ describe('the Ordinary', () => {
     expect((await readMass(GREEN_SUNDAY)).said('communicantes')).toContain('christi sed et beati ioseph');
   });
 
+  it('says "Holy Ghost" in the prayers known by heart too', async () => {
+    const english = wordsOf((await readMass(GREEN_SUNDAY)).blocks, 'en');
+    expect(english).toMatch(/^in the name .{30,40} holy ghost amen.* and to the holy ghost/);
+    expect(english).not.toContain('holy spirit');
+  });
+
+  it('gives the Gloria Patri its whole ending in Portuguese', async () => {
+    expect((await readMass(GREEN_SUNDAY)).said('introit', 'pt')).toContain('sempre e pelos seculos dos seculos');
+  });
+
   it('dismisses the people with two alleluias on Easter Sunday', async () => {
     expect((await readMass('2027-03-28')).said('dismissal')).toContain('ite missa est alleluia alleluia');
   });
@@ -42,10 +52,14 @@ describe("the day's own words, in every language", () => {
     ['2027-05-01', 'preface', ['in sollemnitate', 'on the solemnity', 'en la solemnidad', 'na solenidade']],
     ['2027-03-27', 'preface', ['hac potissimum nocte', 'this night', 'esta noche', 'nesta noite']],
     ['2027-03-28', 'preface', ['hac potissimum die', 'this day', 'este dia', 'neste dia']],
-    ['2027-04-11', 'preface', ['hoc potissimum gloriosius', 'this season', 'en este en que', 'neste tempo']],
-    ['2027-05-16', 'preface', ['hodierna die', 'on this day', 'en este dia', 'neste dia']],
-    ['2027-03-27', 'communicantes', ['noctem sacratissimam', 'holy night', 'sacratisima noche', 'noite sacratissima']],
-    ['2027-05-16', 'hanc-igitur', ['ex aqua', 'by water', 'con el agua', 'pela agua']],
+    ['2027-04-11', 'preface', ['hoc potissimum gloriosius', 'this season', 'en este tiempo', 'neste tempo']],
+    ['2027-05-16', 'preface', ['hodierna die', 'this day', 'en este dia', 'neste dia']],
+    [
+      '2027-03-27',
+      'communicantes',
+      ['noctem sacratissimam', 'sacred night', 'noche sacratisima', 'noite sacratissima'],
+    ],
+    ['2027-05-16', 'hanc-igitur', ['ex aqua', 'of water', 'del agua', 'da agua']],
   ])('on %s are in the %s', async (date, part, words) => {
     const { said } = await readMass(date);
     expect(TEXT_LANGUAGES.map((language) => said(part, language))).toEqual(words.map(expect.stringContaining));

@@ -10,8 +10,8 @@ beforeAll(async () => {
 it.each([
   ['la', ['O salutáris', 'Tantum ergo', 'Panem de cælo', 'Deus, qui nobis', 'Benedíctus Deus', 'Laudáte']],
   ['en', ['O saving', 'Down in adoration', 'bread from heaven', 'O God, who', 'Blessed be God', 'all ye nations']],
-  ['es', ['salvadora Víctima', 'Adorad postrados', 'pan del cielo', 'Señor nuestro', 'Bendito sea Dios', 'Alabad']],
-  ['pt', ['Hóstia salutar', 'Tão sublime', 'destes o Pão', 'Deus, que neste', 'Bendito seja Deus', 'louvai']],
+  ['es', ['Hostia de salvación', 'Adorad postrados', 'pan del cielo', 'Oh Dios, que', 'Bendito sea Dios', 'Alabad']],
+  ['pt', ['Hóstia de salvação', 'Tão sublime', 'destes o pão', 'Ó Deus, que', 'Bendito seja Deus', 'louvai']],
 ])('gives the hymns, versicle, collect, Divine Praises and psalm in order in %s', (language, openings) => {
   expect(said(blocks, language)).toMatch(new RegExp(openings.join('.*'), 's'));
 });

@@ -76,8 +76,8 @@ describe('Good Friday', () => {
 describe('the prayer for the Jews', () => {
   it.each([
     ['la', /illuminet corda eorum.*omnis israel salvus fiat/],
-    ['en', /illuminate their hearts.*israel may be saved/],
-    ['es', /ilumine sus corazones.*todo israel sea salvo/],
+    ['en', /enlighten their hearts.*israel may be saved/],
+    ['es', /ilumine sus corazones.*todo israel se salve/],
     ['pt', /ilumine os seus coracoes.*todo o israel seja salvo/],
   ])('is that of 2008 in %s', (language, words) => {
     expect(wordsOf(inPart('for-the-jews'), language)).toMatch(words);
@@ -98,7 +98,7 @@ describe('the Passion', () => {
     ['la', 'consummatum est'],
     ['en', 'it is consummated'],
     ['es', 'todo esta cumplido'],
-    ['pt', 'tudo esta consumado'],
+    ['pt', 'tudo esta cumprido'],
   ])('keeps the voices level to the last word of Christ, in %s', (language, words) => {
     const ofChrist = inPart('passion').filter(({ mark }) => mark === 'christ');
     expect(wordsOf(ofChrist.slice(-1), language)).toBe(words);

@@ -23,8 +23,8 @@ describe.each(['low', 'sung'])('the evening Mass of Holy Thursday, %s', (form) =
 
   it.each([
     ['la', 'hoc est hodie'],
-    ['en', 'that is on this day'],
-    ['es', 'es decir hoy'],
+    ['en', 'that is today'],
+    ['es', 'esto es hoy'],
     ['pt', 'isto e hoje'],
   ])('says in %s that the eve of the Passion is today', (language, words) => {
     expect(mass.said('qui-pridie', language)).toContain(words);
