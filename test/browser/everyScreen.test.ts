@@ -5,7 +5,7 @@ import { preview } from './preview';
 /** Runs in the page. Lists each text that spills out of its own box, or off either side of the screen. */
 function clippedTexts() {
   return Array.from(document.querySelectorAll('[dir=auto]'))
-    .filter((text) => text.checkVisibility() && !text.closest('[aria-hidden=true]') && text.tagName !== 'TEXTAREA')
+    .filter((text) => text.checkVisibility() && !text.closest('[aria-hidden=true]') && !text.matches('input, textarea'))
     .filter((text) => {
       const { left, right } = text.getBoundingClientRect();
       const spillsDown = text.scrollHeight - text.clientHeight > parseFloat(getComputedStyle(text).fontSize) / 2;

@@ -20,9 +20,18 @@ export interface NamedMass {
   celebration?: CelebrationId;
 }
 
+/** Its days share one Mass, but each has a name of its own. */
+const CHRISTMAS_OCTAVE: Wording = {
+  la: 'Infra Octavam Nativitatis',
+  en: 'Days in the Octave of Christmas',
+  es: 'Días de la Octava de Navidad',
+  pt: 'Dias da Oitava do Natal',
+};
+
 function massesOfCelebration({ id, name, colour }: Celebration): NamedMass[] {
   const siblings = SIBLINGS.filter(({ of }) => of === id);
-  return [{ id, title: name }, ...siblings.map((each) => ({ id: each.id, title: nameOfSibling(name, each) }))].map(
+  const title = id === 'christmas-octave' ? CHRISTMAS_OCTAVE : name;
+  return [{ id, title }, ...siblings.map((each) => ({ id: each.id, title: nameOfSibling(name, each) }))].map(
     (mass) => ({ ...mass, colour, celebration: id }),
   );
 }

@@ -33,3 +33,8 @@ it.each(TEXT_LANGUAGES)('finds every Mass by its own name in %s', (language) => 
 it.each(['', ' ', '.*', '聖母', 'constructor', "'; DROP TABLE passages"])('finds nothing for "%s"', (typed) => {
   expect(idsFor(typed)).toEqual([]);
 });
+
+it('names the Mass of the days after Christmas for none of them', () => {
+  const { title } = findMasses('octave christmas', 'universal').find(({ id }) => id === 'christmas-octave');
+  expect(title.en).toBe('Days in the Octave of Christmas');
+});

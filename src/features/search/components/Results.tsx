@@ -36,7 +36,9 @@ export function Results({ typed }: { typed: string }) {
   const masses = findMasses(typed, calendar);
   const titles = findTitles(typed);
   const isAmongTitles = ({ text, headings }: Hit): boolean =>
-    titles.some(({ route, title }) => route === text.kind && fold(title) === fold(headings.at(-1)?.[language] ?? ''));
+    titles.some(
+      ({ route, title }) => route === text.kind && fold(headings.at(-1)?.[language] ?? '').endsWith(fold(title)),
+    );
   const hitRow = (hit: Hit) => <HitRow key={keyOf(hit)} hit={hit} today={today} />;
 
   const hasHits = Object.values(found ?? {}).some(({ hits }) => hits.length > 0);
