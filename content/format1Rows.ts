@@ -9,12 +9,12 @@ const RowIds = v.pipe(
   v.string(),
   v.transform((ids) => ids.split(' ')),
 );
-const Recut = v.strictObject({ passages: v.array(v.string()), rows: v.record(v.string(), RowIds) });
+const RecutEntry = v.strictObject({ passages: v.array(v.string()), rows: v.record(v.string(), RowIds) });
 
 /** Passages whose rows were cut otherwise in storage format 1, with the rows that now hold each old row's Latin. */
-export type Recut = v.InferOutput<typeof Recut>;
+export type Recut = v.InferOutput<typeof RecutEntry>;
 
-export const loadFormat1Rows = (): Recut[] => readYaml(join(CONTENT, 'format-1-rows.yaml'), v.array(Recut));
+export const loadFormat1Rows = (): Recut[] => readYaml(join(CONTENT, 'format-1-rows.yaml'), v.array(RecutEntry));
 
 /** An old bookmark must not be sent to a row that has since gone. */
 export function findLostRows(recuts: readonly Recut[], passages: readonly Passage[]): string[] {

@@ -22,7 +22,7 @@ it.each([
   ['good-friday-passion/voice-36', 'Dixérunt ergo ei', massOn('2027-03-26')],
   ['canon/te-igitur-4', 'una cum fámulo', massOn('2027-01-10')],
   ['sequence/stanza-21', 'Ecce panis Angelórum', massOn('2027-05-27')],
-  ['psalm-109/verse-5', 'Iurávit Dóminus, et', 'sunday-office?date=2027-01-24&hour=vespers'],
+  ['psalm-109-verses/verse-5', 'Iurávit Dóminus, et', 'sunday-office?date=2027-01-24&hour=vespers'],
 ])('opens a bookmark of format 1 on %s at the words %j', async (blockId, words, textId) => {
   expect(await latinAt(textId, blockId)).toContain(words);
 });
