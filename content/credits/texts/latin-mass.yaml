@@ -7,9 +7,9 @@ passages: [mass/, proper/, rite/, common/]
 sources:
   - id: divinum-officium
     gives:
-      en: Most of the Latin; in English, the psalms of the rites, the chants that repeat their verses, and the hymns and sequences that are in verse
-      es: La mayor parte del latín; en inglés, los salmos de los ritos, los cantos que repiten sus versículos, y los himnos y secuencias que están en verso
-      pt: A maior parte do latim; em inglês, os salmos dos ritos, os cantos que repetem seus versículos, e os hinos e sequências que estão em verso
+      en: Most of the Latin; in English, the psalms of the rites, some chants that repeat their verses, and the hymns and sequences that are in verse
+      es: La mayor parte del latín; en inglés, los salmos de los ritos, algunos cantos que repiten sus versículos, y los himnos y secuencias que están en verso
+      pt: A maior parte do latim; em inglês, os salmos dos ritos, alguns cantos que repetem seus versículos, e os hinos e sequências que estão em verso
   - id: missale-meum
     gives:
       en: The Latin of several votive Masses, and of the few texts that feasts share with them
