@@ -34,9 +34,9 @@ export async function textOpens(page: Page): Promise<void> {
 /** Opens Contents and jumps to the part that lies this far through it, from 0 to 1. */
 export async function jumpThrough(page: Page, share: number): Promise<void> {
   await press(page.getByRole('toolbar').getByRole('button').first());
-  const parts = page.getByRole('dialog').getByRole('button');
+  const parts = page.getByRole('dialog').locator('[aria-selected]');
   await parts.first().waitFor();
-  await press(parts.nth(Math.max(1, Math.round(((await parts.count()) - 1) * share))));
+  await press(parts.nth(Math.round(((await parts.count()) - 1) * share)));
 }
 
 /** Scrolls the open text down. */

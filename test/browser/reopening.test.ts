@@ -10,7 +10,8 @@ function tallestBlank(page) {
     .evaluate((list) => {
       const screen = list.getBoundingClientRect();
       const rows = Array.from(list.querySelectorAll('[data-testid^="block:"], [data-testid=end]'))
-        .map((row) => row.getBoundingClientRect())
+        // The list's cell holds the row with any control that stands by it.
+        .map((row) => row.parentElement.getBoundingClientRect())
         .sort((a, b) => a.top - b.top);
       let covered = screen.top;
       let tallest = 0;
