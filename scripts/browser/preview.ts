@@ -37,10 +37,10 @@ export interface Preview {
 }
 
 /** Serves the production build of the browser preview to Chromium. */
-export async function startPreview(): Promise<Preview> {
-  if (!existsSync(BUILD)) throw new Error('There is no preview build. Run `npm run build:preview` first.');
+export async function startPreview(build = BUILD): Promise<Preview> {
+  if (!existsSync(build)) throw new Error('There is no preview build. Run `npm run build:preview` first.');
   const browser = await launchChromium();
-  const server = createServer(sirv(BUILD, { etag: true, dotfiles: true })).listen(0, '127.0.0.1');
+  const server = createServer(sirv(build, { etag: true, dotfiles: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
