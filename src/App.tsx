@@ -9,6 +9,7 @@ import { SittingsProvider } from './contexts/SittingsContext';
 import { SubscriptionProvider } from './contexts/SubscriptionContext';
 import { ThemeProvider } from './contexts/ThemeContext';
 import { ExaminationProvider } from './features/confession/components/ExaminationProvider';
+import { useFontsSettled } from './hooks/useFontsSettled';
 import { AppNavigator } from './navigation/AppNavigator';
 import { Recovery } from './navigation/Recovery';
 import type { Clock } from './services/clock';
@@ -26,6 +27,8 @@ export interface AppProps {
 }
 
 export function App({ clock, content, store }: AppProps) {
+  // They load while the providers read what is stored.
+  const hasFonts = useFontsSettled();
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -35,9 +38,7 @@ export function App({ clock, content, store }: AppProps) {
               <SittingsProvider>
                 <ThemeProvider>
                   <ExaminationProvider>
-                    <Recovery>
-                      <AppNavigator />
-                    </Recovery>
+                    <Recovery>{hasFonts && <AppNavigator />}</Recovery>
                   </ExaminationProvider>
                   <Notices />
                 </ThemeProvider>

@@ -6,6 +6,7 @@ import { BookmarksScreen } from '../features/bookmarks/screens/BookmarksScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import type { TabRoutes } from '../routes';
+import { ReadAhead } from './ReadAhead';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -35,10 +36,13 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
 
 export function Tabs() {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name, getScreen }) => (
-        <Tab.Screen key={name} name={name} getComponent={getScreen} />
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        {TABS.map(({ name, getScreen }) => (
+          <Tab.Screen key={name} name={name} getComponent={getScreen} />
+        ))}
+      </Tab.Navigator>
+      <ReadAhead />
+    </>
   );
 }

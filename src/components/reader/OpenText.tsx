@@ -46,6 +46,9 @@ export interface OpenTextProps {
 /** A prayer is scrolled slowly, and every row drawn ahead delays opening and a change of language. */
 const DRAWN_AHEAD = 120;
 
+/** The list is laid out anew for each batch of its first rows, which is two unless it is told. */
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
+
 /** In rows: about three screens. */
 const LONG_TEXT = 30;
 
@@ -139,6 +142,7 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
             </View>
           }
           drawDistance={DRAWN_AHEAD}
+          overrideProps={FIRST_DRAW}
           scrollEventThrottle={16}
           {...listeners}
         />

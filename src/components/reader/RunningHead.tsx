@@ -1,5 +1,4 @@
 import compact from 'lodash/compact';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
@@ -34,9 +33,6 @@ export function RunningHead({ parts, current, bearings, moment, onStep }: Runnin
   const { t } = useTranslation();
   const palette = usePalette();
   const isTight = useWindowDimensions().width / useFontScales().bars < ROOMY;
-  // The text does not wait for the drawing's library to load.
-  const isTextShown = useDeferredValue(true, false);
-
   const name = moment && isWithinCanon(current.block) ? `${t('guide.canon')} · ${current.name}` : current.name;
   const posture = bearings?.posture && t(`postures.${bearings.posture}`);
   const silence = bearings?.silent && t('reader.silent');
@@ -87,9 +83,7 @@ export function RunningHead({ parts, current, bearings, moment, onStep }: Runnin
       <SafeArea edges={['left', 'right']}>
         <View style={styles.line}>
           <View testID="running-head" accessible aria-label={label} style={styles.where}>
-            {moment && (
-              <View style={styles.drawing}>{isTextShown && <AltarDrawing scene={moment} width={DRAWING_WIDTH} />}</View>
-            )}
+            {moment && <AltarDrawing scene={moment} width={DRAWING_WIDTH} />}
             <View aria-hidden style={styles.words}>
               <AppText
                 variant={isTight ? 'tightHead' : 'head'}
@@ -123,5 +117,4 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   ownLine: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
   posture: { fontWeight: '700' },
-  drawing: { width: DRAWING_WIDTH },
 });

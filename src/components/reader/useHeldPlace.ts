@@ -46,6 +46,9 @@ const blocksOf = (shown: readonly ShownBlock[]): Block[] => shown.map(({ block }
 const indexOf = (place: Place | undefined, shown: readonly ShownBlock[]): number =>
   shown.findIndex(({ block }) => block.id === place?.blockId);
 
+const isTopOf = (blocks: readonly Block[], place: Place | undefined): boolean =>
+  place?.offset === 0 && place.blockId === blocks[0]?.id;
+
 /** The place at the very top of the screen, and the one being read, which may be the start of the next block. */
 function placesAt(list: List, shown: readonly ShownBlock[], y: number): { top: Place; read: Place } | undefined {
   for (const [index, { block }] of shown.entries()) {
@@ -69,14 +72,14 @@ function placesAt(list: List, shown: readonly ShownBlock[], y: number): { top: P
 export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Options): HeldPlace {
   const [opened] = useState(() => {
     const found = findPlace(start, blocksOf(shown), blocks);
-    return { place: found, index: indexOf(found, shown) };
+    return { place: found, index: indexOf(found, shown), isAsAsked: found?.blockId === start?.blockId };
   });
   const [blockBeingRead, setBlockBeingRead] = useState(opened.place?.blockId ?? '');
   const place = useRef(opened.place);
   const beingRead = useRef(opened.place);
   const earlier = useRef(blocks);
   /** A place that a change of the text took away. It is returned to if it comes back before the reader moves on. */
-  const displaced = useRef(start?.blockId === opened.place?.blockId ? undefined : start);
+  const displaced = useRef(opened.isAsAsked ? undefined : start);
   const holding = useRef<ReturnType<typeof setTimeout>>(undefined);
   const scrolledTo = useRef(0);
 
@@ -125,7 +128,7 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
 
   const holdThroughChange = useEffectEvent(() => {
     // The top stays the top, though another Mass may begin with a note of its own.
-    const isAtTop = place.current?.blockId === earlier.current[0]?.id && place.current?.offset === 0;
+    const isAtTop = isTopOf(earlier.current, place.current);
     const stands = isAtTop
       ? indexOf(place.current, shown) === 0
       : [place.current, beingRead.current].every((each) => indexOf(each, shown) >= 0);

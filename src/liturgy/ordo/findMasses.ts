@@ -25,5 +25,8 @@ const finderOf = memoize((calendar: CalendarId) =>
   ),
 );
 
+/** Does now what the first search would have to: it indexes every name in four languages. */
+export const indexMasses = (calendar: CalendarId): void => void finderOf(calendar);
+
 /** The Masses that have such a name in any of the four languages. */
 export const findMasses = (typed: string, calendar: CalendarId): NamedMass[] => finderOf(calendar)(typed);

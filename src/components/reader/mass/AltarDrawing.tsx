@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
@@ -56,16 +57,21 @@ function Priest({ spot, pose }: { spot: Spot; pose: Pose }) {
 export function AltarDrawing({ scene: { priest, book }, width }: { scene: Scene; width: number }) {
   const { gold, rubric, card } = usePalette();
   const inFront = priest && IN_FRONT[priest.spot];
+  const size = { width, height: (width * HEIGHT) / WIDTH };
+  // Contents has dozens of these, and its words do not wait for them.
+  const areWordsShown = useDeferredValue(true, false);
   return (
-    <View aria-hidden>
-      <Svg width={width} height={(width * HEIGHT) / WIDTH} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        <G fill="none" strokeWidth={1.4} strokeLinecap="round" strokeLinejoin="round">
-          <Path d={ALTAR} stroke={gold} />
-          {book && <Path d={BOOKS[book]} fill={rubric} />}
-          {priest && <Priest {...priest} />}
-          {inFront && <Path d={inFront} fill={card} stroke={gold} />}
-        </G>
-      </Svg>
+    <View aria-hidden style={size}>
+      {areWordsShown && (
+        <Svg {...size} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+          <G fill="none" strokeWidth={1.4} strokeLinecap="round" strokeLinejoin="round">
+            <Path d={ALTAR} stroke={gold} />
+            {book && <Path d={BOOKS[book]} fill={rubric} />}
+            {priest && <Priest {...priest} />}
+            {inFront && <Path d={inFront} fill={card} stroke={gold} />}
+          </G>
+        </Svg>
+      )}
     </View>
   );
 }

@@ -30,12 +30,13 @@ interface MassContentsProps extends ContentsProps {
 export function MassContents({ mass, blocks, parts, current, onChoose, onChange, onClose }: MassContentsProps) {
   const { t } = useTranslation();
   const { language } = useSettings();
+  const { guide } = MENUS[language];
   const moments = momentsOf(blocks, mass.form);
   const entries = parts.map((part) => ({ part, ...landmarkAt(blocks, part.block) }));
 
   function signOf({ name, rubric }: Landmark): string {
-    if (mass.form === 'sung' && isIn(MENUS.en.guide.signsWhenSung, name)) return t(`guide.signsWhenSung.${name}`);
-    if (isIn(MENUS.en.guide.signs, name)) return t(`guide.signs.${name}`);
+    if (mass.form === 'sung' && isIn(guide.signsWhenSung, name)) return t(`guide.signsWhenSung.${name}`);
+    if (isIn(guide.signs, name)) return t(`guide.signs.${name}`);
     // The rubrics of a rite already say what is seen.
     return plainWords(rubric?.[language] ?? '');
   }

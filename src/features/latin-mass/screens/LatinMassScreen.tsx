@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Reader } from '../../../components/reader/Reader';
@@ -11,11 +11,11 @@ import { useNow, type Now } from '../../../hooks/useNow';
 import { useSitting } from '../../../hooks/useSitting';
 import { partsOf } from '../../../liturgy/dates';
 import { nightMassAt } from '../../../liturgy/ordo';
-import { usualFormOn } from '../../../liturgy/ordo/usualForm';
 import { ordoOfText } from '../../../liturgy/textRef';
 import type { ScreenProps, TextParams } from '../../../routes';
 import { MassSheet } from '../components/MassSheet';
 import { OptionLinks } from '../components/OptionLinks';
+import { useUsualMass } from '../hooks/useUsualMass';
 
 /** A missal that was left open and is taken up in the night turns to the Mass that Home offers as tonight's. */
 function massOfTheNight({ today, hour }: Now): TextParams<'latin-mass'> | undefined {
@@ -25,22 +25,14 @@ function massOfTheNight({ today, hour }: Now): TextParams<'latin-mass'> | undefi
 
 export function LatinMassScreen({ navigation, route }: ScreenProps<'latin-mass'>) {
   const { t } = useTranslation();
-  const { language, calendar, massForm } = useSettings();
+  const { language } = useSettings();
   const formatDate = useFormatDate();
   const describeDay = useDescribeDay();
   const thisYear = partsOf(useNow().today).year;
 
-  const sitting = useSitting(
-    route,
-    ({ today }, asked) => ({
-      date: today,
-      mass: 'day',
-      calendar,
-      form: usualFormOn(asked?.date ?? today, massForm),
-    }),
-    massOfTheNight,
-  );
-  const ordo = ordoOfText(sitting.text);
+  const usualMassOn = useUsualMass();
+  const sitting = useSitting(route, ({ today }, asked) => usualMassOn(asked?.date ?? today), massOfTheNight);
+  const ordo = useMemo(() => ordoOfText(sitting.text), [sitting.text]);
   const { date, form, options } = ordo;
   const isThisYear = partsOf(date).year === thisYear;
 

@@ -49,9 +49,9 @@ export function useTitles(today: CivilDate): (typed: string) => Title[] {
     { title: t('hours.littleOffice'), section: 'hours', route: 'hours' },
     { title: t('devotions.confession.examination.title'), section: 'confession', route: 'examination' },
   ];
-  for (const [title, [first, ...others]] of Object.entries(
-    groupBy(everyPrayerOn(today), (text) => nameText(text).title),
-  )) {
+  const byTitle = groupBy(everyPrayerOn(today), (text) => nameText(text).title);
+  for (const [title, texts] of Object.entries(byTitle)) {
+    const [first, ...others] = texts;
     if (!first) continue;
     const { kind, ...fields } = first;
     // Where its pages or forms share a title, the screen chooses among them as usual.

@@ -5,6 +5,9 @@ import { Keyboard, KeyboardAvoidingView } from 'react-native';
 import { Message } from '../../../components/ui/Message';
 import { pageStyles } from '../../../components/ui/Page';
 import { SafeArea } from '../../../components/ui/SafeArea';
+import { useSettings } from '../../../contexts/SettingsContext';
+import { useIsAtRest } from '../../../hooks/useIsAtRest';
+import { indexMasses } from '../../../liturgy/ordo/findMasses';
 import { judgeQuery, LONGEST_QUERY } from '../../../liturgy/search/query';
 import type { ScreenProps } from '../../../routes';
 import { Examples } from '../components/Examples';
@@ -17,6 +20,12 @@ export function SearchScreen({ navigation }: ScreenProps<'search'>) {
   const [typed, setTyped] = useState('');
   const sought = useDeferredValue(typed);
   const verdict = judgeQuery(sought);
+  const { calendar } = useSettings();
+  const isAtRest = useIsAtRest();
+  useEffect(() => {
+    if (isAtRest) indexMasses(calendar);
+  }, [isAtRest, calendar]);
+
   useEffect(() => navigation.addListener('blur', Keyboard.dismiss), [navigation]);
 
   return (

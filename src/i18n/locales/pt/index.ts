@@ -1,4 +1,5 @@
 import app from './app.json';
+import days from './days.json';
 import devotions from './devotions.json';
 import guide from './guide.json';
 import hours from './hours.json';
@@ -7,4 +8,4 @@ import ordinaryForm from './ordinaryForm.json';
 import search from './search.json';
 import subscription from './subscription.json';
 
-export const pt = { ...app, devotions, guide, hours, legal, ordinaryForm, search, subscription };
+export const pt = { ...app, days, devotions, guide, hours, legal, ordinaryForm, search, subscription };

@@ -1,15 +1,10 @@
-import { dayOf } from '../../liturgy/calendar';
-import type { LiturgicalDay, Season } from '../../liturgy/calendar/types';
-import { addDays } from '../../liturgy/dates';
-import type { Language } from '../../liturgy/languages';
-import en from './en.json';
-import es from './es.json';
-import pt from './pt.json';
+import { dayOf } from '../liturgy/calendar';
+import type { LiturgicalDay, Season } from '../liturgy/calendar/types';
+import { addDays } from '../liturgy/dates';
+import type { Language } from '../liturgy/languages';
+import { MENUS, type Menus } from './menus';
 
-type Subject = keyof typeof en;
-
-// Metro loads a module at its first use, so these functions leave the other two languages unread.
-const SENTENCES: Record<Language, () => Record<Subject, string>> = { en: () => en, es: () => es, pt: () => pt };
+type Subject = keyof Menus['days'];
 
 const FERIAS: Partial<Record<Season, Subject>> = {
   advent: 'feria-of-advent',
@@ -35,6 +30,6 @@ function subjectOf(day: LiturgicalDay): string {
 
 /** One sentence on what the day keeps, short enough for two lines of Home. */
 export function sentenceOf(day: LiturgicalDay, language: Language): string | undefined {
-  const sentences: Partial<Record<string, string>> = SENTENCES[language]();
+  const sentences: Partial<Record<string, string>> = MENUS[language].days;
   return sentences[subjectOf(day)];
 }

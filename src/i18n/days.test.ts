@@ -1,12 +1,12 @@
 import range from 'lodash/range';
 
-import { sentenceOf } from '.';
-import { dayOf, layOutYear } from '../../liturgy/calendar';
-import { CALENDARS } from '../../liturgy/calendar/calendars';
-import { LANGUAGES } from '../../liturgy/languages';
-import en from './en.json';
-import es from './es.json';
-import pt from './pt.json';
+import { dayOf, layOutYear } from '../liturgy/calendar';
+import { CALENDARS } from '../liturgy/calendar/calendars';
+import { LANGUAGES } from '../liturgy/languages';
+import { sentenceOf } from './days';
+import en from './locales/en/days.json';
+import es from './locales/es/days.json';
+import pt from './locales/pt/days.json';
 
 // Very early and very late Easters uncover the feasts that Lent usually hides.
 const YEARS = [2008, 2011, ...range(2026, 2039)];
