@@ -143,7 +143,7 @@ en-ego:
     foderunt-manus:
       ends: ossa mea
       en: “They have pierced My hands and My feet; they have numbered all My bones.”
-      es: «Traspasaron mis manos y mis pies; contaron todos mis huesos».
+      es: «Han traspasado mis manos y mis pies; han contado todos mis huesos».
       pt: “Transpassaram as minhas mãos e os meus pés; contaram todos os meus ossos.”
 
 adoro-te-devote:
