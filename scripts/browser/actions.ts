@@ -36,7 +36,7 @@ export async function jumpThrough(page: Page, share: number): Promise<void> {
   await press(page.getByRole('toolbar').getByRole('button').first());
   const parts = page.getByRole('dialog').locator('[aria-selected]');
   await parts.first().waitFor();
-  await press(parts.nth(Math.round(((await parts.count()) - 1) * share)));
+  await press(parts.nth(Math.max(0, Math.round((await parts.count()) * share) - 1)));
 }
 
 /** Scrolls the open text down. */
