@@ -18,7 +18,7 @@ it('walks from Home to the Introit of today’s Mass, Latin beside English', asy
   expect((await topBlock(page)).id).toMatch(/introit/);
 
   const latin = await page.getByLabel(/Dómine, probásti me/).boundingBox();
-  const english = await page.getByLabel(/Lord, Thou hast searched/i).boundingBox();
+  const english = await page.getByLabel(/Lord, Thou hast tried/i).boundingBox();
   expect(english.y).toBe(latin.y);
   expect(english.x).toBeGreaterThan(PHONE.width / 2);
 });

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import type { Menus } from '../../../src/i18n/menus';
-import { jumpThrough, tap, textOpens } from '../../browser/actions';
+import { jumpThrough, tap, textOpens, wheel } from '../../browser/actions';
 import type { Scene, Scenes } from '../scene';
 
 type Action = NonNullable<Scene['reach']>;
@@ -48,7 +48,15 @@ const examination = [
 ];
 const rite = [tile('confession'), press(({ confession }) => confession.rite.title), textOpens];
 const sins = [...rite, (page: Page) => jumpThrough(page, 0.43)];
-const summary = [...sins, press(({ confession }) => confession.seeExamination)];
+/** In large type the button lies below the rows that the list has drawn. */
+async function scrollToSummary(page: Page, menus: Menus): Promise<void> {
+  const button = page.getByRole('button', { name: menus.devotions.confession.seeExamination });
+  do {
+    await wheel(page, 100);
+    await page.waitForTimeout(300);
+  } while (!(await button.isVisible()));
+}
+const summary = [...sins, scrollToSummary, press(({ confession }) => confession.seeExamination)];
 const consecration = [tile('marian'), press(({ marian }) => marian.consecration), textOpens];
 
 export const devotionsScenes: Scenes = {
