@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { showNotice } from '../components/ui/showNotice';
@@ -13,6 +13,14 @@ interface SettingsValue extends Settings {
 }
 
 const SettingsContext = createContext<SettingsValue | undefined>(undefined);
+
+function WithSettings({ value, children }: { value: SettingsValue; children: ReactNode }) {
+  return (
+    <SettingsContext value={value}>
+      <I18nextProvider i18n={menusIn(value.language)}>{children}</I18nextProvider>
+    </SettingsContext>
+  );
+}
 
 /** Shows nothing until the settings are read, so that no frame is drawn in the wrong theme or language. */
 export function SettingsProvider({ children }: { children: ReactNode }) {
@@ -36,11 +44,12 @@ export function SettingsProvider({ children }: { children: ReactNode }) {
     store.save(name, value).catch(() => showNotice(menus.t('storage.settingNotSaved')));
   };
 
-  return (
-    <SettingsContext value={{ ...settings, choose }}>
-      <I18nextProvider i18n={menus}>{children}</I18nextProvider>
-    </SettingsContext>
-  );
+  return <WithSettings value={{ ...settings, choose }}>{children}</WithSettings>;
+}
+
+/** For what is out of sight whenever a setting changes: it is drawn anew only after what is in sight. */
+export function DeferredSettings({ children }: { children: ReactNode }) {
+  return <WithSettings value={useDeferredValue(useSettings())}>{children}</WithSettings>;
 }
 
 export function useSettings(): SettingsValue {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-/** By then a screen is drawn and has stopped sliding, and a thumb has yet to find its button. */
-export const AT_REST_MS = 400;
+/** By then a screen is drawn, and a thumb has yet to find its button. */
+export const AT_REST_MS = 250;
 
 /** Turns true a moment after mounting, when work that the next tap needs can be done with nobody waiting for it. */
 export function useIsAtRest(): boolean {

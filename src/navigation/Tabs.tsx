@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { useTranslation } from 'react-i18next';
 
 import { BarButton, BottomBar } from '../components/ui/BottomBar';
+import { DeferredSettings } from '../contexts/SettingsContext';
 import { BookmarksScreen } from '../features/bookmarks/screens/BookmarksScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
@@ -10,8 +11,17 @@ import { ReadAhead } from './ReadAhead';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+function Home() {
+  return (
+    <DeferredSettings>
+      <HomeScreen />
+      <ReadAhead />
+    </DeferredSettings>
+  );
+}
+
 const TABS = [
-  { name: 'home', icon: 'home', getScreen: () => HomeScreen },
+  { name: 'home', icon: 'home', getScreen: () => Home },
   { name: 'bookmarks', icon: 'bookmark', getScreen: () => BookmarksScreen },
   { name: 'settings', icon: 'settings', getScreen: () => SettingsScreen },
 ] as const;
@@ -36,13 +46,10 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
 
 export function Tabs() {
   return (
-    <>
-      <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-        {TABS.map(({ name, getScreen }) => (
-          <Tab.Screen key={name} name={name} getComponent={getScreen} />
-        ))}
-      </Tab.Navigator>
-      <ReadAhead />
-    </>
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name, getScreen }) => (
+        <Tab.Screen key={name} name={name} getComponent={getScreen} />
+      ))}
+    </Tab.Navigator>
   );
 }

@@ -53,7 +53,6 @@ const FIRST_DRAW = { initialDrawBatchSize: 8 };
 const LONG_TEXT = 30;
 
 const keyOf = ({ block }: ShownBlock): string => block.id;
-const typeOf = ({ block }: ShownBlock): string => block.style;
 
 /** A text whose words have been read, with its toolbar. */
 export function OpenText({ sitting, blocks, renderAfter, footer, renderContents }: OpenTextProps) {
@@ -124,7 +123,6 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
           testID="text"
           data={shown}
           keyExtractor={keyOf}
-          getItemType={typeOf}
           initialScrollIndex={startIndex > 0 ? startIndex : undefined}
           renderItem={({ item, index }) => (
             <>

@@ -13,6 +13,9 @@ import { BookmarkRow } from '../components/BookmarkRow';
 import { SwipeToDelete } from '../components/SwipeToDelete';
 import { UnreadableRow } from '../components/UnreadableRow';
 
+/** The rows that a tall phone shows. */
+const FIRST_SCREEN = 8;
+
 function BookmarkList() {
   const { t } = useTranslation();
   const bookmarks = useBookmarks();
@@ -43,6 +46,7 @@ function BookmarkList() {
           </SwipeToDelete>
         );
       }}
+      initialNumToRender={FIRST_SCREEN}
       windowSize={3}
       contentContainerStyle={[pageStyles.column, styles.list]}
       ListFooterComponent={
