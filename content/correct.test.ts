@@ -49,6 +49,7 @@ it.each([
   ['Windows line ends', MISPRINT.replaceAll('\n', '\r\n')],
   ['a byte-order mark', `\ufeff${MISPRINT}`],
   ['accents apart from their letters', MISPRINT.normalize('NFD')],
+  ['no-break spaces', MISPRINT.replaceAll(' ', '\u00a0')],
   ['the language in capitals', MISPRINT.replace('pt', 'PT')],
 ])('reads a file saved with %s', (_, yaml) => {
   expect(apply(load(yaml), 'A glôria do dia')).toBe('A glória do dia');

@@ -24,11 +24,11 @@ export function yamlFilesIn(folder: string): string[] {
   return files;
 }
 
-/** Accents are composed, so that a word matches itself however an editor saved it. */
+/** Accents are composed and spaces plain, so that a word matches itself however an editor saved it. */
 export function readText(file: string): string {
   const bytes = readFileSync(file);
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes).normalize('NFC');
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes).normalize('NFC').replaceAll('\u00a0', ' ');
   } catch {
     throw new ContentError(`${projectPath(file)} is not UTF-8. Save it again as UTF-8.`);
   }

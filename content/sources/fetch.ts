@@ -18,7 +18,7 @@ function git(cwd: string, ...args: string[]): Promise<void> {
   const options = { cwd, env: { ...process.env, GIT_TERMINAL_PROMPT: '0' }, timeout: LONGEST_WAIT_MS };
   return new Promise((resolve, reject) => {
     execFile('git', args, options, (error, _, stderr) =>
-      error ? reject(new Error(stderr.trim() || error.message)) : resolve(),
+      error ? reject(new Error(stderr.split('\n')[0] || error.message)) : resolve(),
     );
   });
 }
