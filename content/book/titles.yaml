@@ -14,7 +14,7 @@ passio-matth:
   la: Pássio Dómini nostri Iesu Christi secúndum Matthǽum.
   en: The Passion of our Lord Jesus Christ according to Matthew.
   es: Pasión de nuestro Señor Jesucristo según san Mateo.
-  pt: Paixão de Nosso Senhor Jesus Cristo segundo São Mateus.
+  pt: Paixão de nosso Senhor Jesus Cristo segundo São Mateus.
 sequentia-marcum:
   la: Sequéntia ✠ sancti Evangélii secúndum Marcum.
   en: The continuation ✠ of the holy Gospel according to Mark.
@@ -24,7 +24,7 @@ passio-marcum:
   la: Pássio Dómini nostri Iesu Christi secúndum Marcum.
   en: The Passion of our Lord Jesus Christ according to Mark.
   es: Pasión de nuestro Señor Jesucristo según san Marcos.
-  pt: Paixão de Nosso Senhor Jesus Cristo segundo São Marcos.
+  pt: Paixão de nosso Senhor Jesus Cristo segundo São Marcos.
 sequentia-lucam:
   la: Sequéntia ✠ sancti Evangélii secúndum Lucam.
   en: The continuation ✠ of the holy Gospel according to Luke.
@@ -39,7 +39,7 @@ passio-lucam:
   la: Pássio Dómini nostri Iesu Christi secúndum Lucam.
   en: The Passion of our Lord Jesus Christ according to Luke.
   es: Pasión de nuestro Señor Jesucristo según san Lucas.
-  pt: Paixão de Nosso Senhor Jesus Cristo segundo São Lucas.
+  pt: Paixão de nosso Senhor Jesus Cristo segundo São Lucas.
 sequentia-ioannem:
   la: Sequéntia ✠ sancti Evangélii secúndum Ioánnem.
   en: The continuation ✠ of the holy Gospel according to John.

@@ -10,6 +10,7 @@ it.each([
   ['prints an ellipsis as one sign', 'Wait... now', 'Wait… now'],
   ['curls apostrophes and quotes', `The king's word: "Say 'peace'."`, 'The king’s word: “Say ‘peace’.”'],
   ['prints a dash for a spaced hyphen', 'A well-made house - his own - stood', 'A well-made house – his own – stood'],
+  ['puts a colon after the dash that closes an aside', 'Unus – duo: – tres', 'Unus – duo –: tres'],
   ['drops paragraph signs', 'Pax. ¶ Lux.', 'Pax. Lux.'],
   ['unbrackets a vowel that singers elide', 'Lux pur[a] et clara', 'Lux pura et clara'],
   ['keeps the lines of a stanza', 'Peace ,\nand light', 'Peace,\nand light'],

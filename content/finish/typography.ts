@@ -14,6 +14,8 @@ const RULES: readonly [RegExp, string][] = [
   [/(?<=[,;:?!])(?=\p{L})|(?<=\p{Ll}\.)(?=\p{Lu})/gu, ' '],
   [/ --?(?= |\p{L})|(?<=[,:;])-(?= )/gu, ' – '],
   [/ -(?=[,.;:]|$)/g, ' –'],
+  // A colon stands after the dash that closes an aside.
+  [/: –(?<=– [^–]+: –)/g, ' –:'],
 
   [/\.\.\.(?!\.)/g, '…'],
   // Of two stops, one goes. That of "N." or "etc." may rightly stand before another.

@@ -33,6 +33,11 @@
   find: grieviously
   replace: grievously
 - { in: bible:Matth 15:22, language: en, reason: Misprint., find: the devil, replace: a devil }
+- in: bible:Matth 16:13
+  language: en
+  reason: Old spelling.
+  find: Cesarea
+  replace: Caesarea
 - in: bible:Matth 18:28
   language: en
   reason: Misprint.

@@ -60,6 +60,11 @@
   reason: Misprint.
   find: a quem Deus
   replace: a quem vós crucificastes, a quem Deus
+- in: bible:Act 4:10
+  language: pt
+  reason: Misprint.
+  find: de Nosso Senhor
+  replace: de nosso Senhor
 - in: bible:Act 4:11
   language: pt
   reason: As in the Lisbon printing.

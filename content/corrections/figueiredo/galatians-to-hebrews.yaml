@@ -74,6 +74,11 @@
   find: o só Poderoso
   replace: e o só Poderoso
 - { in: bible:2 Thess 2:1, language: pt, reason: Misprint., find: ele., replace: 'ele,' }
+- in: bible:2 Thess 2:1
+  language: pt
+  reason: Misprint.
+  find: de Nosso Senhor
+  replace: de nosso Senhor
 - { in: bible:2 Thess 2:2, language: pt, reason: Misprint., find: Que, replace: que }
 - in: bible:2 Thess 2:2
   language: pt
@@ -379,7 +384,17 @@
   find: e a longanimidade
   replace: a longanimidade
 - { in: bible:Gal 6:7, language: pt, reason: Misprint., find: 'errar,', replace: 'errar:' }
+- in: bible:Gal 6:14
+  language: pt
+  reason: Misprint.
+  find: de Nosso Senhor
+  replace: de nosso Senhor
 - { in: bible:Gal 6:16, language: pt, reason: Misprint., find: 'paz, e', replace: paz e }
+- in: bible:Gal 6:18
+  language: pt
+  reason: Misprint.
+  find: de Nosso Senhor
+  replace: de nosso Senhor
 - in: bible:Hebr 1:1
   language: pt
   reason: Misprint.

@@ -1,5 +1,10 @@
 - { in: bible:Ioann 1:10, language: pt, reason: Misprint., find: por ele e, replace: 'por ele, e' }
 - { in: bible:Ioann 1:12, language: pt, reason: Misprint., find: Deus aos, replace: 'Deus, aos' }
+- in: bible:Ioann 1:14
+  language: pt
+  reason: Misprint.
+  find: a sua glória, a sua glória
+  replace: a sua glória, glória
 - in: bible:Ioann 1:21
   language: pt
   reason: As in the Lisbon printing.
@@ -97,6 +102,11 @@
   reason: As in the Lisbon printing.
   find: tinha vindo
   replace: vinha
+- in: bible:Ioann 4:47
+  language: pt
+  reason: Misprint.
+  find: rogou-o que
+  replace: rogou-lhe que
 - in: bible:Ioann 5:2
   language: pt
   reason: As in the Lisbon printing.

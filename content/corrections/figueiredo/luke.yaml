@@ -108,6 +108,11 @@
   reason: As in the Lisbon printing.
   find: pelas lages desceram-no com o
   replace: levantando as telhas, deitaram-no abaixo no mesmo
+- in: bible:Luc 5:23
+  language: pt
+  reason: Misprint.
+  find: fácil dizer
+  replace: fácil, dizer
 - in: bible:Luc 5:24
   language: pt
   reason: A speech begins after this colon.

@@ -243,6 +243,7 @@
   reason: Misprint.
   find: causa de Senhor
   replace: causa do Senhor
+- { in: bible:Isai 49:12, language: pt, reason: Misprint., find: Meio-dia, replace: Meio-Dia }
 - { in: bible:Isai 50:7, language: pt, reason: Misprint., find: não foi, replace: não fui }
 - { in: bible:Isai 50:8, language: pt, reason: Misprint., find: chegue-se, replace: Chegue-se }
 - in: bible:Isai 55:11

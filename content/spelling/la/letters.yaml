@@ -45,6 +45,8 @@ fœt-: fet-
 génitri-: génetri-
 genitr-: genetr-
 hœd-: hæd-
+intellig-: intelleg-
+intéllig-: intélleg-
 lácrym-: lácrim-
 líttor-: lítor-
 míllia: mília

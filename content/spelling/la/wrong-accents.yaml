@@ -98,6 +98,7 @@ suppétunt: súppetunt
 suscéperunt: suscepérunt
 tibi, lóqueris: tibi, loquéris
 tótius: totíus
+tránsibit: transíbit
 tránsitis: transítis
 úbique: ubíque
 unicúique: unicuíque

@@ -22,7 +22,7 @@
       es: De forma semejante, también a vosotros os salva ahora el bautismo, que no es quitar la suciedad de la carne, sino la petición de una buena conciencia a Dios, por la resurrección de Jesucristo,
     domini-nostri:
       verse: 1 Petr 3:22
-      en: { before: swallowing, reword: { Who is: 'Our Lord, who is' } }
+      en: { before: swallowing, reword: { Who is: 'our Lord, who is' } }
       es: nuestro Señor, que está a la diestra de Dios.
       pt:
         - nosso Senhor,
@@ -141,6 +141,7 @@
     conversationem-vestram:
       verse: 1 Petr 2:12
       es: llevando una buena conducta entre los gentiles, para que, en aquello mismo en que os difaman como a malhechores, al observaros por vuestras buenas obras, glorifiquen a Dios en el día de la visitación.
+      pt: { reword: { conversação: conduta } }
     subiecti-igitur:
       verse: 1 Petr 2:13
       es: 'Estad, pues, sujetos a toda criatura humana por amor de Dios: ya sea al rey, como a soberano,'
@@ -407,6 +408,7 @@ iac-1-22-27:
     neque-ut:
       verse: 1 Petr 5:3
       es: ni como quienes dominan sobre los que les han tocado en suerte, sino haciéndoos de corazón modelo del rebaño.
+      pt: { reword: { como que quereis: como quem quer } }
     et-cum:
       verse: 1 Petr 5:4
       es: Y cuando aparezca el príncipe de los pastores, recibiréis la corona de gloria que no se marchita.
@@ -631,6 +633,7 @@ iud-1-17-21:
     neque-ut:
       verse: 1 Petr 5:3
       es: ni como quienes dominan sobre los que les han tocado en suerte, sino haciéndoos de corazón modelo del rebaño.
+      pt: { reword: { como que quereis: como quem quer } }
     et-cum:
       verse: 1 Petr 5:4
       es: Y cuando aparezca el príncipe de los pastores, recibiréis la corona de gloria que no se marchita.

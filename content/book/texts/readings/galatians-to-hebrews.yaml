@@ -237,7 +237,7 @@ col-3-12-17:
 
 ephes-5-1-9:
   from: do:missa/Tempora/Quad3-0:Lectio
-  checksum: kvgwhcau
+  checksum: rwqumrla
   title: ephes
   citation: Ephes 5:1-9
   opening: fratres
@@ -350,6 +350,7 @@ philipp-2-5-11:
     hoc-enim:
       verse: Philipp 2:5
       es: Tened, pues, en vosotros el mismo sentir que hubo en Cristo Jesús,
+      pt: { reword: { E haja entre: 'Haja, pois, entre' } }
     qui-cum:
       verse: Philipp 2:6
       es: el cual, existiendo en forma de Dios, no consideró usurpación el ser igual a Dios,
@@ -806,6 +807,7 @@ philipp-3-17-21:
     nostra-autem:
       verse: Philipp 3:20
       es: Mas nuestra morada está en los cielos, de donde también esperamos al Salvador, nuestro Señor Jesucristo,
+      pt: { reword: { conversação: morada } }
     qui-reformabit:
       verse: Philipp 3:21
       es: que transformará el cuerpo de nuestra bajeza, haciéndolo conforme al cuerpo de su gloria, según la fuerza con que puede también someter a sí todas las cosas.
@@ -1237,7 +1239,7 @@ hebr-11-33-39:
 
 philipp-4-4-9:
   from: do:missa/Sancti/01-31:Lectio
-  checksum: hzsbwpfd
+  checksum: sweakvvb
   title: philipp
   citation: Philipp 4:4-9
   opening: fratres
@@ -1589,7 +1591,7 @@ ephes-3-8-9:
       es: 'A mí, el menor de todos los santos, me ha sido dada esta gracia: anunciar entre los gentiles las inescrutables riquezas de Cristo,'
     et-illuminare:
       verse: Ephes 3:9
-      es: e iluminar a todos sobre cuál es la dispensación del misterio escondido desde los siglos en Dios, que creó todas las cosas;
+      es: e iluminar a todos sobre cuál es la dispensación del misterio escondido desde los siglos en Dios, que creó todas las cosas.
       pt: { reword: { 'criou,': criou. } }
     huius-rei:
       verse: Ephes 3:14
@@ -1648,6 +1650,7 @@ hebr-13-7-17:
     mementote-praepositorum:
       verse: Hebr 13:7
       es: Acordaos de vuestros prelados, que os anunciaron la palabra de Dios; y, considerando el fin de su vida, imitad su fe.
+      pt: { reword: { conversação: vida } }
     iesus-christus:
       verse: Hebr 13:8
       es: Jesucristo ayer y hoy; el mismo también por los siglos.
@@ -1702,6 +1705,7 @@ ephes-2-19-22:
     in-quo-et:
       verse: Ephes 2:22
       es: en quien también vosotros sois juntamente edificados para morada de Dios en el Espíritu.
+      pt: { reword: { pelo Espírito Santo: no Espírito } }
 
 col-3-1-4:
   from: do:missa/Tempora/Quad6-6r:Prelude
@@ -1795,6 +1799,7 @@ philipp-2-5-7:
     hoc-enim:
       verse: Philipp 2:5
       es: Tened, pues, en vosotros el mismo sentir que hubo en Cristo Jesús,
+      pt: { reword: { E haja entre: 'Haja, pois, entre' } }
     qui-cum:
       verse: Philipp 2:6
       es: el cual, existiendo en forma de Dios, no consideró usurpación el ser igual a Dios,

@@ -247,7 +247,9 @@ ioann-7-14-31:
     qui-a: { verse: Ioann 7:18 }
     nonne-moyses: { verse: Ioann 7:19 }
     quid-me: { verse: Ioann 7:20 }
-    respondit-iesus: { verse: Ioann 7:21 }
+    respondit-iesus:
+      verse: Ioann 7:21
+      es: { reword: { lo habéis extrañado: os maravilláis } }
     propterea-moyses: { verse: Ioann 7:22 }
     si-circumcisionem: { verse: Ioann 7:23 }
     nolite-iudicare: { verse: Ioann 7:24 }
@@ -400,11 +402,17 @@ ioann-8-12-20:
         reword:
           Y volviendo Jesús a hablar al pueblo, dijo: Habló Jesús a la multitud de los judíos, diciendo
       pt: { starts: falou, reword: { 'Jesus,': 'Jesus às multidões dos judeus,' } }
-    dixerunt-ergo: { verse: Ioann 8:13 }
+    dixerunt-ergo:
+      verse: Ioann 8:13
+      es: { reword: { idóneo: verdadero } }
     respondit-iesus: { verse: Ioann 8:14 }
     vos-secundum: { verse: Ioann 8:15 }
-    et-si: { verse: Ioann 8:16 }
-    et-in: { verse: Ioann 8:17 }
+    et-si:
+      verse: Ioann 8:16
+      es: { reword: { idóneo: verdadero } }
+    et-in:
+      verse: Ioann 8:17
+      es: { reword: { idóneo: verdadero } }
     ego-sum: { verse: Ioann 8:18 }
     dicebant-ergo: { verse: Ioann 8:19 }
     haec-verba: { verse: Ioann 8:20 }
@@ -448,7 +456,9 @@ ioann-7-32-39:
       es:
         starts: los príncipes
         reword: { 'de los sacerdotes,': y los fariseos, prenderle: prender a Jesús }
-      pt: { starts: os príncipes, reword: { o prenderem: prenderem a Jesus } }
+      pt:
+        starts: os príncipes
+        reword: { o prenderem: prenderem a Jesus, 'príncipes dos sacerdotes, e os': príncipes e os }
     dixit-ergo: { verse: Ioann 7:33 }
     quaeretis-me:
       verse: Ioann 7:34
@@ -619,7 +629,9 @@ ioann-13-1-15:
   title: sequentia-ioannem
   citation: Ioann 13:1-15
   rows:
-    ante-diem: { verse: Ioann 13:1 }
+    ante-diem:
+      verse: Ioann 13:1
+      es: { reword: { Víspera del: La víspera del } }
     et-cena: { verse: Ioann 13:2 }
     sciens-quia: { verse: Ioann 13:3 }
     surgit-a: { verse: Ioann 13:4 }
@@ -681,7 +693,9 @@ ioann-20-11-18:
     dicit-ei: { verse: Ioann 20:15 }
     dicit-ei-iesus: { verse: Ioann 20:16 }
     dicit-ei-iesus-noli: { verse: Ioann 20:17 }
-    venit-maria: { verse: Ioann 20:18 }
+    venit-maria:
+      verse: Ioann 20:18
+      es: { reword: { esto y esto: estas cosas } }
 
 ioann-20-1-9:
   from: do:missa/Tempora/Pasc0-6:Evangelium
@@ -936,7 +950,9 @@ ioann-6-44-52:
   citation: Ioann 6:44-52
   opening: dixit-iesus-turbis-iudaeorum
   rows:
-    nemo-potest: { verse: Ioann 6:44 }
+    nemo-potest:
+      verse: Ioann 6:44
+      pt: { reword: { o não trouxer: o não atrair } }
     est-scriptum: { verse: Ioann 6:45 }
     non-quia: { verse: Ioann 6:46 }
     amen-amen: { verse: Ioann 6:47 }

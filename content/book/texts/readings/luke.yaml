@@ -461,7 +461,9 @@ luc-5-17-26:
       verse: Luc 5:17
       en: { starts: it came, reword: { as he sat: as Jesus sat } }
       pt: { starts: aconteceu, reword: { também ele: Jesus } }
-    et-ecce: { verse: Luc 5:18 }
+    et-ecce:
+      verse: Luc 5:18
+      pt: { reword: { dentro na casa: dentro da casa } }
     et-non: { verse: Luc 5:19 }
     quorum-fidem: { verse: Luc 5:20 }
     et-coeperunt: { verse: Luc 5:21 }
@@ -667,7 +669,7 @@ luc-10-23-37:
       verse: Luc 10:23
       en: { starts: Blessed }
       es: { starts: Bienaventurados }
-      pt: { starts: Ditosos }
+      pt: { starts: Ditosos, reword: { Ditosos olhos aqueles que: Ditosos os olhos que } }
     dico-enim: { verse: Luc 10:24 }
     et-ecce: { verse: Luc 10:25 }
     at-ille: { verse: Luc 10:26 }
@@ -714,7 +716,7 @@ luc-14-1-11:
       verse: Luc 14:1
       en: { starts: when Jesus, reword: { that they: they } }
       es: { starts: habiendo }
-      pt: { starts: entrando }
+      pt: { starts: entrando, reword: { ainda eles o estavam: eles o estavam } }
     et-ecce: { verse: Luc 14:2 }
     et-respondens: { verse: Luc 14:3 }
     at-illi: { verse: Luc 14:4 }
@@ -724,7 +726,9 @@ luc-14-1-11:
     cum-invitatus: { verse: Luc 14:8 }
     et-veniens: { verse: Luc 14:9 }
     sed-cum: { verse: Luc 14:10 }
-    quia-omnis: { verse: Luc 14:11 }
+    quia-omnis:
+      verse: Luc 14:11
+      es: { reword: { así es que cualquiera: porque cualquiera } }
 
 luc-11-27-28:
   from: do:missa/Commune/C11:Evangelium

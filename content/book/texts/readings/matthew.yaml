@@ -684,7 +684,7 @@ matth-9-18-26:
 
 matth-24-15-35:
   from: do:missa/Tempora/Pent24-0:Evangelium
-  checksum: qoahnoac
+  checksum: fjvqlpmd
   title: sequentia-matth
   citation: Matth 24:15-35
   opening: dixit-iesus-discipulis-suis
@@ -799,7 +799,9 @@ matth-19-27-29:
       es: { starts: Bien ves }
       pt: { starts: Eis aqui }
     iesus-autem: { verse: Matth 19:28 }
-    et-omnis: { verse: Matth 19:29 }
+    et-omnis:
+      verse: Matth 19:29
+      es: { reword: { habrá dejado: haya dejado } }
 
 matth-13-44-52:
   from: do:missa/Commune/C6-1:Evangelium
@@ -1071,7 +1073,9 @@ matth-13-54-58:
     nonne-hic: { verse: Matth 13:55 }
     et-sorores: { verse: Matth 13:56 }
     et-scandalizabantur: { verse: Matth 13:57 }
-    et-non: { verse: Matth 13:58 }
+    et-non:
+      verse: Matth 13:58
+      es: { reword: { hizo aquí muy pocos: no hizo allí muchos } }
 
 matth-5-1-12:
   from: do:missa/Sancti/11-01:Evangelium
@@ -1212,7 +1216,9 @@ matth-19-13-21:
       verse: Matth 19:17
       es: { reword: { me llamas bueno: me preguntas acerca de lo bueno } }
     dicit-illi: { verse: Matth 19:18 }
-    honora-patrem: { verse: Matth 19:19 }
+    honora-patrem:
+      verse: Matth 19:19
+      es: { reword: { Honra a tu: honra a tu } }
     dicit-illi-adolescens: { verse: Matth 19:20 }
     ait-illi: { verse: Matth 19:21 }
 

@@ -10,7 +10,7 @@ luc-22-39-71:
       mark: narrator
       en: { reword: { 'And going out, he went': 'Jesus, going out, went' } }
       es: { reword: { Salió pues: Salió } }
-      pt: { reword: { E tendo saído: Tendo Jesus saído } }
+      pt: { reword: { E tendo saído: Tendo Jesus saído, 'foi dali, como': 'foi, como' } }
     et-cum:
       verse: Luc 22:40
       en: { before: Pray }

@@ -241,7 +241,7 @@ marc-14-32-72:
       verse: Marc 14:70
       mark: others
       en: { starts: Surely }
-      es: { starts: Seguramente }
+      es: { starts: Seguramente, reword: { Seguramente: Verdaderamente } }
       pt: { starts: Verdadeiramente }
     ille-autem-coepit: { verse: Marc 14:71, mark: narrator }
     et-statim: { verse: Marc 14:72 }

@@ -285,7 +285,7 @@ matth-26-36-75:
       verse: Matth 26:71
       mark: narrator
       en: { before: This man }
-      es: { before: Este también }
+      es: { before: Este también, reword: { le miró otra: le vio otra } }
       pt: { before: Este também }
     et-hic:
       verse: Matth 26:71
@@ -304,7 +304,7 @@ matth-26-36-75:
       mark: others
       en: { starts: I know }
       es: { starts: No conozco }
-      pt: { starts: Juro que }
+      pt: { starts: Juro que, reword: { Juro que tal homem não conheço: Não conheço tal homem } }
     et-post:
       verse: Matth 26:73
       mark: narrator
@@ -315,7 +315,7 @@ matth-26-36-75:
       verse: Matth 26:73
       mark: others
       en: { starts: Surely }
-      es: { starts: Seguramente }
+      es: { starts: Seguramente, reword: { Seguramente: Verdaderamente } }
       pt: { starts: Tu certamente }
     tunc-coepit: { verse: Matth 26:74, mark: narrator }
     et-recordatus: { verse: Matth 26:75 }
@@ -359,7 +359,9 @@ matth-26-36-75:
       pt: { starts: Não é lícito }
     consilio-autem: { verse: Matth 27:7, mark: narrator }
     propter-hoc: { verse: Matth 27:8 }
-    tunc-impletum: { verse: Matth 27:9 }
+    tunc-impletum:
+      verse: Matth 27:9
+      pt: { reword: { puseram em preço com os filhos: puseram preço os filhos } }
     et-dederunt: { verse: Matth 27:10 }
     iesus-autem-stetit:
       verse: Matth 27:11
@@ -398,7 +400,9 @@ matth-26-36-75:
       pt: { starts: Tu não }
     et-non-respondit: { verse: Matth 27:14, mark: narrator }
     per-diem: { verse: Matth 27:15 }
-    habebat-autem: { verse: Matth 27:16 }
+    habebat-autem:
+      verse: Matth 27:16
+      pt: { reword: { E naquela ocasião: e naquela ocasião } }
     congregatis-ergo:
       verse: Matth 27:17
       en: { before: Whom will }
@@ -532,7 +536,10 @@ matth-26-36-75:
       en: { starts: Hail }
       es: { starts: Dios te }
       pt: { starts: Deus te }
-    et-exspuentes: { verse: Matth 27:30, mark: narrator }
+    et-exspuentes:
+      verse: Matth 27:30
+      mark: narrator
+      pt: { reword: { tomaram uma cana: tomaram a cana } }
     et-postquam: { verse: Matth 27:31 }
     exeuntes-autem:
       verse: Matth 27:32

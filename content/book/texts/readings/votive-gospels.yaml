@@ -125,8 +125,8 @@ ioann-1-35-51:
     stabat-ioannes:
       verse: Ioann 1:35
       en: { starts: John }
-      es: { starts: estaba Juan }
-      pt: { starts: João }
+      es: { starts: estaba Juan, reword: { Juan allí con: Juan con } }
+      pt: { starts: João, reword: { 'João lá estava, e dois': Estava João com dois } }
     et-respiciens: { verse: Ioann 1:36 }
     et-audierunt: { verse: Ioann 1:37 }
     conversus-autem: { verse: Ioann 1:38 }

@@ -29,6 +29,7 @@ apoc-5-11-14:
     dicentium-voce:
       verse: Apoc 5:12
       es: 'que decían con gran voz: Digno es el Cordero, que fue inmolado, de recibir el poder, y la divinidad, y la sabiduría, y la fortaleza, y el honor, y la gloria, y la bendición.'
+      pt: { reword: { Que diziam: que diziam } }
     et-omnem:
       verse: Apoc 5:13
       es: 'Y a toda criatura que está en el cielo, y sobre la tierra, y debajo de la tierra, y a las que están en el mar, y a cuanto hay en él, a todas las oí decir: Al que está sentado en el trono, y al Cordero, la bendición, y el honor, y la gloria, y el poder por los siglos de los siglos.'
@@ -64,7 +65,7 @@ gen-49-22-26:
     benedictiones-patris:
       verse: Gen 49:26
       es: Las bendiciones de tu padre han sido reforzadas con las bendiciones de sus padres, hasta que venga el Deseo de los collados eternos; recaigan sobre la cabeza de José, y sobre la coronilla del nazareo entre sus hermanos.
-      pt: { reword: { excedem as que: são reforçadas pelas que } }
+      pt: { reword: { excedem as que: são reforçadas pelas que, Nazareno: nazireu } }
 
 hebr-5-1-11:
   from: tf:missal/votivas/jesuseternosacerdote:3
@@ -273,7 +274,9 @@ ephes-4-1-7:
       es: Un solo Dios y Padre de todos, que está sobre todos, y por todas las cosas, y en todos nosotros.
     unicuique-autem:
       verse: Ephes 4:7
+      en: { reword: { giving of Christ.: 'giving of Christ,' } }
       es: Pero a cada uno de nosotros le ha sido dada la gracia según la medida del don de Cristo,
+      pt: { reword: { dom de Cristo.: 'dom de Cristo,' } }
     donec-occurramus:
       verse: Ephes 4:13
       es: hasta que lleguemos todos a la unidad de la fe y del conocimiento del Hijo de Dios, al varón perfecto, a la medida de la edad de la plenitud de Cristo;
@@ -293,9 +296,11 @@ ephes-4-1-7:
     tenebris-obscuratum:
       verse: Ephes 4:18
       es: teniendo el entendimiento oscurecido por las tinieblas, ajenos a la vida de Dios por la ignorancia que hay en ellos, a causa de la ceguera de su corazón;
+      pt: { reword: { Tendo o entendimento: tendo o entendimento } }
     qui-desperantes:
       verse: Ephes 4:19
       es: los cuales, perdida la esperanza, se entregaron a sí mismos a la impudicia, a la práctica de toda impureza, a la avaricia.
+      pt: { reword: { Que desesperando: que desesperando } }
     vos-autem:
       verse: Ephes 4:20
       es: Pero vosotros no habéis aprendido así a Cristo,
@@ -303,7 +308,7 @@ ephes-4-1-7:
       verse: Ephes 4:21
       en: { reword: { in Jesus: in Christ Jesus our Lord } }
       es: si es que lo habéis oído y en Él habéis sido instruidos, conforme está la verdad en Cristo Jesús, nuestro Señor.
-      pt: { reword: { em Jesus: 'em Cristo Jesus, nosso Senhor' } }
+      pt: { reword: { em Jesus: 'em Cristo Jesus, nosso Senhor', Se é que: se é que } }
 
 ier-42-1-12:
   from: tf:missal/votivas/duranteguerra:3
@@ -325,7 +330,10 @@ ier-42-1-12:
         before: all this remnant
       es: 'y dijeron al profeta Jeremías: Ruega por nosotros al Señor, tu Dios.'
       pt:
-        reword: { 'Seja aceita a nossa súplica na tua presença: e faze': Faze, 'teu Deus,': teu Deus. }
+        reword:
+          'Seja aceita a nossa súplica na tua presença: e faze': Faze
+          teu Deus,: teu Deus.
+          E disseram ao profeta: e disseram ao profeta
         before: por todo este
     et-factum:
       verse: Ier 42:7
@@ -643,6 +651,7 @@ ephes-5-22-33:
     ut-exhiberet:
       verse: Ephes 5:27
       es: para presentar Él ante sí mismo una Iglesia gloriosa, que no tenga mancha, ni arruga, ni cosa semejante, sino que sea santa e inmaculada.
+      pt: { reword: { Para a apresentar: para a apresentar } }
     ita-et:
       verse: Ephes 5:28
       es: Así también los maridos deben amar a sus esposas como a sus propios cuerpos. El que ama a su esposa se ama a sí mismo.

@@ -427,7 +427,7 @@ prov-31-10-31:
 
 eccli-39-6-14:
   from: do:missa/Commune/C4a:Lectio in 2 loco
-  checksum: vzzpxhup
+  checksum: dabljxln
   title: sapient
   citation: Eccli 39:6-14
   rows:

@@ -439,7 +439,7 @@ passio-domini-nostri:
     passio-domini:
       en: The Passion of our Lord Jesus Christ according to John.
       es: Pasión de nuestro Señor Jesucristo según san Juan.
-      pt: Paixão de Nosso Senhor Jesus Cristo segundo São João.
+      pt: Paixão de nosso Senhor Jesus Cristo segundo São João.
 
 oremus-dilectissimi-nobis:
   from: do:missa/Tempora/Quad6-5r:Prelude

@@ -18,6 +18,7 @@ coeperunt-omnes-turbae:
 
 gloria-laus-et-honor:
   from: do:missa/Tempora/Quad6-0r:Prelude
+  reword: { Cui: cui }
   checksum: oieihpxv
   rows:
     gloria-laus:
@@ -27,6 +28,7 @@ gloria-laus-et-honor:
 
 israel-es-tu-rex-davidis:
   from: do:missa/Tempora/Quad6-0r:Prelude
+  reword: { Nómine: nómine }
   checksum: fisjbqyf
   rows:
     israel-es:
@@ -36,6 +38,7 @@ israel-es-tu-rex-davidis:
 
 coetus-in-excelsis:
   from: do:missa/Tempora/Quad6-0r:Prelude
+  reword: { Et mortális: et mortális }
   checksum: enocdguj
   rows:
     coetus-in:
@@ -45,6 +48,7 @@ coetus-in-excelsis:
 
 plebs-hebraea-tibi:
   from: do:missa/Tempora/Quad6-0r:Prelude
+  reword: { Cum prece: cum prece }
   checksum: ezghkxkv
   rows:
     plebs-hebraea:
@@ -54,6 +58,7 @@ plebs-hebraea-tibi:
 
 hi-tibi-passuro:
   from: do:missa/Tempora/Quad6-0r:Prelude
+  reword: { Nos: nos }
   checksum: tpuqkgek
   rows:
     hi-tibi:

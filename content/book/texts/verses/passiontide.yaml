@@ -454,7 +454,12 @@ speravit-in-domino:
   checksum: lggevyfk
   rows:
     speravit-in:
-      en: { from: do:horas/Psalterium/Psalmorum/Psalm21, lines: 8, reword: { ' *': '', let him: let Him } }
+      en:
+        {
+          from: do:horas/Psalterium/Psalmorum/Psalm21,
+          lines: 8,
+          reword: { ' *': '', let him: let Him, seeing he: seeing He },
+        }
       es: 'Esperó en el Señor: que Él lo libre; que lo salve, ya que lo quiere.'
       pt: 'Esperou no Senhor: que Ele o livre; que o salve, já que lhe quer bem.'
 
