@@ -5,7 +5,7 @@ import { fromEachEntry, readShelf } from '../shelf';
 import type { ReadUpstream } from '../upstreams/line';
 import { cutLatin } from './cutLatin';
 import { asRead } from './reading';
-import { TextEntry, type RowEntry } from './schema';
+import { TextFields, type RowEntry, type TextEntry } from './schema';
 import { isPickedByNumber, translate } from './translate';
 import { checkOurWords } from './voice';
 
@@ -44,7 +44,7 @@ function fillIn(entry: TextEntry, read: ReadUpstream): TextRow[] {
 
 /** Reads every text of a folder. It stops on Latin that has changed upstream, or that the book holds twice. */
 export function openTexts(folder: string, read: ReadUpstream): TextOf {
-  const shelf = readShelf(folder, TextEntry);
+  const shelf = readShelf(folder, TextFields);
   const idsByLatin = new Map<string, string>();
 
   const rowsById = new Map(

@@ -16,7 +16,7 @@ const Imported = v.strictObject({ from, lines, starts, before, reword: v.optiona
 const Piece = v.union([Words, Imported]);
 const Translation = v.optional(v.union([v.array(Piece), Piece]));
 
-const RowEntry = v.strictObject({
+const RowFields = v.strictObject({
   /** Its first Latin words, where a correction has made them other than its id. */
   starts: v.optional(Words),
   /** Its last Latin words. Without them it runs to the next row, and the last row to the end of its upstream line. */
@@ -34,10 +34,10 @@ const RowEntry = v.strictObject({
   /** For a woman, where the Latin is the same. */
   feminine: v.optional(v.partial(v.strictObject({ en: Words, es: Words, pt: Words }))),
 });
-export type RowEntry = v.InferOutput<typeof RowEntry>;
+export type RowEntry = v.InferOutput<typeof RowFields>;
 
 /** One Latin text, with its one translation in each language. */
-export const TextEntry = v.strictObject({
+export const TextFields = v.strictObject({
   /** The address of the upstream passage that holds the Latin. */
   from: Words,
   /** The spoken line from which to look, where the same first words stand earlier too. */
@@ -58,6 +58,6 @@ export const TextEntry = v.strictObject({
   /** The text that concludes a prayer. */
   conclusion: v.optional(Id),
   /** A row's id is its first Latin words, by which it is found upstream. Bookmarks store it, so it must not change. */
-  rows: v.pipe(v.record(Id, RowEntry), v.minEntries(1)),
+  rows: v.pipe(v.record(Id, RowFields), v.minEntries(1)),
 });
-export type TextEntry = v.InferOutput<typeof TextEntry>;
+export type TextEntry = v.InferOutput<typeof TextFields>;
