@@ -629,9 +629,7 @@ ioann-13-1-15:
   title: sequentia-ioannem
   citation: Ioann 13:1-15
   rows:
-    ante-diem:
-      verse: Ioann 13:1
-      es: { reword: { Víspera del: La víspera del } }
+    ante-diem: { verse: Ioann 13:1 }
     et-cena: { verse: Ioann 13:2 }
     sciens-quia: { verse: Ioann 13:3 }
     surgit-a: { verse: Ioann 13:4 }
@@ -1334,7 +1332,7 @@ ioann-15-17-25:
     si-de: { verse: Ioann 15:19 }
     mementote-sermonis:
       verse: Ioann 15:20
-      es: { reword: { como han practicado: si han practicado } }
+      es: { reword: { como han guardado: si han guardado } }
     sed-haec: { verse: Ioann 15:21 }
     si-non: { verse: Ioann 15:22 }
     qui-me: { verse: Ioann 15:23 }

@@ -320,13 +320,13 @@ ioann-18-1-40:
       verse: Ioann 18:37
       mark: narrator
       en: { starts: Jesus answered, before: Thou sayest }
-      es: { starts: Respondió, before: Así es }
+      es: { starts: Respondió, before: Tú dices }
       pt: { starts: Respondeu, before: Tu o dizes }
     tu-dicis:
       verse: Ioann 18:37
       mark: christ
       en: { starts: Thou sayest }
-      es: { starts: Así es }
+      es: { starts: Tú dices }
       pt: { starts: Tu o dizes }
     dicit-ei-pilatus:
       verse: Ioann 18:38
@@ -358,13 +358,13 @@ ioann-18-1-40:
       mark: narrator
       en: { before: Not this }
       es: { before: No a ese }
-      pt: { before: Não queremos }
+      pt: { before: Não a este }
     non-hunc:
       verse: Ioann 18:40
       mark: others
       en: { starts: Not this, before: Now Barabbas }
       es: { starts: No a ese, before: Este Barrabás }
-      pt: { starts: Não queremos, before: 'Ora,' }
+      pt: { starts: Não a este, before: 'Ora,' }
     erat-autem-barabbas:
       verse: Ioann 18:40
       mark: narrator
@@ -377,13 +377,13 @@ ioann-18-1-40:
       verse: Ioann 19:3
       en: { before: Hail }
       es: { before: Salve }
-      pt: { before: Deus te }
+      pt: { before: Salve }
     ave-rex:
       verse: Ioann 19:3
       mark: others
       en: { starts: Hail, before: and they gave, reword: { Jews;: Jews. } }
       es: { starts: Salve, before: y dábanle }
-      pt: { starts: Deus te, before: e davam, reword: { 'judeus:': judeus. } }
+      pt: { starts: Salve, before: e davam, reword: { 'judeus:': judeus. } }
     et-dabant:
       verse: Ioann 19:3
       mark: narrator
@@ -573,13 +573,13 @@ ioann-18-1-40:
       verse: Ioann 19:22
       mark: narrator
       en: { before: What I }
-      es: { before: Lo escrito }
+      es: { before: Lo que }
       pt: { before: O que }
     quod-scripsi:
       verse: Ioann 19:22
       mark: others
       en: { starts: What I }
-      es: { starts: Lo escrito }
+      es: { starts: Lo que }
       pt: { starts: O que }
     milites-ergo: { verse: Ioann 19:23, mark: narrator }
     dixerunt-ergo-ad:
@@ -591,13 +591,13 @@ ioann-18-1-40:
       verse: Ioann 19:24
       mark: others
       en: { starts: Let us not, before: that the scripture, reword: { be;: be. } }
-      es: { starts: No la, before: Con lo que }
+      es: { starts: No la, before: Para que }
       pt: { starts: Não a, before: Para se }
     ut-scriptura:
       verse: Ioann 19:24
       mark: narrator
       en: { starts: that the scripture, reword: { that the scripture: That the scripture } }
-      es: { starts: Con lo que }
+      es: { starts: Para que }
       pt: { starts: Para se }
     stabant-autem-iuxta: { verse: Ioann 19:25 }
     cum-vidisset:
