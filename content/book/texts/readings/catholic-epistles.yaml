@@ -77,7 +77,7 @@
       verse: 1 Ioann 5:4
       en: { starts: whatsoever }
       es: 'Todo lo que ha nacido de Dios vence al mundo; y esta es la victoria que vence al mundo: nuestra fe.'
-      pt: { starts: todo o }
+      pt: { starts: tudo o }
     quis-est:
       verse: 1 Ioann 5:5
       es: ¿Quién es el que vence al mundo, sino el que cree que Jesús es el Hijo de Dios?
@@ -515,7 +515,7 @@ iac-1-12-18:
       verse: 1 Ioann 3:10
       en: { starts: Whosoever }
       es: Todo el que no es justo no es de Dios, ni tampoco el que no ama a su hermano;
-      pt: { starts: Todo o, reword: { filho de Deus e o que: 'filho de Deus, nem o que' } }
+      pt: { starts: Todo o, reword: { filho de Deus e o que: 'de Deus, nem o que' } }
     quoniam-haec:
       verse: 1 Ioann 3:11
       es: 'porque este es el anuncio que habéis oído desde el principio: que os améis unos a otros.'
@@ -568,7 +568,7 @@ iac-1-12-18:
       verse: 1 Petr 4:13
       en: { starts: if you }
       es: Alegraos de participar en los padecimientos de Cristo, para que también en la revelación de su gloria os alegréis exultantes.
-      pt: { starts: folgai }
+      pt: { starts: alegrai-vos }
     si-exprobramini:
       verse: 1 Petr 4:14
       es: Si os ultrajan por el nombre de Cristo, seréis bienaventurados; porque cuanto hay de honor, de gloria y de poder de Dios, y su mismo Espíritu, reposa sobre vosotros.
@@ -839,7 +839,7 @@ iac-1-22-24:
       verse: 1 Ioann 5:4
       en: { starts: whatsoever }
       es: 'Todo lo que ha nacido de Dios vence al mundo; y esta es la victoria que vence al mundo: nuestra fe.'
-      pt: { starts: todo o }
+      pt: { starts: tudo o }
 
 1-petr-4-7-8:
   from: do:horas/Tempora/Pasc6-0:Capitulum Laudes

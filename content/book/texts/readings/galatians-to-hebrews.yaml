@@ -226,7 +226,7 @@ col-3-12-17:
     non-in:
       verse: 1 Thess 4:5
       es: no con la pasión del deseo, como los gentiles, que no conocen a Dios;
-      pt: { reword: { efeito: afeto } }
+      pt: { reword: { efeito: paixão } }
     et-ne:
       verse: 1 Thess 4:6
       es: y que nadie atropelle ni engañe a su hermano en los negocios; porque el Señor es vengador de todas estas cosas, como ya os dijimos y atestiguamos.
@@ -1274,7 +1274,7 @@ col-3-14-15:
       verse: Col 3:14
       en: { starts: have charity }
       es: Tened caridad, que es el vínculo de la perfección,
-      pt: { starts: revesti-vos }
+      pt: { starts: tende }
     et-pax:
       verse: Col 3:15
       es: y exulte en vuestros corazones la paz de Cristo, en la que también fuisteis llamados en un solo cuerpo; y sed agradecidos.
@@ -1772,7 +1772,7 @@ tit-3-4-5:
       verse: Tit 3:5
       en: { before: by the laver }
       es: no por obras de justicia que hubiéramos hecho nosotros, sino según su misericordia nos salvó.
-      pt: { before: pelo batismo }
+      pt: { before: pelo banho }
 
 hebr-1-1-2:
   from: do:horas/Sancti/12-25:Capitulum Laudes
@@ -1837,7 +1837,7 @@ col-3-14-15-estote:
       verse: Col 3:14
       en: { starts: have charity }
       es: Tened caridad, que es el vínculo de la perfección,
-      pt: { starts: revesti-vos }
+      pt: { starts: tende }
     et-pax:
       verse: Col 3:15
       en: { reword: { ', wherein also you are called in one body:': ':' } }
