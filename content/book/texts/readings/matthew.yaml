@@ -992,7 +992,7 @@ matth-11-25-30:
     respondens-iesus:
       verse: Matth 11:25
       en: { starts: Jesus answered }
-      es: { starts: exclamó }
+      es: { starts: respondió }
       pt: { starts: respondendo }
     ita-pater: { verse: Matth 11:26 }
     omnia-mihi: { verse: Matth 11:27 }

@@ -188,19 +188,19 @@ marc-14-32-72:
       verse: Marc 14:65
       en: { before: Prophesy }
       es: { before: Profetiza }
-      pt: { before: Adivinha }
+      pt: { before: Profetiza }
     prophetiza:
       verse: Marc 14:65
       mark: others
       en: { starts: Prophesy, before: and the servants }
-      es: { starts: Profetiza, before: y los ministriles }
-      pt: { starts: Adivinha, before: e os oficiais }
+      es: { starts: Profetiza, before: y los criados }
+      pt: { starts: Profetiza, before: e os servidores }
     et-ministri:
       verse: Marc 14:65
       mark: narrator
       en: { starts: and the servants }
-      es: { starts: y los ministriles }
-      pt: { starts: e os oficiais }
+      es: { starts: y los criados }
+      pt: { starts: e os servidores }
     et-cum-esset: { verse: Marc 14:66 }
     et-cum-vidisset:
       verse: Marc 14:67
@@ -217,19 +217,19 @@ marc-14-32-72:
       verse: Marc 14:68
       mark: narrator
       en: { before: I neither }
-      es: { before: Ni le }
-      pt: { before: Nem o }
+      es: { before: Ni sé }
+      pt: { before: Nem sei }
     neque-scio:
       verse: Marc 14:68
       mark: others
       en: { starts: I neither, before: And he went }
-      es: { starts: Ni le, before: Y saliéndose }
-      pt: { starts: Nem o, before: E saiu }
+      es: { starts: Ni sé, before: Y salió }
+      pt: { starts: Nem sei, before: E saiu }
     et-exiit:
       verse: Marc 14:68
       mark: narrator
       en: { starts: And he went }
-      es: { starts: Y saliéndose }
+      es: { starts: Y salió }
       pt: { starts: E saiu }
     rursus-autem: { verse: Marc 14:69 }
     at-ille-iterum:

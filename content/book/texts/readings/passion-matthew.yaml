@@ -49,13 +49,13 @@ matth-26-36-75:
       mark: narrator
       en: { before: What? }
       es: { before: ¿Es posible }
-      pt: { before: Visto isso }
+      pt: { before: Assim }
     sic-non:
       verse: Matth 26:40
       mark: christ
       en: { starts: What? }
       es: { starts: ¿Es posible }
-      pt: { starts: Visto isso }
+      pt: { starts: Assim }
     vigilate-et: { verse: Matth 26:41 }
     iterum-secundo:
       verse: Matth 26:42
@@ -126,13 +126,13 @@ matth-26-36-75:
       mark: christ
       en: { starts: Friend, before: Then they }
       es: { starts: ¡Oh amigo, before: Llegáronse }
-      pt: { starts: Amigo, before: Ao mesmo }
+      pt: { starts: Amigo, before: Então se }
     tunc-accesserunt:
       verse: Matth 26:50
       mark: narrator
       en: { starts: Then they }
       es: { starts: Llegáronse }
-      pt: { starts: Ao mesmo }
+      pt: { starts: Então se }
     et-ecce: { verse: Matth 26:51 }
     tunc-ait-illi:
       verse: Matth 26:52
@@ -250,13 +250,13 @@ matth-26-36-75:
       verse: Matth 26:68
       en: { before: Prophesy }
       es: { before: Cristo }
-      pt: { before: Adivinha }
+      pt: { before: Profetiza }
     prophetiza-nobis:
       verse: Matth 26:68
       mark: others
       en: { starts: Prophesy }
       es: { starts: Cristo }
-      pt: { starts: Adivinha }
+      pt: { starts: Profetiza }
     petrus-vero:
       verse: Matth 26:69
       mark: narrator
@@ -472,13 +472,13 @@ matth-26-36-75:
       verse: Matth 27:22
       mark: others
       en: { starts: Let him }
-      es: { from: gospel:Matth 27:23, starts: Sea crucificado, before: Y el presidente }
+      es: { from: gospel:Matth 27:23, starts: Sea crucificado, before: Y el gobernador }
       pt: { from: bible:Matth 27:23, starts: Seja crucificado, before: O governador }
     ait-illis:
       verse: Matth 27:23
       mark: narrator
       en: { before: Why }
-      es: { starts: Y el presidente, before: Pero ¿, reword: { 'presidente:': 'presidente les dijo:' } }
+      es: { starts: Y el gobernador, before: Pero ¿, reword: { 'gobernador:': 'gobernador les dijo:' } }
       pt: { starts: O governador, before: Pois que }
     quid-enim:
       verse: Matth 27:23
@@ -496,7 +496,7 @@ matth-26-36-75:
       verse: Matth 27:23
       mark: others
       en: { starts: Let him }
-      es: { starts: Sea crucificado, before: Y el presidente }
+      es: { starts: Sea crucificado, before: Y el gobernador }
       pt: { starts: Seja crucificado, before: O governador }
     videns-autem:
       verse: Matth 27:24
@@ -610,13 +610,13 @@ matth-26-36-75:
     ceteri-vero:
       verse: Matth 27:49
       en: { before: Let be }
-      es: { before: Dejad }
+      es: { before: Deja }
       pt: { before: Deixa }
     sine-videamus:
       verse: Matth 27:49
       mark: others
       en: { starts: Let be }
-      es: { starts: Dejad }
+      es: { starts: Deja }
       pt: { starts: Deixa }
     iesus-autem-iterum: { verse: Matth 27:50, mark: narrator }
     et-ecce-velum: { verse: Matth 27:51, mark: narrator, cue: pause }

@@ -197,9 +197,7 @@ matth-24-3-8:
     et-respondens: { verse: Matth 24:4 }
     multi-enim: { verse: Matth 24:5 }
     audituri-enim: { verse: Matth 24:6 }
-    consurget-enim:
-      verse: Matth 24:7
-      es: { reword: { Es verdad que: Porque } }
+    consurget-enim: { verse: Matth 24:7 }
     haec-autem: { verse: Matth 24:8 }
 
 ioann-20-19-23:
