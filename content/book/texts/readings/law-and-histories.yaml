@@ -17,7 +17,7 @@ exod-24-12-18:
     senioribus-ait:
       verse: Exod 24:14
       es: 'dijo a los ancianos: Esperad aquí hasta que volvamos a vosotros. Tenéis con vosotros a Aarón y a Hur; si surge alguna cuestión, la llevaréis ante ellos.'
-      pt: { reword: { Esperai-nos: 'disse Moisés aos anciãos: Esperai-nos' } }
+      pt: { reword: { Esperai-nos: 'disse Moisés aos anciãos: Esperai-nos', venhamos: voltemos a vós } }
     cumque-ascendisset:
       verse: Exod 24:15
       es: Y cuando Moisés hubo subido, una nube cubrió el monte,
@@ -262,6 +262,7 @@ gen-37-6-22:
     at-ille:
       verse: Gen 37:16
       es: 'Él respondió: Busco a mis hermanos; indícame dónde apacientan los rebaños.'
+      pt: { reword: { peço-te que me digas: dize-me } }
     dixitque-ei:
       verse: Gen 37:17
       es: 'Y el hombre le dijo: Se han ido de este lugar; pero les oí decir: Vamos a Dotaín. Fue, pues, José tras sus hermanos, y los encontró en Dotaín.'
@@ -299,6 +300,7 @@ gen-27-6-40:
     nunc-ergo:
       verse: Gen 27:8
       es: 'Ahora, pues, hijo mío, sigue mis consejos:'
+      pt: { reword: { o conselho que te vou dizer: os meus conselhos } }
     et-pergens:
       verse: Gen 27:9
       es: ve al rebaño y tráeme dos de los mejores cabritos, para que haga con ellos a tu padre los manjares que come con gusto;
@@ -311,7 +313,7 @@ gen-27-6-40:
     si-attrectaverit:
       verse: Gen 27:12
       es: si mi padre me palpa y lo nota, temo que piense que he querido burlarme de él, y que atraiga sobre mí una maldición en vez de la bendición.
-      pt: { reword: { temo não cuide: temo que cuide, e não chame: e que chame } }
+      pt: { reword: { temo não cuide: temo que cuide, e não chame: e que chame, cuide: pense } }
     ad-quem:
       verse: Gen 27:13
       es: 'Su madre le dijo: Caiga sobre mí esa maldición, hijo mío; tú solo escucha mi voz, y ve a traer lo que he dicho.'
@@ -684,6 +686,7 @@ exod-32-7-14:
     cumque-venisset:
       verse: 4 Reg 4:27
       es: 'Y cuando llegó al varón de Dios, en el monte, se abrazó a sus pies; y se acercó Giezi para apartarla. Y dijo el hombre de Dios: Déjala, porque su alma está en amargura, y el Señor me lo ha ocultado y no me lo ha dado a conocer.'
+      pt: { reword: { se deitou a seus pés: abraçou-lhe os pés } }
     quae-dixit:
       verse: 4 Reg 4:28
       es: 'Ella le dijo: ¿Acaso pedí yo un hijo a mi señor? ¿Acaso no te dije: No me engañes?'
@@ -1232,6 +1235,7 @@ gen-1-1-31:
     dixit-autem:
       verse: Gen 1:14
       es: 'Y dijo Dios: Háganse lumbreras en el firmamento del cielo, y separen el día y la noche, y sirvan de señales, y para los tiempos, los días y los años;'
+      pt: { reword: { de sinalar os tempos: para os sinais } }
     ut-luceant:
       verse: Gen 1:15
       es: para que brillen en el firmamento del cielo e iluminen la tierra. Y así se hizo.
@@ -1297,6 +1301,7 @@ gen-1-1-31:
     complevitque-deus:
       verse: Gen 2:2
       es: Y completó Dios el día séptimo la obra que había hecho; y descansó el día séptimo de toda la obra que había realizado.
+      pt: { reword: { depois de ter acabado todas as suas obras: de toda a obra que fizera } }
 
 exod-14-24-31:
   from: do:missa/Tempora/Quad6-6r:Prelude

@@ -46,6 +46,7 @@ isai-7-10-15:
     propter-hoc:
       verse: Isai 7:14
       es: Por eso el Señor mismo os dará una señal. He aquí que la Virgen concebirá y dará a luz un hijo, y su nombre será Emmanuel.
+      pt: { reword: { o mesmo Senhor vos dará este: o próprio Senhor vos dará um } }
     butyrum-et:
       verse: Isai 7:15
       es: Comerá mantequilla y miel, para que sepa rechazar el mal y elegir el bien.
@@ -110,12 +111,14 @@ isai-35-1-7:
     germinans-germinabit:
       verse: Isai 35:2
       es: Brotará en abundancia, y exultará con júbilo y alabanzas; se le ha dado la gloria del Líbano, la hermosura del Carmelo y de Sarón; ellos verán la gloria del Señor y la hermosura de nuestro Dios.
+      pt: { reword: { os seus mesmos habitantes: eles mesmos } }
     confortate-manus:
       verse: Isai 35:3
       es: Fortaleced las manos caídas, y afirmad las rodillas débiles.
     dicite-pusillanimis:
       verse: Isai 35:4
       es: 'Decid a los de ánimo apocado: Cobrad fuerzas y no temáis; mirad, vuestro Dios traerá la venganza de la retribución; Dios mismo vendrá y os salvará.'
+      pt: { reword: { o mesmo Deus: o próprio Deus } }
     tunc-aperientur:
       verse: Isai 35:5
       es: Entonces se abrirán los ojos de los ciegos, y se destaparán los oídos de los sordos.
@@ -471,6 +474,7 @@ ezech-18-20-28:
     si-autem-averterit:
       verse: Ezech 18:24
       es: Pero si el justo se aparta de su justicia, y comete la iniquidad según todas las abominaciones que suele hacer el impío, ¿acaso vivirá? No se recordará ninguna de las obras justas que había hecho; por la prevaricación en que cayó y por el pecado que cometió, por ellos morirá.
+      pt: { reword: { nestas mesmas circunstâncias: neles } }
     et-dixistis:
       verse: Ezech 18:25
       es: 'Y habéis dicho: No es justo el camino del Señor. Oíd, pues, casa de Israel: ¿Acaso es mi camino el que no es justo, y no son más bien vuestros caminos los torcidos?'
@@ -484,7 +488,10 @@ ezech-18-20-28:
       verse: Ezech 18:28
       en: { reword: { not die.: 'not die, saith the Lord almighty.' } }
       es: Porque, si recapacita y se aparta de todas las iniquidades que cometió, ciertamente vivirá, y no morirá, dice el Señor todopoderoso.
-      pt: { reword: { morrerá.: 'morrerá, diz o Senhor onipotente.' } }
+      pt:
+        reword:
+          morrerá.: morrerá, diz o Senhor onipotente.
+          considerando o estado em que se acha: refletindo
 
 dan-9-15-19:
   from: do:missa/Tempora/Quad2-1:Lectio
@@ -641,6 +648,7 @@ dan-13-1-9:
     cum-ergo:
       verse: Dan 13:26
       es: Cuando los criados de la casa oyeron los gritos en el huerto, se precipitaron por la puerta trasera para ver qué ocurría.
+      pt: { reword: { travessa: dos fundos } }
     postquam-autem:
       verse: Dan 13:27
       es: Y después que hablaron los ancianos, los siervos se avergonzaron mucho, porque nunca se había dicho cosa semejante de Susana. Y llegó el día siguiente.
@@ -677,6 +685,7 @@ dan-13-1-9:
     hanc-autem:
       verse: Dan 13:40
       es: pero a esta la detuvimos, y le preguntamos quién era el joven, y no quiso decírnoslo. De esto somos testigos.
+      pt: { reword: { deste sucesso: deste fato } }
     credidit-eis:
       verse: Dan 13:41
       es: La multitud les creyó, por ser ancianos y jueces del pueblo, y la condenaron a muerte.
@@ -825,6 +834,7 @@ isai-49-8-15:
     ecce-isti:
       verse: Isai 49:12
       es: Mirad, estos vendrán de lejos; y mirad, aquellos, del norte y del mar, y estos otros, de la tierra del sur.
+      pt: { reword: { Meio-Dia: Sul } }
     laudate-caeli:
       verse: Isai 49:13
       es: Alabad, cielos, y exulta, tierra; cantad, montes, alabanzas con júbilo; porque el Señor ha consolado a su pueblo, y se apiadará de sus pobres.
@@ -854,7 +864,7 @@ ion-3-1-10:
     et-surrexit:
       verse: Ion 3:3
       es: Y se levantó Jonás, y fue a Nínive, según la palabra del Señor. Y Nínive era una ciudad grande, de tres días de camino.
-      pt: { reword: { que eram necessários para se andar três: de três } }
+      pt: { reword: { que eram necessários para se andar três: de três, levantou logo: levantou } }
     et-coepit:
       verse: Ion 3:4
       es: 'Y comenzó Jonás a adentrarse en la ciudad, caminando una jornada; y clamó y dijo: Cuarenta días más, y Nínive será destruida.'
@@ -976,6 +986,7 @@ dan-3-25:
     sicut-in:
       verse: Dan 3:40
       es: Como un holocausto de carneros y de toros, y como millares de corderos cebados, así sea hoy nuestro sacrificio en tu presencia, para que te agrade; porque no hay confusión para los que confían en Ti.
+      pt: { reword: { se consume: se faça } }
     et-nunc:
       verse: Dan 3:41
       es: Y ahora te seguimos de todo corazón, y te tememos, y buscamos tu rostro.
@@ -1035,7 +1046,11 @@ ier-18-18-23:
       verse: Ier 18:18
       en: { reword: { And they said: The wicked Jews said one to another, Jeremias: the just } }
       es: 'Los judíos impíos se dijeron unos a otros: Venid, y tramemos planes contra el justo; porque no faltará la ley al sacerdote, ni el consejo al sabio, ni la palabra al profeta; venid, e hirámoslo con la lengua, y no hagamos caso de ninguna de sus palabras.'
-      pt: { reword: { E disseram: Disseram entre si os judeus ímpios, Jeremias: o justo } }
+      pt:
+        reword:
+          E disseram: Disseram entre si os judeus ímpios
+          Jeremias: o justo
+          perecerá a lei por falta de: faltará a lei ao
     attende-domine:
       verse: Ier 18:19
       es: Atiéndeme, Señor, y oye la voz de mis adversarios.
@@ -1273,23 +1288,25 @@ osee-14-2-10:
     assur-non:
       verse: Osee 14:4
       es: 'Asiria no nos salvará, no montaremos a caballo, ni diremos más: Dioses nuestros son las obras de nuestras manos; porque Tú te apiadarás del huérfano que se acoge a Ti.'
-      pt: { reword: { pupilo: órfão } }
+      pt: { reword: { pupilo: órfão, jamais: mais } }
     sanabo-contritiones:
       verse: Osee 14:5
       es: Sanaré sus heridas, los amaré de buen grado, porque mi furor se ha apartado de ellos.
     ero-quasi:
       verse: Osee 14:6
       es: Seré como el rocío; Israel florecerá como el lirio, y brotará su raíz como la del Líbano.
+      pt: { reword: { 'romperá em lançamentos, como as plantas': irromperá como a } }
     ibunt-rami:
       verse: Osee 14:7
       es: Se extenderán sus ramas, y su gloria será como la del olivo, y su aroma, como el del Líbano.
     convertentur-sedentes:
       verse: Osee 14:8
       es: Volverán los que se sientan a su sombra; vivirán del trigo, y brotarán como la vid; su memoria será como el vino del Líbano.
+      pt: { reword: { nomeada recenderá: memória será } }
     ephraim-quid:
       verse: Osee 14:9
       es: Efraín, ¿qué tengo yo ya que ver con los ídolos? Yo lo escucharé, y yo lo haré crecer derecho como un abeto verde; de mí procede tu fruto.
-      pt: { reword: { uma viçosa faia: um viçoso abeto } }
+      pt: { reword: { uma viçosa faia: um viçoso abeto, 'Depois disto dirá Efraim: Que': 'Efraim, que' } }
     quis-sapiens:
       verse: Osee 14:10
       es: ¿Quién es sabio para entender estas cosas, inteligente para conocerlas? Porque los caminos del Señor son rectos, y los justos andarán por ellos; pero los prevaricadores caerán en ellos.
@@ -1402,7 +1419,8 @@ malach-3-1-4:
       verse: Malach 3:4
       en: { reword: { years.: 'years, saith the Lord almighty.' } }
       es: Y agradará al Señor el sacrificio de Judá y de Jerusalén, como en los días de antaño y como en los años antiguos, dice el Señor todopoderoso.
-      pt: { reword: { anos.: 'anos, diz o Senhor onipotente.' } }
+      pt:
+        reword: { anos.: 'anos, diz o Senhor onipotente.', os dos primeiros anos: como nos anos antigos }
 
 dan-9-21-26:
   from: do:missa/Sancti/03-24:Lectio
@@ -1422,9 +1440,11 @@ dan-9-21-26:
     ab-exordio:
       verse: Dan 9:23
       es: Desde el comienzo de tus súplicas salió la palabra; y yo he venido para dártela a conocer, porque eres varón de deseos; atiende, pues, a la palabra, y entiende la visión.
+      pt: { reword: { foi dada esta ordem: saiu a palavra } }
     septuaginta-hebdomades:
       verse: Dan 9:24
       es: Setenta semanas se han abreviado sobre tu pueblo y sobre tu ciudad santa, para que se acabe la prevaricación, y tenga fin el pecado, y sea borrada la iniquidad, y sea traída la justicia eterna, y se cumplan la visión y la profecía, y sea ungido el Santo de los santos.
+      pt: { reword: { se consuma: seja consumada, se unja: seja ungido } }
     scito-ergo:
       verse: Dan 9:25
       es: 'Sabe, pues, y advierte: Desde que salga la orden de reedificar Jerusalén hasta Cristo, el príncipe, habrá siete semanas y sesenta y dos semanas; y de nuevo se edificarán la plaza y los muros en tiempos de angustia.'

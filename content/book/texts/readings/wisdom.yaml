@@ -10,6 +10,7 @@ eccli-36-1-10:
     et-immitte:
       verse: Eccli 36:2
       es: e infunde tu temor en las naciones que no te han buscado, para que conozcan que no hay más Dios que Tú, y pregonen tus grandezas.
+      pt: { reword: { as grandezas das tuas maravilhas: as tuas grandezas } }
     alleva-manum:
       verse: Eccli 36:3
       es: Alza tu mano sobre las naciones extranjeras, para que vean tu poder.
@@ -66,6 +67,7 @@ eccli-36-1-10-saeculorum:
     et-immitte:
       verse: Eccli 36:2
       es: e infunde tu temor en las naciones que no te han buscado, para que conozcan que no hay más Dios que Tú, y pregonen tus grandezas.
+      pt: { reword: { as grandezas das tuas maravilhas: as tuas grandezas } }
     alleva-manum:
       verse: Eccli 36:3
       es: Alza tu mano sobre las naciones extranjeras, para que vean tu poder.
@@ -201,7 +203,11 @@ eccli-51-13-17:
       verse: Eccli 51:13
       en: { reword: { Thou hast: 'O Lord my God, thou hast' } }
       es: Señor, Dios mío, ensalzaste mi morada sobre la tierra, y yo te supliqué ante la muerte que se precipitaba.
-      pt: { reword: { Tu me: 'Senhor meu Deus, tu me', arrebatado: arrebatada } }
+      pt:
+        reword:
+          Tu me: Senhor meu Deus, tu me
+          arrebatado: arrebatada
+          que me livrasses de ser arrebatada na: por causa da
     invocavi-dominum:
       verse: Eccli 51:14
       es: Invoqué al Señor, Padre de mi Señor, para que no me dejara sin auxilio en el día de mi tribulación y en el tiempo de los soberbios.
@@ -547,7 +553,7 @@ sap-7-7-14:
       verse: Sap 7:7
       en: { starts: I wished }
       es: Deseé, y me fue dada la inteligencia; e invoqué, y vino a mí el espíritu de sabiduría;
-      pt: { starts: desejei }
+      pt: { starts: desejei, reword: { invoquei o Senhor: invoquei } }
     et-praeposui:
       verse: Sap 7:8
       es: y la preferí a los reinos y a los tronos, y tuve en nada las riquezas en comparación con ella;
@@ -612,7 +618,9 @@ sap-4-7-14:
       verse: Sap 4:7
       en: { starts: the just }
       es: El justo, aunque lo sorprenda antes de tiempo la muerte, estará en el descanso.
-      pt: { starts: o justo }
+      pt:
+        starts: o justo
+        reword: { ainda que for colhido de uma apressada morte: se for colhido por uma morte prematura }
     senectus-enim:
       verse: Sap 4:8
       es: 'Porque la vejez venerable no es la de larga duración, ni se cuenta por el número de los años: las canas del hombre son su sensatez,'
@@ -747,11 +755,13 @@ cant-3-2-5:
     paululum-cum:
       verse: Cant 3:4
       es: Apenas los había dejado atrás, hallé a aquel a quien ama mi alma; lo retuve, y no lo soltaré hasta hacerlo entrar en la casa de mi madre y en la alcoba de la que me dio a luz.
-      pt: { reword: { o não introduzir: o introduzir } }
+      pt: { reword: { o não introduzir: o introduzir, aferrei dele: segurei-o } }
     adiuro-vos:
       verse: Cant 3:5
       es: Os conjuro, hijas de Jerusalén, por las gacelas y los ciervos de los campos, que no despertéis ni desveléis a la amada, hasta que ella quiera.
-      pt: { starts: Eu vos, reword: { veados: cervos } }
+      pt:
+        starts: Eu vos
+        reword: { veados: cervos, perturbeis à minha amada o seu descanso: acordeis a amada }
     pone-me:
       verse: Cant 8:6
       es: Ponme como un sello sobre tu corazón, como un sello sobre tu brazo, porque fuerte como la muerte es el amor, duros como el infierno son los celos; sus antorchas son antorchas de fuego y de llamas.
