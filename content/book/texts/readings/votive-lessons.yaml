@@ -29,13 +29,14 @@ apoc-5-11-14:
     dicentium-voce:
       verse: Apoc 5:12
       es: 'que decían con gran voz: Digno es el Cordero, que fue inmolado, de recibir el poder, y la divinidad, y la sabiduría, y la fortaleza, y el honor, y la gloria, y la bendición.'
-      pt: { reword: { Que diziam: que diziam } }
+      pt: { reword: { Que diziam: que diziam, a virtude: o poder } }
     et-omnem:
       verse: Apoc 5:13
       es: 'Y a toda criatura que está en el cielo, y sobre la tierra, y debajo de la tierra, y a las que están en el mar, y a cuanto hay en él, a todas las oí decir: Al que está sentado en el trono, y al Cordero, la bendición, y el honor, y la gloria, y el poder por los siglos de los siglos.'
     et-quatuor:
       verse: Apoc 5:14
       es: 'Y los cuatro vivientes decían: Amén. Y los veinticuatro ancianos cayeron sobre sus rostros, y adoraron al que vive por los siglos de los siglos.'
+      pt: { reword: { respondiam: diziam } }
 
 gen-49-22-26:
   from: do:missa/Tempora/Pasc2-3:Lectio
@@ -46,7 +47,11 @@ gen-49-22-26:
     filius-accrescens:
       verse: Gen 49:22
       es: Hijo que crece es José, hijo que crece, y de hermoso aspecto; las doncellas corrieron sobre el muro.
-      pt: { reword: { discorreram: correram } }
+      pt:
+        reword:
+          discorreram: correram
+          vai sempre crescendo, e vai sempre aumentando-se: é filho que cresce, filho que cresce
+          formoso, e agradável: formoso
     sed-exasperaverunt:
       verse: Gen 49:23
       es: Pero lo exasperaron, y riñeron con él, y lo envidiaron los que tenían dardos.
@@ -57,15 +62,28 @@ gen-49-22-26:
     sedit-in:
       verse: Gen 49:24
       es: Su arco se apoyó en el Fuerte, y las ataduras de sus brazos y de sus manos fueron desatadas por las manos del Poderoso de Jacob; de allí salió como pastor, piedra de Israel.
-      pt: { reword: { a força de: a pedra de, teve-se no forte: apoiou-se no forte } }
+      pt:
+        reword:
+          a força de: a pedra de
+          teve-se no forte: apoiou-se no forte
+          prisões: cadeias
+          pela mão do Todo-Poderoso: pelas mãos do Poderoso
+          ele para ser o pastor, e: o pastor,
     deus-patris:
       verse: Gen 49:25
       es: El Dios de tu padre será tu auxilio, y el Todopoderoso te bendecirá con bendiciones de lo alto del cielo, con bendiciones del abismo que yace abajo, con bendiciones de los pechos y del seno materno.
-      pt: { reword: { e do seio: e do ventre } }
+      pt: { reword: { e do seio: e do ventre, das águas de cá de baixo: que jaz embaixo } }
     benedictiones-patris:
       verse: Gen 49:26
       es: Las bendiciones de tu padre han sido reforzadas con las bendiciones de sus padres, hasta que venga el Deseo de los collados eternos; recaigan sobre la cabeza de José, y sobre la coronilla del nazareo entre sus hermanos.
-      pt: { reword: { excedem as que: são reforçadas pelas que, Nazareno: nazireu } }
+      pt:
+        reword:
+          excedem as que: são reforçadas pelas que
+          Nazareno: nazireu
+          bênçãos, que teu pai te dá,: bênçãos de teu pai
+          'que ele recebeu de seus maiores: e elas durarão': dos pais dele,
+          seja cumprido o desejo: venha o Desejo
+          daquele, que é como um: do
 
 hebr-5-1-11:
   from: tf:missal/votivas/jesuseternosacerdote:3
@@ -97,12 +115,14 @@ hebr-5-1-11:
     qui-in:
       verse: Hebr 5:7
       es: Él, en los días de su carne, ofreciendo con fuerte clamor y lágrimas ruegos y súplicas al que podía salvarlo de la muerte, fue escuchado por su reverencia.
+      pt: { reword: { mortalidade: carne } }
     et-quidem:
       verse: Hebr 5:8
       es: Y en verdad, aun siendo Hijo de Dios, aprendió la obediencia por lo que padeció;
     et-consummatus:
       verse: Hebr 5:9
       es: y, llegado a la consumación, vino a ser causa de salvación eterna para todos los que le obedecen,
+      pt: { reword: { o Autor: a causa } }
     appellatus-a:
       verse: Hebr 5:10
       es: proclamado por Dios pontífice según el orden de Melquisedec.
@@ -202,6 +222,7 @@ hebr-4-16-5-7:
     qui-in:
       verse: Hebr 5:7
       es: Él, en los días de su carne, ofreciendo con fuerte clamor y lágrimas ruegos y súplicas al que podía salvarlo de la muerte, fue escuchado por su reverencia.
+      pt: { reword: { mortalidade: carne } }
 
 1-reg-3-1-10:
   from: mm:AdVocationes:Lectio
@@ -260,6 +281,7 @@ ephes-4-1-7:
     cum-omni:
       verse: Ephes 4:2
       es: con toda humildad y mansedumbre, con paciencia, soportándoos unos a otros en la caridad,
+      pt: { reword: { sofrendo-vos: suportando-vos } }
     solliciti-servare:
       verse: Ephes 4:3
       es: solícitos por conservar la unidad del espíritu en el vínculo de la paz.
@@ -290,9 +312,14 @@ ephes-4-1-7:
     ex-quo:
       verse: Ephes 4:16
       es: por quien todo el cuerpo, trabado y unido por todas las junturas que lo sustentan, según la actividad proporcionada a cada miembro, realiza el crecimiento del cuerpo para su propia edificación en la caridad.
+      pt:
+        reword:
+          por onde se lhe subministra o alimento: que o servem
+          aumento dum corpo perfeito: o seu aumento
     hoc-igitur:
       verse: Ephes 4:17
       es: 'Esto, pues, digo y atestiguo en el Señor: que ya no caminéis como caminan también los gentiles, en la vanidad de su pensamiento,'
+      pt: { reword: { requeiro: testifico, sentido: pensamento } }
     tenebris-obscuratum:
       verse: Ephes 4:18
       es: teniendo el entendimiento oscurecido por las tinieblas, ajenos a la vida de Dios por la ignorancia que hay en ellos, a causa de la ceguera de su corazón;
@@ -349,12 +376,14 @@ ier-42-1-12:
     et-dixit:
       verse: Ier 42:9
       es: 'Y les dijo: Esto dice el Señor, Dios de Israel, a quien me enviasteis para que presentara humildemente vuestras súplicas ante Él:'
+      pt: { reword: { expusesse os vossos humildes: depusesse os vossos } }
     si-quiescentes:
       verse: Ier 42:10
       es: Si permanecéis tranquilos en esta tierra, os edificaré, y no os destruiré; os plantaré, y no os arrancaré; porque ya estoy aplacado en cuanto al mal que os hice.
     nolite-timere:
       verse: Ier 42:11
       es: No temáis ante el rey de Babilonia, de quien, despavoridos, tenéis miedo; no lo temáis, dice el Señor, porque yo estoy con vosotros para salvaros y libraros de su mano.
+      pt: { reword: { espantados: apavorados } }
     et-dabo:
       ends: vestra
       verse: Ier 42:12
@@ -375,6 +404,7 @@ ier-42-1-12:
     et-det:
       verse: 2 Mach 1:3
       es: y os dé a todos corazón para adorarlo y hacer su voluntad con corazón grande y ánimo dispuesto.
+      pt: { reword: { um mesmo coração: um coração, fervoroso: bem disposto } }
     adaperiat-cor:
       verse: 2 Mach 1:4
       es: Que abra vuestro corazón a su ley y a sus preceptos, y conceda la paz.
@@ -399,14 +429,16 @@ ier-42-1-12:
     cumque-extendisset:
       verse: 2 Reg 24:16
       es: 'Y cuando el ángel del Señor extendió su mano sobre Jerusalén para destruirla, el Señor se compadeció de aquella aflicción, y dijo al ángel que hería al pueblo: Basta; detén ahora tu mano. Y el ángel del Señor estaba junto a la era de Areuna el jebuseo.'
+      pt: { reword: { exterminador do: que feria o } }
     dixitque-david:
       verse: 2 Reg 24:17
       es: 'Y dijo David al Señor, cuando vio al ángel que hería al pueblo: Yo soy el que he pecado, yo he obrado inicuamente; estos, que son las ovejas, ¿qué han hecho? Vuélvase, te ruego, tu mano contra mí y contra la casa de mi padre.'
+      pt: { reword: { não são senão umas: são as } }
     venit-autem:
       verse: 2 Reg 24:18
       en: { reword: { And Gad came: And Gad the prophet came } }
       es: 'Y vino el profeta Gad a David aquel día, y le dijo: Sube, y levanta un altar al Señor en la era de Areuna el jebuseo.'
-      pt: { reword: { veio Gad: veio o profeta Gad } }
+      pt: { reword: { veio Gad: veio o profeta Gad, 'Vai,': 'Sobe,' } }
     et-ascendit:
       verse: 2 Reg 24:19
       es: Y subió David conforme a la palabra de Gad, que el Señor le había mandado.
@@ -414,7 +446,7 @@ ier-42-1-12:
       verse: 2 Reg 24:25
       en: { reword: { David built there: he built } }
       es: Y edificó un altar al Señor, y ofreció holocaustos y sacrificios pacíficos; y el Señor se mostró propicio a la tierra, y la plaga fue apartada de Israel.
-      pt: { reword: { edificou ali: edificou } }
+      pt: { reword: { edificou ali: edificou, que assolava a: em, hóstias: vítimas } }
 
 rom-7-22-25:
   from: tf:missal/votivas/remissaopecados:3
@@ -431,6 +463,7 @@ rom-7-22-25:
     video-autem:
       verse: Rom 7:23
       es: pero veo en mis miembros otra ley, que lucha contra la ley de mi mente, y me hace cautivo de la ley del pecado, que está en mis miembros.
+      pt: { reword: { sinto: vejo, repugna: se opõe } }
     infelix-ego:
       verse: Rom 7:24
       es: ¡Qué hombre tan infeliz soy! ¿Quién me librará del cuerpo de esta muerte?
@@ -455,6 +488,7 @@ gen-28-10-22:
     cumque-venisset:
       verse: Gen 28:11
       es: Y habiendo llegado a cierto lugar, y queriendo descansar en él después de la puesta del sol, tomó una de las piedras que había en el suelo y, poniéndola debajo de su cabeza, durmió en aquel mismo lugar.
+      pt: { reword: { passar a noite: descansar } }
     viditque-in:
       verse: Gen 28:12
       en: { before: a ladder }
@@ -468,6 +502,12 @@ gen-28-10-22:
     eritque-semen:
       verse: Gen 28:14
       es: Y será tu descendencia como el polvo de la tierra; te extenderás al occidente y al oriente, al norte y al sur; y en ti y en tu descendencia serán bendecidas todas las tribus de la tierra.
+      pt:
+        reword:
+          será numerosa,: será
+          Meio-Dia: Sul
+          Setentrião: Norte
+          naquele, que sairá de ti: na tua descendência
     et-ero:
       verse: Gen 28:15
       es: Y seré tu guardián adondequiera que vayas, y te haré volver a esta tierra; y no te dejaré hasta haber cumplido todo lo que he dicho.
@@ -476,18 +516,26 @@ gen-28-10-22:
     surgens-ergo:
       verse: Gen 28:18
       es: Levantándose, pues, Jacob de mañana, tomó la piedra que había puesto debajo de su cabeza, y la erigió como monumento, derramando aceite encima.
-      pt: { reword: { pois levantado: pois Jacó levantado } }
+      pt: { reword: { pois levantado: pois Jacó levantado, padrão: monumento } }
     vovit-etiam:
       verse: Gen 28:20
       es: 'Hizo también un voto, diciendo: Si Dios está conmigo, y me guarda en el camino por el que ando, y me da pan para comer y ropa para vestirme,'
-      pt: { reword: { ele Jacó este: ele este } }
+      pt:
+        reword:
+          ele Jacó este: ele este
+          Ao mesmo tempo fez ele este voto a Deus: Fez também um voto
+          pano para me cobrir: roupa para me vestir
     reversusque-fuero:
       verse: Gen 28:21
       es: y vuelvo felizmente a la casa de mi padre, el Señor será mi Dios,
     et-lapis:
       verse: Gen 28:22
       es: y esta piedra, que he erigido como monumento, se llamará casa de Dios; y de todo lo que me des te ofreceré los diezmos.
-      pt: { reword: { 'esta Pedra, que erigi em Título': 'esta pedra, que erigi em padrão' } }
+      pt:
+        reword:
+          esta Pedra, que erigi em Título: esta pedra, que erigi em padrão
+          padrão: monumento
+          vós me derdes, vos: me deres, te
 
 iac-5-13-16:
   from: tf:missal/votivas/enfermos:3
@@ -499,6 +547,7 @@ iac-5-13-16:
     tristatur-aliquis:
       verse: Iac 5:13
       es: ¿Está triste alguno de vosotros? Que ore. ¿Está de buen ánimo? Que cante salmos.
+      pt: { reword: { louvores a Deus: salmos } }
     infirmatur-quis:
       verse: Iac 5:14
       es: ¿Está enfermo alguno entre vosotros? Que haga venir a los presbíteros de la Iglesia, y oren sobre él, ungiéndolo con óleo en el nombre del Señor;
@@ -526,6 +575,7 @@ rom-14-7-12:
     sive-enim:
       verse: Rom 14:8
       es: Pues si vivimos, para el Señor vivimos; y si morimos, para el Señor morimos. Así que, ya vivamos, ya muramos, del Señor somos.
+      pt: { reword: { sempre somos: somos } }
     in-hoc:
       verse: Rom 14:9
       es: 'Porque para esto murió Cristo y resucitó: para ser Señor de muertos y de vivos.'
@@ -548,6 +598,7 @@ ier-14-7-9:
     si-iniquitates:
       verse: Ier 14:7
       es: 'Si nuestras iniquidades dan testimonio contra nosotros, Señor, obra por amor de tu nombre, porque muchas son nuestras rebeldías: contra Ti hemos pecado.'
+      pt: { reword: { usa conosco de clemência: age } }
     exspectatio-israel:
       verse: Ier 14:8
       en: { before: why wilt }
@@ -586,6 +637,7 @@ iac-5-16-20:
     scire-debet:
       verse: Iac 5:20
       es: debe saber que quien haga que un pecador se convierta del error de su camino salvará de la muerte el alma de este, y cubrirá multitud de pecados.
+      pt: { reword: { descaminho: caminho } }
 
 1-thess-4-13-18:
   from: tf:ritual/requiem:2
@@ -598,7 +650,10 @@ iac-5-16-20:
       verse: 1 Thess 4:13
       en: { from: bible:1 Thess 4:12, starts: we will not, reword: { 'ignorant, brethren,': ignorant } }
       es: No queremos que estéis en la ignorancia acerca de los que duermen, para que no os entristezcáis como los demás, que no tienen esperanza.
-      pt: { from: bible:1 Thess 4:12, starts: não queremos, reword: { 'queremos, irmãos,': queremos } }
+      pt:
+        from: bible:1 Thess 4:12
+        starts: não queremos
+        reword: { 'queremos, irmãos,': queremos, ignoreis coisa alguma: fiqueis na ignorância }
     si-enim:
       verse: 1 Thess 4:14
       en: { from: bible:1 Thess 4:13 }
@@ -613,7 +668,9 @@ iac-5-16-20:
       verse: 1 Thess 4:16
       en: { from: bible:1 Thess 4:15 }
       es: Porque el Señor mismo, a una orden, y a la voz del arcángel, y al son de la trompeta de Dios, descenderá del cielo; y los muertos que están en Cristo resucitarán primero.
-      pt: { from: bible:1 Thess 4:15 }
+      pt:
+        from: bible:1 Thess 4:15
+        reword: { o mesmo Senhor com mandato: 'o próprio Senhor, a uma ordem,' }
     deinde-nos:
       verse: 1 Thess 4:17
       en: { from: bible:1 Thess 4:16 }
@@ -648,16 +705,18 @@ ephes-5-22-33:
     ut-illam:
       verse: Ephes 5:26
       es: para santificarla, purificándola con el baño del agua en la palabra de vida,
+      pt: { reword: { batismo: banho } }
     ut-exhiberet:
       verse: Ephes 5:27
       es: para presentar Él ante sí mismo una Iglesia gloriosa, que no tenga mancha, ni arruga, ni cosa semejante, sino que sea santa e inmaculada.
-      pt: { reword: { Para a apresentar: para a apresentar } }
+      pt: { reword: { Para a apresentar: para a apresentar, mas santa: mas para que seja santa } }
     ita-et:
       verse: Ephes 5:28
       es: Así también los maridos deben amar a sus esposas como a sus propios cuerpos. El que ama a su esposa se ama a sí mismo.
     nemo-enim:
       verse: Ephes 5:29
       es: Porque nadie aborreció jamás su propia carne, sino que la alimenta y la cuida, como también Cristo a la Iglesia;
+      pt: { reword: { aborreceu: odiou, fomenta: dela cuida } }
     quia-membra:
       verse: Ephes 5:30
       es: pues somos miembros de su cuerpo, de su carne y de sus huesos.
@@ -717,6 +776,7 @@ isai-58-6-10:
     quid-est:
       verse: 2 Cor 12:13
       es: Pues ¿qué habéis tenido de menos que las demás iglesias, sino que yo mismo no os fui gravoso? Perdonadme este agravio.
+      pt: { reword: { em nada vos quis eu mesmo ser: eu mesmo não vos fui } }
     ecce-tertio:
       verse: 2 Cor 12:14
       es: He aquí que por tercera vez estoy dispuesto a ir a vosotros; y no os seré gravoso. Porque no busco lo vuestro, sino a vosotros; pues no deben los hijos atesorar para los padres, sino los padres para los hijos.
@@ -740,13 +800,14 @@ iac-5-7-18:
       verse: Iac 5:7
       en: { reword: { 'patient therefore,': 'patient,' } }
       es: 'Tened paciencia, hermanos, hasta la venida del Señor. Mirad: el labrador espera el precioso fruto de la tierra, aguardando con paciencia hasta recibir la lluvia temprana y la tardía.'
-      pt: { reword: { Tende pois: Tende } }
+      pt: { reword: { Tende pois: Tende, Vós bem vedes como: Eis que } }
     patientes-igitur:
       verse: Iac 5:8
       es: Tened, pues, paciencia también vosotros, y fortaleced vuestros corazones, porque la venida del Señor está cerca.
     ecce-beatificamus:
       verse: Iac 5:11
       es: 'Mirad: llamamos bienaventurados a los que perseveraron. Habéis oído de la paciencia de Job, y habéis visto el fin que le dio el Señor, porque el Señor es misericordioso y compasivo.'
+      pt: { reword: { sofreram: suportaram } }
     confitemini-ergo:
       verse: Iac 5:16
       es: Confesaos, pues, unos a otros vuestros pecados, y orad los unos por los otros, para que seáis salvos; porque mucho puede la oración asidua del justo.
@@ -792,6 +853,7 @@ ephes-3-8-19:
     ut-det:
       verse: Ephes 3:16
       es: para que os conceda, según las riquezas de su gloria, ser fortalecidos con poder por su Espíritu en el hombre interior,
+      pt: { reword: { corroborados: fortalecidos } }
     christum-habitare:
       verse: Ephes 3:17
       es: y que Cristo habite por la fe en vuestros corazones, estando arraigados y cimentados en la caridad,
@@ -811,9 +873,11 @@ isai-55-1-3:
     omnes-sitientes:
       verse: Isai 55:1
       es: Todos los sedientos, venid a las aguas; y los que no tenéis dinero, apresuraos, comprad y comed; venid, comprad sin dinero y sin pago alguno vino y leche.
+      pt: { reword: { comutação: troca } }
     quare-appenditis:
       verse: Isai 55:2
       es: ¿Por qué gastáis el dinero en lo que no es pan, y vuestro trabajo en lo que no sacia? Escuchadme con atención, y comed lo bueno, y vuestra alma se deleitará con manjares sustanciosos.
+      pt: { reword: { o suco nutritivo dele: a abundância } }
     inclinate-aurem:
       verse: Isai 55:3
       en: { before: and I will make, reword: { 'live,': live. } }
@@ -845,7 +909,7 @@ apoc-12-1-16:
       verse: Apoc 12:14
       en: { before: where she, reword: { 'place,': place. } }
       es: y le fueron dadas a la mujer dos alas de un águila grande, para que volara al desierto, a su lugar.
-      pt: { before: onde é, reword: { 'retiro,': retiro. } }
+      pt: { before: onde é, reword: { 'retiro,': retiro., lugar do seu retiro: seu lugar } }
     et-misit:
       verse: Apoc 12:15
       es: Y la serpiente arrojó de su boca, detrás de la mujer, agua como un río, para hacer que fuera arrastrada por el río.
@@ -853,3 +917,4 @@ apoc-12-1-16:
     et-adiuvit:
       verse: Apoc 12:16
       es: Y la tierra ayudó a la mujer, y abrió la tierra su boca, y se tragó el río que el dragón había arrojado de su boca.
+      pt: { reword: { Porém: E } }
