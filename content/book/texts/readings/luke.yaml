@@ -37,7 +37,10 @@ luc-1-26-38:
       pt: { starts: foi enviado }
     ad-virginem: { verse: Luc 1:27 }
     et-ingressus: { verse: Luc 1:28 }
-    quae-cum: { verse: Luc 1:29 }
+    quae-cum:
+      verse: Luc 1:29
+      es: { reword: { tales palabras se turbó: 'esto, se turbó por sus palabras' } }
+      pt: { reword: { Ela como o ouviu: 'Ela, quando o ouviu' } }
     et-ait: { verse: Luc 1:30 }
     ecce-concipies: { verse: Luc 1:31 }
     hic-erit: { verse: Luc 1:32 }
@@ -62,10 +65,12 @@ luc-1-39-47:
     exsurgens-maria:
       verse: Luc 1:39
       en: { starts: Mary, reword: { up in those days: up } }
-      es: { starts: partió }
+      es: { starts: partió, reword: { 'partió María, y se fue': 'levantándose María, se fue' } }
       pt: { starts: levantando-se }
     et-intravit: { verse: Luc 1:40 }
-    et-factum: { verse: Luc 1:41 }
+    et-factum:
+      verse: Luc 1:41
+      es: { reword: { se sintió llena: quedó llena } }
     et-exclamavit: { verse: Luc 1:42 }
     et-unde: { verse: Luc 1:43 }
     ecce-enim: { verse: Luc 1:44 }
@@ -141,7 +146,9 @@ luc-2-42-52:
       en: { reword: { And when he: When Jesus } }
       es: { reword: { Y siendo el niño: Siendo Jesús } }
       pt: { reword: { E quando teve: Quando Jesus teve } }
-    consummatisque-diebus: { verse: Luc 2:43 }
+    consummatisque-diebus:
+      verse: Luc 2:43
+      pt: { reword: { voltaram para casa: voltavam } }
     existimantes-autem: { verse: Luc 2:44 }
     et-non: { verse: Luc 2:45 }
     et-factum: { verse: Luc 2:46 }
@@ -252,11 +259,16 @@ luc-15-11-32:
     iam-non:
       verse: Luc 15:19
       en: { reword: { I am not worthy: I am not now worthy } }
-    et-surgens: { verse: Luc 15:20 }
+    et-surgens:
+      verse: Luc 15:20
+      es: { reword: { se puso en camino hacia: 'levantándose, vino a' } }
     dixitque-ei: { verse: Luc 15:21 }
     dixit-autem:
       verse: Luc 15:22
-      pt: { reword: { Tirai depressa o seu: Trazei depressa o } }
+      pt:
+        reword:
+          Tirai depressa o seu: Trazei depressa o
+          o primeiro vestido, e vesti-lho: a melhor veste, e vesti-lha
     et-adducite: { verse: Luc 15:23 }
     quia-hic: { verse: Luc 15:24 }
     erat-autem: { verse: Luc 15:25 }
@@ -289,14 +301,21 @@ luc-11-14-28:
     porro-si: { verse: Luc 11:20 }
     cum-fortis:
       verse: Luc 11:21
-      es: { reword: { todas las cosas: todas sus cosas } }
-    si-autem-fortior: { verse: Luc 11:22 }
+      es:
+        reword:
+          todas las cosas: todas sus cosas
+          todas sus cosas están seguras: está en paz lo que posee
+    si-autem-fortior:
+      verse: Luc 11:22
+      es: { reword: { valiente: fuerte } }
     qui-non: { verse: Luc 11:23 }
     cum-immundus: { verse: Luc 11:24 }
     et-cum: { verse: Luc 11:25 }
     tunc-vadit: { verse: Luc 11:26 }
     factum-est: { verse: Luc 11:27 }
-    at-ille: { verse: Luc 11:28 }
+    at-ille:
+      verse: Luc 11:28
+      pt: { reword: { põem por obra: guardam } }
 
 luc-4-23-30:
   from: do:missa/Tempora/Quad3-1:Evangelium
@@ -374,7 +393,11 @@ luc-24-13-35:
     oculi-autem:
       verse: Luc 24:16
       es: { reword: { deslumbrados: impedidos } }
-    et-ait: { verse: Luc 24:17 }
+    et-ait:
+      verse: Luc 24:17
+      pt:
+        reword:
+          Que é isso que vós ides praticando e conferindo um com o outro: Que conversas são essas que trocais um com o outro pelo caminho
     et-respondens: { verse: Luc 24:18 }
     quibus-ille: { verse: Luc 24:19 }
     et-quomodo: { verse: Luc 24:20 }
@@ -392,7 +415,9 @@ luc-24-13-35:
       es:
         reword:
           le bendijo, y habiéndole partido, se le dio: lo bendijo, y habiéndolo partido, se lo dio
-    et-aperti: { verse: Luc 24:31 }
+    et-aperti:
+      verse: Luc 24:31
+      pt: { reword: { No mesmo tempo se lhes abriram: E abriram-se-lhes } }
     et-dixerunt: { verse: Luc 24:32 }
     et-surgentes:
       verse: Luc 24:33
@@ -423,7 +448,9 @@ luc-24-36-47:
       verse: Luc 24:44
       pt: { reword: { 'Isto que vós estais vendo, é o que queriam dizer': São estas } }
     tunc-aperuit: { verse: Luc 24:45 }
-    et-dixit-eis: { verse: Luc 24:46 }
+    et-dixit-eis:
+      verse: Luc 24:46
+      es: { reword: { estaba escrito: está escrito } }
     et-praedicari:
       verse: Luc 24:47
       en: { before: beginning }
@@ -463,8 +490,12 @@ luc-5-17-26:
       pt: { starts: aconteceu, reword: { também ele: Jesus } }
     et-ecce:
       verse: Luc 5:18
-      pt: { reword: { dentro na casa: dentro da casa } }
-    et-non: { verse: Luc 5:19 }
+      pt: { reword: { dentro na casa: dentro da casa, ' dentro da casa': '' } }
+    et-non:
+      verse: Luc 5:19
+      pt:
+        reword:
+          levantando as telhas, deitaram-no abaixo no mesmo leito no meio da casa: por entre as telhas desceram-no com o leito para o meio,
     quorum-fidem: { verse: Luc 5:20 }
     et-coeperunt: { verse: Luc 5:21 }
     ut-cognovit: { verse: Luc 5:22 }
@@ -516,7 +547,9 @@ luc-6-36-42:
     dicebat-autem: { verse: Luc 6:39 }
     non-est: { verse: Luc 6:40 }
     quid-autem: { verse: Luc 6:41 }
-    aut-quomodo: { verse: Luc 6:42 }
+    aut-quomodo:
+      verse: Luc 6:42
+      pt: { reword: { uma aresta: um argueiro } }
 
 luc-14-16-24:
   from: do:missa/Tempora/Pent02-0:Evangelium
@@ -536,7 +569,9 @@ luc-14-16-24:
     et-alius: { verse: Luc 14:20 }
     et-reversus: { verse: Luc 14:21 }
     et-ait: { verse: Luc 14:22 }
-    et-ait-dominus: { verse: Luc 14:23 }
+    et-ait-dominus:
+      verse: Luc 14:23
+      es: { reword: { e impélelos a que vengan: y oblígalos a entrar } }
     dico-autem: { verse: Luc 14:24 }
 
 luc-15-1-10:
@@ -559,7 +594,9 @@ luc-15-1-10:
       es: { reword: { la dehesa: el desierto } }
     et-cum: { verse: Luc 15:5 }
     et-veniens: { verse: Luc 15:6 }
-    dico-vobis: { verse: Luc 15:7 }
+    dico-vobis:
+      verse: Luc 15:7
+      es: { reword: { fiesta: gozo } }
     aut-quae: { verse: Luc 15:8 }
     et-cum-invenerit: { verse: Luc 15:9 }
     ita-dico: { verse: Luc 15:10 }
@@ -579,7 +616,9 @@ luc-5-1-11:
         starts: atropelando-o
         reword: { 'atropelando-o a gente, acudia a ele': 'atropelando-se a gente, acudia a Jesus' }
     et-vidit: { verse: Luc 5:2 }
-    ascendens-autem: { verse: Luc 5:3 }
+    ascendens-autem:
+      verse: Luc 5:3
+      es: { reword: { al concurso: a las gentes } }
     ut-cessavit: { verse: Luc 5:4 }
     et-respondens:
       verse: Luc 5:5
@@ -601,7 +640,7 @@ luc-16-1-9:
     homo-quidam:
       verse: Luc 16:1
       en: { starts: There was }
-      es: { starts: Érase }
+      es: { starts: Érase, reword: { del cual vino a entender que: el cual fue acusado ante él de que } }
       pt: { starts: Havia }
     et-vocavit:
       verse: Luc 16:2
@@ -611,7 +650,9 @@ luc-16-1-9:
     convocatis-itaque: { verse: Luc 16:5 }
     at-ille: { verse: Luc 16:6 }
     deinde-alii: { verse: Luc 16:7 }
-    et-laudavit: { verse: Luc 16:8 }
+    et-laudavit:
+      verse: Luc 16:8
+      es: { reword: { infiel: inicuo } }
     et-ego: { verse: Luc 16:9 }
 
 luc-19-41-47:
@@ -679,7 +720,9 @@ luc-10-23-37:
     suscipiens-autem: { verse: Luc 10:30 }
     accidit-autem: { verse: Luc 10:31 }
     similiter-et: { verse: Luc 10:32 }
-    samaritanus-autem: { verse: Luc 10:33 }
+    samaritanus-autem:
+      verse: Luc 10:33
+      es: { reword: { pasajero samaritano: 'samaritano, que iba de camino' } }
     et-appropians: { verse: Luc 10:34 }
     et-altera: { verse: Luc 10:35 }
     quis-horum: { verse: Luc 10:36 }
@@ -742,7 +785,9 @@ luc-11-27-28:
       en: { starts: as he spoke, reword: { he spoke these things: Jesus spoke to the multitudes } }
       es: { reword: { 'diciendo estas cosas, he aquí que': 'Jesús hablando a las gentes,' } }
       pt: { starts: dizendo, reword: { dizendo ele estas palavras: falando Jesus às turbas } }
-    at-ille: { verse: Luc 11:28 }
+    at-ille:
+      verse: Luc 11:28
+      pt: { reword: { põem por obra: guardam } }
 
 luc-12-35-40:
   from: do:missa/Commune/C5:Evangelium
@@ -854,7 +899,9 @@ luc-12-1-8:
     nihil-autem: { verse: Luc 12:2 }
     quoniam-quae: { verse: Luc 12:3 }
     dico-autem: { verse: Luc 12:4 }
-    ostendam-autem: { verse: Luc 12:5 }
+    ostendam-autem:
+      verse: Luc 12:5
+      es: { reword: { quiero mostraros: os mostraré } }
     nonne-quinque: { verse: Luc 12:6 }
     sed-et: { verse: Luc 12:7 }
     dico-autem-vobis: { verse: Luc 12:8 }
@@ -880,8 +927,12 @@ luc-19-1-10:
       verse: Luc 19:6
       pt: { reword: { gostoso: com alegria } }
     et-cum-viderent: { verse: Luc 19:7 }
-    stans-autem: { verse: Luc 19:8 }
-    ait-iesus: { verse: Luc 19:9 }
+    stans-autem:
+      verse: Luc 19:8
+      pt: { reword: { eu estou para dar: eis que dou } }
+    ait-iesus:
+      verse: Luc 19:9
+      es: { reword: { El día de hoy ha sido día de salvación para: Hoy ha llegado la salvación a } }
     venit-enim: { verse: Luc 19:10 }
 
 luc-2-1-14:
@@ -896,13 +947,17 @@ luc-2-1-14:
       en: { starts: there went }
       es: { starts: se promulgó }
       pt: { starts: saiu }
-    haec-descriptio: { verse: Luc 2:2 }
+    haec-descriptio:
+      verse: Luc 2:2
+      pt: { reword: { alistamento: recenseamento } }
     et-ibant: { verse: Luc 2:3 }
     ascendit-autem: { verse: Luc 2:4 }
     ut-profiteretur: { verse: Luc 2:5 }
     factum-est: { verse: Luc 2:6 }
     et-peperit: { verse: Luc 2:7 }
-    et-pastores: { verse: Luc 2:8 }
+    et-pastores:
+      verse: Luc 2:8
+      pt: { reword: { revezavam entre si: faziam } }
     et-ecce: { verse: Luc 2:9 }
     et-dixit: { verse: Luc 2:10 }
     quia-natus: { verse: Luc 2:11 }
@@ -984,8 +1039,14 @@ luc-2-22-32:
       es: { reword: { sacas: despides } }
     quia-viderunt:
       verse: Luc 2:30
-      pt: { reword: { Salvador que tu nos deste: teu Salvador } }
-    quod-parasti: { verse: Luc 2:31 }
+      es: { reword: { ya mis ojos han visto a tu Salvador: mis ojos han visto tu salvación } }
+      pt:
+        reword:
+          Salvador que tu nos deste: teu Salvador
+          já os meus olhos viram o teu Salvador: os meus olhos viram a tua salvação
+    quod-parasti:
+      verse: Luc 2:31
+      pt: { reword: { o qual aparelhaste: a qual preparaste } }
     lumen-ad: { verse: Luc 2:32 }
 
 luc-10-1-9:
@@ -1023,7 +1084,10 @@ luc-1-26-31:
       pt: { starts: foi enviado }
     ad-virginem: { verse: Luc 1:27 }
     et-ingressus: { verse: Luc 1:28 }
-    quae-cum: { verse: Luc 1:29 }
+    quae-cum:
+      verse: Luc 1:29
+      es: { reword: { tales palabras se turbó: 'esto, se turbó por sus palabras' } }
+      pt: { reword: { Ela como o ouviu: 'Ela, quando o ouviu' } }
     et-ait: { verse: Luc 1:30 }
     ecce-concipies: { verse: Luc 1:31 }
 
@@ -1059,7 +1123,9 @@ luc-12-2-8:
       pt: { starts: nenhuma }
     quoniam-quae: { verse: Luc 12:3 }
     dico-autem: { verse: Luc 12:4 }
-    ostendam-autem: { verse: Luc 12:5 }
+    ostendam-autem:
+      verse: Luc 12:5
+      es: { reword: { quiero mostraros: os mostraré } }
     nonne-quinque: { verse: Luc 12:6 }
     sed-et: { verse: Luc 12:7 }
     dico-autem-vobis: { verse: Luc 12:8 }
@@ -1078,7 +1144,10 @@ luc-1-26-33:
       pt: { starts: foi enviado }
     ad-virginem: { verse: Luc 1:27 }
     et-ingressus: { verse: Luc 1:28 }
-    quae-cum: { verse: Luc 1:29 }
+    quae-cum:
+      verse: Luc 1:29
+      es: { reword: { tales palabras se turbó: 'esto, se turbó por sus palabras' } }
+      pt: { reword: { Ela como o ouviu: 'Ela, quando o ouviu' } }
     et-ait: { verse: Luc 1:30 }
     ecce-concipies: { verse: Luc 1:31 }
     hic-erit: { verse: Luc 1:32 }
@@ -1158,7 +1227,7 @@ luc-1-5-17:
         - { from: gospel:Luc 1:10, before: y todo el }
     et-omnis:
       verse: Luc 1:10
-      es: { starts: y todo el }
+      es: { starts: y todo el, reword: { todo el concurso: toda la multitud } }
     apparuit-autem: { verse: Luc 1:11 }
     et-zacharias: { verse: Luc 1:12 }
     ait-autem:
@@ -1244,7 +1313,7 @@ luc-1-41-50:
     repleta-est:
       verse: Luc 1:41
       en: { starts: Elizabeth was }
-      es: { starts: Isabel se sintió }
+      es: { starts: Isabel se sintió, reword: { se sintió llena: quedó llena } }
       pt: { starts: Isabel ficou }
     et-exclamavit: { verse: Luc 1:42 }
     et-unde: { verse: Luc 1:43 }
@@ -1270,7 +1339,9 @@ luc-6-12-19:
       pt: { starts: saiu, reword: { saiu: saiu Jesus } }
     et-cum: { verse: Luc 6:13 }
     simonem-quem: { verse: Luc 6:14 }
-    matthaeum-et: { verse: Luc 6:15 }
+    matthaeum-et:
+      verse: Luc 6:15
+      pt: { reword: { Zelador: Zelote } }
     et-iudam: { verse: Luc 6:16 }
     et-descendens: { verse: Luc 6:17 }
     qui-venerant: { verse: Luc 6:18 }
@@ -1314,7 +1385,7 @@ luc-2-43-51:
       verse: Luc 2:43
       en: { starts: when they }
       es: { starts: cuando ya }
-      pt: { starts: quando voltaram }
+      pt: { starts: quando voltaram, reword: { voltaram para casa: voltavam } }
     existimantes-autem: { verse: Luc 2:44 }
     et-non: { verse: Luc 2:45 }
     et-factum: { verse: Luc 2:46 }
@@ -1383,7 +1454,10 @@ luc-1-29-33:
   checksum: jffcmdux
   citation: Luc 1:29-33
   rows:
-    quae-cum: { verse: Luc 1:29 }
+    quae-cum:
+      verse: Luc 1:29
+      es: { reword: { tales palabras se turbó: 'esto, se turbó por sus palabras' } }
+      pt: { reword: { Ela como o ouviu: 'Ela, quando o ouviu' } }
     et-ait: { verse: Luc 1:30 }
     ecce-concipies: { verse: Luc 1:31 }
     hic-erit: { verse: Luc 1:32 }

@@ -34,7 +34,10 @@ luc-22-39-71:
       en: { starts: Father }
       es: { starts: Padre }
       pt: { starts: Pai }
-    apparuit-autem: { verse: Luc 22:43, mark: narrator }
+    apparuit-autem:
+      verse: Luc 22:43
+      mark: narrator
+      es: { reword: { con mayor intensidad: más largamente } }
     et-factus-est: { verse: Luc 22:44 }
     et-cum-surrexisset: { verse: Luc 22:45 }
     et-ait:
@@ -48,7 +51,7 @@ luc-22-39-71:
       mark: christ
       en: { starts: Why }
       es: { starts: ¿Por qué }
-      pt: { starts: 'Quê, vós' }
+      pt: { starts: 'Quê, vós', reword: { 'Quê, vós dormis': Por que dormis } }
     adhuc-eo: { verse: Luc 22:47, mark: narrator }
     iesus-autem:
       verse: Luc 22:48
@@ -95,7 +98,7 @@ luc-22-39-71:
       verse: Luc 22:52
       en: { before: Are ye }
       es: { before: ¿Habéis }
-      pt: { before: Viestes }
+      pt: { before: Viestes, reword: { vindo contra: vindo a } }
     quasi-ad:
       verse: Luc 22:52
       mark: christ
@@ -196,8 +199,8 @@ luc-22-39-71:
       verse: Luc 22:64
       mark: others
       en: { starts: Prophesy }
-      es: { starts: Adivina }
-      pt: { starts: Adivinha }
+      es: { starts: Adivina, reword: { Adivina: Profetiza } }
+      pt: { starts: Adivinha, reword: { Adivinha: Profetiza } }
     et-alia: { verse: Luc 22:65, mark: narrator }
     et-ut:
       verse: Luc 22:66
@@ -223,7 +226,9 @@ luc-22-39-71:
       es: { starts: Si os }
       pt: { starts: Se vo-lo }
     si-autem: { verse: Luc 22:68 }
-    ex-hoc: { verse: Luc 22:69 }
+    ex-hoc:
+      verse: Luc 22:69
+      es: { reword: { 'después de esto,': desde ahora } }
     dixerunt-autem:
       verse: Luc 22:70
       mark: narrator
@@ -351,8 +356,8 @@ luc-22-39-71:
       verse: Luc 23:18
       mark: others
       en: { starts: Away, reword: { 'Barabbas:': Barabbas. } }
-      es: { starts: Quítale }
-      pt: { starts: Faze }
+      es: { starts: Quítale, reword: { Quítale a este la vida: Quita a este } }
+      pt: { starts: Faze, reword: { Faze morrer: Fora com } }
     qui-erat: { verse: Luc 23:19, mark: narrator }
     iterum-autem: { verse: Luc 23:20 }
     at-illi-succlamabant:
@@ -426,7 +431,7 @@ luc-22-39-71:
       mark: others
       en: { starts: He saved }
       es: { starts: A otros }
-      pt: { starts: Quem salvou }
+      pt: { starts: Quem salvou, reword: { 'Quem salvou aos outros, que': 'Salvou aos outros: que' } }
     illudebant-autem: { verse: Luc 23:36, mark: narrator }
     et-dicentes:
       verse: Luc 23:37
