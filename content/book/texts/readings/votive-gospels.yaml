@@ -5,7 +5,9 @@ ioann-1-47-51:
   citation: Ioann 1:47-51
   opening: in-illo-tempore
   rows:
-    vidit-iesus: { verse: Ioann 1:47 }
+    vidit-iesus:
+      verse: Ioann 1:47
+      pt: { reword: { a buscá-lo: a ele } }
     dicit-ei: { verse: Ioann 1:48 }
     respondit-ei: { verse: Ioann 1:49 }
     respondit-iesus: { verse: Ioann 1:50 }
@@ -19,7 +21,9 @@ luc-3-21-23:
   opening: in-illo-tempore
   rows:
     factum-est: { verse: Luc 3:21 }
-    et-descendit: { verse: Luc 3:22 }
+    et-descendit:
+      verse: Luc 3:22
+      pt: { reword: { aquele meu Filho especialmente amado: o meu Filho amado, toda a minha: a minha } }
     et-ipse:
       verse: Luc 3:23
       en: { before: who was of Heli }
@@ -43,7 +47,9 @@ luc-22-14-20:
     et-accepto:
       verse: Luc 22:17
       es: { reword: { distribuidle: distribuidlo } }
-    dico-enim-vobis: { verse: Luc 22:18 }
+    dico-enim-vobis:
+      verse: Luc 22:18
+      es: { reword: { zumo: fruto } }
     et-accepto-pane:
       verse: Luc 22:19
       es: { reword: { 'le partió, y diósele': 'lo partió, y se lo dio' } }
@@ -104,9 +110,17 @@ luc-11-5-13:
       en: { starts: Which }
       es: { starts: Si alguno }
       pt: { starts: Se qualquer }
-    quoniam-amicus: { verse: Luc 11:6 }
-    et-ille: { verse: Luc 11:7 }
-    et-si: { verse: Luc 11:8 }
+    quoniam-amicus:
+      verse: Luc 11:6
+      es: { reword: { otro amigo: un amigo, que darle: que ponerle delante } }
+    et-ille:
+      verse: Luc 11:7
+      es: { reword: { criados están como yo: niños están conmigo } }
+      pt: { reword: { criados estão também como eu: filhos estão comigo } }
+    et-si:
+      verse: Luc 11:8
+      es: { reword: { cuando no se levantare: aunque no se levante } }
+      pt: { reword: { no caso que ele se não levantar: ainda que ele se não levante } }
     et-ego: { verse: Luc 11:9 }
     omnis-enim: { verse: Luc 11:10 }
     quis-autem: { verse: Luc 11:11 }
@@ -128,21 +142,35 @@ ioann-1-35-51:
       es: { starts: estaba Juan, reword: { Juan allí con: Juan con } }
       pt: { starts: João, reword: { 'João lá estava, e dois': Estava João com dois } }
     et-respiciens: { verse: Ioann 1:36 }
-    et-audierunt: { verse: Ioann 1:37 }
+    et-audierunt:
+      verse: Ioann 1:37
+      pt: { reword: { foram logo: foram } }
     conversus-autem: { verse: Ioann 1:38 }
     dicit-eis-venite:
       verse: Ioann 1:39
-      es: { reword: { de las diez: décima } }
+      es: { reword: { de las diez: décima, lo veréis: ved } }
+      pt: { reword: { ficaram lá: ficaram com ele } }
     erat-autem: { verse: Ioann 1:40 }
     invenit-hic: { verse: Ioann 1:41 }
     et-adduxit: { verse: Ioann 1:42 }
     in-crastinum:
       verse: Ioann 1:43
       pt: { reword: { achou lá: achou } }
-    erat-autem-philippus: { verse: Ioann 1:44 }
-    invenit-philippus: { verse: Ioann 1:45 }
-    et-dixit: { verse: Ioann 1:46 }
-    vidit-iesus: { verse: Ioann 1:47 }
+    erat-autem-philippus:
+      verse: Ioann 1:44
+      es: { reword: { patria: ciudad } }
+    invenit-philippus:
+      verse: Ioann 1:45
+      pt:
+        reword:
+          Saberás que achamos: Achamos
+          falou Moisés na Lei, e de quem escreveram os: escreveu Moisés na Lei, e os
+    et-dixit:
+      verse: Ioann 1:46
+      es: { reword: { lo verás: ve } }
+    vidit-iesus:
+      verse: Ioann 1:47
+      pt: { reword: { a buscá-lo: a ele } }
     dicit-ei: { verse: Ioann 1:48 }
     respondit-ei: { verse: Ioann 1:49 }
     respondit-iesus: { verse: Ioann 1:50 }
@@ -165,15 +193,26 @@ ioann-17-11-23:
       en: { starts: Holy Father }
       es: { starts: ¡Oh Padre santo }
       pt: { starts: Padre Santo, reword: { Padre Santo: Pai santo } }
-    cum-essem: { verse: Ioann 17:12 }
-    nunc-autem: { verse: Ioann 17:13 }
-    ego-dedi: { verse: Ioann 17:14 }
+    cum-essem:
+      verse: Ioann 17:12
+      es: { reword: { defendía: guardaba, cumpliéndose así: para que se cumpla } }
+    nunc-autem:
+      verse: Ioann 17:13
+      pt: { reword: { ', estando ainda no': ' no' } }
+    ego-dedi:
+      verse: Ioann 17:14
+      es: { reword: { comunicado tu doctrina: dado tu palabra } }
+      pt: { reword: { aborreceu: odiou } }
     non-rogo: { verse: Ioann 17:15 }
     de-mundo-non: { verse: Ioann 17:16 }
     sanctifica-eos: { verse: Ioann 17:17 }
     sicut-tu: { verse: Ioann 17:18 }
-    et-pro: { verse: Ioann 17:19 }
-    non-pro: { verse: Ioann 17:20 }
+    et-pro:
+      verse: Ioann 17:19
+      es: { reword: { que ellos sean: que también ellos sean } }
+    non-pro:
+      verse: Ioann 17:20
+      es: { reword: { predicación: palabra } }
     ut-omnes: { verse: Ioann 17:21 }
     et-ego-claritatem: { verse: Ioann 17:22 }
     ego-in:
@@ -210,7 +249,7 @@ ioann-20-19-23:
     cum-sero:
       verse: Ioann 20:19
       en: { starts: when it was }
-      pt: { reword: { Chegada porém: Chegada } }
+      pt: { reword: { Chegada porém: Chegada, 'portas da casa,': portas } }
     et-cum: { verse: Ioann 20:20 }
     dixit-ergo: { verse: Ioann 20:21 }
     haec-cum: { verse: Ioann 20:22 }
@@ -246,15 +285,23 @@ matth-10-7-14:
       verse: Matth 10:7
       en: { starts: going }
       pt: { starts: pondo-vos }
-    infirmos-curate: { verse: Matth 10:8 }
-    nolite-possidere: { verse: Matth 10:9 }
+    infirmos-curate:
+      verse: Matth 10:8
+      es: { reword: { graciosamente lo que graciosamente: gratuitamente lo que gratuitamente } }
+    nolite-possidere:
+      verse: Matth 10:9
+      es: { reword: { llevéis: poseáis, bolsillos: cintos } }
     non-peram: { verse: Matth 10:10 }
     in-quamcumque: { verse: Matth 10:11 }
     intrantes-autem:
       verse: Matth 10:12
       es: { reword: { la salutación ha de ser: 'saludadla, diciendo' } }
-    et-si: { verse: Matth 10:13 }
-    et-quicumque: { verse: Matth 10:14 }
+    et-si:
+      verse: Matth 10:13
+      es: { reword: { la casa la merece: la casa es digna, no la merece: no es digna } }
+    et-quicumque:
+      verse: Matth 10:14
+      pt: { reword: { querer alguém em casa: receber alguém } }
 
 luc-21-34-36:
   from: tf:missal/votivas/boamorte:7
@@ -266,12 +313,14 @@ luc-21-34-36:
     attendite-vobis:
       verse: Luc 21:34
       en: { starts: take heed }
-      es: { reword: { Velad pues: Velad } }
+      es: { reword: { Velad pues: Velad, se ofusquen: se hagan pesados } }
       pt: { reword: { Velai pois: Velai } }
     tamquam-laqueus: { verse: Luc 21:35 }
     vigilate-itaque:
       verse: Luc 21:36
-      pt: { reword: { apresentardes com confiança: apresentardes } }
+      es: { reword: { todos estos males venideros: todas estas cosas venideras } }
+      pt:
+        reword: { apresentardes com confiança: apresentardes, todos estes males: todas estas coisas }
 
 marc-11-22-26:
   from: tf:missal/votivas/qualquernecessidade:7
@@ -285,8 +334,12 @@ marc-11-22-26:
       en: { starts: Have }
       es: { starts: Tened }
       pt: { starts: Tende }
-    amen-dico: { verse: Marc 11:23 }
-    propterea-dico: { verse: Marc 11:24 }
+    amen-dico:
+      verse: Marc 11:23
+      pt: { reword: { ele o verá cumprir assim: assim lhe será feito } }
+    propterea-dico:
+      verse: Marc 11:24
+      pt: { reword: { de haver: de receber } }
     et-cum: { verse: Marc 11:25 }
     quod-si: { verse: Marc 11:26 }
 
@@ -322,7 +375,9 @@ matth-19-3-6:
       es: { starts: se llegaron, reword: { a él: a Jesús } }
       pt: { starts: chegaram-se, reword: { a ele: a Jesus } }
     qui-respondens: { verse: Matth 19:4 }
-    propter-hoc: { verse: Matth 19:5 }
+    propter-hoc:
+      verse: Matth 19:5
+      pt: { reword: { ajuntar-se-á com: unir-se-á a } }
     itaque-iam: { verse: Matth 19:6 }
 
 luc-10-29-37:
@@ -340,7 +395,9 @@ luc-10-29-37:
     suscipiens-autem: { verse: Luc 10:30 }
     accidit-autem: { verse: Luc 10:31 }
     similiter-et: { verse: Luc 10:32 }
-    samaritanus-autem: { verse: Luc 10:33 }
+    samaritanus-autem:
+      verse: Luc 10:33
+      es: { reword: { pasajero samaritano: 'samaritano, que iba de camino' } }
     et-appropians: { verse: Luc 10:34 }
     et-altera: { verse: Luc 10:35 }
     quis-horum: { verse: Luc 10:36 }
@@ -362,7 +419,9 @@ luc-22-15-20:
     et-accepto:
       verse: Luc 22:17
       es: { reword: { distribuidle: distribuidlo } }
-    dico-enim-vobis: { verse: Luc 22:18 }
+    dico-enim-vobis:
+      verse: Luc 22:18
+      es: { reword: { zumo: fruto } }
     et-accepto-pane:
       verse: Luc 22:19
       es: { reword: { 'le partió, y diósele': 'lo partió, y se lo dio' } }
@@ -378,18 +437,35 @@ ioann-3-1-15:
     erat-homo:
       verse: Ioann 3:1
       en: { starts: there was }
-      pt: { starts: havia um }
-    hic-venit: { verse: Ioann 3:2 }
+      pt: { starts: havia um, reword: { senhor entre: principal entre } }
+    hic-venit:
+      verse: Ioann 3:2
+      es: { reword: { eres un maestro enviado de Dios: has venido de Dios como maestro } }
+      pt: { reword: { uma noite veio buscar a: veio de noite a } }
     respondit-iesus: { verse: Ioann 3:3 }
     dicit-ad: { verse: Ioann 3:4 }
     respondit-iesus-amen: { verse: Ioann 3:5 }
     quod-natum: { verse: Ioann 3:6 }
     non-mireris: { verse: Ioann 3:7 }
-    spiritus-ubi: { verse: Ioann 3:8 }
-    respondit-nicodemus: { verse: Ioann 3:9 }
-    respondit-iesus-et: { verse: Ioann 3:10 }
-    amen-amen: { verse: Ioann 3:11 }
+    spiritus-ubi:
+      verse: Ioann 3:8
+      es: { reword: { su sonido: su voz, eso mismo sucede al que nace: así es todo el que ha nacido } }
+    respondit-nicodemus:
+      verse: Ioann 3:9
+      es: { reword: { Preguntole: Respondiole } }
+      pt: { reword: { Perguntou: Respondeu } }
+    respondit-iesus-et:
+      verse: Ioann 3:10
+      es: { reword: { y no entiendes: e ignoras } }
+    amen-amen:
+      verse: Ioann 3:11
+      es:
+        reword:
+          no hablamos sino lo que sabemos, y no atestiguamos sino: hablamos lo que sabemos, y atestiguamos
+      pt: { reword: { vós com tudo isso: vós } }
     si-terrena: { verse: Ioann 3:12 }
     et-nemo: { verse: Ioann 3:13 }
     et-sicut: { verse: Ioann 3:14 }
-    ut-omnis: { verse: Ioann 3:15 }
+    ut-omnis:
+      verse: Ioann 3:15
+      es: { reword: { logre: tenga } }
