@@ -16,6 +16,7 @@ import {
   type MassListing,
 } from '../../../liturgy/mass/listings';
 import { MASS_FORMS, type MassForm, type MassOrdo } from '../../../liturgy/ordo/types';
+import { isInTriduum } from '../../../liturgy/ordo/usualForm';
 import { optionChoice, type ChangeMass } from '../optionChoice';
 import { MassesByName } from './MassesByName';
 import { MassList } from './MassList';
@@ -43,7 +44,8 @@ export function MassSheet({ ordo, onChange, onClose }: MassSheetProps) {
 
   function chooseForm(form: MassForm): void {
     onChange({ form });
-    choose('massForm', form);
+    // The Triduum does not open in the form of other days, so it does not set that form either.
+    if (!isInTriduum(ordo.date)) choose('massForm', form);
   }
 
   function chooseMass({ date, id }: MassListing): void {

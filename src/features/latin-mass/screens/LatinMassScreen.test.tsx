@@ -43,6 +43,16 @@ it('lets Low Mass be chosen in the Triduum', async () => {
   expect(await screen.findByText('25 March · Low Mass')).toBeOnTheScreen();
 });
 
+it('leaves other days Low when Sung is chosen in the Triduum', async () => {
+  await openMass('2027-03-25T19:00');
+  await tap(/^Which Mass/);
+  await tap(/^Low Mass/, 'radio');
+  await tap(/^Sung Mass/, 'radio');
+  await kill();
+  await openMass('2027-04-06T07:00');
+  expect(screen.getByText('6 April · Low Mass')).toBeOnTheScreen();
+});
+
 it('offers neither Low nor Sung Mass on Good Friday', async () => {
   await openMass('2027-03-26T15:00');
   expect(screen.queryByLabelText(/^Which Mass/)).toBeNull();
