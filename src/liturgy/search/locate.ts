@@ -19,6 +19,8 @@ export interface Standpoint {
   today: CivilDate;
   calendar: CalendarId;
   massForm: MassForm;
+  /** Today's Mass as it is being read, which may be another than the day's own. */
+  openMass?: TextRef<'latin-mass'>;
 }
 
 export interface Location {
@@ -37,8 +39,9 @@ function movedTo(date: CivilDate | undefined, text: TextRef, { calendar, massFor
 
 /** The texts that may have a piece, the most useful first. The last is sure to. */
 function* likelyTexts({ keys, example, feast, day }: Piece, standpoint: Standpoint): Generator<TextRef> {
-  const { today, calendar, massForm } = standpoint;
+  const { today, calendar, massForm, openMass } = standpoint;
   if (example.kind === 'latin-mass') {
+    if (openMass) yield { ...openMass, only: undefined };
     yield { kind: 'latin-mass', date: today, mass: 'day', calendar, form: usualFormOn(today, massForm) };
   }
   if (example.kind === 'latin-mass' && feast) {
