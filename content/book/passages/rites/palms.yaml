@@ -81,9 +81,9 @@ rite/palms/gospel:
     en: Gospel of the Palms
     es: Evangelio de los ramos
     pt: Evangelho dos ramos
+  - { id: stand, posture: stand }
   - { id: preparation, use: mass/munda-cor }
   - { id: preparation, use: mass/iube-domine }
-  - { id: stand, posture: stand }
   - { id: greeting, use: common/dominus-vobiscum }
   - { id: title, text: sequentia-sancti-evangelii }
   - { id: title-2, text: gloria-tibi-domine, mark: response }

@@ -2,6 +2,7 @@
 
 rite/good-friday/passion:
   - { id: heading, style: heading, la: Pássio, en: The Passion, es: La Pasión, pt: A Paixão }
+  - { id: stand, posture: stand }
   - id: deacons
     style: rubric
     la: Si diáconi Passiónem cantant, sacérdos eis prius benedícit.
@@ -10,7 +11,6 @@ rite/good-friday/passion:
     pt: Se a Paixão é cantada por diáconos, o sacerdote os abençoa antes.
   - { id: blessing, text: dominus-sit-in-cordibus, mark: versicle }
   - { id: answer, use: common/amen }
-  - { id: stand, posture: stand }
   - { id: title, text: passio-domini-nostri }
   - { id: citation, style: citation, la: 'Ioann 18:1-40; 19:1-42' }
   - { id: garden, text: ioann-18-1-40, style: scripture }
