@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '../contexts/SettingsContext';
@@ -25,9 +26,9 @@ export function useNameText(): (text: TextRef) => TextName {
     switch (text.kind) {
       case 'latin-mass': {
         const { title, rite, date } = ordoOfText(text);
-        const itsDay = formatDate(date, 'dayAndYear');
-        const detail = rite === 'good-friday' ? itsDay : `${itsDay} · ${t(`latinMass.${text.form}`)}`;
-        return { title: title[language], detail };
+        const form = rite !== 'good-friday' && t(`latinMass.${text.form}`);
+        const view = text.only && t('guide.propersOnly');
+        return { title: title[language], detail: compact([formatDate(date, 'dayAndYear'), form, view]).join(' · ') };
       }
       case 'around-mass':
         return { title: t(`guide.prayers.${text.time}`) };

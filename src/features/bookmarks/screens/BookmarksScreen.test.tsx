@@ -44,6 +44,16 @@ it('opens a bookmark on its own date, Mass and block', async () => {
   expect(topBlock().part).toBe('sanctus');
 });
 
+it('says that a bookmark opens the Propers alone', async () => {
+  await launch();
+  await tap('Propers');
+  await textOpens();
+  await tap('Bookmark');
+  await kill();
+  await openList();
+  expect(await screen.findByText(/Low Mass · Propers only$/)).toBeOnTheScreen();
+});
+
 it('opens at its part a bookmark whose row is gone', async () => {
   await store(sampleBookmarks(1));
   await launch();
