@@ -53,7 +53,7 @@ export function useSitting<Kind extends TextKind, const Usual extends TextFields
     const resumes = kept && keptText && formatTextRef(withChoices(keptText)) === formatTextRef(keptText);
     return resumes
       ? { name, opening, text: withChoices(keptText), start: kept.place, isGlance: false }
-      : { name, opening, text, start: place, isGlance: Boolean(place) };
+      : { name, opening, text, start: place ?? kept?.place, isGlance: Boolean(place) };
   }
 
   const [shown, setShown] = useState(() => open(asked, 0));

@@ -14,7 +14,7 @@ export function sittingNameOf(text: TextRef, today: CivilDate): string {
   const ifNotToday = 'date' in text && text.date !== today ? `/${text.date}` : '';
   switch (text.kind) {
     case 'latin-mass':
-      return `${text.kind}/${text.calendar}/${text.date}`;
+      return `${text.kind}/${text.date}`;
     case 'around-mass':
       return `${text.kind}/${text.time}`;
     case 'little-office':
@@ -33,7 +33,11 @@ export function sittingNameOf(text: TextRef, today: CivilDate): string {
   }
 }
 
-/** The whole Mass and its Propers are two views of one sitting. The one that is asked for opens, at the place kept. */
+/**
+ * The whole Mass and its Propers are two views of one sitting. The one that is asked for opens, at the place kept.
+ * Another calendar has other Masses, so there only the place lasts.
+ */
 export function inViewOf(asked: TextRef, kept: TextRef): TextRef {
-  return asked.kind === 'latin-mass' && kept.kind === 'latin-mass' ? { ...kept, only: asked.only } : kept;
+  if (asked.kind !== 'latin-mass' || kept.kind !== 'latin-mass') return kept;
+  return asked.calendar === kept.calendar ? { ...kept, only: asked.only } : asked;
 }

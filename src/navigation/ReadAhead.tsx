@@ -17,7 +17,7 @@ import { useSitting } from '../hooks/useSitting';
 import { isCalendarDate, type CivilDate } from '../liturgy/dates';
 import { momentsOf } from '../liturgy/mass/scenes';
 import { outlineOf } from '../liturgy/outline';
-import { sittingNameOf } from '../liturgy/sitting';
+import { inViewOf, sittingNameOf } from '../liturgy/sitting';
 
 /** Metro loads a module when one of its exports is first named. These are the slowest that a text or a list needs. */
 const loadReader = () => [FlashList, FlatList, Svg, OpenText, BlockRow, RunningHead, useSitting, momentsOf];
@@ -26,7 +26,7 @@ const loadReader = () => [FlashList, FlatList, Svg, OpenText, BlockRow, RunningH
 function TodaysMass({ today }: { today: CivilDate }) {
   const usual = useUsualMass()(today);
   const chosen = useSittings().find(sittingNameOf(usual, today))?.text;
-  useBlocks(outlineOf(chosen ?? usual));
+  useBlocks(outlineOf(chosen ? inViewOf(usual, chosen) : usual));
   useBuildNotice();
   useBookmarks();
   useEffect(() => void loadReader(), []);

@@ -94,6 +94,6 @@ it('deletes the sittings that are over', async () => {
   await store(FORMAT_2);
   await openSittingStore(() => new Date('2027-03-28T15:30:00Z'), settingsStore());
   expect(Object.keys(await stored()).filter((key) => key.includes(':sitting:'))).toEqual([
-    'hodie:2:sitting:latin-mass/universal/2027-03-28',
+    'hodie:2:sitting:latin-mass/2027-03-28',
   ]);
 });

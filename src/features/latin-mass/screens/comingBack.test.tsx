@@ -29,6 +29,15 @@ describe('a chosen Mass', () => {
     expect(topBlock().en).toMatch(/requiem\/epistle/);
   });
 
+  it('takes over at that part also when it is chosen on Home', async () => {
+    await openMass('2027-11-05T07:00');
+    await scrollTo('/epistle (');
+    await tap('Back');
+    await tap(/^The Sacred Heart/);
+    await textOpens();
+    expect(topBlock().en).toMatch(/sacred-heart\/epistle/);
+  });
+
   it.each([
     ['lasts through a restart, with its place', '2027-11-05T07:30', /5 November · Low Mass · Black/, true],
     ['gives way to the Mass of the day after the sitting', '2027-11-05T18:00', /5 November · Low Mass · Green/, false],
@@ -59,6 +68,19 @@ describe('a chosen Mass', () => {
     expect(screen.getByRole('heading', { name: /Midnight Mass/ })).toBeOnTheScreen();
     expect(topBlock().part).toBe('sanctus');
   });
+});
+
+it('opens the feast of a newly chosen calendar at the place that was reached', async () => {
+  await openMass('2027-10-12T07:00');
+  await scrollTo('mass/sanctus');
+  await tap('Back');
+  await tap('Settings', 'tab');
+  await tap(/^Calendar/);
+  await tap(/^Brazil/, 'radio');
+  await kill();
+  await openMass('2027-10-12T07:05');
+  expect(screen.getByLabelText(/12 October · Low Mass · White/)).toBeOnTheScreen();
+  expect(topBlock().part).toBe('sanctus');
 });
 
 describe('a chosen day', () => {
