@@ -14,7 +14,9 @@ export function readOptions<Options extends ParseArgsConfig['options']>(
   try {
     return parseArgs({ args: typed.map((each) => each.trim().toLowerCase()), options, allowPositionals: true });
   } catch (error) {
-    throw new UsageError(`${(error as Error).message}\n${usage}`);
+    // Node goes on to advice about "--" that does not apply here.
+    const [complaint] = (error as Error).message.split('. ');
+    throw new UsageError(`${complaint}\n${usage}`);
   }
 }
 

@@ -343,16 +343,6 @@
   reason: A gloss.
   find: Têm todos o dom de as interpretar
   replace: Interpretam todos
-- in: bible:1 Cor 12:31
-  language: pt
-  reason: A gloss.
-  find: Entre estes dons aspirai
-  replace: Aspirai
-- in: bible:1 Cor 12:31
-  language: pt
-  reason: A gloss.
-  find: aos que são melhores
-  replace: aos dons melhores
 - in: bible:1 Cor 13:1
   language: pt
   reason: Misses the Latin.
