@@ -1,9 +1,9 @@
 import { join } from 'node:path';
 import * as v from 'valibot';
 
+import { foldLetters } from '../src/liturgy/fold';
 import { inEachLanguage } from '../src/liturgy/languages';
 import { readYaml } from './files';
-import { fold } from './finish/words';
 import { BOOK } from './paths';
 
 const BookEntry = v.strictObject({
@@ -13,7 +13,7 @@ const BookEntry = v.strictObject({
 });
 type BibleBook = v.InferOutput<typeof BookEntry>;
 
-const keyOf = (name: string): string => fold(name).replace(/[\s.]/g, '');
+const keyOf = (name: string): string => foldLetters(name).replace(/[\s.]/g, '');
 
 export const BIBLE_BOOKS = readYaml(join(BOOK, 'bible-books.yaml'), v.array(BookEntry));
 

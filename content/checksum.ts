@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 
+import { foldLetters } from '../src/liturgy/fold';
 import { ContentError } from './errors';
-import { fold, wordsOf } from './finish/words';
+import { wordsOf } from './finish/words';
 
 /** Stops, capitals and accents are of no account. It is in letters, since YAML would take some digits for a number. */
 export function checksumOf(rows: readonly string[]): string {
-  const words = rows.map((row) => wordsOf(fold(row)).join(' ')).join('\n');
+  const words = rows.map((row) => wordsOf(foldLetters(row)).join(' ')).join('\n');
   const bytes = createHash('sha256').update(words).digest().subarray(0, 8);
   return String.fromCharCode(...bytes.map((byte) => 'a'.charCodeAt(0) + (byte % 26)));
 }

@@ -1,9 +1,10 @@
 import maxBy from 'lodash/maxBy';
 import * as v from 'valibot';
 
+import { foldLetters } from '../../src/liturgy/fold';
 import { inEachLanguage, TEXT_LANGUAGES, type TextLanguage } from '../../src/liturgy/languages';
 import { readList } from './lists';
-import { fold, wordsOf } from './words';
+import { wordsOf } from './words';
 
 const WordSet = v.pipe(
   v.array(v.string()),
@@ -31,5 +32,5 @@ export function repeats(translation: string, other: string): boolean {
   const words = wordsOf(translation);
   const otherWords = wordsOf(other);
   if (words.length !== otherWords.length || new Set(words).size < FEWEST_WORDS_TO_TRANSLATE) return false;
-  return fold(words.join(' ')) === fold(otherWords.join(' '));
+  return foldLetters(words.join(' ')) === foldLetters(otherWords.join(' '));
 }

@@ -5,17 +5,6 @@ export const WORD = /[\p{L}\p{M}]+/gu;
 
 export const wordsOf = (text: string): string[] => text.match(WORD) ?? [];
 
-/** What is left of a text without its capitals, accents and ligatures, and with i for j. */
-export function fold(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '')
-    .replaceAll('æ', 'ae')
-    .replaceAll('œ', 'oe')
-    .replaceAll('j', 'i');
-}
-
 /** Changes a word as if it were in small letters, and gives it its capitals back. */
 export function keepingCase(word: string, change: (small: string) => string): string {
   const small = word.toLowerCase();

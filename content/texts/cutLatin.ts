@@ -1,8 +1,9 @@
+import { foldLetters } from '../../src/liturgy/fold';
 import { reword } from '../compose/reword';
 import { ContentError } from '../errors';
 import { remember } from '../finish/remember';
 import { spell } from '../finish/spell';
-import { fold, WORD, wordsOf } from '../finish/words';
+import { WORD, wordsOf } from '../finish/words';
 import { withoutAsides, type SpokenLine } from '../upstreams/line';
 import type { TextEntry } from './schema';
 
@@ -18,7 +19,7 @@ const spellLine = remember((line: string) => spell(line, 'la'));
 
 const spansOf = remember((passage: string) =>
   [...passage.matchAll(WORD_WITH_SIGNS)].map(({ 0: written, 1: word = '', index }) => ({
-    word: fold(word),
+    word: foldLetters(word),
     start: index,
     end: index + written.length,
   })),
@@ -26,7 +27,7 @@ const spansOf = remember((passage: string) =>
 
 /** Where some words next stand in a passage, whatever their accents, capitals and stops. */
 function find(words: string, passage: string, from: number): Span {
-  const wanted = wordsOf(fold(words));
+  const wanted = wordsOf(foldLetters(words));
   const spans = spansOf(passage);
   const at = spans.findIndex(
     ({ start }, index) => start >= from && wanted.every((word, i) => spans[index + i]?.word === word),

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 
-import { fold, wordsOf } from '../finish/words';
+import { foldLetters } from '../../src/liturgy/fold';
+import { wordsOf } from '../finish/words';
 import type { TextRow } from '.';
 import { asSentence, changeFirst, changeLast, changeWords, withCapital } from './sentences';
 
@@ -13,10 +14,10 @@ function runOn(row: TextRow, index: number, verses: readonly TextRow[]): TextRow
   if (!runsOn || !row.en) return row;
   const latinNames = wordsOf(row.la ?? '')
     .filter((word) => word === withCapital(word))
-    .map(fold);
+    .map(foldLetters);
   const isName = (word: string): boolean =>
     /^[IO]$/.test(word) ||
-    latinNames.includes(fold(word)) ||
+    latinNames.includes(foldLetters(word)) ||
     verses.some(({ en }) => en?.match(new RegExp(`[a-z] ${word}\\b`)));
   return { ...row, en: row.en.replace(/\p{L}+/u, (word) => (isName(word) ? word : word.toLowerCase())) };
 }

@@ -1,6 +1,7 @@
 import diffSequences from 'diff-sequences';
 
-import { fold, wordsOf } from '../../content/finish/words';
+import { foldLetters } from '../../src/liturgy/fold';
+import { wordsOf } from '../../content/finish/words';
 
 /** What we have in one place, and what a witness has there. Either may be empty. */
 export interface Variant {
@@ -32,7 +33,7 @@ function foldSpelling(word: string): string {
 
 /** The words of a piece, without its stock opening, its conclusion, its rubrics and its alleluias. */
 export function wordsToCompare(text: string): string[] {
-  const body = fold(text.replace(CONCLUSION, '').replace(RUBRICS, '')).replace(OPENING, '');
+  const body = foldLetters(text.replace(CONCLUSION, '').replace(RUBRICS, '')).replace(OPENING, '');
   return wordsOf(body).filter((word) => word !== 'alleluia' && word !== 'amen');
 }
 

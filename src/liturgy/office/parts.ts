@@ -7,7 +7,7 @@ import type { Tide } from './tide';
 /** The words of a step that has yet to be given its place. */
 export type Words = { proper?: boolean } & ({ passage: string } | { rows: readonly Row[] });
 
-/** A passage of content/texts/hours, which is the same in every office. */
+/** A passage of content/book/passages/hours, which is the same in every office. */
 export const formula = (name: string): Words => ({ passage: `hours/${name}` });
 
 /** Names the pieces of one hour of one office, such as `chapter` or `antiphon-2`. */

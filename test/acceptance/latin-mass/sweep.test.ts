@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 import xor from 'lodash/xor';
 
-import { fold } from '../../../content/finish/words';
+import { foldLetters } from '../../../src/liturgy/fold';
 import { dayOf } from '../../../src/liturgy/calendar';
 import { TEXT_LANGUAGES } from '../../../src/liturgy/languages';
 import { outlineOfMass } from '../../../src/liturgy/mass';
@@ -40,7 +40,7 @@ const formulariesOf = (keys) => uniq(keys.flatMap((key) => /^proper\/([^/]+)\/co
 const hasAlleluia = memoize((key) =>
   book
     .get(key)
-    .some((row) => isSpoken(row) && TEXT_LANGUAGES.some((each) => /al+elu[iy]a/.test(fold(row[each] ?? '')))),
+    .some((row) => isSpoken(row) && TEXT_LANGUAGES.some((each) => /al+elu[iy]a/.test(foldLetters(row[each] ?? '')))),
 );
 
 it('holds just the formularies that the rules declare', () => {

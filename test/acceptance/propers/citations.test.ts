@@ -1,7 +1,8 @@
 import range from 'lodash/range';
 
+import { foldLetters } from '../../../src/liturgy/fold';
 import { findSources } from '../../../content/build';
-import { fold, wordsOf } from '../../../content/finish/words';
+import { wordsOf } from '../../../content/finish/words';
 import pins from '../../../content/pins.json';
 import { openCheckout } from '../../../content/sources/checkout';
 import { bibles } from '../../../content/upstreams/bibles';
@@ -45,7 +46,7 @@ function versesOf(citation) {
 
 /** Chants inflect and reword freely, so only the stems of their longer words are compared. */
 const stemsOf = (text) =>
-  wordsOf(fold(text))
+  wordsOf(foldLetters(text))
     .filter((word) => word.length > 3 && !/^(domin|deus|deum)/.test(word))
     .map((word) => word.slice(0, 4));
 

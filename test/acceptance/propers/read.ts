@@ -1,4 +1,4 @@
-import { fold } from '../../../content/finish/words';
+import { foldLetters } from '../../../src/liturgy/fold';
 import { PROPER_PARTS, properSteps } from '../../../src/liturgy/mass/propers';
 import { ordoOf } from '../../../src/liturgy/ordo';
 import { isSpoken, withoutSoftHyphens } from '../../../src/liturgy/text';
@@ -12,7 +12,7 @@ export const readPassage = (key) => read([{ id: key, part: key, passage: `proper
 
 /** What is said, with no capitals or accents. */
 export const said = (blocks, language = 'la') =>
-  fold(
+  foldLetters(
     withoutSoftHyphens(
       blocks
         .filter(isSpoken)
