@@ -473,6 +473,11 @@
   reason: Misprint.
   find: interior.
   replace: interior,
+- in: bible:Ephes 3:16
+  language: pt
+  reason: The word now misleads.
+  find: corroborados
+  replace: fortalecidos
 - { in: bible:Ephes 3:17, language: pt, reason: Misprint., find: Para, replace: para }
 - in: bible:Ephes 3:17
   language: pt
@@ -501,6 +506,11 @@
 - { in: bible:Ephes 4:1, language: pt, reason: Misprint., find: chamados., replace: 'chamados,' }
 - { in: bible:Ephes 4:2, language: pt, reason: Misprint., find: Com, replace: com }
 - { in: bible:Ephes 4:2, language: pt, reason: Misprint., find: caridade., replace: 'caridade,' }
+- in: bible:Ephes 4:2
+  language: pt
+  reason: The word now misleads.
+  find: sofrendo-vos
+  replace: suportando-vos
 - in: bible:Ephes 4:3
   language: pt
   reason: Misprint.
@@ -714,6 +724,11 @@
   reason: Misses the Latin.
   find: ', que é cá debaixo'
   replace: ' de agora'
+- in: bible:Gal 4:25
+  language: pt
+  reason: Broken grammar.
+  find: e que é escrava
+  replace: que é escrava
 - in: bible:Gal 4:27
   language: pt
   reason: The word is now coarse in Brazil.

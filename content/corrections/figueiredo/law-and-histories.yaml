@@ -227,6 +227,11 @@
   reason: Old usage that now misleads.
   find: os teus vestidos
   replace: as tuas vestes
+- in: bible:4 Reg 5:8
+  language: pt
+  reason: Old usage that now misleads.
+  find: os seus vestidos
+  replace: as suas vestes
 - in: bible:4 Reg 5:11
   language: pt
   reason: Old usage that now misleads.
@@ -252,6 +257,11 @@
   reason: Misses the Latin.
   find: muito tenro
   replace: pequeno
+- in: bible:4 Reg 5:14
+  language: pt
+  reason: Broken grammar.
+  find: tornou, bem como
+  replace: tornou como
 - in: bible:Deut 11:22
   language: pt
   reason: Old usage that now misleads.
@@ -605,6 +615,11 @@
   reason: Old usage that now misleads.
   find: dos mais preciosos vestidos
   replace: das mais preciosas roupas
+- in: bible:Gen 27:15
+  language: pt
+  reason: Agrees with "roupas".
+  find: os quais
+  replace: as quais
 - in: bible:Gen 27:16
   language: pt
   reason: Misses the Latin.
@@ -708,6 +723,11 @@
   replace: minha bênção
 - { in: bible:Gen 27:37, language: pt, reason: Misprint., find: constitui, replace: constituí }
 - { in: bible:Gen 27:37, language: pt, reason: Misses the Latin., find: pão, replace: trigo }
+- in: bible:Gen 27:38
+  language: pt
+  reason: Misses the Latin.
+  find: uma bênção?
+  replace: uma bênção, pai?
 - in: bible:Gen 27:39
   language: pt
   reason: A gloss.

@@ -310,6 +310,11 @@
   reason: Misses the Latin.
   find: será ilustre na assembleia dos juízes
   replace: é ilustre às portas da cidade
+- in: bible:Prov 31:23
+  language: pt
+  reason: Agrees with "é ilustre".
+  find: estiver
+  replace: está
 - in: bible:Prov 31:25
   language: pt
   reason: Misses the Latin.

@@ -281,7 +281,6 @@ ephes-4-1-7:
     cum-omni:
       verse: Ephes 4:2
       es: con toda humildad y mansedumbre, con paciencia, soportándoos unos a otros en la caridad,
-      pt: { reword: { sofrendo-vos: suportando-vos } }
     solliciti-servare:
       verse: Ephes 4:3
       es: solícitos por conservar la unidad del espíritu en el vínculo de la paz.
@@ -853,7 +852,6 @@ ephes-3-8-19:
     ut-det:
       verse: Ephes 3:16
       es: para que os conceda, según las riquezas de su gloria, ser fortalecidos con poder por su Espíritu en el hombre interior,
-      pt: { reword: { corroborados: fortalecidos } }
     christum-habitare:
       verse: Ephes 3:17
       es: y que Cristo habite por la fe en vuestros corazones, estando arraigados y cimentados en la caridad,

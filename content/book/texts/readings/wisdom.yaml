@@ -174,7 +174,7 @@ eccli-45-1-6:
       verse: Eccli 45:1
       en: { reword: { Moses was: He was } }
       es: Fue amado de Dios y de los hombres, y su memoria es bendita.
-      pt: { starts: foi amado }
+      pt: { starts: foi amado, reword: { cuja: a sua } }
     similem-illum:
       verse: Eccli 45:2
       es: Dios lo hizo semejante a los santos en la gloria, y lo engrandeció para temor de los enemigos, y con sus palabras hizo cesar los portentos.
