@@ -20,6 +20,17 @@
   reason: Misprint.
   find: Disseram então
   replace: Disseram-lhe então
+- in: bible:Ioann 1:22
+  language: pt
+  reason: An old usage, now misread.
+  find: tu logo
+  replace: tu pois
+- in: bible:Ioann 1:25
+  language: pt
+  reason: An old usage, now misread.
+  find: batizas logo
+  replace: batizas pois
+- { in: bible:Ioann 1:26, language: pt, reason: Misses the Latin., find: esteve, replace: está }
 - in: bible:Ioann 1:28
   language: pt
   reason: Old grammar.
@@ -72,6 +83,11 @@
   reason: Misses the Latin.
   find: donde lhe viera
   replace: donde era
+- in: bible:Ioann 2:9
+  language: pt
+  reason: An old usage, now misread.
+  find: tanto que
+  replace: assim que
 - in: bible:Ioann 2:10
   language: pt
   reason: Misprint.
@@ -123,6 +139,11 @@
 - { in: bible:Ioann 2:20, language: pt, reason: Old spelling., find: Templo, replace: templo }
 - { in: bible:Ioann 2:21, language: pt, reason: Misprint., find: Templo, replace: templo }
 - { in: bible:Ioann 2:22, language: pt, reason: Misprint., find: 'dito:', replace: dito. }
+- in: bible:Ioann 2:22
+  language: pt
+  reason: An old usage, now misread.
+  find: Assim que depois
+  replace: Assim, depois
 - { in: bible:Ioann 2:23, language: pt, reason: A gloss., find: festa solene, replace: festa }
 - { in: bible:Ioann 2:24, language: pt, reason: Misprint., find: todos., replace: 'todos,' }
 - { in: bible:Ioann 2:25, language: pt, reason: Misprint., find: E porque, replace: e porque }
@@ -183,6 +204,11 @@
   reason: Misses the Latin.
   find: onde tens
   replace: donde tens
+- in: bible:Ioann 4:11
+  language: pt
+  reason: An old usage, now misread.
+  find: logo
+  replace: pois
 - in: bible:Ioann 4:17
   language: pt
   reason: Misprint.
@@ -388,6 +414,11 @@
   replace: ele disse
 - { in: bible:Ioann 8:3, language: pt, reason: Misprint., find: meio., replace: 'meio,' }
 - { in: bible:Ioann 8:4, language: pt, reason: Misprint., find: E lhe, replace: e lhe }
+- in: bible:Ioann 8:5
+  language: pt
+  reason: An old usage, now misread.
+  find: logo
+  replace: pois
 - in: bible:Ioann 8:10
   language: pt
   reason: As in the Lisbon printing.
@@ -463,6 +494,11 @@
   reason: Misses the Latin.
   find: desejou ansiosamente
   replace: exultou por
+- in: bible:Ioann 8:58
+  language: pt
+  reason: Misses the Latin.
+  find: sou eu
+  replace: eu sou
 - in: bible:Ioann 8:59
   language: pt
   reason: Misprint.
@@ -590,6 +626,11 @@
   find: assistiam
   replace: moravam
 - { in: bible:Ioann 11:5, language: pt, reason: Misprint., find: 'Lázaro:', replace: Lázaro. }
+- in: bible:Ioann 11:6
+  language: pt
+  reason: An old usage, now misread.
+  find: Tanto que
+  replace: Assim que
 - in: bible:Ioann 11:10
   language: pt
   reason: Misses the Latin.
@@ -616,6 +657,11 @@
   reason: Misses the Latin.
   find: ficou
   replace: estava sentada
+- in: bible:Ioann 11:20
+  language: pt
+  reason: An old usage, now misread.
+  find: tanto que
+  replace: assim que
 - in: bible:Ioann 11:24
   language: pt
   reason: A gloss.
@@ -637,12 +683,22 @@
   reason: The word now misleads in Brazil.
   find: nas suas costas
   replace: atrás dela,
+- in: bible:Ioann 11:32
+  language: pt
+  reason: An old usage, now misread.
+  find: tanto que
+  replace: assim que
 - { in: bible:Ioann 11:33, language: pt, reason: Misprint., find: mesmo., replace: 'mesmo,' }
 - in: bible:Ioann 11:33
   language: pt
   reason: The word now misleads in Brazil.
   find: afligira-se
   replace: estremeceu
+- in: bible:Ioann 11:33
+  language: pt
+  reason: An old usage, now misread.
+  find: tanto que
+  replace: assim que
 - in: bible:Ioann 11:34
   language: pt
   reason: Misprint.
@@ -752,6 +808,11 @@
   find: ainda o
   replace: ainda segunda vez o
 - { in: bible:Ioann 12:29, language: pt, reason: Old spelling., find: Anjo, replace: anjo }
+- in: bible:Ioann 12:34
+  language: pt
+  reason: An old usage, now misread.
+  find: logo
+  replace: pois
 - in: bible:Ioann 12:35
   language: pt
   reason: As in the Lisbon printing.
@@ -765,6 +826,11 @@
   replace: e a limpar
 - { in: bible:Ioann 13:12, language: pt, reason: Misprint., find: a mesa, replace: à mesa }
 - { in: bible:Ioann 13:14, language: pt, reason: Misprint., find: 'outros:', replace: outros. }
+- in: bible:Ioann 13:14
+  language: pt
+  reason: An old usage, now misread.
+  find: eu logo sendo
+  replace: eu pois, sendo
 - in: bible:Ioann 14:2
   language: pt
   reason: The word now misleads in Brazil.
@@ -785,6 +851,7 @@
   reason: Misses the Latin.
   find: bem cedo
   replace: desde agora
+- { in: bible:Ioann 14:9, language: pt, reason: A gloss., find: ' logo', replace: '' }
 - in: bible:Ioann 14:10
   language: pt
   reason: Misses the Latin.
@@ -996,6 +1063,11 @@
   reason: The word now misleads in Brazil.
   find: quadrilheiros
   replace: guardas
+- in: bible:Ioann 18:6
+  language: pt
+  reason: An old usage, now misread.
+  find: Tanto pois que
+  replace: Quando pois
 - { in: bible:Ioann 18:9, language: pt, reason: Misprint., find: destes, replace: deste }
 - in: bible:Ioann 18:12
   language: pt
@@ -1047,6 +1119,11 @@
   find: aquentando-se ainda
   replace: aquentando-se
 - { in: bible:Ioann 18:36, language: pt, reason: Misprint., find: se meu, replace: se o meu }
+- in: bible:Ioann 18:39
+  language: pt
+  reason: An old usage, now misread.
+  find: logo
+  replace: pois
 - in: bible:Ioann 18:40
   language: pt
   reason: A gloss.
@@ -1208,6 +1285,16 @@
   reason: Misprint.
   find: 'barca: (Porque'
   replace: barca (porque
+- in: bible:Ioann 21:8
+  language: pt
+  reason: An old usage, now misread.
+  find: obra de
+  replace: cerca de
+- in: bible:Ioann 21:9
+  language: pt
+  reason: An old usage, now misread.
+  find: tanto que
+  replace: assim que
 - in: bible:Ioann 21:12
   language: pt
   reason: The word now misleads in Brazil.

@@ -261,6 +261,11 @@
   replace: própria alma
 - { in: bible:Luc 2:38, language: pt, reason: Misses the Latin., find: ocasião, replace: hora }
 - { in: bible:Luc 2:43, language: pt, reason: A gloss., find: ' que ela durava', replace: '' }
+- in: bible:Luc 2:43
+  language: pt
+  reason: An old usage, now misread.
+  find: advertissem
+  replace: percebessem
 - in: bible:Luc 2:48
   language: pt
   reason: The word now misleads.
@@ -1153,6 +1158,11 @@
   reason: Misses the Latin.
   find: dia, que agora te foi dado,
   replace: teu dia
+- in: bible:Luc 19:42
+  language: pt
+  reason: Misses the Latin.
+  find: por ora
+  replace: agora
 - in: bible:Luc 19:43
   language: pt
   reason: Misses the Latin.

@@ -197,6 +197,11 @@
   reason: An old usage, now misread.
   find: uma senha
   replace: um sinal
+- in: bible:Marc 14:45
+  language: pt
+  reason: An old usage, now misread.
+  find: tanto que
+  replace: assim que
 - { in: bible:Marc 14:49, language: pt, reason: Misprint., find: que que, replace: que }
 - in: bible:Marc 14:54
   language: pt

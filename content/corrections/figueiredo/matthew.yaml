@@ -529,6 +529,11 @@
   reason: As in the Lisbon printing.
   find: plantas
   replace: hortaliças
+- in: bible:Matth 13:33
+  language: pt
+  reason: Misses the Latin.
+  find: todo ele fica
+  replace: tudo fica
 - in: bible:Matth 13:35
   language: pt
   reason: Misses the Latin.
@@ -563,6 +568,7 @@
   find: compreendido bem
   replace: compreendido
 - { in: bible:Matth 13:55, language: pt, reason: Misprint., find: chamava, replace: chama }
+- { in: bible:Matth 13:55, language: pt, reason: Misprint., find: 'Judas:', replace: Judas? }
 - in: bible:Matth 13:56
   language: pt
   reason: An old usage, now misread.
@@ -963,6 +969,11 @@
   reason: Misprint.
   find: entendimento,
   replace: entendimento.
+- in: bible:Matth 22:43
+  language: pt
+  reason: Misprint.
+  find: espírito, Senhor
+  replace: espírito Senhor
 - in: bible:Matth 22:44
   language: pt
   reason: Misprint.
@@ -1123,6 +1134,11 @@
   reason: An old usage, now misread.
   find: tosquenejar
   replace: cochilar
+- in: bible:Matth 25:6
+  language: pt
+  reason: Misses the Latin.
+  find: Quando à
+  replace: E à
 - in: bible:Matth 25:9
   language: pt
   reason: Misses the Latin.
@@ -1140,6 +1156,7 @@
   find: indo-se com ele
   replace: indo-se,
 - { in: bible:Matth 25:19, language: pt, reason: Misprint., find: Senhor, replace: senhor }
+- { in: bible:Matth 25:19, language: pt, reason: Misprint., find: passando, replace: passado }
 - in: bible:Matth 25:21
   language: pt
   reason: Misprint.
@@ -1427,3 +1444,8 @@
   replace: para a Galileia
 - { in: bible:Matth 28:19, language: pt, reason: Old spelling., find: Padre, replace: Pai }
 - { in: bible:Matth 28:19, language: pt, reason: Misprint., find: Santo., replace: 'Santo:' }
+- in: bible:Matth 28:20
+  language: pt
+  reason: Misses the Latin.
+  find: estai certos de que
+  replace: eis que

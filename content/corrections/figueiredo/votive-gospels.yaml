@@ -14,3 +14,8 @@
 - { in: bible:Luc 11:6, language: pt, reason: Misprint., find: diante., replace: 'diante,' }
 - { in: bible:Luc 11:7, language: pt, reason: Misprint., find: 'E ele,', replace: 'e ele,' }
 - { in: bible:Luc 22:18, language: pt, reason: Misprint., find: vida, replace: vide }
+- in: bible:Matth 10:14
+  language: pt
+  reason: Misprint.
+  find: fora de casa
+  replace: fora da casa

@@ -16,11 +16,6 @@
   find: recibido
   replace: comprendido
 - { in: gospel:Ioann 1:8, language: es, reason: A gloss., find: de aquel que era, replace: de }
-- in: gospel:Ioann 1:8
-  language: es
-  reason: A gloss.
-  find: sino enviado para
-  replace: sino para
 - { in: gospel:Ioann 1:9, language: es, reason: A gloss., find: El Verbo era, replace: Era }
 - { in: gospel:Ioann 1:9, language: es, reason: A gloss., find: ' cuanto es de sí', replace: '' }
 - { in: gospel:Ioann 1:10, language: es, reason: A gloss., find: ' con todo', replace: '' }

@@ -1662,12 +1662,12 @@
 - { in: gospel:Luc 19:12, language: es, reason: A gloss., find: ' la investidura de', replace: '' }
 - { in: gospel:Luc 19:12, language: es, reason: A gloss., find: ' con ella', replace: '' }
 - { in: gospel:Luc 19:13, language: es, reason: A gloss., find: 'Con cuyo motivo,', replace: Y }
+- { in: gospel:Luc 19:13, language: es, reason: A gloss., find: ' con ellas', replace: '' }
 - in: gospel:Luc 19:13
   language: es
   reason: A gloss.
   find: minas o marcos de plata
-  replace: marcos
-- { in: gospel:Luc 19:13, language: es, reason: A gloss., find: ' con ellas', replace: '' }
+  replace: marcos de plata
 - { in: gospel:Luc 19:14, language: es, reason: A gloss., find: Es de saber que, replace: Mas }
 - in: gospel:Luc 19:14
   language: es
@@ -1777,6 +1777,11 @@
   replace: poseeréis
 - { in: gospel:Luc 21:25, language: es, reason: A gloss., find: ' empero antes', replace: '' }
 - { in: gospel:Luc 21:25, language: es, reason: A gloss., find: ' y atónitas', replace: '' }
+- in: gospel:Luc 21:25
+  language: es
+  reason: Misses the Latin.
+  find: el estruendo
+  replace: el confuso estruendo
 - in: gospel:Luc 21:26
   language: es
   reason: A gloss.

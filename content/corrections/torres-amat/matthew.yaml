@@ -137,6 +137,7 @@
   reason: Old spelling.
   find: mas adelante
   replace: más adelante
+- { in: gospel:Matth 4:22, language: es, reason: Misprint., find: dejadas, replace: dejando }
 - { in: gospel:Matth 5:1, language: es, reason: A gloss., find: a todo este, replace: el }
 - { in: gospel:Matth 5:2, language: es, reason: A gloss., find: ' divina', replace: '' }
 - { in: gospel:Matth 5:5, language: es, reason: A gloss., find: ' y humildes', replace: '' }
@@ -2286,6 +2287,11 @@
   reason: A gloss.
   find: ' suficiente para esto'
   replace: ''
+- in: gospel:Matth 26:60
+  language: es
+  reason: An old usage, now misread.
+  find: como quiera que
+  replace: aunque
 - { in: gospel:Matth 26:62, language: es, reason: Old spelling., find: Sumo, replace: sumo }
 - in: gospel:Matth 26:63
   language: es
@@ -2314,6 +2320,11 @@
   reason: Misses the Latin.
   find: de la majestad
   replace: del poder
+- in: gospel:Matth 26:64
+  language: es
+  reason: Misses the Latin.
+  find: después
+  replace: desde ahora
 - in: gospel:Matth 26:65
   language: es
   reason: A gloss.
