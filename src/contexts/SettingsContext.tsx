@@ -1,10 +1,10 @@
 import { createContext, use, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 
 import { showNotice } from '../components/ui/showNotice';
 import { deviceLanguage, menusIn } from '../i18n';
 import { deviceCalendar } from '../i18n/deviceCalendar';
 import { DEFAULT_SETTINGS, type Settings } from '../services/storage/settings';
+import { MenusContext } from './MenusContext';
 import { useServices } from './ServicesContext';
 
 interface SettingsValue extends Settings {
@@ -17,7 +17,7 @@ const SettingsContext = createContext<SettingsValue | undefined>(undefined);
 function WithSettings({ value, children }: { value: SettingsValue; children: ReactNode }) {
   return (
     <SettingsContext value={value}>
-      <I18nextProvider i18n={menusIn(value.language)}>{children}</I18nextProvider>
+      <MenusContext value={value.language}>{children}</MenusContext>
     </SettingsContext>
   );
 }

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Choice } from '../components/ui/Chooser';
+import { useTranslate } from '../contexts/MenusContext';
 import { useSettings } from '../contexts/SettingsContext';
 import { APPEARANCES, type Settings } from '../services/storage/settings';
 
 export function useAppearanceChoice(): Choice<Settings['appearance']> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { appearance, choose } = useSettings();
   return {
     title: t('settings.appearance'),

@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ACTION_MS, showNotice } from '../components/ui/showNotice';
+import { useTranslate } from '../contexts/MenusContext';
 import { useServices } from '../contexts/ServicesContext';
 import {
   MOST_BOOKMARKS,
@@ -26,7 +26,7 @@ interface BookmarkActions {
 
 /** Each action tells the user how it went. */
 export function useBookmarkActions(): BookmarkActions {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { bookmarks, clock } = useServices();
   const queryClient = useQueryClient();
   const undoable = useRef({ deleted: [] as Bookmark[], until: 0 });

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/es';
 import 'dayjs/locale/pt-br';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslate } from '../contexts/MenusContext';
 import { useSettings } from '../contexts/SettingsContext';
 import type { Menus } from '../i18n/menus';
 import type { Language } from '../liturgy/languages';
@@ -11,7 +11,7 @@ const LOCALES: Record<Language, string> = { en: 'en', es: 'es', pt: 'pt-br' };
 
 /** Writes a calendar day or an ISO timestamp in the user's language. */
 export function useFormatDate(): (date: string, format: keyof Menus['dateFormats']) => string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language } = useSettings();
   return (date, format) =>
     dayjs(date)

@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslate } from '../contexts/MenusContext';
 import { useSettings } from '../contexts/SettingsContext';
 import { MYSTERIES, pagesOfRosary } from '../liturgy/devotions/rosary';
 import { STATIONS } from '../liturgy/devotions/stations';
@@ -17,7 +17,7 @@ interface TextName {
 
 /** Names a text in the user's language, without reading it. */
 export function useNameText(): (text: TextRef) => TextName {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language } = useSettings();
   const formatDate = useFormatDate();
 

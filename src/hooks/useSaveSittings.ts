@@ -1,15 +1,15 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showNotice } from '../components/ui/showNotice';
+import { useTranslate } from '../contexts/MenusContext';
 import { useSittings } from '../contexts/SittingsContext';
 
 const PAUSE_MS = 400;
 
 /** Saves the sittings when scrolling pauses, or at once on `flush`. */
 export function useSaveSittings(): { (): void; flush(): void } {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const sittings = useSittings();
   const [hasFailed, setFailed] = useState(false);
   const [save] = useState(() => debounce(() => void sittings.save().catch(() => setFailed(true)), PAUSE_MS));

@@ -1,16 +1,16 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/ui/Button';
 import { Message } from '../components/ui/Message';
 import { pageStyles } from '../components/ui/Page';
 import { SafeArea } from '../components/ui/SafeArea';
+import { useTranslate } from '../contexts/MenusContext';
 import { usePalette } from '../contexts/ThemeContext';
 
 function WayBack({ resetErrorBoundary }: FallbackProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <SafeArea style={[pageStyles.fill, { backgroundColor: usePalette().page }]}>
       <Message icon="alert-circle-outline" text={t('faults.screen')}>

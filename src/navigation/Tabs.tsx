@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 
 import { BarButton, BottomBar } from '../components/ui/BottomBar';
+import { useTranslate } from '../contexts/MenusContext';
 import { DeferredSettings } from '../contexts/SettingsContext';
 import { BookmarksScreen } from '../features/bookmarks/screens/BookmarksScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
@@ -27,7 +27,7 @@ const TABS = [
 ] as const;
 
 function TabBar({ state, navigation }: BottomTabBarProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <BottomBar role="tablist">
       {TABS.map(({ name, icon }, index) => (

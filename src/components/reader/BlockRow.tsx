@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { PRAYER_SIZES, SPACE } from '../../constants/theme';
+import { useTranslate } from '../../contexts/MenusContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { usePalette } from '../../contexts/ThemeContext';
-import { menusIn } from '../../i18n';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { PostureLine } from './PostureLine';
@@ -19,10 +19,9 @@ interface BlockRowProps {
 
 /** One row of a text. */
 export function BlockRow({ shown, isFirst }: BlockRowProps) {
+  const t = useTranslate();
   const palette = usePalette();
   const { fontStep, language } = useSettings();
-  // `useTranslation` copies the whole i18next instance for each component, which is too dear for every row.
-  const { t } = menusIn(language);
   const { block, columns, voice, lacksLatin } = shown;
   const size = PRAYER_SIZES[fontStep];
   const spokenMark = block.mark && t(`marks.${block.mark}`);

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslate } from '../../contexts/MenusContext';
 import { Card } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
 import { PartRow } from './PartRow';
@@ -15,7 +14,7 @@ export interface ContentsProps {
 
 /** The parts of a text, with the day's own and the one being read marked. */
 export function Contents({ parts, current, onChoose, onClose }: ContentsProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Sheet title={t('reader.contents')} onClose={onClose}>
       <Card>

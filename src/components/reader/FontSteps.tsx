@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PRAYER_SIZES, RADIUS, SPACE } from '../../constants/theme';
+import { useTranslate } from '../../contexts/MenusContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { usePalette } from '../../contexts/ThemeContext';
 import { FONT_STEPS } from '../../services/storage/settings';
@@ -10,7 +10,7 @@ import { Touchable } from '../ui/Touchable';
 
 /** The four sizes of type. */
 export function FontSteps() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const { fontStep, choose } = useSettings();
   return (

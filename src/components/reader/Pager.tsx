@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { SPACE } from '../../constants/theme';
+import { useTranslate } from '../../contexts/MenusContext';
 import { usePalette } from '../../contexts/ThemeContext';
 import { useNameText } from '../../hooks/useNameText';
 import type { Sitting } from '../../hooks/useSitting';
@@ -33,7 +33,7 @@ const EDGE = 24;
 
 /** A devotion that is read a page at a time. Each page is a text of its own, so a bookmark opens that page. */
 export function Pager<Kind extends TextKind>({ sitting, pages, renderAfter }: PagerProps<Kind>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const navigation = useNavigation();
   const nameText = useNameText();

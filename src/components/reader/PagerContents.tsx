@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslate } from '../../contexts/MenusContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useBlocks } from '../../hooks/useBlocks';
 import { useNameText } from '../../hooks/useNameText';
@@ -25,7 +24,7 @@ interface PagerContentsProps<Kind extends TextKind> {
 /** The headings of every page of a devotion. */
 export function PagerContents<Kind extends TextKind>(props: PagerContentsProps<Kind>) {
   const { pages, text, blockId, onChoose, onClose } = props;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language, displayMode } = useSettings();
   const nameText = useNameText();
 

@@ -1,9 +1,9 @@
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/theme';
+import { useTranslate } from '../../contexts/MenusContext';
 import { usePalette } from '../../contexts/ThemeContext';
 import { AppText } from '../ui/AppText';
 import { SheetAnchor } from '../ui/Sheet';
@@ -21,7 +21,7 @@ interface PartRowProps {
 
 /** One line of Contents. */
 export function PartRow({ name, detail, drawing, isProper, isHere, onPress }: PartRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   return (
     <SheetAnchor active={isHere}>

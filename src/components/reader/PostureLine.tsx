@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
+import { useTranslate } from '../../contexts/MenusContext';
 import { usePalette } from '../../contexts/ThemeContext';
 import type { Posture } from '../../liturgy/text';
 import { AppText } from '../ui/AppText';
@@ -9,7 +9,7 @@ import { Icon } from '../ui/Icon';
 
 /** A posture stands between two rules, so that nobody takes it for a button. */
 export function PostureLine({ posture }: { posture: Posture }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const label = t(`postures.${posture}`);
   const rule = <View style={[styles.rule, { backgroundColor: palette.gold }]} />;

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslate } from '../../contexts/MenusContext';
 import { usePalette } from '../../contexts/ThemeContext';
 
 /** Shows how much of a long text has been read, from 0 to 1. */
 export function ProgressLine({ progress }: { progress: number }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   return (
     <View

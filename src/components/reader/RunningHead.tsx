@@ -1,8 +1,8 @@
 import compact from 'lodash/compact';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
+import { useTranslate } from '../../contexts/MenusContext';
 import { useFontScales, usePalette } from '../../contexts/ThemeContext';
 import type { Bearings } from '../../liturgy/bearings';
 import { isWithinCanon } from '../../liturgy/mass/landmarks';
@@ -30,7 +30,7 @@ interface RunningHeadProps {
 
 /** Stands over a long text and says where in it the reader is. It keeps one height, so that the text never jumps. */
 export function RunningHead({ parts, current, bearings, moment, onStep }: RunningHeadProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const isTight = useWindowDimensions().width / useFontScales().bars < ROOMY;
   const name = moment && isWithinCanon(current.block) ? `${t('guide.canon')} · ${current.name}` : current.name;

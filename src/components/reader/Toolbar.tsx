@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslate } from '../../contexts/MenusContext';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useLanguageChoice } from '../../hooks/useLanguageChoice';
 import type { DisplayMode } from '../../services/storage/settings';
@@ -17,7 +17,7 @@ interface ToolbarProps {
 }
 
 export function Toolbar({ isBookmarked, onContents, onBookmark }: ToolbarProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { displayMode, choose } = useSettings();
   const languageChoice = useLanguageChoice();
   const [showsType, setShowsType] = useState(false);

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslate } from '../../contexts/MenusContext';
 import { useAppearanceChoice } from '../../hooks/useAppearanceChoice';
 import { Card } from '../ui/Card';
 import { Group } from '../ui/Group';
@@ -9,7 +8,7 @@ import { FontSteps } from './FontSteps';
 
 /** Changes the size and the theme over the open text, which shows the result. */
 export function TypeSheet({ onClose }: { onClose(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const appearanceChoice = useAppearanceChoice();
   return (
     <Sheet title={t('reader.typeAndTheme')} onClose={onClose}>

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslate } from '../../contexts/MenusContext';
 import type { Block } from '../../liturgy/text';
 import { captionOf, type ShownBlock } from './present';
 
@@ -19,7 +18,7 @@ interface Parts {
 }
 
 export function useParts(shown: readonly ShownBlock[], blockBeingRead: string): Parts {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const parts = shown.flatMap((item, index) => {
     const { block } = item;
     if (block.style === 'heading') return { name: captionOf(item), block, index };

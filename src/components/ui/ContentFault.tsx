@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslate } from '../../contexts/MenusContext';
 import { DiskFullError } from '../../services/content/database';
 import { Button } from './Button';
 import { Message } from './Message';
@@ -11,7 +10,7 @@ interface ContentFaultProps {
 
 /** Says why the content database could not be read. */
 export function ContentFault({ error, onRetry }: ContentFaultProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Message
       icon="alert-circle-outline"

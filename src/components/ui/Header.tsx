@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACE, TOUCH_TARGET } from '../../constants/theme';
+import { useTranslate } from '../../contexts/MenusContext';
 import { usePalette } from '../../contexts/ThemeContext';
 import { HeaderTitles, type HeaderTitlesProps } from './HeaderTitles';
 import { IconButton } from './IconButton';
@@ -22,7 +22,7 @@ export interface HeaderProps extends HeaderTitlesProps {
 
 /** The bar at the top of every screen in the stack. */
 export function Header({ closes, onLeave, action, controls, ...titles }: HeaderProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useTranslate } from '../../contexts/MenusContext';
 import { usePalette } from '../../contexts/ThemeContext';
 
 export function Loading() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ActivityIndicator
       accessible

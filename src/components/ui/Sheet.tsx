@@ -1,9 +1,9 @@
 import { createContext, use, useRef, type ReactNode, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, RADIUS, SPACE } from '../../constants/theme';
+import { useTranslate } from '../../contexts/MenusContext';
 import { usePalette } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { GuardedPressable } from './GuardedPressable';
@@ -38,7 +38,7 @@ interface SheetProps {
 
 /** Stands at the foot of the screen for as long as it is rendered. */
 export function Sheet({ title, onClose, onBack, tall, pinned, children }: SheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const body = useRef<ScrollView>(null);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PRAYER_SIZES, SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 import type { Menus } from '../../../i18n/menus';
 import type { Style } from '../../../liturgy/text';
@@ -27,7 +27,7 @@ const SAMPLES: [keyof Menus['guide']['key']['meanings'], ReactNode][] = [
 
 /** What the signs on the page mean, each drawn as the page draws it. */
 export function Key() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   return (
     <Card>

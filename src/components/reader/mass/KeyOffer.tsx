@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 import { AppText } from '../../ui/AppText';
@@ -13,7 +13,7 @@ import { MarginLink } from './MarginLink';
 
 /** Offers the key at the top of the Mass, until it has been read or waved away. */
 export function KeyOffer() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const { knowsKey, choose } = useSettings();
   const [isOpen, setOpen] = useState(false);

@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { MENUS } from '../../../i18n/menus';
 import { landmarkAt, type Landmark } from '../../../liturgy/mass/landmarks';
@@ -28,7 +28,7 @@ interface MassContentsProps extends ContentsProps {
 
 /** The Contents of the Mass: each part with what is seen or heard in it, so that a look at the altar finds the place. */
 export function MassContents({ mass, blocks, parts, current, onChoose, onChange, onClose }: MassContentsProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language } = useSettings();
   const { guide } = MENUS[language];
   const moments = momentsOf(blocks, mass.form);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslate } from '../../../contexts/MenusContext';
 import { TIMES_AROUND_MASS } from '../../../liturgy/devotions/aroundMass';
 import type { Block } from '../../../liturgy/text';
 import { Card } from '../../ui/Card';
@@ -36,7 +36,7 @@ function useOpenPrayer(): (prayer: Prayer) => void {
 }
 
 function PrayerLink({ prayer }: { prayer: Prayer }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const open = useOpenPrayer();
   return <MarginLink icon={ICONS[prayer]} label={t(`guide.prayers.${prayer}`)} onPress={() => open(prayer)} />;
 }
@@ -49,7 +49,7 @@ export function PrayersAfter({ block, isLast }: { block: Block; isLast: boolean 
 
 /** All of them, for Contents. */
 export function PrayerList({ onOpen }: { onOpen(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const open = useOpenPrayer();
   return (
     <Card>

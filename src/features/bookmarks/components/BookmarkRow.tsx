@@ -1,9 +1,9 @@
 import compact from 'lodash/compact';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components/ui/ListRow';
 import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
 import { SECTION_OF_TEXT } from '../../../constants/sections';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useNameText } from '../../../hooks/useNameText';
 import { useOpenPlace } from '../../../hooks/useOpenPlace';
@@ -19,7 +19,7 @@ interface BookmarkRowProps {
 
 /** Names what was marked: its part, its opening words and its text. */
 export function BookmarkRow({ stored, onDelete }: BookmarkRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language, displayMode } = useSettings();
   const nameText = useNameText();
   const openPlace = useOpenPlace();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 
@@ -7,6 +6,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 
 interface SwipeToDeleteProps {
@@ -15,7 +15,7 @@ interface SwipeToDeleteProps {
 }
 
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   return (
     <Card>

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { IconButton } from '../../../components/ui/IconButton';
 import { IconSquare } from '../../../components/ui/IconSquare';
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 
 /** Stands for a bookmark that is damaged, or that names a text which the book does not have. */
 export function UnreadableRow({ onDelete }: { onDelete(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View style={styles.row}>
       <IconSquare name="alert-circle-outline" />

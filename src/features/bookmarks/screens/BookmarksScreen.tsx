@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
@@ -8,6 +7,7 @@ import { Message } from '../../../components/ui/Message';
 import { pageStyles } from '../../../components/ui/Page';
 import { SafeArea } from '../../../components/ui/SafeArea';
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useBookmarkActions, useBookmarks } from '../../../hooks/useBookmarks';
 import { BookmarkRow } from '../components/BookmarkRow';
 import { SwipeToDelete } from '../components/SwipeToDelete';
@@ -17,7 +17,7 @@ import { UnreadableRow } from '../components/UnreadableRow';
 const FIRST_SCREEN = 8;
 
 function BookmarkList() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const bookmarks = useBookmarks();
   const { remove } = useBookmarkActions();
 
@@ -59,7 +59,7 @@ function BookmarkList() {
 }
 
 export function BookmarksScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <SafeArea edges={['top', 'left', 'right']} style={pageStyles.fill}>
       <View testID="bar" style={pageStyles.column}>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PrayerText } from '../../../components/reader/PrayerText';
@@ -8,12 +7,13 @@ import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Touchable } from '../../../components/ui/Touchable';
 import { PRAYER_SIZES, SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useExamination } from './ExaminationProvider';
 import { NoteBox } from './NoteBox';
 
 export function Question({ question }: { question: ShownBlock }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { fontStep } = useSettings();
   const { draft, answer } = useExamination();
   const [isWriting, setWriting] = useState(false);

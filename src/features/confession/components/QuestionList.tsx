@@ -1,5 +1,4 @@
 import groupBy from 'lodash/groupBy';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { captionOf, type ShownBlock } from '../../../components/reader/present';
@@ -9,6 +8,7 @@ import { Group } from '../../../components/ui/Group';
 import { IconSquare } from '../../../components/ui/IconSquare';
 import { pageStyles } from '../../../components/ui/Page';
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { isSpoken } from '../../../liturgy/text';
 import { MINUTES_KEPT } from './ExaminationProvider';
@@ -35,7 +35,7 @@ function Part({ rows }: { rows: ShownBlock[] }) {
 }
 
 export function QuestionList({ rows }: { rows: readonly ShownBlock[] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { displayMode } = useSettings();
   const parts = groupBy(rows, ({ block }) => block.part);
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { PrayerText } from '../../../components/reader/PrayerText';
@@ -10,6 +9,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { Message } from '../../../components/ui/Message';
 import { pageStyles } from '../../../components/ui/Page';
 import { PRAYER_SIZES, SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useExamination } from './ExaminationProvider';
 
@@ -20,7 +20,7 @@ interface SummaryProps {
 
 /** What was ticked or noted, together, to be read out in the confessional. */
 export function Summary({ rows, onShowAll }: SummaryProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const size = PRAYER_SIZES[useSettings().fontStep];
   const { answers } = useExamination().draft;
 

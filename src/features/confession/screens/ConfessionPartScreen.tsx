@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Reader } from '../../../components/reader/Reader';
 import { Button } from '../../../components/ui/Button';
 import { pageStyles } from '../../../components/ui/Page';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSitting } from '../../../hooks/useSitting';
 import { TELLING_OF_SINS } from '../../../liturgy/devotions/confession';
 import type { ScreenProps } from '../../../routes';
 
 export function ConfessionPartScreen({ navigation, route }: ScreenProps<'confession-part'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const sitting = useSitting(route, () => ({ part: route.params.part }));
 
   return (

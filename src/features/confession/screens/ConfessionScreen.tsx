@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '../../../components/ui/Card';
 import { Group } from '../../../components/ui/Group';
 import type { IconName } from '../../../components/ui/Icon';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Page } from '../../../components/ui/Page';
+import { useTranslate } from '../../../contexts/MenusContext';
 import type { ScreenProps } from '../../../routes';
 
 const STAGES = [
@@ -22,7 +21,7 @@ const ICONS: Record<Part, IconName> = {
 };
 
 export function ConfessionScreen({ navigation }: ScreenProps<'confession'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const open = (part: Part): void =>
     part === 'examination' ? navigation.navigate('examination') : navigation.navigate('confession-part', { part });
 

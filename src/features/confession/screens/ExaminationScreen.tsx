@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 
 import { present } from '../../../components/reader/present';
@@ -14,6 +13,7 @@ import { SafeArea } from '../../../components/ui/SafeArea';
 import { Sheet } from '../../../components/ui/Sheet';
 import { showNotice } from '../../../components/ui/showNotice';
 import { TextButton } from '../../../components/ui/TextButton';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useBlocks } from '../../../hooks/useBlocks';
 import { EXAMINATION } from '../../../liturgy/devotions/confession';
@@ -35,7 +35,7 @@ function Answers({ navigation, route }: ScreenProps<'examination'>) {
 }
 
 export function ExaminationScreen(props: ScreenProps<'examination'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { draft, isAway, clear } = useExamination();
   const [isAsking, setAsking] = useState(false);
   usePrivateScreen();

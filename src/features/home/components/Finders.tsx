@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/ui/Icon';
 import { SearchButton } from '../../../components/ui/SearchField';
 import { Touchable } from '../../../components/ui/Touchable';
 import { RADIUS, SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 import type { CivilDate } from '../../../liturgy/dates';
 
 /** The ways to whatever is not today's. */
 export function Finders({ today }: { today: CivilDate }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const navigation = useNavigation();
   return (

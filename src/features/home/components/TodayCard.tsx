@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { ColourDot } from '../../../components/ui/ColourDot';
 import { RADIUS, SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 import { useDescribeDay } from '../../../hooks/useDescribeDay';
@@ -15,7 +15,7 @@ import { dayOf, isChangedByNation } from '../../../liturgy/calendar';
 import type { CivilDate } from '../../../liturgy/dates';
 
 export function TodayCard({ today }: { today: CivilDate }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language, calendar } = useSettings();
   const palette = usePalette();
   const navigation = useNavigation();

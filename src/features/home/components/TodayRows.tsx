@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
 import { SECTION_OF_TEXT } from '../../../constants/sections';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useNameText } from '../../../hooks/useNameText';
 import type { Now } from '../../../hooks/useNow';
@@ -18,7 +18,7 @@ import { useMassOfAnotherDay } from '../hooks/useMassOfAnotherDay';
 
 /** The other Masses and the prayers of this day and hour. */
 export function TodayRows({ today, hour }: Now) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language, calendar } = useSettings();
   const navigation = useNavigation();
   const nameText = useNameText();

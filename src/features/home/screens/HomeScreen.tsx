@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/ui/Card';
 import { DateOutOfRange } from '../../../components/ui/DateOutOfRange';
 import { Page } from '../../../components/ui/Page';
 import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
 import { SECTIONS } from '../../../constants/sections';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useNow } from '../../../hooks/useNow';
 import { isCalendarDate } from '../../../liturgy/dates';
 import { Finders } from '../components/Finders';
@@ -15,7 +15,7 @@ import { TodayCard } from '../components/TodayCard';
 import { TodayRows } from '../components/TodayRows';
 
 export function HomeScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const now = useNow();
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
@@ -7,6 +6,7 @@ import { Group } from '../../../components/ui/Group';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Page } from '../../../components/ui/Page';
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useFormatDate } from '../../../hooks/useFormatDate';
 import { useNow } from '../../../hooks/useNow';
@@ -22,7 +22,7 @@ function bandOf(hour: CanonicalHour): { from: string; to: string } {
 }
 
 export function HoursScreen({ navigation }: ScreenProps<'hours'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language } = useSettings();
   const formatDate = useFormatDate();
   const now = useNow();

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Reader } from '../../../components/reader/Reader';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSitting } from '../../../hooks/useSitting';
 import { canonicalHourAt } from '../../../liturgy/hours';
 import { littleOfficeFormOf } from '../../../liturgy/office/littleOffice';
@@ -8,7 +7,7 @@ import type { ScreenProps } from '../../../routes';
 
 /** Unless an hour was asked for, it is the hour of the clock. */
 export function LittleOfficeScreen({ route }: ScreenProps<'little-office'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const sitting = useSitting(route, (now) => ({
     date: now.today,
     hour: route.params?.hour ?? canonicalHourAt(now.hour),

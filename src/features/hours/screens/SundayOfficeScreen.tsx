@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { Reader } from '../../../components/reader/Reader';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useSitting } from '../../../hooks/useSitting';
 import { feastBegunOn, sundayOf } from '../../../liturgy/office/sundayOffice';
 import type { ScreenProps } from '../../../routes';
 
 export function SundayOfficeScreen({ route }: ScreenProps<'sunday-office'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language } = useSettings();
   const sitting = useSitting(route, ({ today }) => ({ date: today, hour: route.params.hour }));
   const { date, hour } = sitting.text;

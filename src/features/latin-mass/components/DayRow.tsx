@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Touchable } from '../../../components/ui/Touchable';
 import { FONTS, RADIUS, SPACE, VESTMENTS } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 import { useDescribeDay } from '../../../hooks/useDescribeDay';
@@ -20,7 +20,7 @@ interface DayRowProps {
 
 /** Sundays and I class days have a filled date and a bold name, and the I class are red-letter days. */
 export function DayRow({ day: { date, weekday, celebration, commemorations }, selected, onPress }: DayRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language } = useSettings();
   const palette = usePalette();
   const formatDate = useFormatDate();

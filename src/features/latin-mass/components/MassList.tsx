@@ -1,9 +1,9 @@
 import compact from 'lodash/compact';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/ui/Card';
 import { ColourDot } from '../../../components/ui/ColourDot';
 import { ListRow } from '../../../components/ui/ListRow';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { isListingOf, type MassListing } from '../../../liturgy/mass/listings';
 import type { MassOrdo } from '../../../liturgy/ordo/types';
@@ -23,7 +23,7 @@ export interface MassListProps {
 
 /** Masses as they are told apart from a pew: by the vestments, the occasion and the Introit. */
 export function MassList({ masses, ordo, onChoose }: MassListProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language } = useSettings();
   const introitOf = useIntroits(masses);
 

@@ -1,5 +1,4 @@
 import { useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/ui/Card';
 import { Group } from '../../../components/ui/Group';
@@ -7,6 +6,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { SearchButton, SearchField } from '../../../components/ui/SearchField';
 import { Segments } from '../../../components/ui/Segments';
 import { Sheet } from '../../../components/ui/Sheet';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import {
   allVotiveMasses,
@@ -36,7 +36,7 @@ interface MassSheetProps {
 
 /** "Which Mass is it?" Its further pages turn within the one sheet. */
 export function MassSheet({ ordo, onChange, onClose }: MassSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language, choose } = useSettings();
   const [page, setPage] = useState<OtherMasses | 'by-name'>();
   const [typed, setTyped] = useState('');

@@ -1,9 +1,9 @@
 import uniqBy from 'lodash/uniqBy';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useFormatDate } from '../../../hooks/useFormatDate';
 import { nextDateOf } from '../../../liturgy/calendar/find';
 import { listingNamed } from '../../../liturgy/mass/listings';
@@ -18,7 +18,7 @@ interface MassesByNameProps extends Omit<MassListProps, 'masses'> {
 }
 
 export function MassesByName({ typed, ordo, onChoose }: MassesByNameProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatDate = useFormatDate();
   const { date, calendar } = ordo;
 

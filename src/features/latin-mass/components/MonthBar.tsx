@@ -1,6 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
@@ -8,6 +7,7 @@ import { Icon, type IconName } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Touchable } from '../../../components/ui/Touchable';
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useFormatDate } from '../../../hooks/useFormatDate';
 import { addMonths, firstDayOf, type Month } from '../months';
 import { MonthSheet } from './MonthSheet';
@@ -18,7 +18,7 @@ interface MonthBarProps {
 }
 
 export function MonthBar({ month, onChange }: MonthBarProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatDate = useFormatDate();
   const [isJumping, setJumping] = useState(false);
   const title = upperFirst(formatDate(firstDayOf(month), 'monthAndYear'));

@@ -1,6 +1,5 @@
 import clamp from 'lodash/clamp';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
@@ -9,6 +8,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Touchable } from '../../../components/ui/Touchable';
 import { RADIUS, SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 import { useFormatDate } from '../../../hooks/useFormatDate';
 import { FIRST_YEAR, LAST_YEAR } from '../../../liturgy/dates';
@@ -22,7 +22,7 @@ interface MonthSheetProps {
 
 /** Jumps to any month of the calendar. The phones' own pickers ask for a day, and have no mode for a month. */
 export function MonthSheet({ shown, onChoose, onClose }: MonthSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const formatDate = useFormatDate();
   const [year, setYear] = useState(shown.year);

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Header } from '../../../components/ui/Header';
 import { pageStyles } from '../../../components/ui/Page';
 import { SafeArea } from '../../../components/ui/SafeArea';
 import { TextButton } from '../../../components/ui/TextButton';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useNow } from '../../../hooks/useNow';
 import { partsOf, type CivilDate } from '../../../liturgy/dates';
@@ -15,7 +15,7 @@ import { MonthList } from '../components/MonthList';
 import { firstDayOf, type Month } from '../months';
 
 export function DayPickerScreen({ navigation, route }: ScreenProps<'day-picker'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { calendar } = useSettings();
   const { today } = useNow();
   const [month, setMonth] = useState<Month>(partsOf(route.params.date));

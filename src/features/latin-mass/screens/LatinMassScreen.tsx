@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Reader } from '../../../components/reader/Reader';
 import { ColourDot } from '../../../components/ui/ColourDot';
 import { IconButton } from '../../../components/ui/IconButton';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useDescribeDay } from '../../../hooks/useDescribeDay';
 import { useFormatDate } from '../../../hooks/useFormatDate';
@@ -24,7 +24,7 @@ function massOfTheNight({ today, hour }: Now): TextParams<'latin-mass'> | undefi
 }
 
 export function LatinMassScreen({ navigation, route }: ScreenProps<'latin-mass'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language } = useSettings();
   const formatDate = useFormatDate();
   const describeDay = useDescribeDay();

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Touchable } from '../../../components/ui/Touchable';
 import { RADIUS, SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 import { CONSECRATION_FORMS, type ConsecrationForm } from '../../../liturgy/devotions/marian';
 
@@ -14,7 +14,7 @@ interface FormToggleProps {
 
 /** Switches the Consecration between its long and short forms. */
 export function FormToggle({ value, onChoose }: FormToggleProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   return (
     <View role="radiogroup" aria-label={t('devotions.marian.form')} style={styles.toggle}>

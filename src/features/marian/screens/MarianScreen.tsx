@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Page } from '../../../components/ui/Page';
 import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useNow } from '../../../hooks/useNow';
 import { ANTIPHON_NAMES, marianAntiphonOf } from '../../../liturgy/antiphons';
 import { angelusAt } from '../../../liturgy/devotions/angelus';
 import type { ScreenProps } from '../../../routes';
 
 export function MarianScreen({ navigation }: ScreenProps<'marian'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { today, hour } = useNow();
   const antiphon = marianAntiphonOf(today);
   const angelus = angelusAt(today, hour);

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/ui/Card';
 import { Chooser } from '../../../components/ui/Chooser';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { EUCHARISTIC_PRAYERS, type EucharisticPrayer } from '../../../liturgy/ordinary-form/eucharisticPrayers';
 
 interface PrayerPickerProps {
@@ -13,7 +13,7 @@ interface PrayerPickerProps {
 }
 
 export function PrayerPicker({ prayer, onChoose }: PrayerPickerProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const options = EUCHARISTIC_PRAYERS.map((value) => ({
     value,
     label: t(`ordinaryForm.prayers.${value}`),

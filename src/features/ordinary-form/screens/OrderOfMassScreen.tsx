@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Reader } from '../../../components/reader/Reader';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useSitting } from '../../../hooks/useSitting';
 import type { EucharisticPrayer } from '../../../liturgy/ordinary-form/eucharisticPrayers';
@@ -9,7 +8,7 @@ import type { ScreenProps } from '../../../routes';
 import { PrayerPicker } from '../components/PrayerPicker';
 
 export function OrderOfMassScreen({ route }: ScreenProps<'order-of-mass'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { epChoice, choose } = useSettings();
   const sitting = useSitting(route, () => ({ prayer: epChoice }));
   const { prayer } = sitting.text;

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Page } from '../../../components/ui/Page';
+import { useTranslate } from '../../../contexts/MenusContext';
 import type { ScreenProps } from '../../../routes';
 
 export function OrdinaryFormScreen({ navigation }: ScreenProps<'ordinary-form'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Page header={{ title: t('sections.ordinary-form') }}>
       <Card>

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '../../../components/ui/Card';
 import type { IconName } from '../../../components/ui/Icon';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Page } from '../../../components/ui/Page';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useNow } from '../../../hooks/useNow';
 import { mysteriesOf, MYSTERY_SET_NAMES, MYSTERY_SETS, type MysterySet } from '../../../liturgy/rosary';
@@ -17,7 +16,7 @@ const ICONS: Record<MysterySet, IconName> = {
 };
 
 export function RosaryScreen({ navigation }: ScreenProps<'rosary'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language } = useSettings();
   const todays = mysteriesOf(useNow().today);
 

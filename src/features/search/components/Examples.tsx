@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Group } from '../../../components/ui/Group';
 import { ListRow } from '../../../components/ui/ListRow';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { Column } from './Column';
 
 const EXAMPLES = [
@@ -14,7 +13,7 @@ const EXAMPLES = [
 ] as const;
 
 export function Examples({ onChoose }: { onChoose(typed: string): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Column>
       <Group title={t('search.examples.title')}>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import compact from 'lodash/compact';
-import { useTranslation } from 'react-i18next';
 
 import { ColourDot } from '../../../components/ui/ColourDot';
 import { ListRow } from '../../../components/ui/ListRow';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useFormatDate } from '../../../hooks/useFormatDate';
 import { nextDateOf } from '../../../liturgy/calendar/find';
@@ -13,7 +13,7 @@ import type { NamedMass } from '../../../liturgy/ordo/catalogue';
 
 /** A feast opens on its next date, and a Mass that has no date opens today. */
 export function MassRow({ mass, today }: { mass: NamedMass; today: CivilDate }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language, calendar } = useSettings();
   const navigation = useNavigation();
   const formatDate = useFormatDate();

@@ -1,5 +1,4 @@
 import { Children, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
@@ -7,6 +6,7 @@ import { Card } from '../../../components/ui/Card';
 import { Group } from '../../../components/ui/Group';
 import { Touchable } from '../../../components/ui/Touchable';
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import type { GroupName } from '../hooks/useRoom';
 
 interface ResultGroupProps {
@@ -18,7 +18,7 @@ interface ResultGroupProps {
 
 /** One kind of result, unless there is none of it. */
 export function ResultGroup({ name, hasMore, onMore, children }: ResultGroupProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (Children.toArray(children).length === 0) return null;
   const title = t(`search.groups.${name}`);
   return (

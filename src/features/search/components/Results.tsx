@@ -1,5 +1,4 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/ui/AppText';
 import { ContentFault } from '../../../components/ui/ContentFault';
@@ -7,6 +6,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Loading } from '../../../components/ui/Loading';
 import { Message } from '../../../components/ui/Message';
 import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useNow } from '../../../hooks/useNow';
 import { fold } from '../../../liturgy/fold';
@@ -25,7 +25,7 @@ import { ResultGroup } from './ResultGroup';
 const keyOf = ({ text, place }: Hit): string => `${formatTextRef(text)} ${place.blockId}`;
 
 export function Results({ typed }: { typed: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language, calendar } = useSettings();
   const navigation = useNavigation();
   const { today } = useNow();

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/ui/IconButton';
@@ -7,6 +6,7 @@ import { pageStyles } from '../../../components/ui/Page';
 import { SafeArea } from '../../../components/ui/SafeArea';
 import { SearchField } from '../../../components/ui/SearchField';
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 
 interface SearchBarProps {
@@ -16,7 +16,7 @@ interface SearchBarProps {
 
 /** The field takes the place of a title, to leave the results room above the keyboard. */
 export function SearchBar(props: SearchBarProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { card, line } = usePalette();
   const navigation = useNavigation();
   return (

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import differenceBy from 'lodash/differenceBy';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useFormatDate } from '../../../hooks/useFormatDate';
 import { useNameText } from '../../../hooks/useNameText';
@@ -14,7 +14,7 @@ import type { TextRef } from '../../../liturgy/textRef';
 
 /** Says in the user's language what a hit stands under, and in which text. */
 export function useDescribeHit(today: CivilDate): (hit: Hit) => { headings: string[]; where: string } {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language } = useSettings();
   const nameText = useNameText();
   const formatDate = useFormatDate();

@@ -2,9 +2,9 @@ import groupBy from 'lodash/groupBy';
 import isMatch from 'lodash/isMatch';
 import pickBy from 'lodash/pickBy';
 import uniqBy from 'lodash/uniqBy';
-import { useTranslation } from 'react-i18next';
 
 import { SECTION_OF_TEXT, SECTIONS, type Section } from '../../../constants/sections';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useNameText } from '../../../hooks/useNameText';
 import type { CivilDate } from '../../../liturgy/dates';
 import { everyPrayerOn } from '../../../liturgy/everyPrayer';
@@ -41,7 +41,7 @@ const LATIN_NAMES: Partial<Record<keyof StackRoutes | CanonicalHour, string>> = 
 
 /** Finds by name what has no heading in the database. */
 export function useTitles(today: CivilDate): (typed: string) => Title[] {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const nameText = useNameText();
 
   const titles: Title[] = [

@@ -1,10 +1,10 @@
 import { useDeferredValue, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView } from 'react-native';
 
 import { Message } from '../../../components/ui/Message';
 import { pageStyles } from '../../../components/ui/Page';
 import { SafeArea } from '../../../components/ui/SafeArea';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useIsAtRest } from '../../../hooks/useIsAtRest';
 import { indexMasses } from '../../../liturgy/ordo/findMasses';
@@ -16,7 +16,7 @@ import { SearchBar } from '../components/SearchBar';
 
 /** What is typed lives in this screen's state alone, and goes with it. */
 export function SearchScreen({ navigation }: ScreenProps<'search'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [typed, setTyped] = useState('');
   const sought = useDeferredValue(typed);
   const verdict = judgeQuery(sought);

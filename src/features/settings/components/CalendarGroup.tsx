@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '../../../components/ui/Card';
 import { Group } from '../../../components/ui/Group';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { CALENDARS } from '../../../liturgy/calendar/calendars';
 import { SettingRow } from './SettingRow';
 
 export function CalendarGroup() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { calendar, choose } = useSettings();
   const options = CALENDARS.map((value) => ({
     value,

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BlockRow } from '../../../components/reader/BlockRow';
@@ -7,6 +6,7 @@ import { present } from '../../../components/reader/present';
 import { Card } from '../../../components/ui/Card';
 import { Group } from '../../../components/ui/Group';
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import type { Block } from '../../../liturgy/text';
 
@@ -37,7 +37,7 @@ const SAMPLE: Block[] = [
 
 /** The four sizes, over a sample that is drawn as the reader would draw it. */
 export function FontSizeGroup() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { language, displayMode } = useSettings();
 
   return (

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Card } from '../../../components/ui/Card';
 import { Group } from '../../../components/ui/Group';
 import { ListRow } from '../../../components/ui/ListRow';
 import { showNotice } from '../../../components/ui/showNotice';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSubscription } from '../../../contexts/SubscriptionContext';
 import { useFormatDate } from '../../../hooks/useFormatDate';
 import { useManageSubscription } from '../../../hooks/useManageSubscription';
@@ -23,7 +22,7 @@ const WHY_CLOSED = {
 } as const;
 
 function Status() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatDate = useFormatDate();
   const { today } = useNow();
   const { standing, entitlement } = useSubscription();
@@ -41,7 +40,7 @@ function Status() {
 }
 
 export function SubscriptionGroup() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { keeper } = useSubscription();
   const manage = useManageSubscription();
   const restore = useStoreCall<RestoreOutcome>((outcome) => showNotice(t(`subscription.outcomes.${outcome}`)));

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Group } from '../../../components/ui/Group';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Page } from '../../../components/ui/Page';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useAppearanceChoice } from '../../../hooks/useAppearanceChoice';
 import { useLanguageChoice } from '../../../hooks/useLanguageChoice';
@@ -16,7 +16,7 @@ import { SettingRow } from '../components/SettingRow';
 import { SubscriptionGroup } from '../components/SubscriptionGroup';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const { displayMode, choose } = useSettings();
   const appearanceChoice = useAppearanceChoice();

@@ -1,18 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/ui/Card';
 import { ContentFault } from '../../../components/ui/ContentFault';
 import { Group } from '../../../components/ui/Group';
 import { Loading } from '../../../components/ui/Loading';
 import { Page } from '../../../components/ui/Page';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { readCredits, type Credit, type Source } from '../../../services/content/readCredits';
 import { Paragraphs } from '../components/Paragraphs';
 
 function CreditList() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { content } = useServices();
   const { language } = useSettings();
   const credits = useQuery({ queryKey: ['credits'], queryFn: () => content.read(readCredits) });
@@ -55,7 +55,7 @@ function CreditList() {
 }
 
 export function SourcesScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Page header={{ title: t('sources.title') }}>
       <CreditList />

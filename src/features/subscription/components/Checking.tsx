@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 
 export function Checking() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View style={styles.checking}>
       <ActivityIndicator size="large" color={usePalette().gold} />

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { showNotice } from '../../../components/ui/showNotice';
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSubscription } from '../../../contexts/SubscriptionContext';
 import { useStoreCall } from '../../../hooks/useStoreCall';
 import type { PurchaseOutcome, RestoreOutcome } from '../../../services/subscription/keeper';
@@ -22,7 +22,7 @@ interface CheckoutProps {
 
 /** The plans, Subscribe and Restore. An outcome that changes the user's standing needs no note: the screen follows. */
 export function Checkout({ catalogue: { plans, isLoading, fault, reload }, onCancel }: CheckoutProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { keeper, standing } = useSubscription();
   const [chosenId, setChosenId] = useState<string>();
   const [notes, setNotes] = useState<{ purchase?: Note; restore?: Note }>({});

@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Message } from '../../../components/ui/Message';
 import { showNotice } from '../../../components/ui/showNotice';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSubscription } from '../../../contexts/SubscriptionContext';
 
 /** For someone who has most likely paid already, so it sells nothing. */
 export function ConnectToVerify() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { keeper } = useSubscription();
   const { mutate: retry, isPending } = useMutation({
     mutationFn: keeper.refresh,

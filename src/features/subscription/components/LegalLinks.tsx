@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Touchable } from '../../../components/ui/Touchable';
 import { SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { LEGAL_PAGES } from '../../../routes';
 
 export function LegalLinks() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   return (
     <View style={styles.links}>

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
 import { RADIUS, SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 import { ReaderSample } from './ReaderSample';
 
@@ -17,7 +17,7 @@ const BENEFITS = [
 
 /** What a subscription opens. */
 export function Pitch() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   return (
     <View style={[styles.card, { backgroundColor: palette.hero }]}>

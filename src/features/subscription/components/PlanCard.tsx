@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { Touchable } from '../../../components/ui/Touchable';
 import { RADIUS, SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 import type { Plan } from '../../../services/subscription/service';
 
@@ -16,7 +16,7 @@ interface PlanCardProps {
 }
 
 export function PlanCard({ plan: { period, price, trialDays }, chosen, disabled, onChoose }: PlanCardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const name = t(`subscription.plans.${period}`);
   const cost = t(`subscription.prices.${period}`, { price });

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { RADIUS, SPACE } from '../../../constants/theme';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { usePalette } from '../../../contexts/ThemeContext';
 
 const NOTES = {
@@ -20,7 +20,7 @@ export type Note = keyof typeof NOTES;
 
 /** Says, in sight and aloud, why the paywall still stands. */
 export function StoreNote({ note }: { note: Note }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const palette = usePalette();
   const { icon, tone } = NOTES[note];
   const text = t(`subscription.outcomes.${note}`);

@@ -1,13 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Message } from '../../../components/ui/Message';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useManageSubscription } from '../../../hooks/useManageSubscription';
 
 /** The store may yet bill for a suspended plan, so this sells no second one. */
 export function Suspended() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const manage = useManageSubscription();
   return (
     <Message icon="pause-circle-outline" text={t('subscription.outcomes.suspended')}>

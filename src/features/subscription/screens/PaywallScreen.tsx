@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../../components/ui/Header';
 import { Page, pageStyles } from '../../../components/ui/Page';
 import { SafeArea } from '../../../components/ui/SafeArea';
+import { useTranslate } from '../../../contexts/MenusContext';
 import { useSubscription } from '../../../contexts/SubscriptionContext';
 import type { Standing } from '../../../services/subscription/entitlement';
 import { Checking } from '../components/Checking';
@@ -20,7 +20,7 @@ import { useStoreWatch } from '../hooks/useStoreWatch';
 const NOT_FOR_SALE: Partial<Record<Standing, ComponentType>> = { unverified: ConnectToVerify, suspended: Suspended };
 
 export function PaywallScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const navigation = useNavigation();
   const { standing } = useSubscription();
   const { isChecking } = useStoreWatch();
