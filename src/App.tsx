@@ -1,5 +1,4 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Notices } from './components/ui/Notices';
@@ -30,23 +29,21 @@ export function App({ clock, content, store }: AppProps) {
   // They load while the providers read what is stored.
   const hasFonts = useFontsSettled();
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ServicesProvider clock={clock} content={content}>
-          <SettingsProvider>
-            <SubscriptionProvider store={store}>
-              <SittingsProvider>
-                <ThemeProvider>
-                  <ExaminationProvider>
-                    <Recovery>{hasFonts && <AppNavigator />}</Recovery>
-                  </ExaminationProvider>
-                  <Notices />
-                </ThemeProvider>
-              </SittingsProvider>
-            </SubscriptionProvider>
-          </SettingsProvider>
-        </ServicesProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ServicesProvider clock={clock} content={content}>
+        <SettingsProvider>
+          <SubscriptionProvider store={store}>
+            <SittingsProvider>
+              <ThemeProvider>
+                <ExaminationProvider>
+                  <Recovery>{hasFonts && <AppNavigator />}</Recovery>
+                </ExaminationProvider>
+                <Notices />
+              </ThemeProvider>
+            </SittingsProvider>
+          </SubscriptionProvider>
+        </SettingsProvider>
+      </ServicesProvider>
+    </SafeAreaProvider>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SPACE } from '../../constants/theme';
 import { useTranslate } from '../../contexts/MenusContext';
@@ -88,16 +88,18 @@ export function Pager<Kind extends TextKind>({ sitting, pages, renderAfter }: Pa
   );
 
   return (
-    <GestureDetector gesture={swipe}>
-      <View collapsable={false} style={pageStyles.fill}>
-        <Reader
-          sitting={sitting}
-          footer={footer}
-          renderAfter={renderAfter}
-          renderContents={(props) => <PagerContents {...props} pages={pages} text={sitting.text} onChoose={turnTo} />}
-        />
-      </View>
-    </GestureDetector>
+    <GestureHandlerRootView>
+      <GestureDetector gesture={swipe}>
+        <View collapsable={false} style={pageStyles.fill}>
+          <Reader
+            sitting={sitting}
+            footer={footer}
+            renderAfter={renderAfter}
+            renderContents={(props) => <PagerContents {...props} pages={pages} text={sitting.text} onChoose={turnTo} />}
+          />
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 

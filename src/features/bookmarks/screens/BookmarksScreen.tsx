@@ -1,4 +1,5 @@
 import { FlatList, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
@@ -67,7 +68,9 @@ export function BookmarksScreen() {
           {t('tabs.bookmarks')}
         </AppText>
       </View>
-      <BookmarkList />
+      <GestureHandlerRootView>
+        <BookmarkList />
+      </GestureHandlerRootView>
     </SafeArea>
   );
 }
