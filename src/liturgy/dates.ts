@@ -45,6 +45,13 @@ export function addDays(date: CivilDate, days: number): CivilDate {
   return dateOfDayNumber(dayNumber(date) + days);
 }
 
-export function weekdayOf(date: CivilDate): Weekday {
-  return new Date(dayNumber(date) * DAY_MS).getUTCDay() as Weekday;
+/** Day 0 was a Thursday, and the days before it leave a negative remainder. */
+export const weekdayOfDayNumber = (days: number): Weekday => (((days % 7) + 11) % 7) as Weekday;
+
+export const weekdayOf = (date: CivilDate): Weekday => weekdayOfDayNumber(dayNumber(date));
+
+export function datesOfYear(year: number): CivilDate[] {
+  const newYear = dayNumber(civilDate(year, 1, 1));
+  const length = dayNumber(civilDate(year + 1, 1, 1)) - newYear;
+  return Array.from({ length }, (_, index) => dateOfDayNumber(newYear + index));
 }

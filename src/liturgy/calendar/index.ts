@@ -1,12 +1,12 @@
-import { FIRST_YEAR, LAST_YEAR, civilDate, dateOfDayNumber, dayNumber, partsOf, type CivilDate } from '../dates';
+import { FIRST_YEAR, LAST_YEAR, dateOfDayNumber, datesOfYear, dayNumber, partsOf, type CivilDate } from '../dates';
 import type { CalendarId } from './calendars';
 import { commemorationsAt } from './commemorations';
 import { DEFINITIONS } from './definitions';
 import { byPrecedence } from './precedence';
-import { addSaints, type ContestedDay } from './saints';
-import { layOutSeasons } from './seasons';
+import { addSaints, dateIn, type ContestedDay } from './saints';
+import { seasonsOf } from './seasons';
 import { moveImpededFeasts } from './transfers';
-import type { LiturgicalDay } from './types';
+import type { DayOn, LiturgicalDay } from './types';
 import { SUNDAY } from './weekdays';
 
 function settle(day: ContestedDay, calendar: CalendarId): LiturgicalDay {
@@ -18,31 +18,48 @@ function settle(day: ContestedDay, calendar: CalendarId): LiturgicalDay {
   return { calendar, date, weekday, season, celebration, commemorations, omitted, movedFrom, movedAway };
 }
 
-/** Works out a civil year afresh: lays out the seasons, adds the saints, and settles their clashes. */
-export function layOutYear(year: number, calendar: CalendarId = 'universal'): readonly LiturgicalDay[] {
+/** Works out the days of a civil year afresh: lays out the seasons, adds the saints, and settles their clashes. */
+function workOutYear(year: number, calendar: CalendarId): DayOn<LiturgicalDay> {
   if (!Number.isInteger(year) || year < FIRST_YEAR || year > LAST_YEAR) {
     throw new RangeError(`The calendar covers the years ${FIRST_YEAR} to ${LAST_YEAR}, not ${year}`);
   }
-  const days = addSaints(year, layOutSeasons(year), DEFINITIONS[calendar].feasts);
-  return moveImpededFeasts(days).map((day) => settle(day, calendar));
+  const { feasts } = DEFINITIONS[calendar];
+  const ofFirstClass = feasts.filter(({ feast }) => feast.rank === 1).map(({ date }) => dateIn(year, date));
+  const contestedOn = moveImpededFeasts(addSaints(year, seasonsOf(year), feasts), [...new Set(ofFirstClass)].sort());
+  return (date) => settle(contestedOn(date), calendar);
 }
 
-const years = new Map<string, readonly LiturgicalDay[]>();
+/** As `daysOfYear`, but with nothing remembered. */
+export function layOutYear(year: number, calendar: CalendarId = 'universal'): readonly LiturgicalDay[] {
+  return datesOfYear(year).map(workOutYear(year, calendar));
+}
+
+function remembered<Value>(known: Map<string, Value>, key: string, workOut: () => Value): Value {
+  const value = known.get(key) ?? workOut();
+  known.set(key, value);
+  return value;
+}
+
+const years = new Map<string, DayOn<LiturgicalDay>>();
+const wholeYears = new Map<string, readonly LiturgicalDay[]>();
+
+function yearOf(year: number, calendar: CalendarId): DayOn<LiturgicalDay> {
+  return remembered(years, `${calendar} ${year}`, () => {
+    const dayOn = workOutYear(year, calendar);
+    const days = new Map<CivilDate, LiturgicalDay>();
+    return (date) => remembered(days, date, () => dayOn(date));
+  });
+}
 
 /** Every day from 1 January to 31 December. */
 export function daysOfYear(year: number, calendar: CalendarId = 'universal'): readonly LiturgicalDay[] {
-  const key = `${calendar} ${year}`;
-  const days = years.get(key) ?? layOutYear(year, calendar);
-  years.set(key, days);
-  return days;
+  return remembered(wholeYears, `${calendar} ${year}`, () => datesOfYear(year).map(yearOf(year, calendar)));
 }
 
 export function dayOf(date: CivilDate, calendar: CalendarId = 'universal'): LiturgicalDay {
-  const { year } = partsOf(date);
   const exists = dateOfDayNumber(dayNumber(date)) === date;
-  const day = exists && daysOfYear(year, calendar)[dayNumber(date) - dayNumber(civilDate(year, 1, 1))];
-  if (!day) throw new RangeError(`"${date}" is not a real date in the form YYYY-MM-DD`);
-  return day;
+  if (!exists) throw new RangeError(`"${date}" is not a real date in the form YYYY-MM-DD`);
+  return yearOf(partsOf(date).year, calendar)(date);
 }
 
 /** Whether the day's national calendar keeps or commemorates something else than the universal one does. */

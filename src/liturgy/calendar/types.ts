@@ -62,3 +62,6 @@ export interface LiturgicalDay {
   /** A feast of this date that is kept on another. */
   movedAway?: { feast: Celebration; to: CivilDate };
 }
+
+/** One year at some step of its making. A day is worked out only when it is asked for, since Home needs just one. */
+export type DayOn<Day> = (date: CivilDate) => Day;

@@ -3,7 +3,7 @@ import type { FeastDate } from '../celebration';
 import type { DatedFeast } from '../definitions';
 import { byPrecedence } from '../precedence';
 import type { SeasonalDay } from '../seasons';
-import type { Celebration, LiturgicalDay } from '../types';
+import type { Celebration, DayOn, LiturgicalDay } from '../types';
 import { ourLadyOnSaturday } from './ourLadyOnSaturday';
 
 /** A day with everything that falls on it, before one is chosen. */
@@ -30,17 +30,22 @@ function saintsByDate(year: number, feasts: readonly DatedFeast[]): Map<CivilDat
   return saints;
 }
 
-export function addSaints(year: number, days: readonly SeasonalDay[], feasts: readonly DatedFeast[]): ContestedDay[] {
+export function addSaints(
+  year: number,
+  seasonOn: DayOn<SeasonalDay>,
+  feasts: readonly DatedFeast[],
+): DayOn<ContestedDay> {
   const byDate = saintsByDate(year, feasts);
   const saintsOn = (date: CivilDate): Celebration[] => byDate.get(date) ?? [];
-  const keepsItsFeast = (day?: SeasonalDay): boolean =>
-    day !== undefined && saintsOn(day.date).some((feast) => byPrecedence(feast, day.ofSeason) < 0);
+  const keepsItsFeast = (date: CivilDate): boolean =>
+    saintsOn(date).some((feast) => byPrecedence(feast, seasonOn(date).ofSeason) < 0);
 
-  return days.map((day, index) => {
-    const { date, weekday, season, ofSeason } = day;
+  return (date) => {
+    const day = seasonOn(date);
+    const { weekday, season, ofSeason } = day;
     // A vigil is left out when its feast is moved or only commemorated (n. 33).
-    const saints = saintsOn(date).filter(({ kind }) => kind !== 'vigil' || keepsItsFeast(days[index + 1]));
+    const saints = saintsOn(date).filter(({ kind }) => kind !== 'vigil' || keepsItsFeast(addDays(date, 1)));
     const ourLady = saints.every(({ rank }) => rank === 4) ? ourLadyOnSaturday(day) : undefined;
     return { date, weekday, season, ofSeason: ourLady ?? ofSeason, saints };
-  });
+  };
 }

@@ -1,6 +1,6 @@
-import { civilDate, dateOfDayNumber, dayNumber, weekdayOf, type CivilDate, type Weekday } from '../../dates';
+import { datesOfYear, dayNumber, weekdayOfDayNumber, type CivilDate, type Weekday } from '../../dates';
 import { adventOf, easterOf, sundayFrom } from '../movable';
-import type { Celebration, Season } from '../types';
+import type { Celebration, DayOn, Season } from '../types';
 import { afterPentecost } from './afterPentecost';
 import { afterEpiphany, beforeEpiphany, inAdvent, inChristmasWeek, inEpiphanytide } from './christmasCycle';
 import {
@@ -38,8 +38,8 @@ const TRINITY = 56;
 
 const weekOf = (day: number, firstSunday: number): number => Math.floor((day - firstSunday) / 7) + 1;
 
-/** The seasons of nn. 71-77, from 1 January to 31 December. */
-export function layOutSeasons(year: number): SeasonalDay[] {
+/** Places any day of a civil year in the seasons of nn. 71-77. */
+export function seasonsOf(year: number): DayOn<SeasonalDay> {
   const easter = dayNumber(easterOf(year));
   const fromEaster = (date: CivilDate): number => dayNumber(date) - easter;
   const sundayAfterEpiphany = fromEaster(sundayFrom(year, 1, 7));
@@ -67,13 +67,12 @@ export function layOutSeasons(year: number): SeasonalDay[] {
     return ['christmas', inChristmasWeek(day, weekday)];
   }
 
-  const newYear = dayNumber(civilDate(year, 1, 1));
-  const newYearsWeekday = weekdayOf(civilDate(year, 1, 1));
-  const length = dayNumber(civilDate(year + 1, 1, 1)) - newYear;
-  return Array.from({ length }, (_, index) => {
-    const date = dateOfDayNumber(newYear + index);
-    const weekday = ((newYearsWeekday + index) % 7) as Weekday;
-    const [season, ofSeason] = place(newYear + index - easter, weekday, date.slice(5));
+  return (date) => {
+    const number = dayNumber(date);
+    const weekday = weekdayOfDayNumber(number);
+    const [season, ofSeason] = place(number - easter, weekday, date.slice(5));
     return { date, weekday, season, ofSeason };
-  });
+  };
 }
+
+export const layOutSeasons = (year: number): SeasonalDay[] => datesOfYear(year).map(seasonsOf(year));

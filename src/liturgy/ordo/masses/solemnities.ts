@@ -1,10 +1,10 @@
-import { daysOfYear } from '../../calendar';
+import { dayOf } from '../../calendar';
 import { DEFINITIONS, type ExternalSolemnity } from '../../calendar/definitions';
 import { fallingOn } from '../../calendar/find';
 import { sundayFrom } from '../../calendar/movable';
 import type { Celebration, LiturgicalDay } from '../../calendar/types';
 import { SUNDAY } from '../../calendar/weekdays';
-import { addDays, partsOf, type CivilDate } from '../../dates';
+import { addDays, isCalendarDate, partsOf, type CivilDate } from '../../dates';
 import type { Mass } from '../mass';
 import { admits, instead } from './instead';
 
@@ -15,10 +15,16 @@ export function sundayOf({ sunday }: ExternalSolemnity, { date, weekday }: Litur
   return sundayFrom(year, month, sunday === 'first' ? 1 : day);
 }
 
+/** No feast is more than six days from the Sunday of its solemnity. */
+function weeksAround({ date, calendar }: LiturgicalDay): LiturgicalDay[] {
+  const dates = Array.from({ length: 13 }, (_, index) => addDays(date, index - 6));
+  return dates.filter(isCalendarDate).map((each) => dayOf(each, calendar));
+}
+
 /** The feast, if its external solemnity may be held on that day. A I class day forbids it (nn. 341, 361). */
 export function solemnisedOn(day: LiturgicalDay, solemnity: ExternalSolemnity): Celebration | undefined {
   if (day.weekday !== SUNDAY || !admits(day, 2)) return undefined;
-  const itsDay = daysOfYear(partsOf(day.date).year, day.calendar).find((each) => fallingOn(each, solemnity.feast));
+  const itsDay = weeksAround(day).find((each) => fallingOn(each, solemnity.feast));
   return itsDay && sundayOf(solemnity, itsDay) === day.date ? fallingOn(itsDay, solemnity.feast) : undefined;
 }
 
