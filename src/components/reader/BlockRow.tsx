@@ -36,11 +36,7 @@ export function BlockRow({ shown, isFirst }: BlockRowProps) {
         block.tinted && { backgroundColor: palette.tint, borderColor: palette.gold },
       ]}
     >
-      {block.posture && (
-        <View style={styles.padded}>
-          <PostureLine posture={block.posture} />
-        </View>
-      )}
+      {block.posture && <PostureLine posture={block.posture} />}
       {lacksLatin && (
         <PrayerText block={{ style: 'rubric' }} column={{ language, text: t('reader.noLatin') }} size={size} />
       )}
@@ -54,18 +50,18 @@ export function BlockRow({ shown, isFirst }: BlockRowProps) {
       )}
       <View style={styles.columns}>
         {columns.map((column, index) => (
-          <View
+          <PrayerText
             key={index}
-            style={[
+            block={block}
+            column={column}
+            size={size}
+            spokenMark={spokenMark}
+            box={[
               styles.column,
-              styles.padded,
               index < columns.length - 1 && styles.beforeRule,
-              (index > 0 || isScripture) && styles.ruled,
-              { borderColor: isScripture ? palette.gold : palette.line },
+              (index > 0 || isScripture) && [styles.ruled, { borderColor: isScripture ? palette.gold : palette.line }],
             ]}
-          >
-            <PrayerText block={block} column={column} size={size} spokenMark={spokenMark} />
-          </View>
+          />
         ))}
       </View>
     </View>
@@ -80,10 +76,9 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.lg,
   },
   opening: { paddingTop: SPACE.md },
-  padded: { paddingVertical: SPACE.xs },
   voice: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingTop: SPACE.xs },
   columns: { flexDirection: 'row' },
-  column: { width: '50%', flexGrow: 1 },
+  column: { width: '50%', flexGrow: 1, paddingVertical: SPACE.xs },
   beforeRule: { paddingRight: SPACE.sm },
   ruled: { borderLeftWidth: 1, paddingLeft: SPACE.sm },
 });

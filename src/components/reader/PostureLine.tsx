@@ -26,6 +26,12 @@ export function PostureLine({ posture }: { posture: Posture }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs + 2 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs + 2,
+    paddingVertical: SPACE.xs,
+  },
   rule: { flex: 1, maxWidth: 66, height: 1, opacity: 0.7 },
 });

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, Text, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, Text, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 
 import { FONTS, type Tone } from '../../constants/theme';
 import { usePalette } from '../../contexts/ThemeContext';
@@ -48,10 +48,12 @@ interface PrayerTextProps {
   size: number;
   /** What a screen reader says in place of the block's mark. */
   spokenMark?: string;
+  /** Its width, padding and rule, which spare it a view of its own. */
+  box?: StyleProp<ViewStyle>;
 }
 
 /** The words of one block in one language. */
-export function PrayerText({ block, column, size, spokenMark }: PrayerTextProps) {
+export function PrayerText({ block, column, size, spokenMark, box }: PrayerTextProps) {
   const palette = usePalette();
   const face = block.consecration ? FACES.people : FACES[block.style];
   const isHushed = block.silent && !block.consecration;
@@ -81,7 +83,7 @@ export function PrayerText({ block, column, size, spokenMark }: PrayerTextProps)
 
   if (block.style === 'hymn' && column.text.includes('\n')) {
     const stanza = block.mark ? `${SIGNS[block.mark]} ${column.text}` : column.text;
-    return <Stanza text={stanza} style={style} renderWord={withSigns} {...spoken} />;
+    return <Stanza text={stanza} style={style} box={box} renderWord={withSigns} {...spoken} />;
   }
 
   // A litany's row holds the people's answer as well.
@@ -89,7 +91,7 @@ export function PrayerText({ block, column, size, spokenMark }: PrayerTextProps)
   const answer = column.text.slice(call.length);
 
   return (
-    <ScaledText among="prayers" android_hyphenationFrequency="full" style={style} {...spoken}>
+    <ScaledText among="prayers" android_hyphenationFrequency="full" style={[box, style]} {...spoken}>
       {block.bell && <InlineIcon name="notifications-outline" />}
       {block.mark && sign(SIGNS[block.mark])}
       {(block.bell ?? block.mark) && ' '}

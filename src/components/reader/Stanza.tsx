@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps, type TextStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+  type StyleProp,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 
 import { SPACE } from '../../constants/theme';
 import { ScaledText } from '../ui/ScaledText';
@@ -10,6 +17,7 @@ const NO_BREAK_SPACE = '\u00a0';
 interface StanzaProps extends AccessibilityProps {
   text: string;
   style: TextStyle;
+  box: StyleProp<ViewStyle>;
   renderWord(word: string): ReactNode;
 }
 
@@ -17,9 +25,9 @@ interface StanzaProps extends AccessibilityProps {
  * Verse, with what runs over from each line indented. React Native has no text indent, so a line is a wrapping row of
  * its words, of which the first hangs out to the left. A screen reader hears the stanza whole.
  */
-export function Stanza({ text, style, renderWord, ...spoken }: StanzaProps) {
+export function Stanza({ text, style, box, renderWord, ...spoken }: StanzaProps) {
   return (
-    <View accessible {...spoken}>
+    <View accessible style={box} {...spoken}>
       {text.split('\n').map((line, lineIndex) => (
         <View key={lineIndex} aria-hidden style={styles.line}>
           {line.split(' ').map((word, index, words) => (

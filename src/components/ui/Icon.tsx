@@ -18,17 +18,20 @@ const CHURCH_GLYPHS = {
   genuflect: 'angle-double-down',
 };
 type ChurchIcon = keyof typeof CHURCH_GLYPHS;
+type GlyphName = ChurchIcon | keyof typeof Ionicons.glyphMap;
 
-export type IconName = 'beads' | 'candle' | 'ring' | ChurchIcon | keyof typeof Ionicons.glyphMap;
+export type IconName = 'beads' | 'candle' | 'ring' | GlyphName;
 
 const isChurchIcon = (name: IconName): name is ChurchIcon => name in CHURCH_GLYPHS;
 
-function Glyph({ name, size, color }: { name: IconName; size: number; color: string }) {
-  if (name === 'beads') return <Beads size={size} color={color} />;
-  if (name === 'candle' || name === 'ring') return <LineDrawing name={name} size={size} color={color} />;
+function glyphOf(name: GlyphName): { fontFamily: string; letter: string; scale: number } {
+  if (!isChurchIcon(name)) {
+    const letter = String.fromCodePoint(Number(Ionicons.glyphMap[name]));
+    return { fontFamily: Ionicons.getFontFamily(), letter, scale: 1 };
+  }
+  const letter = String.fromCodePoint(FontAwesome5.getRawGlyphMap('solid')[CHURCH_GLYPHS[name]]);
   // These glyphs fill their box, so they are drawn smaller to weigh the same.
-  if (isChurchIcon(name)) return <FontAwesome5 name={CHURCH_GLYPHS[name]} size={size * 0.8} color={color} />;
-  return <Ionicons name={name} size={size} color={color} />;
+  return { fontFamily: FontAwesome5.getFontFamily('solid'), letter, scale: 0.8 };
 }
 
 interface IconProps {
@@ -37,21 +40,35 @@ interface IconProps {
   tone?: Tone;
 }
 
-/** An icon is ornament: the control around it carries the label. */
+/** An icon is ornament: the control around it carries the label. A screen has dozens, so a glyph is one bare text. */
 export function Icon({ name, size = 22, tone = 'primary' }: IconProps) {
   const color = usePalette()[tone];
+  if (name === 'beads' || name === 'candle' || name === 'ring') {
+    return (
+      <View aria-hidden style={[styles.drawing, { width: size, height: size }]}>
+        {name === 'beads' ? <Beads size={size} color={color} /> : <LineDrawing name={name} size={size} color={color} />}
+      </View>
+    );
+  }
+  const { fontFamily, letter, scale } = glyphOf(name);
   return (
-    <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
-      <Glyph name={name} size={size} color={color} />
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { width: size, lineHeight: size, fontSize: size * scale, fontFamily, color }]}
+    >
+      {letter}
+    </Text>
   );
 }
 
 /** An icon within a line of text, whose size and colour it takes. */
-export function InlineIcon({ name }: { name: keyof typeof Ionicons.glyphMap }) {
-  return <Text style={styles.inline}>{String.fromCodePoint(Number(Ionicons.glyphMap[name]))}</Text>;
+export function InlineIcon({ name }: { name: GlyphName }) {
+  const { fontFamily, letter } = glyphOf(name);
+  return <Text style={{ fontFamily }}>{letter}</Text>;
 }
 
 const styles = StyleSheet.create({
-  inline: { fontFamily: Ionicons.getFontFamily() },
+  drawing: { alignItems: 'center', justifyContent: 'center' },
+  glyph: { flexShrink: 0, textAlign: 'center' },
 });
