@@ -2,6 +2,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Notices } from './components/ui/Notices';
+import { NowProvider } from './contexts/NowContext';
 import { ServicesProvider } from './contexts/ServicesContext';
 import { SettingsProvider } from './contexts/SettingsContext';
 import { SittingsProvider } from './contexts/SittingsContext';
@@ -35,9 +36,11 @@ export function App({ clock, content, store }: AppProps) {
           <SubscriptionProvider store={store}>
             <SittingsProvider>
               <ThemeProvider>
-                <ExaminationProvider>
-                  <Recovery>{hasFonts && <AppNavigator />}</Recovery>
-                </ExaminationProvider>
+                <NowProvider>
+                  <ExaminationProvider>
+                    <Recovery>{hasFonts && <AppNavigator />}</Recovery>
+                  </ExaminationProvider>
+                </NowProvider>
                 <Notices />
               </ThemeProvider>
             </SittingsProvider>

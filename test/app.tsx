@@ -53,6 +53,12 @@ export async function tap(name, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
+/** Stays on Home until it has got today's Mass and the bookmarks ready. Jest lays nothing out, so this says when. */
+export async function restOnHome() {
+  const rehearsal = await screen.findByTestId('rehearsal', { includeHiddenElements: true });
+  await act(async () => fireEvent(rehearsal, 'layout'));
+}
+
 /** Opens Search from Home, and types into it. */
 export async function searchFor(typed) {
   await tap('A feast, a prayer, some words');

@@ -2,13 +2,13 @@ import defaults from 'lodash/defaults';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { nowAt, type Now } from '../contexts/NowContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useSittings } from '../contexts/SittingsContext';
 import type { Place } from '../liturgy/place';
 import { inViewOf, isSameSitting, sittingNameOf } from '../liturgy/sitting';
 import { formatTextRef, type TextFields, type TextKind, type TextRef } from '../liturgy/textRef';
 import type { TextParams } from '../routes';
-import { nowAt, type Now } from './useNow';
 import { useSaveSittings } from './useSaveSittings';
 
 /** The text that a screen has open. */

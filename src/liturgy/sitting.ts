@@ -37,7 +37,7 @@ export function sittingNameOf(text: TextRef, today: CivilDate): string {
  * The whole Mass and its Propers are two views of one sitting. The one that is asked for opens, at the place kept.
  * Another calendar has other Masses, so there only the place lasts.
  */
-export function inViewOf(asked: TextRef, kept: TextRef): TextRef {
+export function inViewOf<Text extends TextRef>(asked: Text, kept: Text): Text {
   if (asked.kind !== 'latin-mass' || kept.kind !== 'latin-mass') return kept;
   return asked.calendar === kept.calendar ? { ...kept, only: asked.only } : asked;
 }

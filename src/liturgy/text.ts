@@ -57,9 +57,9 @@ export interface Block extends Row {
   tinted?: boolean;
 }
 
-export function isSpoken({ style }: Pick<Row, 'style'>): boolean {
-  return SPOKEN_STYLES.some((spoken) => spoken === style);
-}
+const SPOKEN = new Set<Style>(SPOKEN_STYLES);
+
+export const isSpoken = ({ style }: Pick<Row, 'style'>): boolean => SPOKEN.has(style);
 
 /** The content build marks where long words may break. Anything but the page wants the plain words. */
 export function withoutSoftHyphens(text: string): string {

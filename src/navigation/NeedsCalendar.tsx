@@ -5,7 +5,7 @@ import { DateOutOfRange } from '../components/ui/DateOutOfRange';
 import { Header } from '../components/ui/Header';
 import { pageStyles } from '../components/ui/Page';
 import { useTranslate } from '../contexts/MenusContext';
-import { useNow } from '../hooks/useNow';
+import { useNow } from '../contexts/NowContext';
 import { isCalendarDate } from '../liturgy/dates';
 
 /** Opens a screen only while the phone's date is one that the calendar covers, and otherwise says why not. */

@@ -20,10 +20,10 @@ function WayBack({ resetErrorBoundary }: FallbackProps) {
   );
 }
 
-/** Catches a screen that throws. Going back mounts the navigator afresh, at Home. */
-export function Recovery({ children }: { children: ReactNode }) {
+/** Catches a screen that throws. Going back mounts all within afresh, and a navigator then starts at Home. */
+export function Recovery({ onGoHome, children }: { onGoHome?(): void; children: ReactNode }) {
   return (
-    <ErrorBoundary FallbackComponent={WayBack} onError={() => hideSplash()}>
+    <ErrorBoundary FallbackComponent={WayBack} onError={() => hideSplash()} onReset={onGoHome}>
       {children}
     </ErrorBoundary>
   );

@@ -1,4 +1,8 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+  type BottomTabScreenProps,
+} from '@react-navigation/bottom-tabs';
 
 import { BarButton, BottomBar } from '../components/ui/BottomBar';
 import { useTranslate } from '../contexts/MenusContext';
@@ -8,6 +12,7 @@ import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import type { TabRoutes } from '../routes';
 import { ReadAhead } from './ReadAhead';
+import { Recovery } from './Recovery';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -20,9 +25,20 @@ function Home() {
   );
 }
 
+/** It is drawn ahead of its tap, so a fault in it must not take Home along. */
+function Bookmarks({ navigation }: BottomTabScreenProps<TabRoutes>) {
+  return (
+    <DeferredSettings>
+      <Recovery onGoHome={() => navigation.navigate('home')}>
+        <BookmarksScreen />
+      </Recovery>
+    </DeferredSettings>
+  );
+}
+
 const TABS = [
   { name: 'home', icon: 'home', getScreen: () => Home },
-  { name: 'bookmarks', icon: 'bookmark', getScreen: () => BookmarksScreen },
+  { name: 'bookmarks', icon: 'bookmark', getScreen: () => Bookmarks },
   { name: 'settings', icon: 'settings', getScreen: () => SettingsScreen },
 ] as const;
 

@@ -27,15 +27,36 @@ export function BlockRow({ shown, isFirst }: BlockRowProps) {
   const spokenMark = block.mark && t(`marks.${block.mark}`);
   const isScripture = block.style === 'scripture';
 
-  return (
-    <View
-      testID={`block:${block.id}`}
-      style={[
-        styles.row,
-        (isFirst || block.style === 'heading') && styles.opening,
-        block.tinted && { backgroundColor: palette.tint, borderColor: palette.gold },
+  const texts = columns.map((column, index) => (
+    <PrayerText
+      key={index}
+      block={block}
+      column={column}
+      size={size}
+      spokenMark={spokenMark}
+      box={[
+        styles.column,
+        index < columns.length - 1 && styles.beforeRule,
+        (index > 0 || isScripture) && [styles.ruled, { borderColor: isScripture ? palette.gold : palette.line }],
       ]}
-    >
+    />
+  ));
+  const testID = `block:${block.id}`;
+  const style = [
+    styles.row,
+    (isFirst || block.style === 'heading') && styles.opening,
+    block.tinted && { backgroundColor: palette.tint, borderColor: palette.gold },
+  ];
+
+  if (!block.posture && !lacksLatin && !voice) {
+    return (
+      <View testID={testID} style={[style, styles.columns]}>
+        {texts}
+      </View>
+    );
+  }
+  return (
+    <View testID={testID} style={style}>
       {block.posture && <PostureLine posture={block.posture} />}
       {lacksLatin && (
         <PrayerText block={{ style: 'rubric' }} column={{ language, text: t('reader.noLatin') }} size={size} />
@@ -48,22 +69,7 @@ export function BlockRow({ shown, isFirst }: BlockRowProps) {
           </AppText>
         </View>
       )}
-      <View style={styles.columns}>
-        {columns.map((column, index) => (
-          <PrayerText
-            key={index}
-            block={block}
-            column={column}
-            size={size}
-            spokenMark={spokenMark}
-            box={[
-              styles.column,
-              index < columns.length - 1 && styles.beforeRule,
-              (index > 0 || isScripture) && [styles.ruled, { borderColor: isScripture ? palette.gold : palette.line }],
-            ]}
-          />
-        ))}
-      </View>
+      <View style={styles.columns}>{texts}</View>
     </View>
   );
 }

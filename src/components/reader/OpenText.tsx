@@ -1,17 +1,14 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { SPACE } from '../../constants/theme';
 import { useSettings } from '../../contexts/SettingsContext';
 import type { Sitting } from '../../hooks/useSitting';
 import { bearingsAt } from '../../liturgy/bearings';
 import { propersAmong } from '../../liturgy/mass/propersOnly';
-import { momentsOf } from '../../liturgy/mass/scenes';
+import { momentAt } from '../../liturgy/mass/scenes';
 import { placeIn } from '../../liturgy/place';
 import type { Block } from '../../liturgy/text';
-import { Icon } from '../ui/Icon';
-import { SafeArea } from '../ui/SafeArea';
 import { BlockRow } from './BlockRow';
 import { BuildNotice } from './BuildNotice';
 import { Contents } from './Contents';
@@ -21,6 +18,7 @@ import { PrayersAfter } from './mass/Prayers';
 import { present, type ShownBlock } from './present';
 import { ProgressLine } from './ProgressLine';
 import { RunningHead } from './RunningHead';
+import { TextList } from './TextList';
 import { Toolbar } from './Toolbar';
 import { useHeldPlace } from './useHeldPlace';
 import { useParts, type Part } from './useParts';
@@ -43,16 +41,8 @@ export interface OpenTextProps {
   renderContents?(sheet: { blockId: string; onClose(): void }): ReactNode;
 }
 
-/** A prayer is scrolled slowly, and every row drawn ahead delays opening and a change of language. */
-const DRAWN_AHEAD = 120;
-
-/** The list is laid out anew for each batch of its first rows, which is two unless it is told. */
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
-
 /** In rows: about three screens. */
 const LONG_TEXT = 30;
-
-const keyOf = ({ block }: ShownBlock): string => block.id;
 
 /** A text whose words have been read, with its toolbar. */
 export function OpenText({ sitting, blocks, renderAfter, footer, renderContents }: OpenTextProps) {
@@ -65,7 +55,6 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
     [blocks, isPropersOnly, language, displayMode],
   );
 
-  const [listHeight, setListHeight] = useState(0);
   const [showsContents, setShowsContents] = useState(false);
 
   const list = useRef<FlashListRef<ShownBlock>>(null);
@@ -80,8 +69,6 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
 
   const ribbon = useRibbon(sitting.text, blocks, blockBeingRead, placeBeingRead);
   const { parts, current, progress } = useParts(shown, blockBeingRead);
-  const form = mass?.form;
-  const moments = useMemo(() => form && momentsOf(blocks, form), [blocks, form]);
   const contents = {
     parts,
     current,
@@ -108,51 +95,29 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
           parts={parts}
           current={current}
           bearings={isMass ? bearingsAt(blocks, blockBeingRead) : undefined}
-          moment={moments?.get(blockBeingRead)}
+          moment={mass && momentAt(blocks, blockBeingRead, mass.form)}
           onStep={contents.onChoose}
         />
       )}
       {isLong && <ProgressLine progress={progress} />}
-      <SafeArea
-        edges={['left', 'right']}
-        style={styles.text}
-        onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
-      >
-        <FlashList
-          ref={list}
-          testID="text"
-          data={shown}
-          keyExtractor={keyOf}
-          initialScrollIndex={startIndex > 0 ? startIndex : undefined}
-          renderItem={({ item, index }) => (
-            <>
-              {index === 0 && <BuildNotice />}
-              {index === 0 && mass && <KeyOffer />}
-              <BlockRow shown={item} isFirst={index === 0} />
-              {mass && <PrayersAfter block={item.block} isLast={index === shown.length - 1} />}
-              {renderAfter?.(item.block, { previous: shown[index - 1]?.block, next: shown[index + 1]?.block })}
-            </>
-          )}
-          // The space under the end lets the last blocks come to the top like any other.
-          ListFooterComponent={
-            <View testID="end" style={[styles.end, { minHeight: listHeight - SPACE.xl }]}>
-              <Icon name="cross" size={18} tone="gold" />
-            </View>
-          }
-          drawDistance={DRAWN_AHEAD}
-          overrideProps={FIRST_DRAW}
-          scrollEventThrottle={16}
-          {...listeners}
-        />
-      </SafeArea>
+      <TextList
+        ref={list}
+        shown={shown}
+        startIndex={startIndex}
+        listeners={listeners}
+        renderItem={({ item, index }) => (
+          <>
+            {index === 0 && <BuildNotice />}
+            {index === 0 && mass && <KeyOffer />}
+            <BlockRow shown={item} isFirst={index === 0} />
+            {mass && <PrayersAfter block={item.block} isLast={index === shown.length - 1} />}
+            {renderAfter?.(item.block, { previous: shown[index - 1]?.block, next: shown[index + 1]?.block })}
+          </>
+        )}
+      />
       {footer}
       <Toolbar {...ribbon} onContents={() => setShowsContents(true)} />
       {showsContents && contentsSheet()}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flex: 1 },
-  end: { alignItems: 'center', padding: SPACE.xl },
-});

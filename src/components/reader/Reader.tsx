@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 
-import { useBlocks } from '../../hooks/useBlocks';
+import { useBlocksOf } from '../../hooks/useBlocks';
 import { useNameText } from '../../hooks/useNameText';
-import { outlineOf } from '../../liturgy/outline';
 import { ContentFault } from '../ui/ContentFault';
 import { Header, type HeaderProps } from '../ui/Header';
 import { Loading } from '../ui/Loading';
@@ -18,7 +17,7 @@ interface ReaderProps extends TextProps {
 }
 
 function LoadedText(props: TextProps) {
-  const blocks = useBlocks(outlineOf(props.sitting.text));
+  const blocks = useBlocksOf(props.sitting.text);
   if (blocks.isError) return <ContentFault error={blocks.error} onRetry={blocks.refetch} />;
   if (blocks.isPending) return <Loading />;
   return <OpenText {...props} blocks={blocks.data} />;

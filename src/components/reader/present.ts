@@ -18,17 +18,18 @@ export interface ShownBlock {
   lacksLatin?: boolean;
 }
 
-function columnsOf(block: Block, language: Language, mode: DisplayMode): Column[] {
-  const column = (wanted: TextLanguage): Column[] => {
-    const text = block[wanted];
-    return text ? [{ language: wanted, text }] : [];
-  };
-  const latin = column('la');
-  const own = column(block[language] ? language : 'en');
+function columnOf(block: Block, language: TextLanguage): Column | undefined {
+  const text = block[language];
+  return text ? { language, text } : undefined;
+}
 
-  if (latin.length === 0) return own;
-  if (mode === 'latin' || own.length === 0) return latin;
-  return mode === 'side' && isSpoken(block) ? [...latin, ...own] : own;
+function columnsOf(block: Block, language: Language, mode: DisplayMode): Column[] {
+  const latin = columnOf(block, 'la');
+  const own = columnOf(block, language) ?? columnOf(block, 'en');
+
+  if (!latin) return own ? [own] : [];
+  if (mode === 'latin' || !own) return [latin];
+  return mode === 'side' && isSpoken(block) ? [latin, own] : [own];
 }
 
 function isInEdition({ only }: Block, language: Language, mode: DisplayMode): boolean {

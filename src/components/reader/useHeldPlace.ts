@@ -28,6 +28,11 @@ interface Options {
   onMove(place: Place): void;
 }
 
+export type ListListeners = Pick<
+  FlashListProps<ShownBlock>,
+  'onScroll' | 'onScrollBeginDrag' | 'onCommitLayoutEffect' | 'onContentSizeChange' | 'onLoad'
+>;
+
 interface HeldPlace {
   startIndex: number;
   /** The id of the first block that shows enough of itself to be read. */
@@ -35,10 +40,7 @@ interface HeldPlace {
   /** The place in that block. A text with no rows has none. */
   placeBeingRead(): Place | undefined;
   goTo(place: Place): void;
-  listeners: Pick<
-    FlashListProps<ShownBlock>,
-    'onScroll' | 'onScrollBeginDrag' | 'onCommitLayoutEffect' | 'onContentSizeChange' | 'onLoad'
-  >;
+  listeners: ListListeners;
 }
 
 const blocksOf = (shown: readonly ShownBlock[]): Block[] => shown.map(({ block }) => block);

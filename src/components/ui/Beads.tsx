@@ -1,11 +1,10 @@
-import times from 'lodash/times';
 import { View } from 'react-native';
 
 /** It is drawn this large and scaled down, since beads of three pixels would be rounded to unequal sizes. */
 const DRAWN = 96;
 const BEADS = 10;
 
-const LOOP = times(BEADS, (bead) => {
+const LOOP = Array.from({ length: BEADS }, (_, bead) => {
   const angle = (2 * Math.PI * bead) / BEADS;
   return { left: 41 + 27 * Math.sin(angle), top: 19 + 27 * Math.cos(angle), width: 14, height: 14, borderRadius: 7 };
 });

@@ -137,16 +137,20 @@ export interface Moment extends Scene {
   bell?: Bell;
 }
 
-/** What is seen at each block of a Mass, by its id, with any bell that rings while that scene lasts. */
-export function momentsOf(mass: readonly Block[], form: MassForm): Map<string, Moment> {
-  const moments = new Map<string, Moment>();
-  let moment: Moment = {};
-  mass.forEach(({ id, part, bell }, index) => {
-    const partBegun = part === mass[index - 1]?.part ? undefined : part;
-    const begun = [id, stepIdOf(id)].find((key) => key in WITHIN_PARTS) ?? partBegun;
-    if (begun) moment = { ...SCENES[begun], ...(form === 'sung' && WHEN_SUNG[begun]) };
-    moment.bell ??= bell;
-    moments.set(id, moment);
-  });
-  return moments;
+/** The name of the scene that begins at a block, if one does. */
+function sceneBegunAt(mass: readonly Block[], index: number): string | undefined {
+  const block = mass[index];
+  if (!block) return undefined;
+  const partBegun = block.part === mass[index - 1]?.part ? undefined : block.part;
+  return [block.id, stepIdOf(block.id)].find((key) => key in WITHIN_PARTS) ?? partBegun;
+}
+
+/** What is seen at a block of a Mass, with any bell that rings while that scene lasts. */
+export function momentAt(mass: readonly Block[], blockId: string, form: MassForm): Moment {
+  const index = mass.findIndex(({ id }) => id === blockId);
+  const start = mass.slice(0, index + 1).findLastIndex((_, each) => sceneBegunAt(mass, each));
+  const end = mass.findIndex((_, each) => each > index && sceneBegunAt(mass, each));
+  const name = sceneBegunAt(mass, start) ?? '';
+  const bell = mass.slice(start, end < 0 ? undefined : end).find((block) => block.bell)?.bell;
+  return { ...SCENES[name], ...(form === 'sung' && WHEN_SUNG[name]), bell };
 }

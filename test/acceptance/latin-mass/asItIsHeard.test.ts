@@ -1,7 +1,7 @@
 import { bearingsAt } from '../../../src/liturgy/bearings';
 import { landmarkAt } from '../../../src/liturgy/mass/landmarks';
 import { propersAmong } from '../../../src/liturgy/mass/propersOnly';
-import { momentsOf } from '../../../src/liturgy/mass/scenes';
+import { momentAt } from '../../../src/liturgy/mass/scenes';
 import { isSpoken, plainWords } from '../../../src/liturgy/text';
 import { readMass } from './missal';
 
@@ -89,7 +89,7 @@ describe('what is seen and heard', () => {
     ['communion-heading/heading', 'sung', 'rail', 'left', undefined],
   ])('at %s of %s Mass: priest %s, book %s, bell %s', async (id, form, spot, book, bell) => {
     const { blocks } = await readMass(GREEN_SUNDAY, { form });
-    expect(momentsOf(blocks, form).get(id)).toMatchObject({ priest: { spot }, book, bell });
+    expect(momentAt(blocks, id, form)).toMatchObject({ priest: { spot }, book, bell });
   });
 
   it.each([

@@ -4,7 +4,7 @@ import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { MENUS } from '../../../i18n/menus';
 import { landmarkAt, type Landmark } from '../../../liturgy/mass/landmarks';
-import { momentsOf } from '../../../liturgy/mass/scenes';
+import { momentAt } from '../../../liturgy/mass/scenes';
 import { plainWords, type Block } from '../../../liturgy/text';
 import type { TextRef } from '../../../liturgy/textRef';
 import { Card } from '../../ui/Card';
@@ -31,7 +31,6 @@ export function MassContents({ mass, blocks, parts, current, onChoose, onChange,
   const t = useTranslate();
   const { language } = useSettings();
   const { guide } = MENUS[language];
-  const moments = momentsOf(blocks, mass.form);
   const entries = parts.map((part) => ({ part, ...landmarkAt(blocks, part.block) }));
 
   function signOf({ name, rubric }: Landmark): string {
@@ -65,7 +64,7 @@ export function MassContents({ mass, blocks, parts, current, onChoose, onChange,
                 key={part.block.id}
                 name={part.name}
                 detail={signOf(landmark)}
-                drawing={<AltarDrawing scene={moments.get(part.block.id) ?? {}} width={62} />}
+                drawing={<AltarDrawing scene={momentAt(blocks, part.block.id, mass.form)} width={62} />}
                 isProper={isMass && !mass.only && landmark.proper}
                 isHere={part === current}
                 onPress={() => onChoose(part)}

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import pick from 'lodash/pick';
 
 import { Card } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
 import { SECTION_OF_TEXT } from '../../../constants/sections';
 import { useTranslate } from '../../../contexts/MenusContext';
+import type { Now } from '../../../contexts/NowContext';
 import { useSettings } from '../../../contexts/SettingsContext';
 import { useNameText } from '../../../hooks/useNameText';
-import type { Now } from '../../../hooks/useNow';
 import { ANTIPHON_NAMES, marianAntiphonOf } from '../../../liturgy/antiphons';
 import { canonicalHourAt, HOUR_NAMES } from '../../../liturgy/hours';
 import { offeredOnHome } from '../../../liturgy/mass/listings';
@@ -59,7 +58,13 @@ export function TodayRows({ today, hour }: Now) {
           icon={SECTION_ICONS['latin-mass']}
           overline={t('home.continue')}
           {...nameText(chosenMass)}
-          onPress={() => navigation.navigate('latin-mass', pick(chosenMass, 'date', 'calendar', 'only'))}
+          onPress={() =>
+            navigation.navigate('latin-mass', {
+              date: chosenMass.date,
+              calendar: chosenMass.calendar,
+              only: chosenMass.only,
+            })
+          }
         />
       )}
       {prayers.map(({ route, what, title }) => (

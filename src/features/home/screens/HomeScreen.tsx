@@ -6,7 +6,7 @@ import { Page } from '../../../components/ui/Page';
 import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
 import { SECTIONS } from '../../../constants/sections';
 import { useTranslate } from '../../../contexts/MenusContext';
-import { useNow } from '../../../hooks/useNow';
+import { useNow } from '../../../contexts/NowContext';
 import { isCalendarDate } from '../../../liturgy/dates';
 import { Finders } from '../components/Finders';
 import { Tile } from '../components/Tile';

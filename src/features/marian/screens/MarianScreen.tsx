@@ -3,7 +3,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Page } from '../../../components/ui/Page';
 import { SECTION_ICONS } from '../../../components/ui/sectionIcons';
 import { useTranslate } from '../../../contexts/MenusContext';
-import { useNow } from '../../../hooks/useNow';
+import { useNow } from '../../../contexts/NowContext';
 import { ANTIPHON_NAMES, marianAntiphonOf } from '../../../liturgy/antiphons';
 import { angelusAt } from '../../../liturgy/devotions/angelus';
 import type { ScreenProps } from '../../../routes';

@@ -52,7 +52,7 @@ it('begins the next day’s mysteries when it was left open', async () => {
   await tap('Next page');
   await comeBackAt(clock, '2027-01-09T21:00');
   expect(await screen.findByRole('heading', { name: 'Joyful Mysteries' })).toBeOnTheScreen();
-  expect(screen.getByText('Opening prayers')).toBeOnTheScreen();
+  expect(await screen.findByText('Opening prayers')).toBeOnTheScreen();
 });
 
 it('sets each meditation apart', async () => {

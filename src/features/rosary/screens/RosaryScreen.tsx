@@ -3,8 +3,8 @@ import type { IconName } from '../../../components/ui/Icon';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Page } from '../../../components/ui/Page';
 import { useTranslate } from '../../../contexts/MenusContext';
+import { useNow } from '../../../contexts/NowContext';
 import { useSettings } from '../../../contexts/SettingsContext';
-import { useNow } from '../../../hooks/useNow';
 import { mysteriesOf, MYSTERY_SET_NAMES, MYSTERY_SETS, type MysterySet } from '../../../liturgy/rosary';
 import type { ScreenProps } from '../../../routes';
 

@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import { useServices } from '../contexts/ServicesContext';
 import type { CivilDate } from '../liturgy/dates';
 import { localTime } from '../services/clock';
+import { useServices } from './ServicesContext';
 
 export interface Now {
   today: CivilDate;
@@ -18,8 +18,10 @@ export function nowAt(instant: Date): Now {
   return { today: date, hour };
 }
 
+const NowContext = createContext<Now | undefined>(undefined);
+
 /** Looks at the clock each minute and on return to the app, so a change of clock or time zone is caught as well. */
-export function useNow(): Now {
+export function NowProvider({ children }: { children: ReactNode }) {
   const { clock } = useServices();
   const [now, setNow] = useState(() => nowAt(clock()));
 
@@ -40,5 +42,11 @@ export function useNow(): Now {
     };
   }, [clock]);
 
+  return <NowContext value={now}>{children}</NowContext>;
+}
+
+export function useNow(): Now {
+  const now = use(NowContext);
+  if (!now) throw new Error('useNow needs a NowProvider');
   return now;
 }
