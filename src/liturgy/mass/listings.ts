@@ -1,5 +1,3 @@
-import sortBy from 'lodash/sortBy';
-
 import { dayOf } from '../calendar';
 import type { CalendarId } from '../calendar/calendars';
 import type { CelebrationId } from '../calendar/ids';
@@ -81,7 +79,8 @@ function oftenGranted(day: LiturgicalDay): Mass[] {
 export const likelyMasses = listed((day) => {
   const withReason = allowedMasses(day).filter(({ reason }) => reason);
   const likelihood = ({ reason }: Mass): number => Object.keys(REASONS).findIndex((each) => each === reason);
-  return [...dayMasses(day), ...sortBy(withReason, likelihood), ...oftenGranted(day)];
+  withReason.sort((one, other) => likelihood(one) - likelihood(other));
+  return [...dayMasses(day), ...withReason, ...oftenGranted(day)];
 });
 
 /** The likely Masses of its day, and after them this one if it is not among them. */

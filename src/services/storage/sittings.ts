@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import * as v from 'valibot';
 
 import type { Place } from '../../liturgy/place';
@@ -51,7 +50,8 @@ export async function openSittingStore(clock: Clock, settings: SettingsStore): P
       const sitting = sittings.get(name);
       return sitting && lasts(sitting) ? sitting : undefined;
     },
-    list: () => sortBy([...sittings.values()].filter(lasts), 'usedAt'),
+    list: () =>
+      [...sittings.values()].filter(lasts).sort((one, other) => one.usedAt.getTime() - other.usedAt.getTime()),
     keep(name, text, place) {
       const sitting = { text, place, usedAt: clock() };
       sittings.set(name, sitting);

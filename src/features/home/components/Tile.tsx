@@ -7,19 +7,21 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { RADIUS, SPACE } from '../../../constants/theme';
 import { usePalette } from '../../../contexts/ThemeContext';
 
-interface TileProps {
+export interface TileProps {
   icon: IconName;
   label: string;
+  /** It shares its line with another. */
+  isHalf: boolean;
   onPress(): void;
 }
 
-export function Tile({ icon, label, onPress }: TileProps) {
+export function Tile({ icon, label, isHalf, onPress }: TileProps) {
   const palette = usePalette();
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: palette.card, borderColor: palette.line }]}
+      style={[styles.tile, isHalf && styles.half, { backgroundColor: palette.card, borderColor: palette.line }]}
     >
       <IconSquare name={icon} />
       <AppText style={styles.label}>{label}</AppText>
@@ -33,6 +35,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: SPACE.sm,
+    flexBasis: '100%',
     flexGrow: 1,
     minHeight: 48,
     paddingVertical: SPACE.xs,
@@ -41,5 +44,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.lg,
   },
+  // Less than half, to leave room for the gap. The two then grow alike.
+  half: { flexBasis: '40%' },
   label: { fontSize: 15 },
 });

@@ -9,7 +9,6 @@ import { useTranslate } from '../../../contexts/MenusContext';
 import { useNow } from '../../../contexts/NowContext';
 import { isCalendarDate } from '../../../liturgy/dates';
 import { Finders } from '../components/Finders';
-import { Tile } from '../components/Tile';
 import { TileGrid } from '../components/TileGrid';
 import { TodayCard } from '../components/TodayCard';
 import { TodayRows } from '../components/TodayRows';
@@ -18,6 +17,18 @@ export function HomeScreen() {
   const t = useTranslate();
   const navigation = useNavigation();
   const now = useNow();
+  const tiles = [
+    ...SECTIONS.map((section) => ({
+      icon: SECTION_ICONS[section],
+      label: t(`sections.${section}`),
+      onPress: () => navigation.navigate(section),
+    })),
+    {
+      icon: 'bookmark-outline',
+      label: t('tabs.bookmarks'),
+      onPress: () => navigation.navigate('tabs', { screen: 'bookmarks' }),
+    } as const,
+  ];
 
   return (
     <Page>
@@ -33,21 +44,7 @@ export function HomeScreen() {
         </Card>
       )}
 
-      <TileGrid>
-        {SECTIONS.map((section) => (
-          <Tile
-            key={section}
-            icon={SECTION_ICONS[section]}
-            label={t(`sections.${section}`)}
-            onPress={() => navigation.navigate(section)}
-          />
-        ))}
-        <Tile
-          icon="bookmark-outline"
-          label={t('tabs.bookmarks')}
-          onPress={() => navigation.navigate('tabs', { screen: 'bookmarks' })}
-        />
-      </TileGrid>
+      <TileGrid tiles={tiles} />
     </Page>
   );
 }
