@@ -5,5 +5,6 @@ const UNIT = '<rootDir>/{src,content,scripts,dev,modules}/**';
 
 module.exports = {
   testTimeout: 60000,
+  maxWorkers: '100%',
   projects: [nodeProject(`${UNIT}/*.test.ts`), ...phoneProjects(`${UNIT}/*.test.tsx`)],
 };

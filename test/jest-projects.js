@@ -1,6 +1,11 @@
 const { join } = require('node:path');
 
-const shared = { rootDir: join(__dirname, '..'), modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'] };
+const shared = {
+  rootDir: join(__dirname, '..'),
+  modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
+  // A global is slow to look up in Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Reflect', 'Set', 'String'],
+};
 
 const nodeProject = (pattern) => ({ ...shared, displayName: 'node', testEnvironment: 'node', testMatch: [pattern] });
 

@@ -2,9 +2,6 @@ import { findMisspellings } from './misspellings';
 
 const passage = (key, words, style = 'priest') => ({ key, rows: [{ id: 'row', style, ...words }] });
 
-const unknownIn = (text, language) =>
-  findMisspellings([passage('mass/test', { [language]: text })], language).map(({ word }) => word);
-
 it('names every passage in which an unknown word stands', () => {
   const passages = [
     passage('mass/first', { en: 'Have mercey, have mercey.' }),
@@ -18,21 +15,41 @@ it('passes over the abbreviations of a citation', () => {
   expect(findMisspellings([passage('mass/test', { en: 'Ecclus 24:5' }, 'citation')], 'en')).toEqual([]);
 });
 
-it.each([
-  ['the listed names and archaic forms', 'en', 'Isaias knoweth Pharao’s honour'],
-  ['Spanish verbs with their pronouns', 'es', 'Concédenos, respondiole, díjoles, dáselo, alegraos, postrémonos, oírle'],
-  ['Portuguese verbs with their pronouns', 'pt', 'Alegremo-nos, concedei-nos, amá-lo, dar-vos-ei'],
-])('accepts %s', (_, language, text) => {
-  expect(unknownIn(text, language)).toEqual([]);
-});
+const ACCEPTED = {
+  en: { 'the listed names and archaic forms': 'Isaias knoweth Pharao’s honour' },
+  es: { 'verbs with their pronouns': 'Concédenos, respondiole, díjoles, dáselo, alegraos, postrémonos, oírle' },
+  pt: { 'verbs with their pronouns': 'Alegremo-nos, concedei-nos, amá-lo, dar-vos-ei' },
+};
 
-it.each([
-  ['American spellings', 'en', ['honor', 'Savior']],
-  ['misprints in short words', 'en', ['hte', 'nad']],
-  ['wrong accents in Spanish', 'es', ['á', 'corazon', 'fué', 'Jesus', 'ó']],
-  ['wrong accents on a Spanish verb with a pronoun', 'es', ['concedenos', 'dijoles', 'libranos', 'respondióle']],
-  ['old and European spellings in Portuguese', 'pt', ['baptismo', 'connosco', 'êle', 'misericordia', 'Unigénito']],
-  ['the words of another language', 'pt', ['knoweth', 'Señor']],
-])('refuses %s', (_, language, words) => {
-  expect(unknownIn(words.join(' '), language)).toEqual(words);
+const REFUSED = {
+  en: { 'American spellings': 'honor Savior', 'misprints in short words': 'hte nad' },
+  es: {
+    'wrong accents': 'á corazon fué Jesus ó',
+    'wrong accents on a verb with a pronoun': 'concedenos dijoles libranos respondióle',
+  },
+  pt: {
+    'old and European spellings': 'baptismo connosco êle misericordia Unigénito',
+    'the words of another language': 'knoweth Señor',
+  },
+};
+
+describe.each(['en', 'es', 'pt'])('in %s', (language) => {
+  // A dictionary takes seconds to load, so all its cases are read at once, each as a passage.
+  let found;
+  beforeAll(() => {
+    const cases = Object.entries({ ...ACCEPTED[language], ...REFUSED[language] });
+    found = findMisspellings(
+      cases.map(([name, text]) => passage(name, { [language]: text })),
+      language,
+    );
+  });
+  const unknownIn = (name) => found.filter(({ keys }) => keys.includes(name)).map(({ word }) => word);
+
+  it.each(Object.keys(ACCEPTED[language]))('accepts %s', (name) => {
+    expect(unknownIn(name)).toEqual([]);
+  });
+
+  it.each(Object.entries(REFUSED[language]))('refuses %s', (name, text) => {
+    expect(unknownIn(name)).toEqual(text.split(' '));
+  });
 });
