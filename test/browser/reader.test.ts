@@ -20,7 +20,7 @@ it('walks from Home to the Introit of today’s Mass, Latin beside English', asy
   const latin = await page.getByLabel(/Dómine, probásti me/).boundingBox();
   const english = await page.getByLabel(/Lord, Thou hast tried/i).boundingBox();
   expect(english.y).toBe(latin.y);
-  expect(english.x).toBeGreaterThan(PHONE.width / 2);
+  expect(english.x).toBe(PHONE.width / 2);
 });
 
 describe('deep inside the Easter Vigil', () => {
