@@ -10,7 +10,7 @@ export async function scaleFonts(page: Page, fontScale: number, fontStep = DEFAU
     ({ drawn, wanted }) => {
       const scaled = new WeakSet<Element>();
       new MutationObserver(() => {
-        document.querySelectorAll<HTMLElement>('[dir=auto]').forEach((text) => {
+        document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] [style*=font-size]').forEach((text) => {
           if (scaled.has(text)) return;
           scaled.add(text);
           const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);

@@ -29,8 +29,8 @@ interface TextListProps extends Pick<FlashListProps<ShownBlock>, 'renderItem'> {
 /** The rows of a text, of which only those near the screen are drawn. */
 export function TextList({ ref, shown, startIndex, renderItem, listeners }: TextListProps) {
   const [height, setHeight] = useState(0);
-  // The list makes room for every row before it shows one, so the top of a text goes first.
-  const isWhole = useDeferredValue(true, startIndex > 0);
+  // The list makes room for every row before it shows one, so those below the first screen come a moment later.
+  const isWhole = useDeferredValue(true, false);
   return (
     <SafeArea
       edges={['left', 'right']}
@@ -40,7 +40,7 @@ export function TextList({ ref, shown, startIndex, renderItem, listeners }: Text
       <FlashList
         ref={ref}
         testID="text"
-        data={isWhole ? shown : shown.slice(0, FIRST_SCREEN)}
+        data={isWhole ? shown : shown.slice(0, startIndex + FIRST_SCREEN)}
         keyExtractor={keyOf}
         initialScrollIndex={startIndex > 0 ? startIndex : undefined}
         renderItem={renderItem}

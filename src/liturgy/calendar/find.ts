@@ -21,7 +21,9 @@ function daysOfYears(first: number, last: number, calendar: CalendarId): Liturgi
 /** Where it next falls, from that date to the end of next year. Another nation's feast falls nowhere. */
 export function nextDateOf(id: CelebrationId, from: CivilDate, calendar: CalendarId): CivilDate | undefined {
   const { year } = partsOf(from);
-  return daysOfYears(year, year + 1, calendar).find((day) => day.date >= from && fallingOn(day, id))?.date;
+  const firstIn = (each: number) =>
+    daysOfYear(each, calendar).find((day) => day.date >= from && fallingOn(day, id))?.date;
+  return firstIn(year) ?? firstIn(Math.min(year + 1, LAST_YEAR));
 }
 
 /** The nearest day that says its Mass. Some Sundays come decades apart, and two are only ever said on weekdays. */
