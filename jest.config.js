@@ -1,7 +1,7 @@
 const { nodeProject, phoneProject, UNIT } = require('./test/jest-projects');
 
 /** The store, the tabs and the system's bars differ between the phones. `test:acceptance` runs the rest on Android. */
-const ON_BOTH_PHONES = '{Gate,HomeScreen,stores,ThemeContext}';
+const ON_BOTH_PHONES = '{HomeScreen,stores,ThemeContext}';
 
 module.exports = {
   testTimeout: 60000,

@@ -1,4 +1,4 @@
-import { findMisspellings } from './misspellings';
+import { findMisspellings } from '../../scripts/spell/misspellings';
 
 const passage = (key, words, style = 'priest') => ({ key, rows: [{ id: 'row', style, ...words }] });
 
