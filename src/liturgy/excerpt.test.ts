@@ -32,3 +32,24 @@ it('stops at the end of a word, within 60 characters', () => {
 it('gives the rubric itself where nothing more is said', () => {
   expect(excerptAt(BLOCKS, 'end').words.en).toBe('All leave.');
 });
+
+describe('in a part that opens with a greeting', () => {
+  const opening = [
+    { id: 'heading', style: 'heading', en: 'A part' },
+    { id: 'greeting', style: 'priest', en: 'A greeting' },
+    { id: 'proper', style: 'priest', proper: true, en: 'Its own words' },
+  ];
+
+  it('quotes the Proper for the heading', () => {
+    expect(excerptAt(opening, 'heading').words.en).toBe('Its own words');
+  });
+
+  it('quotes a reading rather than its title', () => {
+    const blocks = [...opening, { id: 'verse', style: 'scripture', proper: true, en: 'A verse' }];
+    expect(excerptAt(blocks, 'heading').words.en).toBe('A verse');
+  });
+
+  it('quotes the greeting where that is what was marked', () => {
+    expect(excerptAt(opening, 'greeting').words.en).toBe('A greeting');
+  });
+});
