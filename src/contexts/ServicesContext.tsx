@@ -1,4 +1,4 @@
-import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
 import type { Clock } from '../services/clock';
@@ -23,9 +23,6 @@ interface ServicesProviderProps {
   content: Content;
   children: ReactNode;
 }
-
-// Words that have been read are drawn at once. The usual timer would wait for the next frame.
-notifyManager.setScheduler(queueMicrotask);
 
 // Everything is read from the device, so no query waits for a network, and trying again is left to the user.
 const OFFLINE = { networkMode: 'always', retry: false } as const;
