@@ -23,6 +23,8 @@ export interface MassListing {
   id: string;
   title: Wording;
   colour: Colour;
+  /** That of a rite with which it begins in other vestments. */
+  firstColour?: Colour;
   /** Why it may be said today. The day's own Mass needs no reason, nor does one whose name gives its occasion. */
   reason?: Wording;
   /** The rubrics allow it today without special leave. */
@@ -39,6 +41,7 @@ function listingOf(mass: Mass): MassListing {
     id: mass.choice.id,
     title: mass.choice.label,
     colour: ordo.colour,
+    firstColour: ordo.firstColour,
     reason: mass.reason && REASONS[mass.reason],
     allowed: isAllowed(mass),
     introit: hasIntroit ? properKey(ordo, ordo.formulary, 'introit') : undefined,

@@ -3,8 +3,8 @@ import compact from 'lodash/compact';
 import { Card } from '../../../components/ui/Card';
 import { ColourDot } from '../../../components/ui/ColourDot';
 import { ListRow } from '../../../components/ui/ListRow';
-import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
+import { useNameColours } from '../../../hooks/useDescribeDay';
 import { isListingOf, type MassListing } from '../../../liturgy/mass/listings';
 import type { MassOrdo } from '../../../liturgy/ordo/types';
 import { useIntroits } from '../hooks/useIntroits';
@@ -23,7 +23,7 @@ export interface MassListProps {
 
 /** Masses as they are told apart from a pew: by the vestments, the occasion and the Introit. */
 export function MassList({ masses, ordo, onChoose }: MassListProps) {
-  const t = useTranslate();
+  const nameColours = useNameColours();
   const { language } = useSettings();
   const introitOf = useIntroits(masses);
 
@@ -38,7 +38,7 @@ export function MassList({ masses, ordo, onChoose }: MassListProps) {
             aria-checked={isOpen}
             ornament={<ColourDot large colour={mass.colour} />}
             title={mass.title[language]}
-            detail={compact([t(`colours.${mass.colour}`), mass.remark ?? mass.reason?.[language]]).join(' · ')}
+            detail={compact([nameColours(mass), mass.remark ?? mass.reason?.[language]]).join(' · ')}
             incipit={introitOf(mass)}
             highlighted={isOpen}
             endIcon={isOpen ? 'checkmark' : null}

@@ -12,6 +12,7 @@ import { useFormatDate } from '../../../hooks/useFormatDate';
 import type { Sitting } from '../../../hooks/useSitting';
 import { partsOf } from '../../../liturgy/dates';
 import { ordoOfText } from '../../../liturgy/textRef';
+import { LikelyMassesAhead } from './LikelyMassesAhead';
 import { MassSheet } from './MassSheet';
 import { OptionLinks } from './OptionLinks';
 
@@ -61,6 +62,7 @@ export function MassReader({ sitting }: { sitting: Sitting<'latin-mass'> }) {
         }
       />
       {isChoosing && <MassSheet ordo={ordo} onChange={sitting.change} onClose={() => setChoosing(false)} />}
+      {isChoosing && <LikelyMassesAhead open={sitting.text} />}
     </>
   );
 }

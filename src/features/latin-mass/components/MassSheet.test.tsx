@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 
 import { launch, scrollTo, tap, textOpens, topBlock } from '../../../../test/app';
 import { contentOf, echoContent } from '../../../../test/echoContent';
+import { AT_REST_MS } from '../../../hooks/useIsAtRest';
 
 const FIRST_FRIDAY = '2027-11-05';
 
@@ -38,6 +39,21 @@ describe('the likely Masses', () => {
       'The Passion of Our Lord, Red · Friday’s votive',
       'Daily Mass for the Dead, Black · Week of All Souls',
     ]);
+  });
+
+  it('name both colours where the vestments change', async () => {
+    await openSheet('2027-03-27');
+    expect(listed()).toEqual([expect.stringMatching(/Violet, then white$/)]);
+  });
+
+  it('are read while the user chooses', async () => {
+    const content = { read: jest.fn(echoContent.read) };
+    await openSheet(FIRST_FRIDAY, content);
+    await act(() => jest.advanceTimersByTimeAsync(AT_REST_MS));
+    content.read.mockClear();
+    await tap(/^The Holy Cross/, 'radio');
+    expect(screen.getByText('proper/votive-cross/collect (en)')).toBeOnTheScreen();
+    expect(content.read).not.toHaveBeenCalled();
   });
 
   it('show the first words of their Introits', async () => {
