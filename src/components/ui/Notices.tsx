@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -39,11 +40,11 @@ function Notice({ text1, isVisible, hide, props: { action } }: NoticeProps) {
 
 const CONFIG = { notice: (props: NoticeProps) => <Notice {...props} /> };
 
-/** Where `showNotice` draws. */
+/** Where `showNotice` draws. A notice answers a tap, so the first screen does not wait for this. */
 export function Notices() {
-  return (
-    <Toast config={CONFIG} type="notice" position="bottom" bottomOffset={useSafeAreaInsets().bottom + ABOVE_BARS} />
-  );
+  const { bottom } = useSafeAreaInsets();
+  const isScreenShown = useDeferredValue(true, false);
+  return isScreenShown && <Toast config={CONFIG} type="notice" position="bottom" bottomOffset={bottom + ABOVE_BARS} />;
 }
 
 const styles = StyleSheet.create({
