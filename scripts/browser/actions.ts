@@ -28,7 +28,7 @@ export async function tap(page: Page, name: string | RegExp, role: Role = 'butto
 export const blocksOf = (page: Page): Locator => page.locator('[data-testid^="block:"]:visible');
 
 export async function textOpens(page: Page): Promise<void> {
-  await blocksOf(page).first().waitFor();
+  await page.getByTestId('text').locator(blocksOf(page)).first().waitFor();
 }
 
 /** Opens Contents and jumps to the part that lies this far through it, from 0 to 1. */

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useState, type Ref } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
@@ -19,10 +19,11 @@ const FIRST_SCREEN = 40;
 
 const keyOf = ({ block }: ShownBlock): string => block.id;
 
-interface TextListProps extends Pick<FlashListProps<ShownBlock>, 'renderItem'> {
+export interface TextListProps {
   ref: Ref<FlashListRef<ShownBlock>>;
   shown: readonly ShownBlock[];
   startIndex: number;
+  renderItem(row: { item: ShownBlock; index: number }): ReactElement;
   listeners: ListListeners;
 }
 

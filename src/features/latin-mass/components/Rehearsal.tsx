@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import noop from 'lodash/noop';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSittings } from '../../../contexts/SittingsContext';
@@ -31,7 +31,8 @@ export function Rehearsal({ today, onDone }: { today: CivilDate; onDone(): void 
   const usual = useUsualMass()(today);
   const chosen = useSittings().find(sittingNameOf(usual, today))?.text;
   const text = chosen?.kind === 'latin-mass' ? inViewOf(usual, chosen) : usual;
-  const isRead = useBlocksOf(text).isSuccess;
+  // Deferred, it gives way to a tap, and draws in one go what the reader would itself defer.
+  const isRead = useDeferredValue(useBlocksOf(text).isSuccess, false);
   const [isDone, setDone] = useState(false);
 
   function finish(): void {
