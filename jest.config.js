@@ -6,6 +6,7 @@ const ON_BOTH_PHONES = '{HomeScreen,stores,ThemeContext}';
 module.exports = {
   testTimeout: 60000,
   maxWorkers: '100%',
+  testSequencer: './test/sequencer.js',
   projects: [
     nodeProject(`${UNIT}/*.test.ts`),
     phoneProject('ios', `${UNIT}/*.test.tsx`),
