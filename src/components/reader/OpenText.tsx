@@ -58,9 +58,9 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
 
   const [showsContents, setShowsContents] = useState(false);
 
-  const list = useRef<FlashListRef<ShownBlock>>(null);
+  const listRef = useRef<FlashListRef<ShownBlock>>(null);
   const { startIndex, blockBeingRead, placeBeingRead, goTo, listeners } = useHeldPlace({
-    list,
+    listRef,
     blocks,
     shown,
     measure: `${fontStep} ${fontScale} ${width}`,
@@ -116,7 +116,7 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
       {isLong && <ProgressLine progress={progress} />}
       {isWhole ? (
         <>
-          <TextList ref={list} shown={shown} startIndex={startIndex} renderItem={renderItem} listeners={listeners} />
+          <TextList ref={listRef} shown={shown} startIndex={startIndex} renderItem={renderItem} listeners={listeners} />
           {footer}
           <Toolbar {...ribbon} onContents={() => setShowsContents(true)} />
         </>

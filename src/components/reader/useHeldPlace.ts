@@ -18,7 +18,7 @@ const LAST_LINE = 32;
 type List = FlashListRef<ShownBlock>;
 
 interface Options {
-  list: RefObject<List | null>;
+  listRef: RefObject<List | null>;
   blocks: readonly Block[];
   shown: readonly ShownBlock[];
   /** Changes whenever the same blocks would take other heights. */
@@ -71,7 +71,7 @@ function placesAt(list: List, shown: readonly ShownBlock[], y: number): { top: P
  * held, every layout and scroll is answered by scrolling back to it, and none of them moves it. Once the list is still,
  * or a finger drags it, the place follows the scroll again.
  */
-export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Options): HeldPlace {
+export function useHeldPlace({ listRef, blocks, shown, measure, start, onMove }: Options): HeldPlace {
   const [opened] = useState(() => {
     const found = findPlace(start, blocksOf(shown), blocks);
     return { place: found, index: indexOf(found, shown), isAsAsked: found?.blockId === start?.blockId };
@@ -94,7 +94,7 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
   }
 
   function heldOffset(): number | undefined {
-    const row = list.current?.getLayout(indexOf(place.current, shown));
+    const row = listRef.current?.getLayout(indexOf(place.current, shown));
     if (!row || !place.current) return undefined;
     // Never the very foot of the block, where the next one would be the first visible.
     return row.y + Math.min(row.height * place.current.offset, row.height - 3 * TOLERANCE);
@@ -111,7 +111,7 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
       release();
       // When its rows change, the list may shift itself and report no scroll.
       const offset = heldOffset();
-      if (offset !== undefined) list.current?.scrollToOffset({ offset, animated: false });
+      if (offset !== undefined) listRef.current?.scrollToOffset({ offset, animated: false });
     }, SETTLED_MS);
   }
 
@@ -120,7 +120,7 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
     const offset = heldOffset();
     if (offset === undefined || Math.abs(offset - scrolledTo.current) < TOLERANCE) return;
     prolong();
-    list.current?.scrollToOffset({ offset, animated: false });
+    listRef.current?.scrollToOffset({ offset, animated: false });
   }
 
   function hold(): void {
@@ -165,12 +165,12 @@ export function useHeldPlace({ list, blocks, shown, measure, start, onMove }: Op
       onScrollBeginDrag: release,
       onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
         // A rotation can scroll the list before React hears of the new size.
-        const laidOutWidth = list.current?.getWindowSize().width ?? 0;
+        const laidOutWidth = listRef.current?.getWindowSize().width ?? 0;
         if (Math.abs(layoutMeasurement.width - laidOutWidth) > RESIZE) prolong();
         scrolledTo.current = contentOffset.y;
         if (holding.current !== undefined) return correct();
 
-        const reached = list.current && placesAt(list.current, shown, contentOffset.y);
+        const reached = listRef.current && placesAt(listRef.current, shown, contentOffset.y);
         if (reached) move(reached.top, reached.read);
       },
     },
