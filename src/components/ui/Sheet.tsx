@@ -44,12 +44,15 @@ export function Sheet({ title, onClose, onBack, tall, pinned, children }: SheetP
   const body = useRef<ScrollView>(null);
   const anchor = useRef<View>(null);
   const content = useRef<View>(null);
+  const revealedAt = useRef<number>(undefined);
 
   function reveal(): void {
     if (!content.current) return;
-    anchor.current?.measureLayout(content.current, (_, top) =>
-      body.current?.scrollTo({ y: Math.max(0, top - SHOWN_ABOVE), animated: false }),
-    );
+    anchor.current?.measureLayout(content.current, (_, top) => {
+      // Rows that arrive below the anchor must not undo the user's scrolling.
+      if (top !== revealedAt.current) body.current?.scrollTo({ y: Math.max(0, top - SHOWN_ABOVE), animated: false });
+      revealedAt.current = top;
+    });
   }
 
   return (

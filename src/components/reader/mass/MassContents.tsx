@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import { useDeferredValue } from 'react';
 
 import { useTranslate } from '../../../contexts/MenusContext';
 import { useSettings } from '../../../contexts/SettingsContext';
@@ -17,6 +18,9 @@ import { AltarDrawing } from './AltarDrawing';
 import { Key } from './Key';
 import { PrayerList } from './Prayers';
 
+/** More parts than a sheet holds. */
+const SHEETFUL = 14;
+
 const isIn = <Table extends object>(table: Table, name: PropertyKey): name is keyof Table => name in table;
 
 interface MassContentsProps extends ContentsProps {
@@ -32,6 +36,8 @@ export function MassContents({ mass, blocks, parts, current, onChoose, onChange,
   const { language } = useSettings();
   const { guide } = MENUS[language];
   const entries = parts.map((part) => ({ part, ...landmarkAt(blocks, part.block) }));
+  // The sheet opens at the part being read, and what lies below its foot comes a moment later.
+  const drawn = useDeferredValue(Infinity, parts.findIndex((part) => part === current) + SHEETFUL);
 
   function signOf({ name, rubric }: Landmark): string {
     if (mass.form === 'sung' && isIn(guide.signsWhenSung, name)) return t(`guide.signsWhenSung.${name}`);
@@ -56,7 +62,7 @@ export function MassContents({ mass, blocks, parts, current, onChoose, onChange,
 
   return (
     <Sheet title={t('guide.title')} pinned={isMass && views} onClose={onClose}>
-      {Object.entries(groupBy(entries, 'division')).map(([key, ofDivision]) => (
+      {Object.entries(groupBy(entries.slice(0, drawn), 'division')).map(([key, ofDivision]) => (
         <Group key={key} title={t(`guide.divisions.${ofDivision[0]?.division ?? 'no-mass'}`)}>
           <Card>
             {ofDivision.map(({ part, ...landmark }) => (
@@ -73,12 +79,16 @@ export function MassContents({ mass, blocks, parts, current, onChoose, onChange,
           </Card>
         </Group>
       ))}
-      <Group title={t('guide.prayers.title')}>
-        <PrayerList onOpen={onClose} />
-      </Group>
-      <Group title={t('guide.key.title')}>
-        <Key />
-      </Group>
+      {drawn > entries.length && (
+        <>
+          <Group title={t('guide.prayers.title')}>
+            <PrayerList onOpen={onClose} />
+          </Group>
+          <Group title={t('guide.key.title')}>
+            <Key />
+          </Group>
+        </>
+      )}
     </Sheet>
   );
 }
