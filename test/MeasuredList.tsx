@@ -1,4 +1,4 @@
-import { Fragment, useImperativeHandle, useLayoutEffect } from 'react';
+import { Fragment, useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
 /**
@@ -43,6 +43,9 @@ export function FlashList({ ref, ...props }) {
       scrollToOffset: ({ offset }) => scroll(list, offset),
     };
   });
+
+  const onLoad = useEffectEvent(props.onLoad);
+  useEffect(() => onLoad(), []);
 
   return (
     <View testID={props.testID}>

@@ -29,6 +29,7 @@ export const blocksOf = (page: Page): Locator => page.locator('[data-testid^="bl
 
 export async function textOpens(page: Page): Promise<void> {
   await page.getByTestId('text').locator(blocksOf(page)).first().waitFor();
+  await page.getByTestId('first-rows').last().waitFor({ state: 'hidden' });
 }
 
 /** Opens Contents and jumps to the part that lies this far through it, from 0 to 1. */

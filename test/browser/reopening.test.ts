@@ -1,4 +1,6 @@
+import { slowDown } from '../../scripts/bench/timing';
 import { jumpThrough, tap, textOpens, wheel } from '../../scripts/browser/actions';
+import { PHONE } from '../../scripts/browser/preview';
 import { preview } from './preview';
 import { topBlock } from './topBlock';
 
@@ -22,6 +24,50 @@ function tallestBlank(page) {
       return tallest;
     });
 }
+
+/** The top of each row, by its id, in the first frame that shows any. */
+function firstTops(page) {
+  return page.evaluate(async () => {
+    for (;;) {
+      await new Promise(requestAnimationFrame);
+      const rows = [...document.querySelectorAll('[data-testid^="block:"]')]
+        .filter((row) => row.checkVisibility({ opacityProperty: true }))
+        .map((row) => [row.dataset.testid, row.getBoundingClientRect().top]);
+      if (rows.length > 0) return Object.fromEntries(rows);
+    }
+  });
+}
+
+describe('a Mass that was left in the middle of a row, on a slow phone', () => {
+  let page;
+  let left;
+  let atFirst;
+  beforeEach(async () => {
+    page = await preview.open();
+    await tap(page, 'Latin Mass');
+    await textOpens(page);
+    await jumpThrough(page, 0.5);
+    await topBlock(page);
+    await wheel(page, 170);
+    left = await topBlock(page);
+    await tap(page, 'Back');
+    await slowDown(page);
+    [atFirst] = await Promise.all([firstTops(page), tap(page, 'Latin Mass')]);
+    await textOpens(page);
+  });
+
+  it('reopens at the same line of that row', async () => {
+    expect(await topBlock(page)).toEqual({ id: left.id, above: expect.closeTo(left.above, 1) });
+  });
+
+  it('shows each row from the first frame where it stays', async () => {
+    const atRest = await firstTops(page);
+    const moved = Object.keys(atFirst)
+      .filter((id) => atFirst[id] < PHONE.height || atRest[id] < PHONE.height)
+      .filter((id) => !(Math.abs(atFirst[id] - atRest[id]) < 3));
+    expect(moved).toEqual([]);
+  });
+});
 
 it('reopens Sunday Vespers at the Magnificat, with its verses under the heading', async () => {
   const page = await preview.open({ options: { now: '2027-01-24T17:30' } });

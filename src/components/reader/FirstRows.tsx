@@ -1,23 +1,40 @@
-import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { SafeArea } from '../ui/SafeArea';
-import type { TextListProps } from './TextList';
+import { usePalette } from '../../contexts/ThemeContext';
+import type { ShownBlock } from './present';
+import type { Opening } from './useHeldPlace';
 
 /** What a phone shows in the usual type. */
 const ROWS = 14;
 
-/** The top of a text, just as `TextList` will show it. With nothing to measure, it is drawn in one pass. */
-export function FirstRows({ shown, renderItem }: Pick<TextListProps, 'shown' | 'renderItem'>) {
+export interface RowsProps {
+  shown: readonly ShownBlock[];
+  opening: Opening;
+  renderItem(row: { item: ShownBlock; index: number }): ReactElement;
+}
+
+/**
+ * The rows at which a text opens, just as its list will show them. They need no measuring, so they are drawn at once, and
+ * cover the list while it finds its place. Touches and screen readers go to the list.
+ */
+export function FirstRows({ shown, opening: { index, offset }, renderItem }: RowsProps) {
+  const paper = { backgroundColor: usePalette().page };
+  const [first, ...rest] = shown
+    .slice(index, index + ROWS)
+    .map((item, row) => <Fragment key={item.block.id}>{renderItem({ item, index: index + row })}</Fragment>);
+  // Both percentages are of the first row's height.
   return (
-    <SafeArea edges={['left', 'right']} style={styles.text}>
-      {shown.slice(0, ROWS).map((item, index) => (
-        <Fragment key={item.block.id}>{renderItem({ item, index })}</Fragment>
-      ))}
-    </SafeArea>
+    <View aria-hidden testID="first-rows" style={styles.cover}>
+      <View style={[paper, { transform: [{ translateY: `${-100 * offset}%` }] }]}>
+        {first}
+        <View style={[paper, styles.below]}>{rest}</View>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, overflow: 'hidden' },
+  cover: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  below: { position: 'absolute', top: '100%', width: '100%' },
 });

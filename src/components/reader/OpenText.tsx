@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useSettings } from '../../contexts/SettingsContext';
@@ -12,14 +12,13 @@ import type { Block } from '../../liturgy/text';
 import { BlockRow } from './BlockRow';
 import { BuildNotice } from './BuildNotice';
 import { Contents } from './Contents';
-import { FirstRows } from './FirstRows';
 import { KeyOffer } from './mass/KeyOffer';
 import { MassContents } from './mass/MassContents';
 import { PrayersAfter } from './mass/Prayers';
 import { present, type ShownBlock } from './present';
 import { ProgressLine } from './ProgressLine';
 import { RunningHead } from './RunningHead';
-import { TextList, type TextListProps } from './TextList';
+import { TextList } from './TextList';
 import { Toolbar } from './Toolbar';
 import { useHeldPlace } from './useHeldPlace';
 import { useParts, type Part } from './useParts';
@@ -59,7 +58,7 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
   const [showsContents, setShowsContents] = useState(false);
 
   const listRef = useRef<FlashListRef<ShownBlock>>(null);
-  const { startIndex, blockBeingRead, placeBeingRead, goTo, listeners } = useHeldPlace({
+  const { opening, hasSettled, blockBeingRead, placeBeingRead, goTo, listeners } = useHeldPlace({
     listRef,
     blocks,
     shown,
@@ -83,19 +82,6 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
   // A page of a devotion is named by its footer.
   const isLong = isMass || (!footer && shown.length >= LONG_TEXT);
 
-  // A screen starts to slide in only once it is drawn. So its first rows go ahead, and the rest joins them on the way.
-  const isWhole = useDeferredValue(true, footer !== undefined || sitting.start !== undefined);
-
-  const renderItem: TextListProps['renderItem'] = ({ item, index }) => (
-    <>
-      {index === 0 && <BuildNotice />}
-      {index === 0 && mass && <KeyOffer />}
-      <BlockRow shown={item} isFirst={index === 0} />
-      {mass && <PrayersAfter block={item.block} isLast={index === shown.length - 1} />}
-      {renderAfter?.(item.block, { previous: shown[index - 1]?.block, next: shown[index + 1]?.block })}
-    </>
-  );
-
   function contentsSheet(): ReactNode {
     if (renderContents) return renderContents({ blockId: blockBeingRead, onClose: contents.onClose });
     if (mass) return <MassContents {...contents} mass={mass} blocks={blocks} onChange={sitting.change} />;
@@ -114,15 +100,24 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
         />
       )}
       {isLong && <ProgressLine progress={progress} />}
-      {isWhole ? (
-        <>
-          <TextList ref={listRef} shown={shown} startIndex={startIndex} renderItem={renderItem} listeners={listeners} />
-          {footer}
-          <Toolbar {...ribbon} onContents={() => setShowsContents(true)} />
-        </>
-      ) : (
-        <FirstRows shown={shown} renderItem={renderItem} />
-      )}
+      <TextList
+        ref={listRef}
+        shown={shown}
+        opening={opening}
+        hasSettled={hasSettled}
+        listeners={listeners}
+        renderItem={({ item, index }) => (
+          <>
+            {index === 0 && <BuildNotice />}
+            {index === 0 && mass && <KeyOffer />}
+            <BlockRow shown={item} isFirst={index === 0} />
+            {mass && <PrayersAfter block={item.block} isLast={index === shown.length - 1} />}
+            {renderAfter?.(item.block, { previous: shown[index - 1]?.block, next: shown[index + 1]?.block })}
+          </>
+        )}
+      />
+      {footer}
+      <Toolbar {...ribbon} onContents={() => setShowsContents(true)} />
       {showsContents && contentsSheet()}
     </>
   );

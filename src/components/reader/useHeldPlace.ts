@@ -33,8 +33,16 @@ export type ListListeners = Pick<
   'onScroll' | 'onScrollBeginDrag' | 'onCommitLayoutEffect' | 'onContentSizeChange' | 'onLoad'
 >;
 
+/** The row at which a text opens, and the share of it that lies above the screen. */
+export interface Opening {
+  index: number;
+  offset: number;
+}
+
 interface HeldPlace {
-  startIndex: number;
+  opening: Opening;
+  /** The list has come to rest there, or a finger has taken it. */
+  hasSettled: boolean;
   /** The id of the first block that shows enough of itself to be read. */
   blockBeingRead: string;
   /** The place in that block. A text with no rows has none. */
@@ -74,8 +82,10 @@ function placesAt(list: List, shown: readonly ShownBlock[], y: number): { top: P
 export function useHeldPlace({ listRef, blocks, shown, measure, start, onMove }: Options): HeldPlace {
   const [opened] = useState(() => {
     const found = findPlace(start, blocksOf(shown), blocks);
-    return { place: found, index: indexOf(found, shown), isAsAsked: found?.blockId === start?.blockId };
+    const at = { index: indexOf(found, shown), offset: found?.offset ?? 0 };
+    return { place: found, at, isAsAsked: found?.blockId === start?.blockId };
   });
+  const [hasSettled, setSettled] = useState(false);
   const [blockBeingRead, setBlockBeingRead] = useState(opened.place?.blockId ?? '');
   const place = useRef(opened.place);
   const beingRead = useRef(opened.place);
@@ -105,13 +115,20 @@ export function useHeldPlace({ listRef, blocks, shown, measure, start, onMove }:
     holding.current = undefined;
   }
 
+  function settle(): void {
+    release();
+    setSettled(true);
+  }
+
   function prolong(): void {
     clearTimeout(holding.current);
     holding.current = setTimeout(() => {
-      release();
-      // When its rows change, the list may shift itself and report no scroll.
       const offset = heldOffset();
-      if (offset !== undefined) listRef.current?.scrollToOffset({ offset, animated: false });
+      // The list is yet to be drawn, and the place stays held for it.
+      if (offset === undefined) return;
+      settle();
+      // When its rows change, the list may shift itself and report no scroll.
+      listRef.current?.scrollToOffset({ offset, animated: false });
     }, SETTLED_MS);
   }
 
@@ -150,7 +167,8 @@ export function useHeldPlace({ listRef, blocks, shown, measure, start, onMove }:
   }, [shown, measure]);
 
   return {
-    startIndex: opened.index,
+    opening: opened.at,
+    hasSettled,
     blockBeingRead,
     placeBeingRead: () => beingRead.current,
     goTo(wanted) {
@@ -162,7 +180,7 @@ export function useHeldPlace({ listRef, blocks, shown, measure, start, onMove }:
       onCommitLayoutEffect: correct,
       // iOS stops a scroll at the end of what it has mounted so far.
       onContentSizeChange: correct,
-      onScrollBeginDrag: release,
+      onScrollBeginDrag: settle,
       onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
         // A rotation can scroll the list before React hears of the new size.
         const laidOutWidth = listRef.current?.getWindowSize().width ?? 0;
