@@ -157,3 +157,12 @@ it('deletes a bookmark that is swiped to the left', async () => {
   await page.mouse.up();
   expect(await page.getByRole('alert').textContent()).toContain('Bookmark deleted');
 });
+
+it('draws only the bookmarks near the screen', async () => {
+  const page = await preview.open({ stored: sampleBookmarks(500) });
+  await tap(page, 'Bookmarks', 'tab');
+  const rows = page.getByRole('button', { name: /^Gospel/ });
+  await rows.first().waitFor();
+  await page.waitForTimeout(2000);
+  expect(await rows.count()).toBeLessThan(30);
+});

@@ -17,6 +17,9 @@ import { UnreadableRow } from '../components/UnreadableRow';
 /** The rows that a tall phone shows. */
 const FIRST_SCREEN = 8;
 
+/** In place of a `gap`: where the edge of its window falls in one, FlatList draws every row. */
+const Separator = () => <View style={styles.separator} />;
+
 function BookmarkList() {
   const t = useTranslate();
   const bookmarks = useBookmarks();
@@ -47,11 +50,12 @@ function BookmarkList() {
           </SwipeToDelete>
         );
       }}
+      ItemSeparatorComponent={Separator}
       initialNumToRender={FIRST_SCREEN}
       windowSize={3}
       contentContainerStyle={[pageStyles.column, styles.list]}
       ListFooterComponent={
-        <AppText variant="caption" tone="muted" centred>
+        <AppText variant="caption" tone="muted" centred style={styles.separator}>
           {t('bookmarks.hint')}
         </AppText>
       }
@@ -76,5 +80,6 @@ export function BookmarksScreen() {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingTop: 0, gap: SPACE.sm },
+  list: { paddingTop: 0, gap: 0 },
+  separator: { paddingTop: SPACE.sm },
 });
