@@ -1,4 +1,4 @@
-import { formatTextRef, parseTextRef } from './textRef';
+import { formatTextRef, parseTextRef, withoutVariant } from './textRef';
 
 const MASS = { kind: 'latin-mass', date: '2027-11-05', mass: 'requiem', calendar: 'us', form: 'sung' };
 
@@ -40,4 +40,19 @@ it.each([
   ['nothing', ''],
 ])('reads no text from %s', (_, id) => {
   expect(parseTextRef(id)).toBeUndefined();
+});
+
+it.each([
+  ['two Masses of one day', MASS, { ...MASS, mass: 'day' }],
+  ['the Masses of two days', MASS, { ...MASS, date: '2027-11-06' }],
+  ['the Angelus and the Regina Cæli', { kind: 'angelus', form: 'angelus' }, { kind: 'angelus', form: 'regina-caeli' }],
+])('does not take %s for variants of one text', (_, one, other) => {
+  expect(withoutVariant(formatTextRef(one))).not.toBe(withoutVariant(formatTextRef(other)));
+});
+
+it.each([
+  ['a Mass and its Propers', MASS, { ...MASS, only: 'propers' }],
+  ['two Eucharistic Prayers', { kind: 'order-of-mass', prayer: 'third' }, { kind: 'order-of-mass', prayer: 'second' }],
+])('takes %s for variants of one text', (_, one, other) => {
+  expect(withoutVariant(formatTextRef(one))).toBe(withoutVariant(formatTextRef(other)));
 });

@@ -74,6 +74,12 @@ export function parseTextRef(id: string): TextRef | undefined {
   return parsed.success && fieldsAgree(parsed.output) ? parsed.output : undefined;
 }
 
+/** A Mass is one text whether it is Low or Sung, whole or not, and whichever Eucharistic Prayer is said in it. */
+export function withoutVariant(id: string): string {
+  const isMass = id.startsWith('latin-mass?') || id.startsWith('order-of-mass?');
+  return isMass ? id.replace(/[?&](form|only|prayer)=[^&]*/g, '') : id;
+}
+
 function fieldsAgree(text: TextRef): boolean {
   if (text.kind === 'mysteries') return pagesOfRosary(text.set).includes(text.page);
   return text.kind !== 'latin-mass' || canOpenMass(text.date, text.mass, text.calendar);

@@ -1,11 +1,10 @@
 import { randomUUID } from 'expo-crypto';
-import isEqual from 'lodash/isEqual';
 import * as v from 'valibot';
 
 import type { Excerpt } from '../../liturgy/excerpt';
 import { inEachLanguage } from '../../liturgy/languages';
 import type { Place } from '../../liturgy/place';
-import { formatTextRef, parseTextRef, type TextRef } from '../../liturgy/textRef';
+import { formatTextRef, parseTextRef, withoutVariant, type TextRef } from '../../liturgy/textRef';
 import type { Clock } from '../clock';
 import type { Content } from '../content/database';
 import { StoredPlace, Timestamp } from './fields';
@@ -55,16 +54,9 @@ export interface BookmarkStore {
   recut(bookmark: Bookmark): Promise<Bookmark>;
 }
 
-/** A Mass is one text whether it is Low or Sung, whole or not, and whichever Eucharistic Prayer is said in it. */
-function withoutVariant(text: TextRef | undefined): object | undefined {
-  if (text?.kind === 'latin-mass') return { ...text, form: undefined, only: undefined };
-  return text?.kind === 'order-of-mass' ? { kind: text.kind } : text;
-}
-
 export function isBookmarkAt(bookmark: Bookmark | DamagedBookmark, textId: string, blockId: string): boolean {
   if (bookmark.textId === undefined || bookmark.place.blockId !== blockId) return false;
-  const [marked, wanted] = [bookmark.textId, textId].map((id) => withoutVariant(parseTextRef(id)) ?? id);
-  return isEqual(marked, wanted);
+  return withoutVariant(bookmark.textId) === withoutVariant(textId);
 }
 
 async function keep(bookmark: Bookmark, { records, put }: Editor<Bookmark>): Promise<BookmarkOutcome> {
