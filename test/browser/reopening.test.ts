@@ -60,6 +60,11 @@ describe('a Mass that was left in the middle of a row, on a slow phone', () => {
     expect(await topBlock(page)).toEqual({ id: left.id, above: expect.closeTo(left.above, 1) });
   });
 
+  it('fills the screen from the first frame', () => {
+    const lowest = Math.max(...Object.values(atFirst).filter((top) => top < PHONE.height));
+    expect(lowest).toBeGreaterThan(PHONE.height * 0.75);
+  });
+
   it('shows each row from the first frame where it stays', async () => {
     const atRest = await firstTops(page);
     const moved = Object.keys(atFirst)

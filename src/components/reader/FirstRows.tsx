@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../../contexts/ThemeContext';
 import type { ShownBlock } from './present';
-import type { Opening } from './useHeldPlace';
+import type { StartRow } from './useHeldPlace';
 
 /** What a phone shows in the usual type. */
 const ROWS = 14;
 
 export interface RowsProps {
   shown: readonly ShownBlock[];
-  opening: Opening;
+  startRow: StartRow;
   renderItem(row: { item: ShownBlock; index: number }): ReactElement;
 }
 
@@ -18,7 +18,7 @@ export interface RowsProps {
  * The rows at which a text opens, just as its list will show them. They need no measuring, so they are drawn at once, and
  * cover the list while it finds its place. Touches and screen readers go to the list.
  */
-export function FirstRows({ shown, opening: { index, offset }, renderItem }: RowsProps) {
+export function FirstRows({ shown, startRow: { index, offset }, renderItem }: RowsProps) {
   const paper = { backgroundColor: usePalette().page };
   const [first, ...rest] = shown
     .slice(index, index + ROWS)

@@ -58,7 +58,7 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
   const [showsContents, setShowsContents] = useState(false);
 
   const listRef = useRef<FlashListRef<ShownBlock>>(null);
-  const { opening, hasSettled, blockBeingRead, placeBeingRead, goTo, listeners } = useHeldPlace({
+  const { startRow, hasSettled, blockBeingRead, placeBeingRead, goTo, listeners } = useHeldPlace({
     listRef,
     blocks,
     shown,
@@ -103,7 +103,7 @@ export function OpenText({ sitting, blocks, renderAfter, footer, renderContents 
       <TextList
         ref={listRef}
         shown={shown}
-        opening={opening}
+        startRow={startRow}
         hasSettled={hasSettled}
         listeners={listeners}
         renderItem={({ item, index }) => (

@@ -24,7 +24,7 @@ interface TextListProps extends RowsProps {
 }
 
 /** The rows of a text, of which only those near the screen are drawn. */
-export function TextList({ ref, shown, opening, renderItem, hasSettled, listeners }: TextListProps) {
+export function TextList({ ref, shown, startRow, renderItem, hasSettled, listeners }: TextListProps) {
   const [height, setHeight] = useState(0);
   // A screen starts to slide in only once it is drawn. So its first rows go ahead, and the list joins them on the way.
   const hasList = useDeferredValue(true, false);
@@ -37,7 +37,7 @@ export function TextList({ ref, shown, opening, renderItem, hasSettled, listener
             testID="text"
             data={shown}
             keyExtractor={keyOf}
-            initialScrollIndex={opening.index > 0 ? opening.index : undefined}
+            initialScrollIndex={startRow.index > 0 ? startRow.index : undefined}
             renderItem={renderItem}
             // The space under the end lets the last blocks come to the top like any other.
             ListFooterComponent={
@@ -51,7 +51,7 @@ export function TextList({ ref, shown, opening, renderItem, hasSettled, listener
             {...listeners}
           />
         )}
-        {!hasSettled && <FirstRows shown={shown} opening={opening} renderItem={renderItem} />}
+        {!hasSettled && <FirstRows shown={shown} startRow={startRow} renderItem={renderItem} />}
       </View>
     </SafeArea>
   );

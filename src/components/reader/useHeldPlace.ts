@@ -34,13 +34,13 @@ export type ListListeners = Pick<
 >;
 
 /** The row at which a text opens, and the share of it that lies above the screen. */
-export interface Opening {
+export interface StartRow {
   index: number;
   offset: number;
 }
 
 interface HeldPlace {
-  opening: Opening;
+  startRow: StartRow;
   /** The list has come to rest there, or a finger has taken it. */
   hasSettled: boolean;
   /** The id of the first block that shows enough of itself to be read. */
@@ -82,8 +82,8 @@ function placesAt(list: List, shown: readonly ShownBlock[], y: number): { top: P
 export function useHeldPlace({ listRef, blocks, shown, measure, start, onMove }: Options): HeldPlace {
   const [opened] = useState(() => {
     const found = findPlace(start, blocksOf(shown), blocks);
-    const at = { index: indexOf(found, shown), offset: found?.offset ?? 0 };
-    return { place: found, at, isAsAsked: found?.blockId === start?.blockId };
+    const row = { index: indexOf(found, shown), offset: found?.offset ?? 0 };
+    return { place: found, row, isAsAsked: found?.blockId === start?.blockId };
   });
   const [hasSettled, setSettled] = useState(false);
   const [blockBeingRead, setBlockBeingRead] = useState(opened.place?.blockId ?? '');
@@ -167,7 +167,7 @@ export function useHeldPlace({ listRef, blocks, shown, measure, start, onMove }:
   }, [shown, measure]);
 
   return {
-    opening: opened.at,
+    startRow: opened.row,
     hasSettled,
     blockBeingRead,
     placeBeingRead: () => beingRead.current,
